@@ -1,0 +1,3 @@
+export * from './arithmetic';
+export * from './format';
+export * from './parse-decimal';

@@ -1,0 +1,94 @@
+import { DateTime } from 'luxon';
+import { IN_AMSTERDAM } from './amsterdam-zone';
+
+/** `YYYY-MM-DD` in Amsterdam, whatever the device's zone. Days sort and compare as text. */
+export type Day = string;
+
+/** `YYYY-MM`. */
+export type Month = string;
+
+/** Both ends count. */
+export interface DayRange {
+  readonly from: Day;
+  readonly to: Day;
+}
+
+export function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function dayOf(year: number, month: number, dayOfMonth: number): Day {
+  return `${year}-${twoDigits(month)}-${twoDigits(dayOfMonth)}`;
+}
+
+export const yearOf = (dayOrMonth: Day | Month): number => Number(dayOrMonth.slice(0, 4));
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+export const monthNumberOf = (dayOrMonth: Day | Month): number => Number(dayOrMonth.slice(5, 7));
+export const dayOfMonthOf = (day: Day): number => Number(day.slice(8, 10));
+
+export function startOfDay(day: Day): DateTime {
+  return DateTime.fromObject(
+    { year: yearOf(day), month: monthNumberOf(day), day: dayOfMonthOf(day) },
+    IN_AMSTERDAM,
+  );
+}
+
+function toDay({ year, month, day }: DateTime): Day {
+  return dayOf(year, month, day);
+}
+
+export function dayAt(epochMs: number): Day {
+  return toDay(DateTime.fromMillis(epochMs, IN_AMSTERDAM));
+}
+
+export function addDays(day: Day, days: number): Day {
+  return toDay(startOfDay(day).plus({ days }));
+}
+
+export function addMonths(month: Month, months: number): Month {
+  return monthOf(toDay(startOfDay(`${month}-01`).plus({ months })));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return Math.round((startOfDay(to).toMillis() - startOfDay(from).toMillis()) / 86_400_000);
+}
+
+/** Monday is 1 and Sunday 7. */
+export function weekdayOf(day: Day): number {
+  return startOfDay(day).weekday;
+}
+
+export function weekNumberOf(day: Day): number {
+  return startOfDay(day).weekNumber;
+}
+
+export function weekRange(day: Day): DayRange {
+  const from = addDays(day, 1 - weekdayOf(day));
+  return { from, to: addDays(from, 6) };
+}
+
+export function monthRange(month: Month): DayRange {
+  return { from: `${month}-01`, to: toDay(startOfDay(`${month}-01`).endOf('month')) };
+}
+
+export function yearRange(year: number): DayRange {
+  return { from: dayOf(year, 1, 1), to: dayOf(year, 12, 31) };
+}
+
+export function monthsOf(year: number): Month[] {
+  return Array.from({ length: 12 }, (_, index) => `${year}-${twoDigits(index + 1)}`);
+}
+
+export function daysIn({ from, to }: DayRange): Day[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+}
+
+export function isWithin(day: Day, { from, to }: DayRange): boolean {
+  return day >= from && day <= to;
+}
+
+/** The day of the range that is nearest to `day`. */
+export function clampDay(day: Day, { from, to }: DayRange): Day {
+  if (day < from) return from;
+  return day > to ? to : day;
+}

@@ -1,0 +1,16 @@
+export const LANGUAGES = ['nl', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export type Translated<Text = string> = Readonly<Record<Language, Text>>;
+
+/** Dutch sets the shape, so the type checker finds a phrase that English lacks or has too many. */
+export function defineText<Text>(text: { nl: Text; en: NoInfer<Text> }): Translated<Text> {
+  return text;
+}
+
+/** The first of her preferred tags (`en-GB`, `nl`) that we speak; Dutch if there is none. */
+export function pickLanguage(preferredTags: readonly string[]): Language {
+  const codes = preferredTags.map((tag) => tag.trim().slice(0, 2).toLowerCase());
+  return codes.find((code): code is Language => LANGUAGES.some((known) => known === code)) ?? 'nl';
+}

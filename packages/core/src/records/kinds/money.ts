@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { stored } from '../../fields';
+import { defineKind } from './define-kind';
+
+const MAX_ENTRIES_PER_MONTH = 500;
+
+const booking = {
+  date: stored.day,
+  categoryId: stored.id,
+  description: stored.line,
+  counterparty: stored.line.optional(),
+};
+
+export const income = defineKind('income', {
+  ...booking,
+  amountCents: stored.positiveCents,
+  /** True until the money has come in. It counts for the tax either way. */
+  expected: z.boolean().optional(),
+  /** Set on an income made from hours. The entries that it lists are locked. */
+  fromHours: z
+    .object({
+      childId: stored.id,
+      month: stored.month,
+      entries: z.array(z.object({ id: stored.id, amountCents: stored.cents })).max(MAX_ENTRIES_PER_MONTH),
+    })
+    .optional(),
+});
+export type Income = z.infer<typeof income>;
+
+export const expense = defineKind('expense', {
+  ...booking,
+  /** Always including VAT: childcare is exempt, so she reclaims none. */
+  amountCents: stored.positiveCents,
+  /** What she typed, when she gave the amount without VAT. */
+  withoutVat: z.object({ amountCents: stored.positiveCents, vatPct: z.literal([21, 9, 0]) }).optional(),
+  businessSharePct: stored.wholePct,
+  /** Set on a lasting purchase, which is depreciated instead of deducted at once. */
+  asset: z
+    .object({
+      yearsOfUse: z.int().min(1).max(50),
+      residualCents: stored.cents,
+      disposal: z.object({ date: stored.day, proceedsCents: stored.cents }).optional(),
+    })
+    .optional(),
+});
+export type Expense = z.infer<typeof expense>;
+
+/** One of her own, or her changes to the system category with the same id. */
+export const category = defineKind('category', {
+  /** Absent on a system category, whose name follows her language. */
+  name: stored.requiredLine.optional(),
+  side: z.enum(['income', 'expense']),
+  deductibility: z.enum(['full', 'limited', 'none']),
+  archived: z.boolean(),
+});
+export type CategoryRecord = z.infer<typeof category>;
+
+export const trip = defineKind('trip', {
+  date: stored.day,
+  from: stored.requiredLine,
+  to: stored.requiredLine,
+  purpose: stored.line,
+  km: z.number().min(0.1, 'km-out-of-range').max(2000, 'km-out-of-range'),
+  returnTrip: z.boolean(),
+  totalKm: z.number().min(0.1).max(4000),
+  rateCents: stored.mileageRateCents,
+  deductibleCents: stored.cents,
+});
+export type Trip = z.infer<typeof trip>;
+
+export const moneyKinds = { income, expense, category, trip };

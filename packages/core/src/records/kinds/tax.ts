@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { stored } from '../../fields';
+import { defineKind } from './define-kind';
+
+export const situationId = (year: number): string => `situation-${year}`;
+
+/** What the tax depends on besides her books. A year without one starts from the year before. */
+export const situation = defineKind('situation', {
+  year: stored.year,
+  status: z.enum(['entrepreneur', 'other-work']),
+  meetsHoursCriterion: z.boolean(),
+  isStarter: z.boolean(),
+  wagesCents: stored.cents,
+  pensionCents: stored.cents,
+  aowAge: z.boolean(),
+  combinationCredit: z.boolean(),
+  /** Absent while she follows the year's table. */
+  mileageRateCents: stored.mileageRateCents.optional(),
+});
+export type Situation = z.infer<typeof situation>;
+
+export const deductionChoice = defineKind('deductionChoice', {
+  year: stored.year,
+  code: stored.id,
+  enabled: z.boolean(),
+});
+export type DeductionChoice = z.infer<typeof deductionChoice>;
+
+/** Her own figure for the full year, which overrules the projection. */
+export const expectedProfit = defineKind('expectedProfit', {
+  year: stored.year,
+  profitCents: stored.signedCents,
+});
+export type ExpectedProfit = z.infer<typeof expectedProfit>;
+
+/** Counts for the tax `year`, which need not be the year in which she moved the money. */
+export const reserveEntry = defineKind('reserveEntry', {
+  year: stored.year,
+  movedOn: stored.day,
+  type: z.enum(['set-aside', 'taken-out', 'prepaid-income-tax', 'prepaid-zvw']),
+  amountCents: stored.positiveCents,
+  note: stored.line.optional(),
+});
+export type ReserveEntry = z.infer<typeof reserveEntry>;
+
+/** A bureau's jaaropgave. */
+export const annualStatement = defineKind('annualStatement', {
+  year: stored.year,
+  bureau: stored.requiredLine,
+  amountCents: stored.cents,
+});
+export type AnnualStatement = z.infer<typeof annualStatement>;
+
+export const yearClosingId = (year: number): string => `closed-${year}`;
+
+/** The year is locked for as long as this record exists. */
+export const yearClosing = defineKind('yearClosing', {
+  year: stored.year,
+  closedOn: stored.day,
+});
+export type YearClosing = z.infer<typeof yearClosing>;
+
+export const taxKinds = {
+  situation,
+  deductionChoice,
+  expectedProfit,
+  reserveEntry,
+  annualStatement,
+  yearClosing,
+};

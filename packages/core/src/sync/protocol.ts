@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { stored } from '../fields';
+
+export const SYNC_PROTOCOL_VERSION = 1;
+export const MAX_PUSH_RECORDS = 1000;
+export const MAX_PULL_RECORDS = 5000;
+
+/** Loose, so that kinds and fields from a newer app pass through untouched. */
+const wireRecord = z.looseObject({ id: stored.id, kind: z.string().min(1).max(50) });
+export type WireRecord = z.infer<typeof wireRecord>;
+
+/** A record as the server holds it. `revision` is the account's write counter at its last write. */
+const serverRecord = z.object({ record: wireRecord, deleted: z.boolean(), revision: z.int().min(1) });
+export type ServerRecord = z.infer<typeof serverRecord>;
+
+const pushedRecord = z.object({
+  record: wireRecord,
+  deleted: z.boolean(),
+  /** The revision that this edit started from; 0 for a record that the device never saw on the server. */
+  baseRevision: z.int().min(0),
+});
+export type PushedRecord = z.infer<typeof pushedRecord>;
+
+/** How far a device has read. The server's `epoch` changes when it is restored from a backup. */
+const checkpoint = z.object({ epoch: z.string().max(100), revision: z.int().min(0) });
+export type SyncCheckpoint = z.infer<typeof checkpoint>;
+
+export const syncRequest = z.object({
+  protocol: z.int().min(1),
+  /** Absent on a new device. */
+  checkpoint: checkpoint.optional(),
+  push: z.array(pushedRecord).max(MAX_PUSH_RECORDS).default([]),
+  /** How many changed records to send back; 0 only pushes. */
+  limit: z.int().min(0).max(MAX_PULL_RECORDS).default(MAX_PULL_RECORDS),
+});
+export type SyncRequest = z.infer<typeof syncRequest>;
+
+export const syncReply = z.object({
+  /** Stored now, or found stored already with the same content. */
+  accepted: z.array(z.object({ id: z.string(), revision: z.int() })),
+  /** Changed on the server since `baseRevision`: its present state, for the device to merge and push again. */
+  conflicts: z.array(serverRecord),
+  /** Failed core's schema. The rest of the push is stored all the same. */
+  refused: z.array(z.object({ id: z.string(), field: z.string(), problem: z.string() })),
+  /** Written after the checkpoint, oldest first, this push included. */
+  changes: z.array(serverRecord),
+  checkpoint,
+  hasMore: z.boolean(),
+});
+export type SyncReply = z.infer<typeof syncReply>;
