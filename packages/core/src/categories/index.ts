@@ -1,0 +1,3 @@
+export * from './categories';
+export * from './category';
+export * from './system-categories';
