@@ -1,0 +1,4 @@
+export * from './agenda';
+export * from './event-form';
+export * from './month-grid';
+export * from './titles';

@@ -1,0 +1,23 @@
+import type { CalendarEvent, Child } from '../../records';
+
+export const noor: Child = {
+  id: 'noor',
+  kind: 'child',
+  name: 'Noor',
+  birthDate: '2024-05-01',
+  rateCents: 750,
+  startDate: '2025-01-01',
+  archived: false,
+};
+
+export function eventOn(date: string, fields: Partial<CalendarEvent> = {}): CalendarEvent {
+  return {
+    id: date,
+    kind: 'calendarEvent',
+    type: 'appointment',
+    title: 'GGD',
+    date,
+    endDate: date,
+    ...fields,
+  };
+}
