@@ -1,0 +1,15 @@
+import type { PixelSize } from '@childminder/core/receipts';
+import type { Result } from '@childminder/core/result';
+
+export interface Photo extends PixelSize {
+  readonly bytes: Uint8Array;
+}
+
+export interface PhotoOptions {
+  /** Width times height. A smaller photo keeps its size. */
+  readonly maxPixels: number;
+  /** From 0 to 1. */
+  readonly quality: number;
+}
+
+export type PhotoResult = Result<Photo, 'file-damaged'>;

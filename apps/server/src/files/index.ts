@@ -1,0 +1,16 @@
+import { join } from 'node:path';
+import { openDiskFileStore } from './disk-file-store';
+import type { FileStore } from './file-store';
+import type { S3Settings } from './s3-file-store';
+
+export * from './file-store';
+export { openDiskFileStore, type S3Settings };
+
+export async function openFileStore(settings: {
+  readonly dataDir: string;
+  readonly s3?: S3Settings | undefined;
+}): Promise<FileStore> {
+  if (!settings.s3) return openDiskFileStore(join(settings.dataDir, 'files'));
+  const { openS3FileStore } = await import('./s3-file-store');
+  return openS3FileStore(settings.s3);
+}

@@ -1,0 +1,58 @@
+import type { Books, Expense, Income, Receipt } from '../records';
+
+/** What a receipt can belong to. */
+export type Booking = Expense | Income;
+
+type Bookings = Pick<Books, 'expense' | 'income'>;
+
+export interface ReceiptLinks {
+  /** Undefined for a receipt without a link, or whose booking was deleted. */
+  bookingOf(receipt: Receipt): Booking | undefined;
+  receiptsOf(bookingId: string): readonly Receipt[];
+  readonly unlinked: readonly Receipt[];
+}
+
+/** Linking gives a receipt its booking's date, so one year's books hold both ends of a link. */
+export function receiptLinks(books: Bookings & Pick<Books, 'receipt'>): ReceiptLinks {
+  const bookings = new Map<string, Booking>();
+  for (const booking of [...books.expense, ...books.income]) bookings.set(booking.id, booking);
+  const bookingOf = ({ linkedId }: Receipt): Booking | undefined => bookings.get(linkedId ?? '');
+
+  const byBooking = new Map<string | undefined, Receipt[]>();
+  for (const receipt of books.receipt) {
+    const bookingId = bookingOf(receipt)?.id;
+    const group = byBooking.get(bookingId) ?? [];
+    byBooking.set(bookingId, group);
+    group.push(receipt);
+  }
+  return {
+    bookingOf,
+    receiptsOf: (bookingId) => byBooking.get(bookingId) ?? [],
+    unlinked: byBooking.get(undefined) ?? [],
+  };
+}
+
+/** The receipt is filed under its booking's date, so that both always fall in the same year. */
+export function linkReceipt(receipt: Receipt, booking: Booking): Receipt {
+  return {
+    ...receipt,
+    linkedId: booking.id,
+    date: booking.date,
+    amountCents: receipt.amountCents ?? booking.amountCents,
+  };
+}
+
+export function unlinkReceipt({ linkedId: _, ...receipt }: Receipt): Receipt {
+  return receipt;
+}
+
+/** The receipts to save along with a booking, given those it had and those she chose in its form. */
+export function relinkReceipts(
+  booking: Booking,
+  before: readonly Receipt[],
+  chosen: readonly Receipt[],
+): Receipt[] {
+  const dropped = before.filter((receipt) => !chosen.some(({ id }) => id === receipt.id));
+  const moved = chosen.filter(({ linkedId, date }) => linkedId !== booking.id || date !== booking.date);
+  return [...dropped.map(unlinkReceipt), ...moved.map((receipt) => linkReceipt(receipt, booking))];
+}
