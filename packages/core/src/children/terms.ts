@@ -1,0 +1,46 @@
+import type { Day } from '../dates';
+import type { Child, Contract } from '../records';
+
+interface Period {
+  readonly from: Day;
+}
+
+/** What holds until she says otherwise: she is paid for the hours that the child was there. */
+const ACTUAL_HOURS_ONLY: Omit<Contract, 'from'> = {
+  paysSickDays: false,
+  paysDaysOff: false,
+  paysOwnHolidays: false,
+};
+
+export function inForceOn<Item extends Period>(
+  periods: readonly Item[] | undefined,
+  day: Day,
+): Item | undefined {
+  let latest: Item | undefined;
+  for (const period of periods ?? []) {
+    if (period.from <= day && (!latest || period.from > latest.from)) latest = period;
+  }
+  return latest;
+}
+
+/** The new period holds from its first day on, so it replaces those that start then or later. */
+export function withPeriod<Item extends Period>(periods: readonly Item[] | undefined, period: Item): Item[] {
+  return [...(periods ?? []).filter(({ from }) => from < period.from), period];
+}
+
+export function rateCentsOn(child: Child, day: Day): number {
+  return (inForceOn(child.rateChanges, day) ?? child).rateCents;
+}
+
+export function contractOn(child: Child, day: Day): Omit<Contract, 'from'> {
+  return inForceOn(child.contracts, day) ?? ACTUAL_HOURS_ONLY;
+}
+
+export function isInCareOn(child: Child, day: Day): boolean {
+  return day >= child.startDate && day <= (child.endDate ?? day);
+}
+
+/** Who pays her for this child. */
+export function payerOf(child: Child): string | undefined {
+  return child.bureau ?? child.parentName;
+}
