@@ -1,0 +1,36 @@
+import { isInCareOn } from '../children';
+import { addDays, type DayRange, isWithin } from '../dates';
+import { derivedId, type HourEntry } from '../records';
+import { countedEntries } from './double-counting';
+import { type CareBooks, entryOf, findOverlap, isWorked } from './entries';
+
+export interface WeekCopy {
+  readonly entries: readonly HourEntry[];
+  /** Left out because the child has hours then already, or no longer comes. */
+  readonly skippedCount: number;
+}
+
+/** Last week's care at the same times on the clock, priced for its new day. The books must hold both weeks. */
+export function copyLastWeek(week: DayRange, books: CareBooks): WeekCopy {
+  const lastWeek = { from: addDays(week.from, -7), to: addDays(week.to, -7) };
+  const originals = countedEntries(books).filter(
+    (entry) => isWithin(entry.date, lastWeek) && isWorked(entry),
+  );
+  const takenIds = new Set(books.hourEntry.map(({ id }) => id));
+
+  const entries = originals.flatMap(({ childId, start, end, ...original }) => {
+    const date = addDays(original.date, 7);
+    const draft = { id: careEntryId({ childId, date, start }), childId, date, start, end };
+    const child = books.child.find(({ id }) => id === childId);
+    if (!child || child.archived || !isInCareOn(child, date)) return [];
+    if (takenIds.has(draft.id) || findOverlap(draft, books.hourEntry)) return [];
+    const entry = entryOf(child, draft);
+    return entry.ok ? [entry.value] : [];
+  });
+  return { entries, skippedCount: originals.length - entries.length };
+}
+
+/** For care that she copies or confirms instead of typing: doing so on two devices makes one entry. */
+export function careEntryId({ childId, date, start }: Pick<HourEntry, 'childId' | 'date' | 'start'>): string {
+  return derivedId('care', childId, date, start);
+}

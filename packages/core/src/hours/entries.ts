@@ -1,0 +1,110 @@
+import { sumBy } from '../amounts';
+import { addDays, minutesBetween } from '../dates';
+import {
+  type Absence,
+  type Books,
+  type Child,
+  derivedId,
+  type HourEntry,
+  MAX_ENTRY_MINUTES,
+} from '../records';
+import { accept, type Result, refuse } from '../result';
+import { invoicedIncomeIds } from './locks';
+import { priceCare } from './price';
+import { type CareSpan, END_OF_DAY, START_OF_DAY, timesOverlap } from './time-span';
+
+export type CareBooks = Pick<Books, 'child' | 'hourEntry' | 'income'>;
+
+export interface EntryDraft extends CareSpan {
+  /** That of an existing entry to change it. */
+  readonly id: string;
+  readonly endsNextDay?: boolean | undefined;
+  readonly absence?: Absence | undefined;
+  readonly note?: string | undefined;
+}
+
+export type EntryProblem =
+  | { readonly code: 'child-unknown' | 'end-before-start' | 'entry-too-long' | 'entry-locked' }
+  | { readonly code: 'overlap'; readonly with: HourEntry };
+
+function splitAtMidnight(draft: EntryDraft): EntryDraft[] {
+  if (!draft.endsNextDay && draft.end !== START_OF_DAY) return [draft];
+  const evening = { ...draft, end: END_OF_DAY };
+  const morning = { ...draft, date: addDays(draft.date, 1), start: START_OF_DAY };
+  return draft.end === START_OF_DAY
+    ? [evening]
+    : [evening, { ...morning, id: derivedId('after-midnight', draft.id, morning.date) }];
+}
+
+/** The entry that a draft within one day amounts to, whatever else is booked. */
+export function entryOf(child: Child, draft: EntryDraft): Result<HourEntry, EntryProblem> {
+  const { id, date, start, end, absence, note } = draft;
+  const minutes = minutesBetween(date, start, end);
+  if (end <= start || minutes <= 0) return refuse({ code: 'end-before-start' });
+  if (minutes > MAX_ENTRY_MINUTES) return refuse({ code: 'entry-too-long' });
+
+  const care = { date, start, end, minutes, ...(absence && { absence }), ...(note && { note }) };
+  return accept({ id, kind: 'hourEntry', childId: child.id, ...care, ...priceCare(child, care) });
+}
+
+/**
+ * The entries to save for these drafts, all or none: one each, or two for care past midnight.
+ * The books must hold the entries of the drafts' days, and of the day after an overnight one.
+ */
+export function makeEntries(
+  drafts: readonly EntryDraft[],
+  books: CareBooks,
+): Result<HourEntry[], EntryProblem> {
+  const locks = invoicedIncomeIds(books.income);
+  const replacedIds = new Set(drafts.map(({ id }) => id));
+  const kept = books.hourEntry.filter(({ id }) => !replacedIds.has(id));
+  const made: HourEntry[] = [];
+
+  for (const draft of drafts.flatMap(splitAtMidnight)) {
+    const child = books.child.find(({ id }) => id === draft.childId);
+    if (!child) return refuse({ code: 'child-unknown' });
+    if (locks.has(draft.id)) return refuse({ code: 'entry-locked' });
+    const entry = entryOf(child, draft);
+    if (!entry.ok) return entry;
+    const other = findOverlap(draft, kept) ?? findOverlap(draft, made);
+    if (other) return refuse({ code: 'overlap', with: other });
+    made.push(entry.value);
+  }
+  return accept(made);
+}
+
+export function findOverlap(span: CareSpan, entries: readonly HourEntry[]): HourEntry | undefined {
+  return entries.find(
+    (entry) => entry.date === span.date && entry.childId === span.childId && timesOverlap(entry, span),
+  );
+}
+
+export function isWorked(entry: HourEntry): boolean {
+  return entry.absence === undefined;
+}
+
+/** Child-hours of care given. Two children for an hour make two; see the hours criterion for her own. */
+export function careMinutes(entries: readonly HourEntry[]): number {
+  return sumBy(entries, (entry) => (isWorked(entry) ? entry.minutes : 0));
+}
+
+/** What a change of the clocks adds to the entries' length on the wall clock: −60, 0 or 60 minutes. */
+export function clockChangeMinutes(entries: readonly HourEntry[]): number {
+  const wallMinutes = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return sumBy(entries, ({ start, end, minutes }) => minutes - (wallMinutes(end) - wallMinutes(start)));
+}
+
+/** The child's unlocked entries whose price differs under its present rates and contracts. */
+export function repricedEntries(child: Child, books: Pick<Books, 'hourEntry' | 'income'>): HourEntry[] {
+  const locks = invoicedIncomeIds(books.income);
+  return books.hourEntry.flatMap((entry) => {
+    if (entry.childId !== child.id || locks.has(entry.id)) return [];
+    const { surchargeCents, ...withoutSurcharge } = entry;
+    const price = priceCare(child, entry);
+    const unchanged =
+      price.rateCents === entry.rateCents &&
+      price.amountCents === entry.amountCents &&
+      price.surchargeCents === surchargeCents;
+    return unchanged ? [] : [{ ...withoutSurcharge, ...price }];
+  });
+}

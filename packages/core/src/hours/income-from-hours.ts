@@ -1,0 +1,76 @@
+import { sumBy } from '../amounts';
+import { CARE_CATEGORY_ID } from '../categories';
+import { contractOn, payerOf } from '../children';
+import { type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
+import { stored } from '../fields';
+import { defineText, type Language } from '../language';
+import { groupBy, sortedBy } from '../lists';
+import { type Child, derivedId, type HourEntry, type Income } from '../records';
+import { countedEntries } from './double-counting';
+import type { CareBooks } from './entries';
+import { invoicedIncomeIds } from './locks';
+import { type FixedHours, fixedHoursOf } from './price';
+
+const descriptionText = defineText({
+  nl: (month: string, name: string): string => `Opvang ${month}, ${name}`,
+  en: (month: string, name: string): string => `Childcare ${month}, ${name}`,
+});
+
+/** What one child's month still has to bring in. */
+export interface UnbookedMonth {
+  readonly child: Child;
+  readonly month: Month;
+  /** By date and time. */
+  readonly entries: readonly HourEntry[];
+  readonly fixedHours: FixedHours | undefined;
+  readonly amountCents: number;
+}
+
+type Billable = Omit<UnbookedMonth, 'amountCents'>;
+
+function linesOf({ child, month, entries, fixedHours }: Billable): { id: string; amountCents: number }[] {
+  // An entry from a device that had not yet seen the contract is still priced by the hour.
+  const onlySurcharges = contractOn(child, `${month}-01`).fixedMonthlyMinutes !== undefined;
+  const lines = entries.map(({ id, amountCents, surchargeCents = 0 }) => ({
+    id,
+    amountCents: onlySurcharges ? surchargeCents : amountCents,
+  }));
+  return fixedHours ? [{ id: fixedHours.id, amountCents: fixedHours.amountCents }, ...lines] : lines;
+}
+
+/** The year's hours that are in no income yet, by month and name. Fixed hours are due once a month begins. */
+export function unbookedMonths(books: CareBooks, year: number, today: Day): UnbookedMonth[] {
+  const locks = invoicedIncomeIds(books.income);
+  const unlocked = countedEntries(books).filter(({ id }) => !locks.has(id));
+  const byChildMonth = groupBy(unlocked, ({ childId, date }) => `${monthOf(date)} ${childId}`);
+  const children = sortedBy(books.child, ({ name, id }) => `${name.toLowerCase()} ${id}`);
+
+  return monthsOf(year).flatMap((month) =>
+    children.flatMap((child) => {
+      const entries = sortedBy(byChildMonth.get(`${month} ${child.id}`) ?? [], (it) => it.date + it.start);
+      const due = month <= monthOf(today) ? fixedHoursOf(child, month) : undefined;
+      const billable = { child, month, entries, fixedHours: due && !locks.has(due.id) ? due : undefined };
+      const amountCents = sumBy(linesOf(billable), (line) => line.amountCents);
+      return amountCents > 0 ? [{ ...billable, amountCents }] : [];
+    }),
+  );
+}
+
+/** The same hours give the same record on every device, so two offline phones make one income. */
+export function incomeFromHours(unbooked: UnbookedMonth, language: Language): Income {
+  const { child, month, amountCents } = unbooked;
+  const entries = linesOf(unbooked);
+  const counterparty = payerOf(child);
+  const description = descriptionText[language](formatMonth(month, language), child.name);
+  return {
+    id: derivedId('income-from-hours', ...entries.map(({ id }) => id)),
+    kind: 'income',
+    date: unbooked.entries.at(-1)?.date ?? monthRange(month).to,
+    categoryId: CARE_CATEGORY_ID,
+    description: description.slice(0, stored.MAX_LINE_LENGTH),
+    ...(counterparty && { counterparty }),
+    amountCents,
+    expected: true,
+    fromHours: { childId: child.id, month, entries },
+  };
+}

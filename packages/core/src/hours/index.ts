@@ -1,0 +1,7 @@
+export * from './copy-week';
+export * from './double-counting';
+export * from './entries';
+export * from './income-from-hours';
+export { invoicedIncomeIds } from './locks';
+export * from './price';
+export * from './time-span';

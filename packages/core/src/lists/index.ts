@@ -1,0 +1,19 @@
+// Node 20 and Hermes have neither Map.groupBy nor toSorted.
+
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** A copy in rising order. Text compares by code unit, which is the same on every device. */
+export function sortedBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string | number): Item[] {
+  return Array.from(items, (item) => ({ item, key: keyOf(item) }))
+    .sort((one, other) => Number(one.key > other.key) - Number(one.key < other.key))
+    .map(({ item }) => item);
+}

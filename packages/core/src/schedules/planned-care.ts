@@ -1,0 +1,90 @@
+import { inForceOn, isInCareOn } from '../children';
+import { type Day, type DayRange, daysIn, weekdayOf, weekNumberOf, yearOf } from '../dates';
+import { publicHolidays } from '../holidays';
+import { type CareSpan, careEntryId, childDayKey, timesOverlap } from '../hours';
+import { groupBy, sortedBy } from '../lists';
+import {
+  type Absence,
+  type Books,
+  type CalendarEvent,
+  type Child,
+  derivedId,
+  type HourEntry,
+} from '../records';
+
+export type PlanBooks = Pick<Books, 'child' | 'hourEntry' | 'calendarEvent'>;
+
+/** Also a draft for `makeEntries`: its id is that of the entry it becomes, so it is booked only once. */
+export interface PlannedCare extends CareSpan {
+  readonly id: string;
+  /** Set when it comes from a care event instead of the child's schedule. */
+  readonly eventId?: string;
+  /** Set when a holiday clears it. */
+  readonly absence?: Absence;
+  /** The entry that settles it, once there is one. */
+  readonly entry?: HourEntry;
+}
+
+export function scheduledCareOn(children: readonly Child[], date: Day): PlannedCare[] {
+  const weekday = weekdayOf(date);
+  const otherWeeks = weekNumberOf(date) % 2 === 0 ? 'odd' : 'even';
+  return children
+    .filter((child) => isInCareOn(child, date))
+    .flatMap(({ id: childId, schedules }) =>
+      (inForceOn(schedules, date)?.slots ?? [])
+        .filter((slot) => slot.weekday === weekday && slot.weeks !== otherWeeks)
+        .map(({ start, end }) => ({ id: careEntryId({ childId, date, start }), childId, date, start, end })),
+    );
+}
+
+function careOfEvent({ id, type, childId, times }: CalendarEvent, date: Day): PlannedCare[] {
+  if (type !== 'care' || !childId || !times) return [];
+  return [{ id: derivedId('care-event', id, date), eventId: id, childId, date, ...times }];
+}
+
+function absenceOf(care: PlannedCare, events: readonly CalendarEvent[]): Absence | undefined {
+  const holidays = events.filter(
+    ({ type, times }) => type === 'holiday' && (!times || timesOverlap(times, care)),
+  );
+  if (holidays.some(({ childId }) => childId === undefined)) return 'own-holiday';
+  return holidays.some(({ childId }) => childId === care.childId) ? 'absent' : undefined;
+}
+
+/** A care event is more specific than a schedule or a holiday, so it goes before both. */
+function careOn(date: Day, books: PlanBooks, isPublicHoliday: boolean): PlannedCare[] {
+  const events = books.calendarEvent.filter((event) => event.date <= date && date <= event.endDate);
+  const fromEvents = events.flatMap((event) => careOfEvent(event, date));
+  const scheduled = scheduledCareOn(books.child, date)
+    .filter(
+      (care) => !fromEvents.some((other) => other.childId === care.childId && timesOverlap(other, care)),
+    )
+    .map((care): PlannedCare => {
+      const absence = isPublicHoliday ? 'own-holiday' : absenceOf(care, events);
+      return absence ? { ...care, absence } : care;
+    });
+  return sortedBy([...fromEvents, ...scheduled], ({ start, childId }) => `${start} ${childId}`);
+}
+
+function publicDaysOff({ from, to }: DayRange): Set<Day> {
+  const years = Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, index) => yearOf(from) + index);
+  return new Set(years.flatMap((year) => publicHolidays(year)).flatMap((it) => (it.dayOff ? [it.date] : [])));
+}
+
+/** All that schedules and care events plan, by date and time, including what a holiday clears. */
+export function carePlan(books: PlanBooks, range: DayRange): PlannedCare[] {
+  const daysOff = publicDaysOff(range);
+  const entriesById = new Map(books.hourEntry.map((entry) => [entry.id, entry]));
+  const entriesByChildDay = groupBy(books.hourEntry, childDayKey);
+  return daysIn(range)
+    .flatMap((date) => careOn(date, books, daysOff.has(date)))
+    .map((care) => {
+      const sameDay = entriesByChildDay.get(childDayKey(care));
+      const entry = entriesById.get(care.id) ?? sameDay?.find((other) => timesOverlap(other, care));
+      return entry ? { ...care, entry } : care;
+    });
+}
+
+/** The care that is expected to take place. */
+export function plannedCare(books: PlanBooks, range: DayRange): PlannedCare[] {
+  return carePlan(books, range).filter(({ absence }) => absence === undefined);
+}
