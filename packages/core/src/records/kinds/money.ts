@@ -4,12 +4,25 @@ import { defineKind } from './define-kind';
 
 const MAX_ENTRIES_PER_MONTH = 500;
 
-const booking = {
-  date: stored.day,
+const purpose = {
   categoryId: stored.id,
   description: stored.line,
   counterparty: stored.line.optional(),
 };
+
+/** What the bank said, kept apart from the booking so that the row is still recognised after she edits it. */
+const bankRow = z.object({
+  id: stored.id,
+  date: stored.day,
+  amountCents: stored.signedCents,
+  /** The last digits of her own account, or empty. */
+  account: stored.line,
+  /** See `partyKey`. */
+  party: stored.line,
+});
+export type BankRowRef = z.infer<typeof bankRow>;
+
+const booking = { date: stored.day, ...purpose, bankRow: bankRow.optional() };
 
 export const income = defineKind('income', {
   ...booking,
@@ -45,6 +58,19 @@ export const expense = defineKind('expense', {
 });
 export type Expense = z.infer<typeof expense>;
 
+/** A cost that comes back. Each time, she confirms it before it becomes an expense. */
+export const recurringCost = defineKind('recurringCost', {
+  ...purpose,
+  amountCents: stored.positiveCents,
+  businessSharePct: stored.wholePct,
+  everyMonths: z.literal([1, 3, 12]),
+  /** The later ones fall on this day of the month, or on the last day of a shorter month. */
+  firstDate: stored.day,
+  /** Up to this day, each was booked or skipped. */
+  handledThrough: stored.day,
+});
+export type RecurringCost = z.infer<typeof recurringCost>;
+
 /** One of her own, or her changes to the system category with the same id. */
 export const category = defineKind('category', {
   /** Absent on a system category, whose name follows her language. */
@@ -68,4 +94,4 @@ export const trip = defineKind('trip', {
 });
 export type Trip = z.infer<typeof trip>;
 
-export const moneyKinds = { income, expense, category, trip };
+export const moneyKinds = { income, expense, recurringCost, category, trip };

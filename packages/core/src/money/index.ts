@@ -1,0 +1,4 @@
+export * from './booking';
+export * from './booking-forms';
+export * from './party';
+export * from './recurring-costs';

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { LANGUAGES } from '../language';
+import { expenseForm, expenseFormValues } from './booking-forms';
+import { habitsOf, partiesResemble, partyKey } from './party';
+import { dueCosts, repeatExpense, settleDueCosts } from './recurring-costs';
+import { anExpense } from './testing/bookings';
+
+describe('the expense form', () => {
+  const values = expenseFormValues(anExpense(), 'nl');
+
+  test.each([
+    ['21', 1210],
+    ['9', 1090],
+    ['0', 1000],
+  ])('€10 without VAT at %s percent costs %i cents', (vatPct, amountCents) => {
+    expect(expenseForm.parse({ ...values, amount: '10', vatIncluded: false, vatPct })).toMatchObject({
+      amountCents,
+    });
+  });
+
+  test('VAT may not lift an amount over the limit', () => {
+    const { error } = expenseForm.safeParse({ ...values, amount: '1000000', vatIncluded: false });
+    expect(error?.issues).toMatchObject([{ path: ['amount'], message: 'amount-too-large' }]);
+  });
+
+  test('reopening and saving changes nothing', () => {
+    const typedCents = fc.integer({ min: 1, max: 80_000_000 });
+    fc.assert(
+      fc.property(typedCents, fc.boolean(), fc.constantFrom(...LANGUAGES), (cents, vatIncluded, language) => {
+        const saved = expenseForm.parse({ ...values, amount: (cents / 100).toFixed(2), vatIncluded });
+        expect(expenseForm.parse(expenseFormValues(saved, language))).toEqual(saved);
+      }),
+    );
+  });
+});
+
+describe('counterparties', () => {
+  test.each([
+    ['CCV*Albert Heijn 1403 ZAANDAM NLD', 'albert heijn'],
+    ['Albert Heijn B.V.', 'albert heijn'],
+    ['Hema EV123', 'hema'],
+    ['Crèche-Shop via Mollie', 'creche shop'],
+    ['4Kids', '4kids'],
+    ['Gastouderbureau 4Kids', 'gastouderbureau 4kids'],
+  ])('%s is %s', (name, key) => {
+    expect(partyKey(name)).toBe(key);
+  });
+
+  test('a shared surname is a likeness, and a shared "van" or "gastouderbureau" is not', () => {
+    expect(partiesResemble('eva jansen', 'hr p jansen')).toBe(true);
+    expect(partiesResemble('van dijk', 'van dam')).toBe(false);
+    expect(partiesResemble('gastouderbureau zon', 'gastouderbureau maan')).toBe(false);
+  });
+
+  test('a shop gets the category that she last gave it', () => {
+    const habits = habitsOf([
+      anExpense({ counterparty: 'HEMA', date: '2026-01-05', categoryId: 'toys' }),
+      anExpense({ counterparty: 'Hema', date: '2026-02-05', categoryId: 'nappies' }),
+    ]);
+    expect(habits.get('hema')?.categoryId).toBe('nappies');
+  });
+});
+
+describe('recurring costs', () => {
+  const first = anExpense({ date: '2026-01-31', categoryId: 'insurance' });
+  const monthly = repeatExpense(first, 1);
+
+  test('the 31st becomes the last day of a shorter month, and the 31st again after it', () => {
+    const dates = dueCosts([monthly], [first], '2026-04-29').map(({ date }) => date);
+    expect(dates).toEqual(['2026-02-28', '2026-03-31']);
+  });
+
+  test('one that came in through the bank is not due', () => {
+    const imported = anExpense({ date: '2026-03-02', categoryId: 'insurance' });
+    expect(dueCosts([monthly], [first, imported], '2026-03-15')).toEqual([]);
+  });
+
+  test('a skipped one is neither booked nor asked again', () => {
+    const due = dueCosts([monthly], [first], '2026-04-01');
+    expect(settleDueCosts(due, due.slice(1)).save).toMatchObject([
+      { kind: 'expense', date: '2026-03-31', amountCents: 1250 },
+      { id: monthly.id, handledThrough: '2026-03-31' },
+    ]);
+  });
+});

@@ -1,0 +1,66 @@
+import type { Day } from '../dates';
+import { type Booking, groupBy, newestFirst } from './booking';
+
+const PAYMENT_PROVIDER =
+  /^(?:ccv|bck|sumup|zettle_?|iz|sq|pay\.nl|paypal|mol|nya|sepay) ?\* ?| (?:via|by) .*$/g;
+const LEGAL_FORM = /\b(?:b\.? ?v|n\.? ?v|v\.?o\.?f)\b\.?/g;
+const BRANCH_NUMBER_ONWARDS = /(\p{L}.*?) [a-z]{0,2}\d{2,}.*$/u;
+
+/** One spelling for a counterparty: `CCV*Albert Heijn 1403 ZAANDAM` and `Albert Heijn B.V.` give `albert heijn`. */
+export function partyKey(name: string | undefined): string {
+  return (name ?? '')
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(PAYMENT_PROVIDER, '')
+    .replace(LEGAL_FORM, '')
+    .replace(BRANCH_NUMBER_ONWARDS, '$1')
+    .replace(/[^\p{L}\d]+/gu, ' ')
+    .trim()
+    .slice(0, 100);
+}
+
+const TELLS_NOTHING = new Set(
+  'van der den het aan voor the and hr mw mevr dhr fam familie gastouderbureau gob stichting nederland'.split(
+    ' ',
+  ),
+);
+
+/** Whether two keys share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
+export function partiesResemble(a: string, b: string): boolean {
+  if (!a || !b) return false;
+  const words = b.split(' ');
+  return (
+    a.replaceAll(' ', '') === words.join('') ||
+    a.split(' ').some((word) => word.length > 2 && !TELLS_NOTHING.has(word) && words.includes(word))
+  );
+}
+
+/** How she last booked a counterparty, which is the best guess for the next time. */
+export interface Habit {
+  readonly counterparty: string;
+  readonly categoryId: string;
+  readonly businessSharePct: number;
+  readonly date: Day;
+}
+
+export function habitOf(booking: Booking): Habit {
+  const { counterparty = '', categoryId, date } = booking;
+  return {
+    counterparty,
+    categoryId,
+    date,
+    businessSharePct: booking.kind === 'expense' ? booking.businessSharePct : 100,
+  };
+}
+
+/** By `partyKey`, the most recent first. Pass bookings of one side. */
+export function habitsOf(bookings: readonly Booking[]): Map<string, Habit> {
+  const byName = groupBy([...bookings].sort(newestFirst), ({ counterparty }) => counterparty);
+  const habits = new Map<string, Habit>();
+  for (const [name, [latest]] of byName) {
+    const key = partyKey(name);
+    if (key && latest && !habits.has(key)) habits.set(key, habitOf(latest));
+  }
+  return habits;
+}
