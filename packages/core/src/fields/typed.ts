@@ -7,7 +7,7 @@ import * as stored from './stored';
 /** Reads what she typed in a field, then holds it to the limit of the stored value. */
 type Typed<Value> = z.ZodType<Value, string>;
 
-function readAs<Value>(read: (text: string) => Result<Value>, limit: z.ZodType<Value>): Typed<Value> {
+function readAs<Value>(read: (text: string) => Result<unknown>, limit: z.ZodType<Value>): Typed<Value> {
   return z
     .string()
     .trim()

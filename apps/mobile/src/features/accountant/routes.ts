@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/ui';
+
+export const accountantRoutes: FeatureRoutes = {};

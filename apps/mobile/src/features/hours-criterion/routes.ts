@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/ui';
+
+export const hoursCriterionRoutes: FeatureRoutes = {};

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './button';
+import { Icon, type IconShape } from './icon';
+import type { Action } from './notice';
+import { space, useColors } from './theme';
+import { Heading, Text } from './typography';
+
+interface EmptyStateProps {
+  readonly icon: IconShape;
+  readonly title: string;
+  /** Says what to do next. */
+  readonly text?: string;
+  readonly action?: Action;
+}
+
+export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.empty}>
+      <View style={[styles.disc, { backgroundColor: useColors().accentSoft }]}>
+        <Icon shape={icon} size={30} />
+      </View>
+      <Heading align="center">{title}</Heading>
+      {text !== undefined && (
+        <Text color="quiet" align="center">
+          {text}
+        </Text>
+      )}
+      {action && <Button look="secondary" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', gap: space.md, paddingVertical: space.xl, paddingHorizontal: space.lg },
+  disc: { padding: space.lg, borderRadius: 32 },
+});

@@ -1,0 +1,79 @@
+import type { Translated } from '@childminder/core/language';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { type ComponentType, useMemo } from 'react';
+import type { IconShape } from './icon';
+
+/**
+ * Every screen with its parameters. Each feature adds its own in its `routes.ts`. Parameters end up in the
+ * web address, so they are strings.
+ */
+export interface Routes {
+  Dashboard: undefined;
+}
+
+export type RouteName = keyof Routes;
+
+export const TAB_NAMES = ['Dashboard', 'Hours', 'Money', 'Calendar', 'More'] as const;
+export type TabName = (typeof TAB_NAMES)[number];
+
+export function isTab(name: string): name is TabName {
+  return TAB_NAMES.some((tab) => tab === name);
+}
+
+export interface ScreenProps<Name extends RouteName> {
+  readonly route: { readonly params?: Routes[Name] };
+}
+
+export type MenuSection = 'year' | 'records' | 'settings' | 'account';
+
+export interface ScreenDefinition<Name extends RouteName> {
+  readonly path: string;
+  /** A function, so that the screen's code first runs when she opens it. */
+  readonly screen: () => ComponentType<ScreenProps<Name>>;
+  /** Lists the screen under More. */
+  readonly menu?: {
+    readonly section: MenuSection;
+    readonly icon: IconShape;
+    readonly label: Translated;
+    /** Drawn at the end of the row, such as an unread count. */
+    readonly badge?: ComponentType;
+  };
+}
+
+export type FeatureRoutes = { readonly [Name in RouteName]?: ScreenDefinition<Name> };
+
+type Destination = {
+  [Name in RouteName]: undefined extends Routes[Name]
+    ? [name: Name, params?: Routes[Name]]
+    : [name: Name, params: Routes[Name]];
+}[RouteName];
+
+export interface Go {
+  to(...destination: Destination): void;
+  /** Leaves this screen out of the way back. */
+  replace(...destination: Destination): void;
+  back(): void;
+}
+
+export function useGo(): Go {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const open = (
+      action: typeof StackActions.replace | typeof navigate,
+      name: string,
+      params?: object,
+    ): void =>
+      navigation.dispatch(
+        isTab(name) ? StackActions.popTo('Tabs', { screen: name, params }) : action(name, params),
+      );
+    return {
+      to: (name: string, params?: object) => open(navigate, name, params),
+      replace: (name: string, params?: object) => open(StackActions.replace, name, params),
+      back: () => navigation.goBack(),
+    };
+  }, [navigation]);
+}
+
+function navigate(name: string, params?: object): CommonActions.Action {
+  return CommonActions.navigate(name, params);
+}

@@ -1,0 +1,96 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { layoutStyles } from './layout';
+import { uiText } from './text';
+import { space, TOUCH_SIZE, useColors } from './theme';
+import { Toast } from './toast';
+import { Heading } from './typography';
+import { useText } from './use-text';
+
+/** Where the navigator has put a screen. */
+export const ScreenPlace = createContext<{ readonly aboveTabBar?: boolean; readonly onBack?: () => void }>(
+  {},
+);
+
+export interface ScreenFrameProps {
+  readonly title: string;
+  /** `IconButton`s at the top right. */
+  readonly actions?: ReactNode;
+  /** The main button, fixed at the bottom and above the keyboard. */
+  readonly footer?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+/** For a screen that does its own scrolling. */
+export function ScreenFrame({ title, actions, footer, children }: ScreenFrameProps): ReactNode {
+  const colors = useColors();
+  const t = useText(uiText);
+  const insets = useSafeAreaInsets();
+  const { aboveTabBar, onBack } = use(ScreenPlace);
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <View role="main" style={[layoutStyles.fill, safeArea, { backgroundColor: colors.ground }]}>
+      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+        <View style={[layoutStyles.readable, styles.header]}>
+          {onBack && <IconButton icon={ArrowLeft} label={t.back} onPress={onBack} />}
+          <Heading
+            level={1}
+            variant={onBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.5}
+            style={[layoutStyles.fill, !onBack && styles.largeTitle]}
+          >
+            {title}
+          </Heading>
+          {actions}
+        </View>
+        <View style={layoutStyles.fill}>
+          {children}
+          <Toast />
+        </View>
+        {footer && (
+          <View style={[styles.footerEdge, { borderColor: colors.hairline }]}>
+            <View style={[layoutStyles.readable, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function Screen({ children, ...frame }: ScreenFrameProps): ReactNode {
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView
+        tabIndex={0}
+        style={styles.scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layoutStyles.readable, styles.content]}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_SIZE + space.lg,
+    paddingHorizontal: space.xs,
+  },
+  largeTitle: { paddingLeft: space.lg },
+  scroller: { outlineOffset: -3 },
+  content: { gap: space.lg + space.xs, paddingTop: space.xs, paddingBottom: space.xl },
+  footerEdge: { borderTopWidth: 1 },
+  footer: { gap: space.sm, paddingVertical: space.md },
+});

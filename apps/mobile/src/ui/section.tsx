@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, space, useColors } from './theme';
+import { Heading, Text } from './typography';
+
+interface SectionHeadingProps {
+  readonly title: string;
+  /** A total or other short text at the right. */
+  readonly aside?: string;
+}
+
+export function SectionHeading({ title, aside }: SectionHeadingProps): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <Heading variant="strong" style={styles.title}>
+        {title}
+      </Heading>
+      {aside !== undefined && (
+        <Text variant="small" color="quiet">
+          {aside}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface SectionProps extends Partial<SectionHeadingProps> {
+  /** One line of explanation under the group. */
+  readonly note?: string;
+  readonly children: ReactNode;
+}
+
+/** An inset group of `Row`s and `Block`s. */
+export function Section({ title, aside, note, children }: SectionProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View>
+      {title !== undefined && <SectionHeading title={title} aside={aside} />}
+      <View style={[styles.group, { backgroundColor: colors.surface }]}>
+        <View style={styles.hideFirstHairline}>{children}</View>
+      </View>
+      {note !== undefined && (
+        <Text variant="small" color="quiet" style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Free content inside a `Section`. */
+export function Block({ children }: { readonly children: ReactNode }): ReactNode {
+  return <View style={[styles.block, { borderColor: useColors().hairline }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.xs,
+    paddingBottom: space.sm,
+  },
+  title: { flexShrink: 1 },
+  group: { borderRadius: RADIUS, overflow: 'hidden' },
+  hideFirstHairline: { marginTop: -1 },
+  note: { paddingHorizontal: space.xs, paddingTop: space.sm },
+  block: { padding: space.lg, gap: space.md, borderTopWidth: 1 },
+});
