@@ -1,0 +1,33 @@
+import { PDFDocument, type PDFFont, rgb, StandardFonts } from '@cantoo/pdf-lib';
+import { PAGE, pageLabel, type Report } from '@childminder/core/reports';
+import { printReport } from './print-report';
+
+const FOOTER = { y: PAGE.margin / 2, size: 8, color: rgb(0.34, 0.38, 0.39) };
+
+export async function openReport(report: Report): Promise<PDFDocument> {
+  return PDFDocument.load(await printReport(report), { updateMetadata: false });
+}
+
+// Drawn afterwards, because iOS's web view cannot number its pages.
+function drawFooters(pdf: PDFDocument, { title, language }: Report, font: PDFFont): void {
+  const pages = pdf.getPages();
+  for (const [index, page] of pages.entries()) {
+    const label = pageLabel(index + 1, pages.length, language);
+    const x = page.getWidth() - PAGE.margin - font.widthOfTextAtSize(label, FOOTER.size);
+    page.drawText(title, { ...FOOTER, font, x: PAGE.margin });
+    page.drawText(label, { ...FOOTER, font, x });
+  }
+}
+
+/** Adds the title and the page numbers, and gives the file's bytes. */
+export function finishPdf(pdf: PDFDocument, report: Report): Promise<Uint8Array> {
+  drawFooters(pdf, report, pdf.embedStandardFont(StandardFonts.Helvetica));
+  pdf.setTitle(report.title);
+  pdf.setAuthor(report.subtitle);
+  pdf.setLanguage(report.language);
+  return pdf.save({ useObjectStreams: false });
+}
+
+export async function reportPdf(report: Report): Promise<Uint8Array> {
+  return finishPdf(await openReport(report), report);
+}

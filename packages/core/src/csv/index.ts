@@ -1,0 +1,2 @@
+export * from './transaction-columns';
+export * from './write-csv';

@@ -1,0 +1,5 @@
+export * from './blocks';
+export * from './file-name';
+export type { Html } from './html';
+export * from './report';
+export * from './report-style';
