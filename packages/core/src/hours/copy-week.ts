@@ -2,7 +2,7 @@ import { isInCareOn } from '../children';
 import { addDays, type DayRange, isWithin } from '../dates';
 import { derivedId, type HourEntry } from '../records';
 import { countedEntries } from './double-counting';
-import { type CareBooks, entryOf, findOverlap, isWorked } from './entries';
+import { type CareBooks, isWorked, makePossibleEntries } from './entries';
 
 export interface WeekCopy {
   readonly entries: readonly HourEntry[];
@@ -16,17 +16,13 @@ export function copyLastWeek(week: DayRange, books: CareBooks): WeekCopy {
   const originals = countedEntries(books).filter(
     (entry) => isWithin(entry.date, lastWeek) && isWorked(entry),
   );
-  const takenIds = new Set(books.hourEntry.map(({ id }) => id));
-
-  const entries = originals.flatMap(({ childId, start, end, ...original }) => {
+  const drafts = originals.flatMap(({ childId, start, end, ...original }) => {
     const date = addDays(original.date, 7);
-    const draft = { id: careEntryId({ childId, date, start }), childId, date, start, end };
     const child = books.child.find(({ id }) => id === childId);
     if (!child || child.archived || !isInCareOn(child, date)) return [];
-    if (takenIds.has(draft.id) || findOverlap(draft, books.hourEntry)) return [];
-    const entry = entryOf(child, draft);
-    return entry.ok ? [entry.value] : [];
+    return [{ id: careEntryId({ childId, date, start }), childId, date, start, end }];
   });
+  const entries = makePossibleEntries(drafts, books);
   return { entries, skippedCount: originals.length - entries.length };
 }
 

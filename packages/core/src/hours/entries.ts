@@ -1,5 +1,6 @@
 import { sumBy } from '../amounts';
-import { addDays, minutesBetween } from '../dates';
+import { addDays, minutesBetween, yearOf } from '../dates';
+import { groupBy } from '../lists';
 import {
   type Absence,
   type Books,
@@ -11,7 +12,7 @@ import {
 import { accept, type Result, refuse } from '../result';
 import { invoicedIncomeIds } from './locks';
 import { priceCare } from './price';
-import { type CareSpan, END_OF_DAY, START_OF_DAY, timesOverlap } from './time-span';
+import { type CareSpan, childDayKey, END_OF_DAY, START_OF_DAY, timesOverlap } from './time-span';
 
 export type CareBooks = Pick<Books, 'child' | 'hourEntry' | 'income'>;
 
@@ -37,7 +38,7 @@ function splitAtMidnight(draft: EntryDraft): EntryDraft[] {
 }
 
 /** The entry that a draft within one day amounts to, whatever else is booked. */
-export function entryOf(child: Child, draft: EntryDraft): Result<HourEntry, EntryProblem> {
+function entryOf(child: Child, draft: EntryDraft): Result<HourEntry, EntryProblem> {
   const { id, date, start, end, absence, note } = draft;
   const minutes = minutesBetween(date, start, end);
   if (end <= start || minutes <= 0) return refuse({ code: 'end-before-start' });
@@ -73,13 +74,27 @@ export function makeEntries(
   return accept(made);
 }
 
-export function findOverlap(span: CareSpan, entries: readonly HourEntry[]): HourEntry | undefined {
+/** The entries for those drafts that can be booked, for bulk actions that one bad draft must not stop. */
+export function makePossibleEntries(drafts: readonly EntryDraft[], books: CareBooks): HourEntry[] {
+  const booked = groupBy(books.hourEntry, childDayKey);
+  const takenIds = new Set(books.hourEntry.map(({ id }) => id));
+  return drafts.flatMap((draft) => {
+    const child = books.child.find(({ id }) => id === draft.childId);
+    const sameDay = booked.get(childDayKey(draft)) ?? [];
+    const entry = child && !takenIds.has(draft.id) && !findOverlap(draft, sameDay) && entryOf(child, draft);
+    if (!entry || !entry.ok) return [];
+    booked.set(childDayKey(draft), [...sameDay, entry.value]);
+    return [entry.value];
+  });
+}
+
+function findOverlap(span: CareSpan, entries: readonly HourEntry[]): HourEntry | undefined {
   return entries.find(
     (entry) => entry.date === span.date && entry.childId === span.childId && timesOverlap(entry, span),
   );
 }
 
-export function isWorked(entry: HourEntry): boolean {
+export function isWorked(entry: Pick<EntryDraft, 'absence'>): boolean {
   return entry.absence === undefined;
 }
 
@@ -94,11 +109,15 @@ export function clockChangeMinutes(entries: readonly HourEntry[]): number {
   return sumBy(entries, ({ start, end, minutes }) => minutes - (wallMinutes(end) - wallMinutes(start)));
 }
 
-/** The child's unlocked entries whose price differs under its present rates and contracts. */
-export function repricedEntries(child: Child, books: Pick<Books, 'hourEntry' | 'income'>): HourEntry[] {
+/** The child's entries whose price differs under its present terms. Booked hours and closed years stay. */
+export function repricedEntries(
+  child: Child,
+  books: Pick<Books, 'hourEntry' | 'income' | 'yearClosing'>,
+): HourEntry[] {
   const locks = invoicedIncomeIds(books.income);
+  const closedYears = new Set(books.yearClosing.map(({ year }) => year));
   return books.hourEntry.flatMap((entry) => {
-    if (entry.childId !== child.id || locks.has(entry.id)) return [];
+    if (entry.childId !== child.id || locks.has(entry.id) || closedYears.has(yearOf(entry.date))) return [];
     const { surchargeCents, ...withoutSurcharge } = entry;
     const price = priceCare(child, entry);
     const unchanged =

@@ -1,6 +1,6 @@
 import { sumBy } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
-import { contractOn, payerOf } from '../children';
+import { byName, contractOn, payerOf } from '../children';
 import { type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
 import { stored } from '../fields';
 import { defineText, type Language } from '../language';
@@ -43,7 +43,7 @@ export function unbookedMonths(books: CareBooks, year: number, today: Day): Unbo
   const locks = invoicedIncomeIds(books.income);
   const unlocked = countedEntries(books).filter(({ id }) => !locks.has(id));
   const byChildMonth = groupBy(unlocked, ({ childId, date }) => `${monthOf(date)} ${childId}`);
-  const children = sortedBy(books.child, ({ name, id }) => `${name.toLowerCase()} ${id}`);
+  const children = byName(books.child);
 
   return monthsOf(year).flatMap((month) =>
     children.flatMap((child) => {

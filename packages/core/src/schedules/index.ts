@@ -1,1 +1,4 @@
-export * from './planned-care';
+export * from './care-days';
+export * from './group-limits';
+export { type PlanBooks, type PlannedCare, plannedCare } from './planned-care';
+export * from './usual-care';

@@ -25,7 +25,7 @@ export interface PlannedCare extends CareSpan {
   readonly entry?: HourEntry;
 }
 
-export function scheduledCareOn(children: readonly Child[], date: Day): PlannedCare[] {
+function scheduledCareOn(children: readonly Child[], date: Day): PlannedCare[] {
   const weekday = weekdayOf(date);
   const otherWeeks = weekNumberOf(date) % 2 === 0 ? 'odd' : 'even';
   return children

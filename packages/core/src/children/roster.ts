@@ -1,0 +1,35 @@
+import { type Day, yearOf } from '../dates';
+import { sortedBy } from '../lists';
+import type { Books, Child } from '../records';
+
+export function byName(children: readonly Child[]): Child[] {
+  return sortedBy(children, ({ name, id }) => `${name.toLowerCase()} ${id}`);
+}
+
+export function activeChildren(children: readonly Child[]): Child[] {
+  return byName(children.filter(({ archived }) => !archived));
+}
+
+export function areSiblings(one: Child, other: Child): boolean {
+  const parent = one.parentName?.toLowerCase();
+  return one.id !== other.id && parent !== undefined && parent === other.parentName?.toLowerCase();
+}
+
+/** In whole years; below zero before birth. */
+export function ageOn(birthDate: Day, day: Day): number {
+  return yearOf(day) - yearOf(birthDate) - (day.slice(5) < birthDate.slice(5) ? 1 : 0);
+}
+
+/** Archiving also ends the care, so that its schedule and its fixed hours stop. */
+export function archiveChild(child: Child, today: Day): Child {
+  const lastDay = child.endDate !== undefined && child.endDate < today ? child.endDate : today;
+  return { ...child, archived: true, endDate: lastDay < child.startDate ? child.startDate : lastDay };
+}
+
+/** Needs the entries and incomes of all years. */
+export function canDeleteChild(child: Child, books: Pick<Books, 'hourEntry' | 'income'>): boolean {
+  return (
+    !books.hourEntry.some(({ childId }) => childId === child.id) &&
+    !books.income.some(({ fromHours }) => fromHours?.childId === child.id)
+  );
+}
