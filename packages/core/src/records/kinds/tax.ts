@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { stored } from '../../fields';
 import { defineKind } from './define-kind';
+import { category } from './money';
 
 export const situationId = (year: number): string => `situation-${year}`;
 
@@ -57,6 +58,8 @@ export const yearClosingId = (year: number): string => `closed-${year}`;
 export const yearClosing = defineKind('yearClosing', {
   year: stored.year,
   closedOn: stored.day,
+  /** How each category in use counted then, so that changing a category later leaves this year alone. */
+  deductibility: z.record(stored.id, category.shape.deductibility).optional(),
 });
 export type YearClosing = z.infer<typeof yearClosing>;
 

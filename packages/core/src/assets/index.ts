@@ -1,0 +1,2 @@
+export * from './depreciation';
+export * from './investment-allowance';

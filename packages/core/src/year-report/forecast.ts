@@ -1,0 +1,105 @@
+import { scale } from '../amounts';
+import { type Day, type Month, monthNumberOf, monthOf, monthRange, yearOf } from '../dates';
+import { sortedBy } from '../lists';
+import type { ReserveEntry } from '../records';
+import {
+  type CompletedMonth,
+  type ReserveBalance,
+  reserveBalance,
+  reserveTarget,
+  stillToReserve,
+  type TaxCalculation,
+} from '../tax';
+import type { MonthRow } from './tables';
+
+export interface Reserve extends ReserveBalance {
+  /** Newest first. */
+  readonly entries: readonly ReserveEntry[];
+  /** What the profit so far calls for, margin included. */
+  readonly targetCents: number;
+  /** What to set aside now: the target less what is covered. */
+  readonly recommendedCents: number;
+  /** What the whole projected year calls for. */
+  readonly yearTargetCents: number;
+  /** What to add in each month still to come, once she has set aside the recommended amount. */
+  readonly monthlyCents: number;
+}
+
+export interface ReserveMonth {
+  readonly month: Month;
+  readonly neededCents: number;
+  /** Absent for the months to come. */
+  readonly coveredCents: number | undefined;
+}
+
+/** A month is over on its last day. */
+export function elapsedMonthCount(year: number, today: Day): number {
+  if (year !== yearOf(today)) return year < yearOf(today) ? 12 : 0;
+  return monthNumberOf(today) - (today === monthRange(monthOf(today)).to ? 0 : 1);
+}
+
+/** The month just ended waits while it has hours but no income yet, since it would halve an early forecast. */
+export function completedMonths(months: readonly MonthRow[], elapsedCount: number): CompletedMonth[] {
+  const last = months[elapsedCount - 1];
+  const awaitsIncome =
+    elapsedCount < 12 && last !== undefined && last.careMinutes > 0 && last.incomeCents === 0;
+  return months
+    .slice(0, awaitsIncome ? elapsedCount - 1 : elapsedCount)
+    .map(({ profitCents, incomeCents }) => ({ profitCents, hasEarnings: incomeCents > 0 }));
+}
+
+interface ReserveInput {
+  readonly entries: readonly ReserveEntry[];
+  readonly projected: TaxCalculation;
+  readonly profitSoFarCents: number;
+  /** The months whose earnings are still to be booked. */
+  readonly monthsToCome: number;
+}
+
+export function reserveOf({ entries, projected, profitSoFarCents, monthsToCome }: ReserveInput): Reserve {
+  const balance = reserveBalance(entries);
+  const targetCents = reserveTarget(projected, profitSoFarCents);
+  const yearTargetCents = reserveTarget(projected, projected.profitCents);
+  const laterCents = stillToReserve(yearTargetCents, Math.max(targetCents, balance.coveredCents));
+  return {
+    ...balance,
+    entries: sortedBy(entries, ({ movedOn, id }) => `${movedOn} ${id}`).reverse(),
+    targetCents,
+    recommendedCents: stillToReserve(targetCents, balance.coveredCents),
+    yearTargetCents,
+    monthlyCents: monthsToCome === 0 ? 0 : scale(laterCents, 1, monthsToCome),
+  };
+}
+
+interface CourseInput {
+  readonly months: readonly MonthRow[];
+  readonly reserve: Reserve;
+  readonly today: Day;
+}
+
+/** Needed against covered at the end of each month. The present month shows where she stands today. */
+export function reserveCourse({ months, reserve, today }: CourseInput): ReserveMonth[] {
+  const begunCount = months.filter(({ month }) => month <= monthOf(today)).length;
+  const earnedCents = months.reduce((total, month) => total + month.profitCents, 0);
+  let runningCents = 0;
+  return months.map(({ month, profitCents }, index) => {
+    runningCents += profitCents;
+    if (index >= begunCount) {
+      const laterCents = scale(
+        reserve.yearTargetCents - reserve.targetCents,
+        index + 1 - begunCount,
+        12 - begunCount,
+      );
+      return { month, neededCents: reserve.targetCents + laterCents, coveredCents: undefined };
+    }
+    if (index === begunCount - 1)
+      return { month, neededCents: reserve.targetCents, coveredCents: reserve.coveredCents };
+    const moved = reserve.entries.filter(({ movedOn }) => monthOf(movedOn) <= month);
+    const shareCents = earnedCents > 0 ? scale(reserve.targetCents, runningCents, earnedCents) : 0;
+    return {
+      month,
+      neededCents: Math.min(Math.max(0, shareCents), reserve.targetCents),
+      coveredCents: reserveBalance(moved).coveredCents,
+    };
+  });
+}

@@ -1,0 +1,4 @@
+export { type Reserve, type ReserveMonth, reserveCourse } from './forecast';
+export type { ExpenseLine, IncomeLine } from './lines';
+export type { CategoryRow, ChildRow, MonthRow } from './tables';
+export * from './year-report';

@@ -1,0 +1,146 @@
+import { sumBy } from '../amounts';
+import { investmentAllowance } from '../assets';
+import { type Day, isWithin, yearRange } from '../dates';
+import { countedEntries } from '../hours';
+import type { Books, Situation } from '../records';
+import {
+  calculateTax,
+  type DeductionLine,
+  type Projection,
+  projectProfit,
+  situationFor,
+  switchedOffCodes,
+  type TableStanding,
+  type TaxBasis,
+  type TaxCalculation,
+  type TaxTable,
+  tableStanding,
+} from '../tax';
+import { completedMonths, elapsedMonthCount, type Reserve, reserveOf } from './forecast';
+import { type Lines, linesOf } from './lines';
+import {
+  type CategoryRow,
+  type ChildRow,
+  categoryRows,
+  childRows,
+  type Figures,
+  figuresOf,
+  type MonthRow,
+  monthRows,
+} from './tables';
+
+export interface ReportInput {
+  readonly books: Books;
+  readonly year: number;
+  readonly table: TaxTable;
+  readonly today: Day;
+  /** Stands in for the forecast until a month is complete: see `wantsLastYear`. */
+  readonly lastYearProfitCents?: number | undefined;
+}
+
+/** profit = income − costs − mileage − depreciation + disposal result − investment allowance */
+export interface Totals extends Figures {
+  /** For the whole year, also while it is under way. */
+  readonly depreciationCents: number;
+  /** Gains less losses on assets that she sold or threw away. */
+  readonly disposalResultCents: number;
+  readonly investmentAllowanceCents: number;
+  readonly profitCents: number;
+}
+
+/** What the dashboard, the Tax screen and every export read, so that they cannot disagree. */
+export interface YearReport extends Lines, TaxBasis {
+  readonly year: number;
+  readonly today: Day;
+  readonly situation: Situation;
+  readonly tableStanding: TableStanding;
+  readonly isClosed: boolean;
+  /** No income, expense, trip, hours or asset. */
+  readonly isEmpty: boolean;
+  readonly totals: Totals;
+  /** Always twelve. */
+  readonly months: readonly MonthRow[];
+  readonly incomeCategories: readonly CategoryRow[];
+  readonly expenseCategories: readonly CategoryRow[];
+  readonly children: readonly ChildRow[];
+  readonly investmentAllowance: DeductionLine | undefined;
+  /** On the profit booked so far, as if the year ended here. */
+  readonly tax: TaxCalculation;
+  readonly projection: Projection;
+  /** On the projected full year; the same as `tax` for a past year. */
+  readonly projectedTax: TaxCalculation;
+  readonly reserve: Reserve;
+}
+
+function totalsOf(figures: Figures, { assets }: Lines, allowance: DeductionLine | undefined): Totals {
+  const depreciationCents = sumBy(assets, (asset) => asset.depreciationCents);
+  const disposalResultCents = sumBy(assets, ({ disposal }) => disposal?.resultCents ?? 0);
+  const investmentAllowanceCents = allowance?.amountCents ?? 0;
+  const deductedCents =
+    figures.costsCents + figures.mileageCents + depreciationCents + investmentAllowanceCents;
+  const profitCents = figures.incomeCents + disposalResultCents - deductedCents;
+  return { ...figures, depreciationCents, disposalResultCents, investmentAllowanceCents, profitCents };
+}
+
+type Booked = Pick<YearReport, 'totals' | 'months'>;
+type Forecast = Pick<YearReport, 'tax' | 'projection' | 'projectedTax' | 'reserve'>;
+
+function forecastOf(input: ReportInput, { totals, months }: Booked, basis: TaxBasis): Forecast {
+  const { books, year, today, lastYearProfitCents } = input;
+  const profitSoFarCents = totals.profitCents;
+  const elapsedCount = elapsedMonthCount(year, today);
+  const projection = projectProfit({
+    completedMonths: completedMonths(months, elapsedCount),
+    profitSoFarCents,
+    assetDeductionCents: sumBy(months, ({ profitCents }) => profitCents) - profitSoFarCents,
+    expectedProfitCents: books.expectedProfit.find((each) => each.year === year)?.profitCents,
+    lastYearProfitCents,
+  });
+  const projected = calculateTax(projection.profitCents, basis);
+  const entries = books.reserveEntry.filter((entry) => entry.year === year);
+  return {
+    tax: calculateTax(profitSoFarCents, basis),
+    projection,
+    projectedTax: projected,
+    reserve: reserveOf({ entries, projected, profitSoFarCents, monthsToCome: 12 - elapsedCount }),
+  };
+}
+
+export function yearReport(input: ReportInput): YearReport {
+  const { books, year, table, today } = input;
+  const range = yearRange(year);
+  const basis = { table, situation: situationFor(books, year), switchedOff: switchedOffCodes(books, year) };
+  const lines = linesOf(books, year, table);
+  const entries = countedEntries(books).filter(({ date }) => isWithin(date, range));
+  const allowance = investmentAllowance(lines.assets, basis);
+  const booked = {
+    totals: totalsOf(figuresOf(lines, entries), lines, allowance),
+    months: monthRows(year, lines, entries),
+  };
+  const receivedCents = ({ income }: Lines['incomes'][number]): number => income.amountCents;
+  return {
+    year,
+    today,
+    ...basis,
+    tableStanding: tableStanding(table, year),
+    isClosed: books.yearClosing.some((closing) => closing.year === year),
+    isEmpty: [...Object.values(lines), entries].every((list) => list.length === 0),
+    ...lines,
+    ...booked,
+    incomeCategories: categoryRows(lines.incomes, receivedCents, receivedCents),
+    expenseCategories: categoryRows(
+      lines.expenses,
+      ({ expense }) => expense.amountCents,
+      (line) => line.deductibleCents,
+    ),
+    children: childRows(books.child, entries),
+    investmentAllowance: allowance,
+    ...forecastOf(input, booked, basis),
+  };
+}
+
+/** True when the forecast has nothing better to go on, so that last year is loaded only then. */
+export function wantsLastYear({ projection, months, year, today }: YearReport): boolean {
+  if (projection.source.type !== 'booked') return false;
+  return !completedMonths(months, elapsedMonthCount(year, today)).some(({ hasEarnings }) => hasEarnings);
+}
