@@ -3,7 +3,8 @@ import { formatTypedNumber, scale, sumBy } from '../amounts';
 import { formatTypedDay } from '../dates';
 import { stored, typed } from '../fields';
 import type { Language } from '../language';
-import { groupBy, newestFirst } from '../money';
+import { groupBy } from '../lists';
+import { newestFirst } from '../money';
 import { type Trip, trip } from '../records';
 
 export const tripForm = z.object({

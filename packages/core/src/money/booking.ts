@@ -1,4 +1,5 @@
 import { type Month, monthOf } from '../dates';
+import { groupBy } from '../lists';
 import type { Expense, Income } from '../records';
 
 export type Booking = Income | Expense;
@@ -22,16 +23,4 @@ export function groupByMonth<Item extends { date: string; id: string }>(
     month,
     items: inMonth,
   }));
-}
-
-/** Hermes has no `Map.groupBy`. */
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }

@@ -1,5 +1,6 @@
 import type { Day } from '../dates';
-import { type Booking, groupBy, newestFirst } from './booking';
+import { groupBy } from '../lists';
+import { type Booking, newestFirst } from './booking';
 
 const PAYMENT_PROVIDER =
   /^(?:ccv|bck|sumup|zettle_?|iz|sq|pay\.nl|paypal|mol|nya|sepay) ?\* ?| (?:via|by) .*$/g;

@@ -1,6 +1,6 @@
 import { addMonths, clampDay, type Day, daysBetween, monthOf, monthRange } from '../dates';
+import { groupBy } from '../lists';
 import { type Change, derivedId, type Expense, type RecurringCost } from '../records';
-import { groupBy } from './booking';
 import { partiesResemble, partyKey } from './party';
 
 /** A direct debit shifts by a few days around weekends and holidays. */

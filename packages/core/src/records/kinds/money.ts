@@ -52,6 +52,8 @@ export const expense = defineKind('expense', {
     .object({
       yearsOfUse: z.int().min(1).max(50),
       residualCents: stored.cents,
+      /** These give no investment allowance. */
+      isCarOrHome: z.boolean().optional(),
       disposal: z.object({ date: stored.day, proceedsCents: stored.cents }).optional(),
     })
     .optional(),
