@@ -1,0 +1,116 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { accept, type Result, refuse } from '@childminder/core/result';
+import type { Role } from '../accounts/tables';
+import type { Database } from '../database/database';
+
+const HOUR_MS = 3_600_000;
+const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * 24 * HOUR_MS, agent: 12 * HOUR_MS };
+/** Noting every request would turn each read into a write. */
+const LAST_SEEN_PRECISION_MS = HOUR_MS;
+
+export interface Session {
+  readonly id: string;
+  readonly userId: string;
+  readonly role: Role;
+}
+
+export interface Device {
+  readonly id: string;
+  readonly name: string;
+  readonly signedInAt: string;
+  readonly lastSeenAt: string;
+  readonly isCurrent: boolean;
+}
+
+function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+/** Returns the token, of which only the hash is stored. */
+export async function openSession(
+  db: Database,
+  { userId, deviceName }: { userId: string; deviceName: string },
+  nowMs: number,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({
+      token_hash: hashToken(token),
+      id: randomUUID(),
+      user_id: userId,
+      device_name: deviceName,
+      created_at_ms: nowMs,
+      last_seen_at_ms: nowMs,
+    })
+    .execute();
+  return token;
+}
+
+export async function resumeSession(
+  db: Database,
+  token: string,
+  nowMs: number,
+): Promise<Result<Session, 'signed-out' | 'account-deleted'>> {
+  const tokenHash = hashToken(token);
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select(['sessions.id', 'user_id', 'role', 'last_seen_at_ms', 'revoked_at_ms'])
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!row) return refuse((await isOfDeletedAccount(db, tokenHash)) ? 'account-deleted' : 'signed-out');
+
+  const idleMs = nowMs - row.last_seen_at_ms;
+  if (row.revoked_at_ms !== null || idleMs > IDLE_LIMIT_MS[row.role]) return refuse('signed-out');
+  if (idleMs > LAST_SEEN_PRECISION_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ last_seen_at_ms: nowMs })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return accept({ id: row.id, userId: row.user_id, role: row.role });
+}
+
+async function isOfDeletedAccount(db: Database, tokenHash: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('deleted_account_tokens')
+    .select('token_hash')
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Says whether the user has such a session. */
+export async function revokeSession(
+  db: Database,
+  { id, userId }: Pick<Session, 'id' | 'userId'>,
+  nowMs: number,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('sessions')
+    .set({ revoked_at_ms: nowMs })
+    .where('user_id', '=', userId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export async function listDevices(db: Database, current: Session, nowMs: number): Promise<Device[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['id', 'device_name', 'created_at_ms', 'last_seen_at_ms'])
+    .where('user_id', '=', current.userId)
+    .where('revoked_at_ms', 'is', null)
+    .where('last_seen_at_ms', '>=', nowMs - IDLE_LIMIT_MS[current.role])
+    .orderBy('last_seen_at_ms', 'desc')
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    name: row.device_name,
+    signedInAt: new Date(row.created_at_ms).toISOString(),
+    lastSeenAt: new Date(row.last_seen_at_ms).toISOString(),
+    isCurrent: row.id === current.id,
+  }));
+}

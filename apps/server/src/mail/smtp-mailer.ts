@@ -1,0 +1,19 @@
+import { createTransport } from 'nodemailer';
+import type { Mailer } from './mailer';
+
+/** Short, so that she hears of a failure before the app gives up on the request. */
+const TIMEOUT_MS = 8000;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  return {
+    async send(mail): Promise<void> {
+      await transport.sendMail({ from, ...mail });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function addInspectReceiptCommand(_inspect: Command): void {}

@@ -1,0 +1,4 @@
+import type { App } from '../http/app';
+import type { Services } from '../services';
+
+export function receiptReadingRoutes(_app: App, _services: Services): void {}

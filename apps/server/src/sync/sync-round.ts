@@ -1,0 +1,26 @@
+import type { SyncRequest } from '@childminder/core/sync';
+import type { Database } from '../database/database';
+import { readHead } from './head';
+import { pullChanges } from './pull';
+import { emptyOutcome, pushRecords } from './push';
+import { rowsAsJson } from './record-row';
+
+/** Pushes, then pulls. Returns the protocol's reply as JSON. */
+export async function runSyncRound(db: Database, userId: string, request: SyncRequest): Promise<string> {
+  const { checkpoint, push, limit } = request;
+  const { outcome, head } =
+    push.length > 0
+      ? await pushRecords(db, { userId, epoch: checkpoint?.epoch, records: push })
+      : { outcome: emptyOutcome(), head: await readHead(db, userId) };
+
+  const afterRevision = checkpoint?.epoch === head.epoch ? checkpoint.revision : 0;
+  const pulled = await pullChanges(db, { userId, afterRevision, headRevision: head.revision, limit });
+
+  const rest = JSON.stringify({
+    accepted: outcome.accepted,
+    refused: outcome.refused,
+    checkpoint: { epoch: head.epoch, revision: pulled.reachedRevision },
+    hasMore: pulled.reachedRevision < head.revision,
+  });
+  return `{"conflicts":${rowsAsJson(outcome.conflicts)},"changes":${rowsAsJson(pulled.rows)},${rest.slice(1)}`;
+}

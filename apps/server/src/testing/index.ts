@@ -1,0 +1,3 @@
+export * from './outbox';
+export * from './sign-in';
+export * from './test-server';

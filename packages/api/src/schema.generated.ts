@@ -1,0 +1,646 @@
+// Written by npm run generate. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Answers 200 while the server can read its database. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/openapi.json": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** This document. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mail a sign-in code. The answer is the same whether or not the address has an account. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            validForMinutes: number;
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Trade a code for a session. A childminder's first sign-in makes her account. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                        code: string;
+                        /**
+                         * @default childminder
+                         * @enum {string}
+                         */
+                        role?: "childminder" | "agent";
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            token: string;
+                            userId: string;
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End this session. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {boolean} */
+                            signedOut: true;
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/devices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The devices on which she is signed in, last seen first. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            devices: {
+                                id: string;
+                                /** @description Such as "Chrome · Windows"; empty if unknown. */
+                                name: string;
+                                /** Format: date-time */
+                                signedInAt: string;
+                                /**
+                                 * Format: date-time
+                                 * @description Up to an hour behind.
+                                 */
+                                lastSeenAt: string;
+                                isCurrent: boolean;
+                            }[];
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/devices/{deviceId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Sign one of her devices out. */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    deviceId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {boolean} */
+                            signedOut: true;
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Store a device's changes and fetch those made since its checkpoint. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        protocol: number;
+                        checkpoint?: {
+                            epoch: string;
+                            revision: number;
+                        };
+                        /** @default [] */
+                        push?: {
+                            record: {
+                                id: string;
+                                kind: string;
+                            } & {
+                                [key: string]: unknown;
+                            };
+                            deleted: boolean;
+                            baseRevision: number;
+                        }[];
+                        /** @default 5000 */
+                        limit?: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            accepted: {
+                                id: string;
+                                revision: number;
+                            }[];
+                            conflicts: {
+                                record: {
+                                    id: string;
+                                    kind: string;
+                                } & {
+                                    [key: string]: unknown;
+                                };
+                                deleted: boolean;
+                                revision: number;
+                            }[];
+                            refused: {
+                                id: string;
+                                field: string;
+                                problem: string;
+                            }[];
+                            changes: {
+                                record: {
+                                    id: string;
+                                    kind: string;
+                                } & {
+                                    [key: string]: unknown;
+                                };
+                                deleted: boolean;
+                                revision: number;
+                            }[];
+                            checkpoint: {
+                                epoch: string;
+                                revision: number;
+                            };
+                            hasMore: boolean;
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/tax-params/{year}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A year's tax table. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    year: number;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            year: number;
+                            version: string;
+                            brackets: {
+                                upToCents: number | null;
+                                ratePct: number;
+                            }[];
+                            deductions: {
+                                code: string;
+                                name?: string;
+                                amountCents?: number | null;
+                                pct?: number | null;
+                                requiresHoursCriterion: boolean;
+                                starterOnly: boolean;
+                                entrepreneurOnly?: boolean;
+                                aowAgePct?: number;
+                                limitedToProfit?: boolean;
+                            }[];
+                            mileageRateCents: number;
+                            provisional?: boolean;
+                            bracketsAowAge?: {
+                                upToCents: number | null;
+                                ratePct: number;
+                            }[];
+                            deductionRateCap?: {
+                                adjustmentPct: number;
+                                fromCents: number;
+                            };
+                            generalCredit?: {
+                                standard: {
+                                    maxCents: number;
+                                    phaseOutFromCents: number;
+                                    phaseOutPct: number;
+                                };
+                                aowAge: {
+                                    maxCents: number;
+                                    phaseOutFromCents: number;
+                                    phaseOutPct: number;
+                                };
+                            };
+                            labourCredit?: {
+                                standard: {
+                                    segments: {
+                                        fromCents: number;
+                                        baseCents: number;
+                                        ratePct: number;
+                                    }[];
+                                };
+                                aowAge: {
+                                    segments: {
+                                        fromCents: number;
+                                        baseCents: number;
+                                        ratePct: number;
+                                    }[];
+                                };
+                            };
+                            combinationCredit?: {
+                                standard: {
+                                    thresholdCents: number;
+                                    ratePct: number;
+                                    maxCents: number;
+                                };
+                                aowAge: {
+                                    thresholdCents: number;
+                                    ratePct: number;
+                                    maxCents: number;
+                                };
+                            };
+                            elderlyCredit?: {
+                                maxCents: number;
+                                phaseOutFromCents: number;
+                                phaseOutPct: number;
+                            };
+                            zvw?: {
+                                ratePct: number;
+                                ceilingCents: number;
+                            };
+                            investmentAllowance?: {
+                                minPerAssetCents: number;
+                                bands: ({
+                                    aboveCents: number;
+                                    pctOfTotal: number;
+                                } | {
+                                    aboveCents: number;
+                                    baseCents: number;
+                                    ratePct: number;
+                                })[];
+                            };
+                            depreciation?: {
+                                investmentThresholdCents: number;
+                                maxPctPerYear: number;
+                            };
+                            limitedCosts?: {
+                                deductiblePct: number;
+                            };
+                            childcareAllowance?: {
+                                maxHourlyRateCents: number;
+                                maxHoursPerChildPerMonth: number;
+                            };
+                            sources?: {
+                                covers: string[];
+                                url: string;
+                                note?: string;
+                            }[];
+                        };
+                    };
+                };
+                /** @description A refusal or a fault. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        ProblemInput: {
+            type: string;
+            title: string;
+            status: number;
+            /** @description A sentence in the language of Accept-Language, Dutch or English. */
+            detail: string;
+            /** @description Stable, for programs. */
+            code: string;
+            /** @description The part of the request that is at fault. */
+            field?: string;
+        };
+        Problem: {
+            type: string;
+            title: string;
+            status: number;
+            /** @description A sentence in the language of Accept-Language, Dutch or English. */
+            detail: string;
+            /** @description Stable, for programs. */
+            code: string;
+            /** @description The part of the request that is at fault. */
+            field?: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;
