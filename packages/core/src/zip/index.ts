@@ -1,0 +1,2 @@
+export * from './read-zip';
+export * from './write-zip';
