@@ -1,4 +1,4 @@
-import { type Day, yearOf } from '../dates';
+import { clampDay, type Day, yearOf } from '../dates';
 import { sortedBy } from '../lists';
 import type { Books, Child } from '../records';
 
@@ -22,8 +22,8 @@ export function ageOn(birthDate: Day, day: Day): number {
 
 /** Archiving also ends the care, so that its schedule and its fixed hours stop. */
 export function archiveChild(child: Child, today: Day): Child {
-  const lastDay = child.endDate !== undefined && child.endDate < today ? child.endDate : today;
-  return { ...child, archived: true, endDate: lastDay < child.startDate ? child.startDate : lastDay };
+  const endDate = clampDay(today, { from: child.startDate, to: child.endDate ?? today });
+  return { ...child, archived: true, endDate };
 }
 
 /** Needs the entries and incomes of all years. */

@@ -1,2 +1,3 @@
+export * from './other-work';
 export * from './progress';
 export * from './work-log';

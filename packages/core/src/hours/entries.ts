@@ -55,16 +55,17 @@ function entryOf(child: Child, draft: EntryDraft): Result<HourEntry, EntryProble
 export function makeEntries(
   drafts: readonly EntryDraft[],
   books: CareBooks,
+  removedIds: readonly string[] = [],
 ): Result<HourEntry[], EntryProblem> {
   const locks = invoicedIncomeIds(books.income);
-  const replacedIds = new Set(drafts.map(({ id }) => id));
+  const replacedIds = new Set([...removedIds, ...drafts.map(({ id }) => id)]);
+  if ([...replacedIds].some((id) => locks.has(id))) return refuse({ code: 'entry-locked' });
   const kept = books.hourEntry.filter(({ id }) => !replacedIds.has(id));
   const made: HourEntry[] = [];
 
   for (const draft of drafts.flatMap(splitAtMidnight)) {
     const child = books.child.find(({ id }) => id === draft.childId);
     if (!child) return refuse({ code: 'child-unknown' });
-    if (locks.has(draft.id)) return refuse({ code: 'entry-locked' });
     const entry = entryOf(child, draft);
     if (!entry.ok) return entry;
     const other = findOverlap(draft, kept) ?? findOverlap(draft, made);
@@ -81,8 +82,9 @@ export function makePossibleEntries(drafts: readonly EntryDraft[], books: CareBo
   return drafts.flatMap((draft) => {
     const child = books.child.find(({ id }) => id === draft.childId);
     const sameDay = booked.get(childDayKey(draft)) ?? [];
-    const entry = child && !takenIds.has(draft.id) && !findOverlap(draft, sameDay) && entryOf(child, draft);
-    if (!entry || !entry.ok) return [];
+    if (!child || takenIds.has(draft.id) || findOverlap(draft, sameDay)) return [];
+    const entry = entryOf(child, draft);
+    if (!entry.ok) return [];
     booked.set(childDayKey(draft), [...sameDay, entry.value]);
     return [entry.value];
   });

@@ -1,6 +1,7 @@
 export * from './copy-week';
 export * from './double-counting';
 export * from './entries';
+export * from './hour-form';
 export * from './income-from-hours';
 export { invoicedIncomeIds } from './locks';
 export * from './price';

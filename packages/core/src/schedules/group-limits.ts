@@ -1,5 +1,7 @@
+import * as z from 'zod';
 import { ageOn } from '../children';
 import type { Day, Time } from '../dates';
+import { typed } from '../fields';
 import type { CareSpan } from '../hours';
 import { sortedBy } from '../lists';
 import type { Books } from '../records';
@@ -45,3 +47,5 @@ export function findGroupExcess(
   }
   return undefined;
 }
+
+export const ownChildForm = z.object({ birthDate: typed.day });

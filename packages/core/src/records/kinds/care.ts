@@ -5,12 +5,12 @@ import { defineKind } from './define-kind';
 export const MAX_ENTRY_MINUTES = 24 * 60;
 export const MAX_FIXED_MONTHLY_MINUTES = 31 * MAX_ENTRY_MINUTES;
 const MAX_PERIODS = 200;
-const MAX_SCHEDULE_SLOTS = 42;
+export const MAX_SCHEDULE_SLOTS = 42;
 
 const rateChange = z.object({ from: stored.day, rateCents: stored.hourlyRateCents });
 export type RateChange = z.infer<typeof rateChange>;
 
-const scheduleSlot = z.object({
+export const scheduleSlot = z.object({
   /** Monday is 1. */
   weekday: z.int().min(1).max(7),
   /** By ISO week number. */

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { stored, typed } from '../fields';
+import { ABSENCES, type Change, derivedId, type HourEntry } from '../records';
+import { accept, type Result } from '../result';
+import { type CareBooks, type EntryDraft, type EntryProblem, makeEntries } from './entries';
+
+export const hourForm = z.object({
+  childId: stored.id,
+  /** Such as siblings, who get the same hours. */
+  alsoChildIds: z.array(stored.id),
+  date: typed.day,
+  start: typed.time,
+  end: typed.time,
+  endsNextDay: z.boolean(),
+  attendance: z.enum(['present', ...ABSENCES]),
+  note: typed.optional(typed.text(stored.note)),
+});
+export type HourForm = z.infer<typeof hourForm>;
+
+export interface HourFormIds {
+  readonly newId: string;
+  /** The entry or the planned care that the form was opened for. */
+  readonly origin?: Pick<EntryDraft, 'id' | 'childId' | 'date'> | undefined;
+}
+
+/**
+ * An entry that moves to another child or day gets a new id. Its old one may be derived from that child and
+ * day, and must be free for the care that is planned there.
+ */
+export function changeOfHourForm(
+  { alsoChildIds, attendance, ...form }: HourForm,
+  { newId, origin }: HourFormIds,
+  books: CareBooks,
+): Result<Change & { readonly save: readonly HourEntry[] }, EntryProblem> {
+  const stays = origin?.childId === form.childId && origin.date === form.date;
+  const draft = {
+    ...form,
+    id: stays ? origin.id : newId,
+    absence: attendance === 'present' ? undefined : attendance,
+  };
+  const others = alsoChildIds
+    .filter((childId) => childId !== form.childId)
+    .map((childId) => ({ ...draft, childId, id: derivedId('together', newId, childId) }));
+
+  const remove = !stays && origin && books.hourEntry.some(({ id }) => id === origin.id) ? [origin.id] : [];
+  const entries = makeEntries([draft, ...others], books, remove);
+  return entries.ok ? accept({ save: entries.value, remove }) : entries;
+}
