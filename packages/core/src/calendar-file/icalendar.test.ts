@@ -3,23 +3,25 @@ import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 import { agendaByDay } from '../calendar';
 import { eventOn, noor } from '../calendar/testing/events';
-import { monthRange } from '../dates';
-import type { CalendarEvent } from '../records';
+import { type AnyRecord, booksOf } from '../records';
 import { toICalendar } from './icalendar';
 
-function octoberFile(events: CalendarEvent[], plannedDays: string[] = [], nowMs = 0): string {
-  const planned = plannedDays.map((date) => ({ childId: noor.id, date, start: '08:00', end: '24:00' }));
-  const items = [...agendaByDay(monthRange('2026-10'), events, planned).values()].flat();
+function octoberFile(records: AnyRecord[], nowMs = 0): string {
+  const items = [...agendaByDay(booksOf(records), { from: '2026-10-01', to: '2026-10-31' }).values()].flat();
   return toICalendar(items, { language: 'nl', children: [noor] }, nowMs);
 }
 
 test('eight in the morning stays eight across the clock change', () => {
-  expect(octoberFile([], ['2026-10-23', '2026-10-26']).match(/^(DTSTART|DTEND|SUMMARY).*/gm)).toEqual([
-    'DTSTART:20261023T060000Z',
-    'DTEND:20261023T220000Z',
+  expect(
+    octoberFile([noor])
+      .match(/^(DTSTART|DTEND|SUMMARY).*/gm)
+      ?.slice(-6),
+  ).toEqual([
+    'DTSTART:20261020T060000Z',
+    'DTEND:20261020T150000Z',
     'SUMMARY:Opvang Noor',
-    'DTSTART:20261026T070000Z',
-    'DTEND:20261026T230000Z',
+    'DTSTART:20261027T070000Z',
+    'DTEND:20261027T160000Z',
     'SUMMARY:Opvang Noor',
   ]);
 });
@@ -34,7 +36,9 @@ test('a holiday is one event that includes its last day', () => {
 
 test('an event keeps its id when she moves it and exports again', () => {
   const idOn = (date: string, nowMs: number): string | undefined =>
-    octoberFile([eventOn(date, { id: 'ggd' })], [], nowMs).match(/^UID:.+/m)?.[0];
+    octoberFile([eventOn(date, { id: 'ggd', times: { start: '09:00', end: '10:00' } })], nowMs).match(
+      /^UID:.+/m,
+    )?.[0];
   expect(idOn('2026-10-02', 1000)).toMatch(/^UID:/);
   expect(idOn('2026-10-09', 2000)).toBe(idOn('2026-10-02', 1000));
 });

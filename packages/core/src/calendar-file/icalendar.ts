@@ -1,12 +1,10 @@
 import ICAL from 'ical.js';
 import { type AgendaItem, itemTitle, type Naming } from '../calendar';
 import { addDays, type Day, epochMsOf } from '../dates';
-import { type CalendarEvent, derivedId } from '../records';
+import { derivedId } from '../records';
 
 /** A property in jCal (RFC 7265): name, parameters, type and value. */
 type Property = [string, object, string, string];
-
-type Period = Pick<CalendarEvent, 'date' | 'endDate'> & Pick<AgendaItem, 'times'>;
 
 function instant(name: string, epochMs: number): Property {
   return [name, {}, 'date-time', new Date(epochMs).toISOString().replace(/\.\d+Z$/, 'Z')];
@@ -17,11 +15,22 @@ const wholeDay = (name: string, day: Day): Property => [name, {}, 'date', day];
 /** The format has no way to write a control character. */
 const text = (name: string, value: string): Property => [name, {}, 'text', value.replace(/\p{Cc}+/gu, ' ')];
 
-/** Times go out in UTC, which every calendar reads right. An all-day event ends on the day after its last. */
-function periodProperties({ date, endDate, times }: Period): Property[] {
-  return times
-    ? [instant('dtstart', epochMsOf(date, times.start)), instant('dtend', epochMsOf(endDate, times.end))]
-    : [wholeDay('dtstart', date), wholeDay('dtend', addDays(endDate, 1))];
+/** An all-day event goes out once, for all its days. Anything with times goes out day by day. */
+function asOneEvent(item: AgendaItem): { key: string; period: Property[] } {
+  const { key, date, times } = item;
+  if (times) {
+    // In UTC, which every calendar reads right.
+    const period = [
+      instant('dtstart', epochMsOf(date, times.start)),
+      instant('dtend', epochMsOf(date, times.end)),
+    ];
+    return { key, period };
+  }
+  const whole = item.source === 'event' ? item.event : { id: key, date, endDate: date };
+  return {
+    key: whole.id,
+    period: [wholeDay('dtstart', whole.date), wholeDay('dtend', addDays(whole.endDate, 1))],
+  };
 }
 
 /**
@@ -32,12 +41,11 @@ export function toICalendar(items: readonly AgendaItem[], naming: Naming, nowMs:
   const events = new Map<string, Property[]>();
   for (const item of items) {
     if (item.source === 'public-holiday') continue;
-    const [key, period] =
-      item.source === 'event' ? [item.event.id, item.event] : [item.key, { ...item, endDate: item.date }];
+    const { key, period } = asOneEvent(item);
     events.set(key, [
       text('uid', derivedId('calendar-file', key)),
       instant('dtstamp', nowMs),
-      ...periodProperties(period),
+      ...period,
       text('summary', itemTitle(item, naming)),
     ]);
   }

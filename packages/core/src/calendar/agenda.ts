@@ -1,36 +1,37 @@
-import { type Day, type DayRange, daysIn, isWithin, type Time, yearOf } from '../dates';
+import { type Day, type DayRange, daysBetween, daysIn, isWithin, yearOf } from '../dates';
 import { type PublicHoliday, publicHolidays } from '../holidays';
+import type { TimeSpan } from '../hours';
+import { groupBy, sortedBy } from '../lists';
 import type { CalendarEvent } from '../records';
+import { type PlanBooks, type PlannedCare, plannedCare } from '../schedules';
 import { type TaxDeadline, taxDeadlines } from './tax-deadlines';
 
-export interface Times {
-  readonly start: Time;
-  readonly end: Time;
-}
-
-interface PlannedCare extends Times {
-  readonly childId: string;
-  readonly date: Day;
-}
-
 /** One line in a day's list. Only an event is a record of hers; the rest is worked out. */
-export type AgendaItem = { readonly key: string; readonly date: Day; readonly times?: Times | undefined } & (
+export type AgendaItem = {
+  readonly key: string;
+  readonly date: Day;
+  readonly times?: TimeSpan | undefined;
+  /** Set on what can be booked as hours. */
+  readonly care?: PlannedCare | undefined;
+} & (
   | { readonly source: 'event'; readonly event: CalendarEvent }
-  | { readonly source: 'schedule'; readonly childId: string }
+  | { readonly source: 'schedule'; readonly care: PlannedCare }
   | { readonly source: 'public-holiday'; readonly holiday: PublicHoliday }
   | { readonly source: 'tax-deadline'; readonly deadline: TaxDeadline }
 );
 
 const UPCOMING_COUNT = 3;
 
-/** The part of a timed event that falls on one of its days. */
-export function timesOn({ date, endDate, times }: CalendarEvent, day: Day): Times | undefined {
-  if (!times) return undefined;
-  return { start: day === date ? times.start : '00:00', end: day === endDate ? times.end : '24:00' };
-}
-
-function eventItem(event: CalendarEvent, date: Day): AgendaItem {
-  return { source: 'event', key: `${event.id} ${date}`, date, times: timesOn(event, date), event };
+function eventItem(event: CalendarEvent, date: Day, itsCare: readonly PlannedCare[] = []): AgendaItem {
+  const key = date === event.date ? event.id : `${event.id} day ${daysBetween(event.date, date)}`;
+  return {
+    source: 'event',
+    key,
+    date,
+    times: event.times,
+    event,
+    care: itsCare.find((care) => care.date === date),
+  };
 }
 
 function fixedItems(year: number): AgendaItem[] {
@@ -45,45 +46,26 @@ function fixedItems(year: number): AgendaItem[] {
 }
 
 /** By day; within a day, all-day items come first. The key makes the order the same on every device. */
-function inOrder(items: AgendaItem[]): AgendaItem[] {
-  const placeOf = ({ date, times, key }: AgendaItem): string => `${date} ${times?.start ?? '--:--'} ${key}`;
-  return items.sort((a, b) => (placeOf(a) < placeOf(b) ? -1 : 1));
+function inOrder(items: readonly AgendaItem[]): AgendaItem[] {
+  return sortedBy(items, ({ date, times, key }) => `${date} ${times?.start ?? '--:--'} ${key}`);
 }
 
-export function overlaps({ date, endDate }: CalendarEvent, { from, to }: DayRange): boolean {
-  return date <= to && endDate >= from;
-}
-
-function eventItems(events: readonly CalendarEvent[], range: DayRange): AgendaItem[] {
+/** Each day's items, for a range within the year of the books. A day without any is absent. */
+export function agendaByDay(books: PlanBooks, range: DayRange): ReadonlyMap<Day, readonly AgendaItem[]> {
   const days = daysIn(range);
-  return events
-    .filter((event) => overlaps(event, range))
-    .flatMap((event) =>
-      days.filter((day) => day >= event.date && day <= event.endDate).map((day) => eventItem(event, day)),
-    );
-}
+  const careByEvent = groupBy(plannedCare(books, range), ({ eventId }) => eventId);
 
-/** Each day's items, for a range of at most a year. A day without any is absent. */
-export function agendaByDay(
-  range: DayRange,
-  events: readonly CalendarEvent[],
-  plannedCare: readonly PlannedCare[],
-): ReadonlyMap<Day, readonly AgendaItem[]> {
-  const items = [
-    ...[...new Set([yearOf(range.from), yearOf(range.to)])].flatMap(fixedItems),
-    ...eventItems(events, range),
-    ...plannedCare.map(({ childId, date, start, end }): AgendaItem => {
-      return { source: 'schedule', key: `${childId} ${date} ${start}`, date, times: { start, end }, childId };
-    }),
-  ].filter(({ date }) => isWithin(date, range));
+  const events = books.calendarEvent.flatMap((event) =>
+    days
+      .filter((day) => day >= event.date && day <= event.endDate)
+      .map((day) => eventItem(event, day, careByEvent.get(event.id))),
+  );
+  const scheduled = (careByEvent.get(undefined) ?? []).map((care): AgendaItem => {
+    return { source: 'schedule', key: care.id, date: care.date, times: care, care };
+  });
+  const fixed = fixedItems(yearOf(range.from)).filter(({ date }) => isWithin(date, range));
 
-  const byDay = new Map<Day, AgendaItem[]>();
-  for (const item of inOrder(items)) {
-    const earlier = byDay.get(item.date);
-    if (earlier) earlier.push(item);
-    else byDay.set(item.date, [item]);
-  }
-  return byDay;
+  return groupBy(inOrder([...fixed, ...events, ...scheduled]), ({ date }) => date);
 }
 
 /** The next three items, one that is under way included. The weekly schedule would crowd out all else. */

@@ -4,7 +4,6 @@ import { typed } from '../fields';
 import { type CalendarEvent, EVENT_TYPES, type EventType } from '../records';
 
 export const MAX_EVENT_DAYS = 366;
-export const MAX_CARE_DAYS = 7;
 
 export interface EventFormValues {
   readonly type: EventType;
@@ -47,9 +46,8 @@ function problemsOf({ type, title, childId, date, endDate, times }: EventFields)
   if (type === 'care' && !childId) problems.push(['childId', 'required']);
   if (!mayHaveChild(type) && title === '') problems.push(['title', 'required']);
   if (days < 1) problems.push(['endDate', 'end-before-start']);
-  else if (type === 'care' && days > MAX_CARE_DAYS) problems.push(['endDate', 'care-too-long']);
   else if (days > MAX_EVENT_DAYS) problems.push(['endDate', 'event-too-long']);
-  if (days === 1 && times && times.end <= times.start) problems.push(['end', 'end-before-start']);
+  if (times && times.end <= times.start) problems.push(['end', 'end-before-start']);
   return problems;
 }
 

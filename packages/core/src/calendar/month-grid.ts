@@ -1,16 +1,14 @@
-import { type Day, type DayRange, daysIn, type Month, monthRange, weekRange } from '../dates';
+import { type Day, daysIn, type Month, monthOf, monthRange, weekRange } from '../dates';
 
 const DAYS_PER_WEEK = 7;
 
-/** From the Monday of the month's first week to the Sunday of its last. */
-export function gridRange(month: Month): DayRange {
+/** Weeks from Monday to Sunday, in which the days of other months are gaps. */
+export function gridWeeks(month: Month): (Day | undefined)[][] {
   const { from, to } = monthRange(month);
-  return { from: weekRange(from).from, to: weekRange(to).to };
-}
-
-export function gridWeeks(month: Month): Day[][] {
-  const days = daysIn(gridRange(month));
-  return Array.from({ length: days.length / DAYS_PER_WEEK }, (_, week) =>
-    days.slice(week * DAYS_PER_WEEK, (week + 1) * DAYS_PER_WEEK),
+  const cells = daysIn({ from: weekRange(from).from, to: weekRange(to).to }).map((day) =>
+    monthOf(day) === month ? day : undefined,
+  );
+  return Array.from({ length: cells.length / DAYS_PER_WEEK }, (_, week) =>
+    cells.slice(week * DAYS_PER_WEEK, (week + 1) * DAYS_PER_WEEK),
   );
 }

@@ -43,7 +43,7 @@ export function itemTitle(item: AgendaItem, naming: Naming): string {
     case 'event':
       return eventTitle(item.event, naming);
     case 'schedule':
-      return eventTitle({ type: 'care', title: '', childId: item.childId }, naming);
+      return eventTitle({ type: 'care', title: '', childId: item.care.childId }, naming);
     case 'public-holiday':
       return publicHolidayNames[naming.language][item.holiday.code];
     case 'tax-deadline':

@@ -11,7 +11,7 @@ export const calendarEvent = defineKind('calendarEvent', {
   title: stored.line,
   date: stored.day,
   endDate: stored.day,
-  /** `start` is on the first day and `end` on the last. Absent on an all-day event. */
+  /** They hold on each of its days. Absent on an all-day event. */
   times: z.object({ start: stored.time, end: stored.time }).optional(),
   /** On a holiday: whose it is. Without a child it is her own. */
   childId: stored.id.optional(),
