@@ -1,1 +1,5 @@
+export * from './checklist';
+export * from './close-year';
+export type { Duplicate } from './duplicates';
 export * from './lock';
+export { annualStatementForm, type Lead, type StatementCheck, type StatementChecks } from './statements';

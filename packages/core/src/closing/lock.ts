@@ -21,7 +21,9 @@ function seenIn(record: AnyRecord | undefined, year: number): object | undefined
       return yearOf(record.date) === year ? record : undefined;
     case 'income':
       // December's money usually comes in after the year is over, and it counts either way.
-      return yearOf(record.date) === year ? { ...record, expected: undefined } : undefined;
+      return yearOf(record.date) === year
+        ? { ...record, expected: undefined, bankRow: undefined }
+        : undefined;
     case 'trip':
     case 'hourEntry':
     case 'otherWork':

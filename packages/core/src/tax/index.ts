@@ -1,5 +1,6 @@
 export * from './calculate-tax';
 export * from './deductions';
+export * from './forms';
 export * from './inspect-tax';
 export * from './projection';
 export * from './reserve';

@@ -1,4 +1,4 @@
-import { scale } from '../amounts';
+import { scale, sumBy } from '../amounts';
 import { type Day, type Month, monthNumberOf, monthOf, monthRange, yearOf } from '../dates';
 import { sortedBy } from '../lists';
 import type { ReserveEntry } from '../records';
@@ -80,7 +80,7 @@ interface CourseInput {
 /** Needed against covered at the end of each month. The present month shows where she stands today. */
 export function reserveCourse({ months, reserve, today }: CourseInput): ReserveMonth[] {
   const begunCount = months.filter(({ month }) => month <= monthOf(today)).length;
-  const earnedCents = months.reduce((total, month) => total + month.profitCents, 0);
+  const earnedCents = sumBy(months, ({ profitCents }) => profitCents);
   let runningCents = 0;
   return months.map(({ month, profitCents }, index) => {
     runningCents += profitCents;

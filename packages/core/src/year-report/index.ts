@@ -1,4 +1,5 @@
 export { type Reserve, type ReserveMonth, reserveCourse } from './forecast';
 export type { ExpenseLine, IncomeLine } from './lines';
 export type { CategoryRow, ChildRow, MonthRow } from './tables';
+export * from './take-home';
 export * from './year-report';

@@ -9,6 +9,7 @@ import {
   type Projection,
   projectProfit,
   situationFor,
+  statedSituation,
   switchedOffCodes,
   type TableStanding,
   type TaxBasis,
@@ -53,8 +54,12 @@ export interface YearReport extends Lines, TaxBasis {
   readonly year: number;
   readonly today: Day;
   readonly situation: Situation;
+  /** False while neither this year nor an earlier one has her answers, so that safe ones are used. */
+  readonly isSituationStated: boolean;
   readonly tableStanding: TableStanding;
   readonly isClosed: boolean;
+  /** 12 for a year that is past or closed. */
+  readonly elapsedMonths: number;
   /** No income, expense, trip, hours or asset. */
   readonly isEmpty: boolean;
   readonly totals: Totals;
@@ -82,15 +87,18 @@ function totalsOf(figures: Figures, { assets }: Lines, allowance: DeductionLine 
   return { ...figures, depreciationCents, disposalResultCents, investmentAllowanceCents, profitCents };
 }
 
-type Booked = Pick<YearReport, 'totals' | 'months'>;
+type Booked = Pick<YearReport, 'totals' | 'months' | 'elapsedMonths'>;
 type Forecast = Pick<YearReport, 'tax' | 'projection' | 'projectedTax' | 'reserve'>;
 
-function forecastOf(input: ReportInput, { totals, months }: Booked, basis: TaxBasis): Forecast {
-  const { books, year, today, lastYearProfitCents } = input;
+function forecastOf(
+  input: ReportInput,
+  { totals, months, elapsedMonths }: Booked,
+  basis: TaxBasis,
+): Forecast {
+  const { books, year, lastYearProfitCents } = input;
   const profitSoFarCents = totals.profitCents;
-  const elapsedCount = elapsedMonthCount(year, today);
   const projection = projectProfit({
-    completedMonths: completedMonths(months, elapsedCount),
+    completedMonths: completedMonths(months, elapsedMonths),
     profitSoFarCents,
     assetDeductionCents: sumBy(months, ({ profitCents }) => profitCents) - profitSoFarCents,
     expectedProfitCents: books.expectedProfit.find((each) => each.year === year)?.profitCents,
@@ -102,7 +110,7 @@ function forecastOf(input: ReportInput, { totals, months }: Booked, basis: TaxBa
     tax: calculateTax(profitSoFarCents, basis),
     projection,
     projectedTax: projected,
-    reserve: reserveOf({ entries, projected, profitSoFarCents, monthsToCome: 12 - elapsedCount }),
+    reserve: reserveOf({ entries, projected, profitSoFarCents, monthsToCome: 12 - elapsedMonths }),
   };
 }
 
@@ -113,7 +121,9 @@ export function yearReport(input: ReportInput): YearReport {
   const lines = linesOf(books, year, table);
   const entries = countedEntries(books).filter(({ date }) => isWithin(date, range));
   const allowance = investmentAllowance(lines.assets, basis);
+  const isClosed = books.yearClosing.some((closing) => closing.year === year);
   const booked = {
+    elapsedMonths: isClosed ? 12 : elapsedMonthCount(year, today),
     totals: totalsOf(figuresOf(lines, entries), lines, allowance),
     months: monthRows(year, lines, entries),
   };
@@ -122,8 +132,9 @@ export function yearReport(input: ReportInput): YearReport {
     year,
     today,
     ...basis,
+    isSituationStated: statedSituation(books, year) !== undefined,
     tableStanding: tableStanding(table, year),
-    isClosed: books.yearClosing.some((closing) => closing.year === year),
+    isClosed,
     isEmpty: [...Object.values(lines), entries].every((list) => list.length === 0),
     ...lines,
     ...booked,
@@ -140,7 +151,7 @@ export function yearReport(input: ReportInput): YearReport {
 }
 
 /** True when the forecast has nothing better to go on, so that last year is loaded only then. */
-export function wantsLastYear({ projection, months, year, today }: YearReport): boolean {
+export function wantsLastYear({ projection, months, elapsedMonths }: YearReport): boolean {
   if (projection.source.type !== 'booked') return false;
-  return !completedMonths(months, elapsedMonthCount(year, today)).some(({ hasEarnings }) => hasEarnings);
+  return !completedMonths(months, elapsedMonths).some(({ hasEarnings }) => hasEarnings);
 }

@@ -27,6 +27,8 @@ export const deductionChoice = defineKind('deductionChoice', {
 });
 export type DeductionChoice = z.infer<typeof deductionChoice>;
 
+export const expectedProfitId = (year: number): string => `expected-profit-${year}`;
+
 /** Her own figure for the full year, which overrules the projection. */
 export const expectedProfit = defineKind('expectedProfit', {
   year: stored.year,
@@ -34,11 +36,13 @@ export const expectedProfit = defineKind('expectedProfit', {
 });
 export type ExpectedProfit = z.infer<typeof expectedProfit>;
 
+export const RESERVE_ENTRY_TYPES = ['set-aside', 'taken-out', 'prepaid-income-tax', 'prepaid-zvw'] as const;
+
 /** Counts for the tax `year`, which need not be the year in which she moved the money. */
 export const reserveEntry = defineKind('reserveEntry', {
   year: stored.year,
   movedOn: stored.day,
-  type: z.enum(['set-aside', 'taken-out', 'prepaid-income-tax', 'prepaid-zvw']),
+  type: z.enum(RESERVE_ENTRY_TYPES),
   amountCents: stored.positiveCents,
   note: stored.line.optional(),
 });
@@ -49,6 +53,8 @@ export const annualStatement = defineKind('annualStatement', {
   year: stored.year,
   bureau: stored.requiredLine,
   amountCents: stored.cents,
+  /** January to December, where the statement lists them. */
+  monthsCents: z.array(stored.cents).length(12).optional(),
 });
 export type AnnualStatement = z.infer<typeof annualStatement>;
 

@@ -1,0 +1,169 @@
+import * as z from 'zod';
+import { sumBy } from '../amounts';
+import { CARE_CATEGORY_ID } from '../categories';
+import { type Month, monthOf } from '../dates';
+import { stored, typed } from '../fields';
+import type { UnbookedMonth } from '../hours';
+import { groupBy, sortedBy } from '../lists';
+import { partiesResemble, partyKey } from '../money';
+import type { AnnualStatement, Books, Income } from '../records';
+import type { YearReport } from '../year-report';
+
+/** Statements often give whole euros. */
+const TOLERANCE_CENTS = 99;
+
+const agree = (cents: number, otherCents: number): boolean => Math.abs(cents - otherCents) <= TOLERANCE_CENTS;
+
+export const annualStatementForm = z
+  .object({
+    bureau: typed.text(stored.requiredLine),
+    amountCents: typed.cents(stored.cents),
+    months: z.array(typed.optional(typed.cents(stored.cents))).length(12),
+  })
+  .transform(({ months, ...statement }) => ({
+    ...statement,
+    monthsCents: months.some((cents) => cents !== undefined) ? months.map((cents) => cents ?? 0) : undefined,
+  }))
+  .refine(({ amountCents, monthsCents }) => !monthsCents || agree(sumBy(monthsCents, Number), amountCents), {
+    path: ['amountCents'],
+    error: 'months-do-not-add-up',
+  });
+
+export interface StatementMonth {
+  readonly month: Month;
+  readonly bookedCents: number;
+  /** Absent unless she entered the statement's months. */
+  readonly statedCents: number | undefined;
+  readonly differs: boolean;
+}
+
+/** Something that may account for a difference, with the amount that it would account for. */
+export interface Lead {
+  readonly type: 'unbooked-hours' | 'no-payer' | 'not-received' | 'one-booking';
+  readonly cents: number;
+  readonly incomes: readonly Income[];
+}
+
+export interface StatementCheck {
+  readonly statement: AnnualStatement;
+  readonly bookedCents: number;
+  /** Positive when the bureau states more than her books hold. */
+  readonly differenceCents: number;
+  readonly agrees: boolean;
+  readonly months: readonly StatementMonth[];
+  readonly leads: readonly Lead[];
+}
+
+export interface StatementChecks {
+  readonly checks: readonly StatementCheck[];
+  /** Her children's bureaus that paid her this year and have no statement yet. */
+  readonly missingBureaus: readonly string[];
+}
+
+/** The same spelling wins over a shared word, so each name belongs to one of the candidates at most. */
+function closestName(name: string | undefined, candidates: readonly string[]): string | undefined {
+  const key = partyKey(name);
+  return (
+    candidates.find((candidate) => key !== '' && partyKey(candidate) === key) ??
+    candidates.find((candidate) => partiesResemble(partyKey(candidate), key))
+  );
+}
+
+const totalOf = (incomes: readonly Income[]): number => sumBy(incomes, ({ amountCents }) => amountCents);
+
+interface Evidence {
+  readonly incomes: readonly Income[];
+  readonly withoutPayer: readonly Income[];
+  readonly unbookedCents: number;
+}
+
+function leadsFor(differenceCents: number, { incomes, withoutPayer, unbookedCents }: Evidence): Lead[] {
+  const lead = (type: Lead['type'], found: readonly Income[]): Lead => ({
+    type,
+    cents: totalOf(found),
+    incomes: found,
+  });
+  const leads: Lead[] =
+    differenceCents > 0
+      ? [{ type: 'unbooked-hours', cents: unbookedCents, incomes: [] }, lead('no-payer', withoutPayer)]
+      : [
+          lead(
+            'one-booking',
+            incomes.filter(({ amountCents }) => agree(amountCents, -differenceCents)).slice(-1),
+          ),
+          lead(
+            'not-received',
+            incomes.filter(({ expected }) => expected),
+          ),
+        ];
+  return leads.filter(({ cents }) => cents > 0);
+}
+
+function checkStatement(statement: AnnualStatement, report: YearReport, evidence: Evidence): StatementCheck {
+  const bookedCents = totalOf(evidence.incomes);
+  const differenceCents = statement.amountCents - bookedCents;
+  const agrees = agree(statement.amountCents, bookedCents);
+  const byMonth = groupBy(evidence.incomes, ({ date }) => monthOf(date));
+  const months = report.months.map(({ month }, index) => {
+    const monthCents = totalOf(byMonth.get(month) ?? []);
+    const statedCents = statement.monthsCents?.[index];
+    return {
+      month,
+      bookedCents: monthCents,
+      statedCents,
+      differs: !agree(monthCents, statedCents ?? monthCents),
+    };
+  });
+  return {
+    statement,
+    bookedCents,
+    differenceCents,
+    agrees,
+    months,
+    leads: agrees ? [] : leadsFor(differenceCents, evidence),
+  };
+}
+
+/** Compares each bureau's jaaropgave with the income that she booked from it. */
+export function checkStatements(
+  books: Books,
+  report: YearReport,
+  unbooked: readonly UnbookedMonth[],
+): StatementChecks {
+  const statements = sortedBy(
+    books.annualStatement.filter(({ year }) => year === report.year),
+    ({ bureau, id }) => `${bureau.toLowerCase()} ${id}`,
+  );
+  const stated = statements.map(({ bureau }) => bureau);
+  const childBureaus = [...new Set(books.child.flatMap(({ bureau }) => bureau ?? []))].sort();
+  const bureauOfChild = new Map(books.child.map(({ id, bureau }) => [id, bureau]));
+  const byPayer = groupBy(
+    report.incomes.map(({ income }) => income),
+    (income) => income.counterparty || bureauOfChild.get(income.fromHours?.childId ?? ''),
+  );
+  const payers = [...byPayer].map(([name, incomes]) => ({
+    name,
+    incomes,
+    bureau: closestName(name, stated),
+  }));
+  const withoutPayer = (byPayer.get(undefined) ?? []).filter(
+    ({ categoryId }) => categoryId === CARE_CATEGORY_ID,
+  );
+
+  return {
+    checks: statements.map((statement) =>
+      checkStatement(statement, report, {
+        incomes: payers.flatMap(({ bureau, incomes }) => (bureau === statement.bureau ? incomes : [])),
+        withoutPayer,
+        unbookedCents: sumBy(unbooked, ({ child, amountCents }) =>
+          closestName(child.bureau, stated) === statement.bureau ? amountCents : 0,
+        ),
+      }),
+    ),
+    missingBureaus: [
+      ...new Set(
+        payers.flatMap(({ name, bureau }) => (bureau ? [] : (closestName(name, childBureaus) ?? []))),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,2 @@
+export * from './filing-sheet';
+export * from './text';

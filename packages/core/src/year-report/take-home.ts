@@ -1,0 +1,22 @@
+import { scale } from '../amounts';
+import { calculateTax } from '../tax';
+import type { YearReport } from './year-report';
+
+const HUNDRED_EUROS = 10_000;
+
+/** What is left of €100 more profit, at the profit that she is heading for. */
+export function keptOfNextHundredCents(report: YearReport): number {
+  const { profitCents, extraCents } = report.projectedTax;
+  return HUNDRED_EUROS - (calculateTax(profitCents + HUNDRED_EUROS, report).extraCents - extraCents);
+}
+
+/** What she has earned after costs and tax for each of her own clock hours, once there is something to keep. */
+export function keptPerHourCents(
+  { totals, projectedTax }: YearReport,
+  workedMinutes: number,
+): number | undefined {
+  if (workedMinutes === 0 || totals.profitCents <= 0) return undefined;
+  const taxCents = scale(Math.max(0, projectedTax.extraCents), totals.profitCents, projectedTax.profitCents);
+  // The investment allowance lowers the profit without costing her anything.
+  return scale(totals.profitCents + totals.investmentAllowanceCents - taxCents, 60, workedMinutes);
+}
