@@ -1,3 +1,4 @@
+export * from './log-report';
 export * from './other-work';
 export * from './progress';
 export * from './work-log';

@@ -28,7 +28,13 @@ export interface UnbookedMonth {
 
 type Billable = Omit<UnbookedMonth, 'amountCents'>;
 
-function linesOf({ child, month, entries, fixedHours }: Billable): { id: string; amountCents: number }[] {
+/** What an income lists for these hours: the fixed hours first, if any, and then each entry. */
+export function billedLines({
+  child,
+  month,
+  entries,
+  fixedHours,
+}: Billable): { id: string; amountCents: number }[] {
   // An entry from a device that had not yet seen the contract is still priced by the hour.
   const onlySurcharges = contractOn(child, `${month}-01`).fixedMonthlyMinutes !== undefined;
   const lines = entries.map(({ id, amountCents, surchargeCents = 0 }) => ({
@@ -50,7 +56,7 @@ export function unbookedMonths(books: CareBooks, year: number, today: Day): Unbo
       const entries = sortedBy(byChildMonth.get(`${month} ${child.id}`) ?? [], (it) => it.date + it.start);
       const due = month <= monthOf(today) ? fixedHoursOf(child, month) : undefined;
       const billable = { child, month, entries, fixedHours: due && !locks.has(due.id) ? due : undefined };
-      const amountCents = sumBy(linesOf(billable), (line) => line.amountCents);
+      const amountCents = sumBy(billedLines(billable), (line) => line.amountCents);
       return amountCents > 0 ? [{ ...billable, amountCents }] : [];
     }),
   );
@@ -59,7 +65,7 @@ export function unbookedMonths(books: CareBooks, year: number, today: Day): Unbo
 /** The same hours give the same record on every device, so two offline phones make one income. */
 export function incomeFromHours(unbooked: UnbookedMonth, language: Language): Income {
   const { child, month, amountCents } = unbooked;
-  const entries = linesOf(unbooked);
+  const entries = billedLines(unbooked);
   const counterparty = payerOf(child);
   const description = descriptionText[language](formatMonth(month, language), child.name);
   return {

@@ -1,5 +1,14 @@
-import { type AnyRecord, type Books, booksOf, type Child, type HourEntry } from '../../records';
+import {
+  type AnyRecord,
+  type Books,
+  booksOf,
+  type Child,
+  type Contract,
+  type HourEntry,
+  type Income,
+} from '../../records';
 import { type EntryDraft, makeEntries } from '../entries';
+import { incomeFromHours, unbookedMonths } from '../income-from-hours';
 
 export function aChild(fields: Partial<Child> = {}): Child {
   return {
@@ -29,4 +38,13 @@ export function anEntry(when: string, child: Child = aChild(), fields: Partial<E
 
 export function booksWith(...records: AnyRecord[]): Books {
   return booksOf(records);
+}
+
+export function aContract(terms: Partial<Contract> = {}): Contract {
+  return { from: '2026-01-01', paysSickDays: false, paysDaysOff: false, paysOwnHolidays: false, ...terms };
+}
+
+/** The incomes that she would make of 2026 once it is over. */
+export function bookAll(books: Books): Income[] {
+  return unbookedMonths(books, 2026, '2027-01-06').map((month) => incomeFromHours(month, 'nl'));
 }
