@@ -6,8 +6,8 @@ export const INVESTMENT_ALLOWANCE_CODE = 'KIA';
 
 function allowanceOn(assets: readonly AssetYear[], { investmentAllowance: rule }: TaxTable): number {
   if (!rule) return 0;
-  const investedCents = sumBy(assets, ({ boughtCents }) =>
-    boughtCents >= rule.minPerAssetCents ? boughtCents : 0,
+  const investedCents = sumBy(assets, ({ boughtCents, expense }) =>
+    boughtCents >= rule.minPerAssetCents && !expense.asset.isCarOrHome ? boughtCents : 0,
   );
   const band = rule.bands.filter(({ aboveCents }) => aboveCents < investedCents).at(-1);
   if (!band) return 0;

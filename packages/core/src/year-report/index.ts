@@ -1,5 +1,6 @@
 export { type Reserve, type ReserveMonth, reserveCourse } from './forecast';
 export type { ExpenseLine, IncomeLine } from './lines';
+export * from './steps';
 export type { CategoryRow, ChildRow, MonthRow } from './tables';
 export * from './take-home';
 export * from './year-report';
