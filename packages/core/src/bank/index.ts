@@ -1,0 +1,3 @@
+export * from './read-bank-file';
+export type { BankFile, BankTransaction, BankWarning } from './transaction';
+export * from './warning-text';

@@ -1,0 +1,3 @@
+export * from './csv';
+export * from './open-file';
+export * from './read-tables';

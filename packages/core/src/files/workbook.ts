@@ -1,0 +1,22 @@
+import { type Unzipped, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import { scale } from '../amounts';
+import { refuseFile, type Table } from '../tables';
+import { tableRows, unfoldSingleColumn } from './csv';
+
+function cellText(value: unknown): string {
+  if (value instanceof Date) return Number.isNaN(value.getTime()) ? '?' : value.toISOString().slice(0, 10);
+  if (typeof value !== 'number' || Number.isInteger(value)) return String(value ?? '');
+  // A formula's result has more decimals than the cents that the sheet shows.
+  return (scale(Math.round(value * 1e6), 1, 1e4) / 100).toFixed(2);
+}
+
+export async function readWorkbook(entries: Unzipped): Promise<Table[]> {
+  // The library inflates a large entry in a Worker, which Hermes lacks, so it gets them uncompressed.
+  const stored = zipSync(entries, { level: 0 }).buffer as ArrayBuffer;
+  const sheets = await readXlsxFile(stored).catch(() => refuseFile('file-unreadable'));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: tableRows(unfoldSingleColumn(data.map((cells) => cells.map(cellText)))),
+  }));
+}

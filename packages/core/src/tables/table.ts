@@ -1,0 +1,27 @@
+export interface TableRow {
+  /** As a spreadsheet numbers it. */
+  readonly number: number;
+  /** Trimmed. */
+  readonly cells: readonly string[];
+}
+
+/** A CSV file or one sheet of a workbook, without its empty rows. */
+export interface Table {
+  readonly name?: string | undefined;
+  readonly rows: readonly TableRow[];
+}
+
+/** Titles and export details above a table take no more rows than this. */
+export const MAX_PREAMBLE_ROWS = 30;
+
+export function cellAt({ cells }: TableRow, column: number | undefined): string {
+  return column === undefined ? '' : (cells[column] ?? '');
+}
+
+const TOTAL = /^(?:sub|eind|jaar|maand|grand )?tota(?:al|len|ls?)\b/i;
+
+/** A sum below a table or a month. The check on the date keeps a payment to Total, the filling station. */
+export function isTotalRow(row: TableRow, dateColumn: number | undefined): boolean {
+  const date = cellAt(row, dateColumn);
+  return TOTAL.test(date) || (!/\d/.test(date) && row.cells.some((cell) => TOTAL.test(cell)));
+}
