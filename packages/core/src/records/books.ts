@@ -1,4 +1,4 @@
-import { type Day, yearOf } from '../dates';
+import { type Day, type DayRange, yearOf } from '../dates';
 import { type AnyRecord, KINDS, type Kind, type RecordOf } from './record-kinds';
 
 /**
@@ -18,4 +18,16 @@ export function booksOf(records: Iterable<AnyRecord>): Books {
   const books = Object.fromEntries(KINDS.map((kind) => [kind, [] as AnyRecord[]]));
   for (const record of records) books[record.kind]?.push(record);
   return books as unknown as Books;
+}
+
+/** The dated records that touch the range, each once. */
+export function recordsWithin<Dated extends AnyRecord>(
+  records: readonly Dated[],
+  { from, to }: DayRange,
+): Dated[] {
+  const touches = (record: AnyRecord): boolean =>
+    'date' in record &&
+    record.date <= to &&
+    (record.kind === 'calendarEvent' ? record.endDate : record.date) >= from;
+  return [...new Map(records.filter(touches).map((record) => [record.id, record])).values()];
 }

@@ -1,5 +1,6 @@
 export * from './books';
 export * from './change';
+export * from './check-record';
 export * from './derived-id';
 export * from './kinds/calendar-event';
 export * from './kinds/care';

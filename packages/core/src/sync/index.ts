@@ -1,1 +1,5 @@
+export * from './local-edit';
 export * from './protocol';
+export * from './replica';
+export * from './reply';
+export { type Content, contentOf, type Rival, type Version } from './version';

@@ -1,0 +1,145 @@
+import type { Profile, WriteResult } from '@childminder/core/records';
+import { accept, type Result } from '@childminder/core/result';
+import type { Plan } from '@childminder/core/sync';
+import { Library } from './books/library';
+import { OpenRows } from './books/open-rows';
+import { Writer } from './books/writer';
+import type { Clock } from './clock';
+import type { Connection } from './connection';
+import type { DataExtension } from './queue/job';
+import { Queue } from './queue/queue';
+import { type Database, openDatabase } from './storage/database';
+import type { DeviceStorage } from './storage/device-storage.types';
+import type { Store } from './store';
+import { Replication } from './sync/replication';
+import { SyncSchedule } from './sync/sync-schedule';
+
+const WRITER_ID_LENGTH = 10;
+
+export interface AccountParts {
+  readonly userId: string;
+  readonly connection: Connection;
+  readonly storage: DeviceStorage;
+  readonly clock: Clock;
+  readonly extensions: readonly DataExtension[];
+  newId(): string;
+}
+
+/** One childminder's database on this device, with all that reads, writes and sends it. */
+export class Account {
+  readonly store: Store;
+  readonly replication: Replication;
+  readonly sync: SyncSchedule;
+  private readonly writer: Writer;
+
+  private constructor(
+    private readonly parts: AccountParts,
+    private readonly database: Database,
+    readonly library: Library,
+    readonly openRows: OpenRows,
+  ) {
+    const { userId, connection, clock, extensions } = parts;
+    const { records, device } = database;
+    // New at each start: a database put back from a phone's backup would reuse a lasting id's counts.
+    const writerId = parts.newId().slice(-WRITER_ID_LENGTH);
+    this.writer = new Writer(records, library, writerId);
+    this.replication = new Replication({ database, openRows, api: connection.api, clock });
+    this.sync = new SyncSchedule(this.replication, clock);
+
+    const jobTypes = extensions.flatMap(({ jobs = [] }) => jobs);
+    this.store = {
+      userId,
+      write: (change) => this.sendAfter(this.writer.write(change)),
+      books: (year) => library.books(year),
+      find: (id) => library.find(id),
+      recordsOfKind: (kind) => library.recordsOfKind(kind),
+      allRecords: () => library.allRecords(),
+      device,
+      queue: new Queue({
+        device,
+        clock,
+        jobTypes,
+        context: () => ({ ...connection, userId, store: this.store }),
+      }),
+    };
+    this.wakeQueueWhenServerReturns();
+  }
+
+  static async open(parts: AccountParts): Promise<Result<Account, 'data-too-new'>> {
+    const opened = await openDatabase(parts.storage, parts.userId);
+    if (!opened.ok) return opened;
+    const database = opened.value;
+    try {
+      const [library, openRows] = [
+        await Library.open(database.records),
+        await OpenRows.open(database.records),
+      ];
+      return accept(new Account(parts, database, library, openRows));
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  get connection(): Connection {
+    return this.parts.connection;
+  }
+
+  get profile(): Profile | undefined {
+    return this.library.standingBooks().profile[0];
+  }
+
+  /** Records, uploads and messages that exist only on this device. */
+  get unsentCount(): number {
+    return this.openRows.unsent.size + this.store.queue.size;
+  }
+
+  /** For what is no plain save or removal, such as choosing between two versions. */
+  carryOut(id: string, plan: Plan): Promise<WriteResult> {
+    return this.sendAfter(this.writer.carryOut([id], plan));
+  }
+
+  /** Tries to send everything now. */
+  async flush(): Promise<void> {
+    await Promise.all([this.sync.now(), this.store.queue.wake()]);
+  }
+
+  start(): void {
+    this.sync.start();
+    this.store.queue.start();
+  }
+
+  stop(): void {
+    this.sync.stop();
+    this.store.queue.stop();
+  }
+
+  close(): Promise<void> {
+    this.stop();
+    return this.database.close();
+  }
+
+  /** Takes everything of hers off the device. */
+  async remove(): Promise<void> {
+    this.stop();
+    // On a full disk this write fails, and the removal is what makes room.
+    await this.replication.forgetProgress().catch(() => {});
+    await this.database.remove();
+    for (const { clear } of this.parts.extensions) await clear?.(this.parts.userId);
+  }
+
+  private async sendAfter(writing: Promise<WriteResult>): Promise<WriteResult> {
+    const written = await writing;
+    if (!written.ok) return written;
+    this.sync.afterSave();
+    return accept({ undo: () => this.sendAfter(written.value.undo()) });
+  }
+
+  private wakeQueueWhenServerReturns(): void {
+    let hadFailed = false;
+    this.sync.changed.subscribe(() => {
+      if (hadFailed && !this.sync.failure) void this.store.queue.wake();
+      hadFailed = Boolean(this.sync.failure);
+    });
+  }
+}

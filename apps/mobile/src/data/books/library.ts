@@ -1,0 +1,124 @@
+import { yearOf, yearRange } from '@childminder/core/dates';
+import { type AnyRecord, type Books, isKnownKind, type Kind, type RecordOf } from '@childminder/core/records';
+import { Signal } from '../signal';
+import { DELETED, type RecordRow, STANDING } from '../storage/record-row';
+import type { Table } from '../storage/table';
+import { Shelf } from './shelf';
+
+/** No record is filed in this year, so its shelf holds the standing ones alone. */
+const NO_YEAR = 0;
+
+const LIVING = { $gte: STANDING };
+
+function knownRecords(rows: Iterable<RecordRow>): AnyRecord[] {
+  return [...rows]
+    .filter((row) => !row.deleted && isKnownKind(row.kind))
+    .map((row) => row.record as AnyRecord);
+}
+
+/** Reads records. A year is loaded when it is first asked for, and kept current from then on. */
+export class Library {
+  readonly changed = new Signal();
+  private readonly standing = new Shelf(NO_YEAR);
+  private readonly shelves = new Map<number, Shelf>();
+  private readonly loads = new Map<number, Promise<void>>();
+  private readonly searches = new Map<string, Promise<void>>();
+  /** Where the records that a screen asked for by id are filed. */
+  private readonly days = new Map<string, string>();
+
+  private constructor(private readonly table: Table<RecordRow>) {
+    table.subscribe((rows) => this.apply(rows));
+  }
+
+  static async open(table: Table<RecordRow>): Promise<Library> {
+    const library = new Library(table);
+    await table.load(
+      () => table.select(['day'], { day: { $eq: STANDING } }),
+      (rows) => library.standing.apply(rows),
+    );
+    return library;
+  }
+
+  standingBooks(): Books {
+    return this.standing.books;
+  }
+
+  loadedBooks(year: number): Books | undefined {
+    return this.shelves.get(year)?.books;
+  }
+
+  /** The same promise each time, as React needs in order to suspend on it. */
+  loadYear(year: number): Promise<unknown> {
+    const load = this.loads.get(year) ?? this.readYear(year);
+    this.loads.set(year, load);
+    return load;
+  }
+
+  async books(year: number): Promise<Books> {
+    await this.loadYear(year).catch((error: unknown) => {
+      this.loads.delete(year);
+      throw error;
+    });
+    return this.loadedBooks(year) as Books;
+  }
+
+  /** The record, undefined if there is none, or a promise to wait for before asking again. */
+  lookUp(kind: Kind, id: string): AnyRecord | undefined | Promise<unknown> {
+    for (const shelf of [this.standing, ...this.shelves.values()]) {
+      const record = shelf.find(kind, id);
+      if (!record) continue;
+      // From now on its moves are followed, so that deleting it does not make its screen wait.
+      this.days.set(id, STANDING);
+      return record;
+    }
+    const day = this.days.get(id);
+    if (day === undefined) return this.search(id);
+    const isFiled = day !== DELETED && day !== STANDING;
+    return isFiled && !this.shelves.has(yearOf(day)) ? this.loadYear(yearOf(day)) : undefined;
+  }
+
+  async find(id: string): Promise<AnyRecord | undefined> {
+    return knownRecords((await this.table.find([id])).values())[0];
+  }
+
+  async allRecords(): Promise<AnyRecord[]> {
+    return knownRecords(await this.table.select(['day'], { day: LIVING }));
+  }
+
+  async recordsOfKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]> {
+    const rows = await this.table.select(['kind', 'day'], { kind: { $eq: kind }, day: LIVING });
+    return knownRecords(rows) as RecordOf<K>[];
+  }
+
+  private async readYear(year: number): Promise<void> {
+    const { from, to } = yearRange(year);
+    const shelf = new Shelf(year);
+    const read = async (): Promise<RecordRow[]> => [
+      ...(await this.table.select(['day'], { day: { $eq: STANDING } })),
+      ...(await this.table.select(['day'], { day: { $gte: from, $lte: to } })),
+    ];
+    await this.table.load(read, (rows) => {
+      shelf.apply(rows);
+      this.shelves.set(year, shelf);
+    });
+    this.changed.emit();
+  }
+
+  private search(id: string): Promise<void> {
+    const search =
+      this.searches.get(id) ??
+      this.table.load(
+        async () => [...(await this.table.find([id])).values()],
+        (rows) => this.days.set(id, rows.filter((row) => row.id === id).pop()?.day ?? DELETED),
+      );
+    this.searches.set(id, search);
+    return search;
+  }
+
+  private apply(rows: readonly RecordRow[]): void {
+    this.standing.apply(rows);
+    for (const shelf of this.shelves.values()) shelf.apply(rows);
+    for (const { id, day } of rows) if (this.days.has(id)) this.days.set(id, day);
+    this.changed.emit();
+  }
+}

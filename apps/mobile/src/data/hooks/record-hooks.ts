@@ -1,0 +1,103 @@
+import { type DayRange, yearOf } from '@childminder/core/dates';
+import {
+  type Books,
+  type Change,
+  type Kind,
+  type Profile,
+  type RecordOf,
+  recordsWithin,
+  type WriteResult,
+} from '@childminder/core/records';
+import { use, useMemo, useRef, useSyncExternalStore } from 'react';
+import type { Library } from '../books/library';
+import { useAccount } from './session-provider';
+
+/** Redraws only when what `select` gives is another object or value than before. */
+function useLibrary<Value>(select: (library: Library) => Value): Value {
+  const { library } = useAccount();
+  return useSyncExternalStore(library.changed.subscribe, () => select(library));
+}
+
+/** Suspends while the year loads. */
+function useFromBooks<Value>(year: number, select: (books: Books) => Value): Value {
+  const { library } = useAccount();
+  while (!library.loadedBooks(year)) use(library.loadYear(year));
+  return useLibrary(() => select(library.loadedBooks(year) as Books));
+}
+
+function requireProfile(library: Library): Profile {
+  const [profile] = library.standingBooks().profile;
+  if (!profile) throw new Error('There is no profile before Setup is done.');
+  return profile;
+}
+
+export function useOptionalProfile(): Profile | undefined {
+  return useLibrary((library) => library.standingBooks().profile[0]);
+}
+
+export function useProfile(): Profile {
+  return useLibrary(requireProfile);
+}
+
+/** The year in view. */
+export function useYear(): number {
+  return useLibrary((library) => requireProfile(library).taxYear);
+}
+
+export function useBooks(year: number): Books {
+  return useFromBooks(year, (books) => books);
+}
+
+/** Without a range: those in the books of the year in view. A range may touch two years at most. */
+export function useRecords<K extends Kind>(kind: K, range?: DayRange): Books[K] {
+  const yearInView = useYear();
+  const { from, to } = range ?? {};
+  const [firstYear, lastYear] = [from ? yearOf(from) : yearInView, to ? yearOf(to) : yearInView];
+  if (lastYear > firstYear + 1) throw new RangeError('Use recordsOfKind for more than two years.');
+  const first = useFromBooks(firstYear, (books) => books[kind]);
+  const last = useFromBooks(lastYear, (books) => books[kind]);
+
+  return useMemo(() => {
+    if (!from || !to) return first;
+    const candidates = first === last ? first : [...first, ...last];
+    return recordsWithin(candidates, { from, to }) as unknown as Books[K];
+  }, [first, last, from, to]);
+}
+
+/** From whichever year it is filed in. */
+export function useRecord<K extends Kind>(kind: K, id: string | undefined): RecordOf<K> | undefined {
+  const { library } = useAccount();
+  const lookUp = (): ReturnType<Library['lookUp']> =>
+    id === undefined ? undefined : library.lookUp(kind, id);
+  let found = useSyncExternalStore(library.changed.subscribe, lookUp);
+  while (found instanceof Promise) {
+    use(found);
+    found = lookUp();
+  }
+  return found as RecordOf<K> | undefined;
+}
+
+export interface Editing<K extends Kind> {
+  /** As it was when the form opened, or when she last saved it. */
+  readonly record: RecordOf<K> | undefined;
+  /** Saves what she changed, and keeps what another device changed meanwhile. */
+  write(change: Change): Promise<WriteResult>;
+}
+
+export function useEditing<K extends Kind>(kind: K, id: string | undefined): Editing<K> {
+  const { store } = useAccount();
+  const live = useRecord(kind, id);
+  const opened = useRef(live);
+  if (opened.current?.id !== id) opened.current = live;
+
+  return {
+    record: opened.current,
+    async write(change) {
+      const basedOn = [...(change.basedOn ?? []), ...(opened.current ? [opened.current] : [])];
+      const written = await store.write({ ...change, basedOn });
+      const saved = change.save?.find((record) => record.id === id);
+      if (written.ok && saved) opened.current = saved as RecordOf<K>;
+      return written;
+    },
+  };
+}

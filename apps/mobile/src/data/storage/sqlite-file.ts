@@ -1,0 +1,65 @@
+import type { SqliteConnection, SqliteDriver } from '@/platform/sqlite.types';
+import { takeTurns } from '../turns';
+
+/** One connection, shared by the collections of a database. */
+export interface SqliteFile {
+  /** Has the connection to itself, so that nothing reads from or writes into another's transaction. */
+  use<Value>(work: (connection: SqliteConnection) => Promise<Value>): Promise<Value>;
+  release(): Promise<void>;
+}
+
+// FULL, because a saved record must outlive a battery that runs out.
+const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
+
+export async function inTransaction<Value>(
+  connection: SqliteConnection,
+  work: () => Promise<Value>,
+): Promise<Value> {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    const value = await work();
+    await connection.execAsync('COMMIT');
+    return value;
+  } catch (error) {
+    // On a full disk SQLite has rolled back by itself, and this second error would hide the first.
+    await connection.execAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+/** Gives a way to open files. A file closes with its last user, and is deleted if no table is left in it. */
+export function sqliteFiles(driver: SqliteDriver): (fileName: string) => SqliteFile {
+  const inTurn = takeTurns();
+  const connections = new Map<string, SqliteConnection>();
+  const userCounts = new Map<string, number>();
+
+  async function connect(fileName: string): Promise<SqliteConnection> {
+    const connection = await driver.openDatabaseAsync(fileName);
+    connections.set(fileName, connection);
+    await connection.execAsync(SETTINGS);
+    return connection;
+  }
+
+  async function closeIfUnused(fileName: string): Promise<void> {
+    const connection = connections.get(fileName);
+    if (!connection || userCounts.get(fileName)) return;
+    connections.delete(fileName);
+    const tables = await connection
+      .getAllAsync('SELECT 1 FROM sqlite_master LIMIT 1', [])
+      .finally(() => connection.closeAsync());
+    if (tables.length === 0) await driver.deleteDatabaseAsync(fileName);
+  }
+
+  return (fileName) => {
+    const countUsers = (step: number): unknown =>
+      userCounts.set(fileName, (userCounts.get(fileName) ?? 0) + step);
+    countUsers(1);
+    return {
+      use: (work) => inTurn(async () => work(connections.get(fileName) ?? (await connect(fileName)))),
+      release() {
+        countUsers(-1);
+        return inTurn(() => closeIfUnused(fileName));
+      },
+    };
+  };
+}

@@ -1,0 +1,46 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import BetterSqlite from 'better-sqlite3';
+import type { SqliteConnection, SqliteDriver } from '@/platform/sqlite.types';
+
+function connectionTo(database: BetterSqlite.Database, close: () => void): SqliteConnection {
+  return {
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: async (sql, params) => database.prepare(sql).run(params),
+    getAllAsync: async <Row>(sql: string, params: unknown[]) => database.prepare(sql).all(params) as Row[],
+    closeAsync: async () => close(),
+  };
+}
+
+/** Real SQLite in the place of expo-sqlite, with its files in `folder`. */
+export function sqliteOnDisk(folder: string): SqliteDriver {
+  return {
+    async openDatabaseAsync(fileName) {
+      const database = new BetterSqlite(join(folder, fileName));
+      return connectionTo(database, () => database.close());
+    },
+    deleteDatabaseAsync: async (fileName) => rmSync(join(folder, fileName)),
+  };
+}
+
+export interface SqliteInMemory extends SqliteDriver {
+  /** The files that the device holds. Clear it for a fresh device. */
+  readonly files: Map<string, BetterSqlite.Database>;
+}
+
+/** The same in memory. A file outlives its connection, as on a phone. */
+export function sqliteInMemory(): SqliteInMemory {
+  const files = new Map<string, BetterSqlite.Database>();
+  return {
+    files,
+    async openDatabaseAsync(fileName) {
+      const database = files.get(fileName) ?? new BetterSqlite(':memory:');
+      files.set(fileName, database);
+      return connectionTo(database, () => {});
+    },
+    async deleteDatabaseAsync(fileName) {
+      files.get(fileName)?.close();
+      files.delete(fileName);
+    },
+  };
+}

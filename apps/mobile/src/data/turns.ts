@@ -1,0 +1,11 @@
+/** Runs each piece of work after the one before it has ended, however that ended. */
+export type InTurn = <Value>(work: () => Promise<Value>) => Promise<Value>;
+
+export function takeTurns(): InTurn {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const result = last.then(work);
+    last = result.catch(() => {});
+    return result;
+  };
+}

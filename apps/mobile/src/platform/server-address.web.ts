@@ -1,0 +1,3 @@
+export function serverAddress(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,16 @@
+import type { SessionVault } from './session-vault.types';
+
+const KEY = 'session';
+
+export const sessionVault: SessionVault = {
+  read: async () => localStorage.getItem(KEY),
+  write: async (text) => localStorage.setItem(KEY, text),
+  clear: async () => localStorage.removeItem(KEY),
+  watch(onChange) {
+    const listener = ({ key }: StorageEvent): void => {
+      if (key === KEY) onChange();
+    };
+    window.addEventListener('storage', listener);
+    return () => window.removeEventListener('storage', listener);
+  },
+};

@@ -1,0 +1,106 @@
+import { dequal } from 'dequal';
+import { type AnyRecord, type Change, checkRecord } from '../records';
+import { accept, type Result } from '../result';
+import { differsIn, merge, withFields } from './merge';
+import type { WireRecord } from './protocol';
+import { type Content, contentOf, type Rival } from './version';
+
+/** What one action does to one record. */
+export interface Step {
+  readonly from: Content;
+  readonly to: Content;
+}
+
+/** Works an action out against the records as they are stored at the moment of writing. */
+export type Plan = (stored: ReadonlyMap<string, Content>) => Result<readonly Step[], 'record-invalid'>;
+
+export function livingRecord(content: Content | undefined): AnyRecord | undefined {
+  return content && !content.deleted ? (content.record as AnyRecord) : undefined;
+}
+
+export function idsIn({ save = [], remove = [] }: Change): string[] {
+  return [...new Set([...save.map(({ id }) => id), ...remove])];
+}
+
+function isSame(one: Content, other: Content): boolean {
+  return (
+    one.deleted === other.deleted && dequal(one.record, other.record) && dequal(one.rivals, other.rivals)
+  );
+}
+
+function stepsBetween(from: Content, to: Content): Step[] {
+  return isSame(from, to) ? [] : [{ from, to }];
+}
+
+/** A rival that says the same as the record leaves nothing to choose. */
+function saved(record: WireRecord, rivals: Content['rivals']): Content {
+  return contentOf(
+    record,
+    false,
+    rivals?.filter((rival) => differsIn(rival.fields, rival.record, record)),
+  );
+}
+
+/** Repeats a step on a record that may have moved on since. */
+function replay({ from, to }: Step, current: Content): Content {
+  return isSame(current, from) ? to : merge(from, to, current);
+}
+
+function planSave(record: AnyRecord, current?: Content, opened?: AnyRecord): ReturnType<Plan> {
+  const checked = checkRecord(record, opened ?? current?.record);
+  if (!checked.ok) return checked;
+  const to = saved(checked.value, current?.rivals);
+  if (!current) return accept([{ from: contentOf(checked.value, true), to }]);
+  if (!opened) return accept(stepsBetween(current, to));
+  return accept(
+    stepsBetween(current, replay({ from: contentOf(opened, false, current.rivals), to }, current)),
+  );
+}
+
+export function planChange({ save = [], remove = [], basedOn = [] }: Change): Plan {
+  const openedById = new Map(basedOn.map((record) => [record.id, record]));
+  const savedById = new Map(save.map((record) => [record.id, record]));
+  return (stored) => {
+    const steps: Step[] = [];
+    for (const [id, record] of savedById) {
+      const planned = planSave(record, stored.get(id), openedById.get(id));
+      if (!planned.ok) return planned;
+      steps.push(...planned.value);
+    }
+    for (const id of new Set(remove)) {
+      const from = stored.get(id);
+      if (from && !from.deleted && !savedById.has(id)) steps.push({ from, to: contentOf(from.record, true) });
+    }
+    return accept(steps);
+  };
+}
+
+/** Takes back these steps and nothing else that has happened to their records. */
+export function planUndo(steps: readonly Step[]): Plan {
+  return (stored) =>
+    accept(
+      steps.flatMap(({ from, to }) => {
+        const current = stored.get(to.record.id) ?? to;
+        return stepsBetween(current, replay({ from: to, to: from }, current));
+      }),
+    );
+}
+
+/** The record as it would be if she chose the rival. */
+export function recordWithRival({ record, deleted }: Content, rival: Rival): WireRecord {
+  return deleted ? rival.record : withFields(record, rival.fields, rival.record);
+}
+
+/** Settles a conflict, unless another device has already done so. */
+export function planChoice(rival: Rival, choice: 'standing' | 'rival'): Plan {
+  return (stored) => {
+    const from = stored.get(rival.record.id);
+    if (!from?.rivals?.some((open) => dequal(open, rival))) return accept([]);
+    const rest = from.rivals.filter((open) => !dequal(open, rival));
+    const to =
+      choice === 'rival'
+        ? saved(recordWithRival(from, rival), rest)
+        : contentOf(from.record, from.deleted, rest);
+    return accept([{ from, to }]);
+  };
+}
