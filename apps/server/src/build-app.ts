@@ -6,11 +6,13 @@ import { signInRoutes } from './auth/sign-in-routes';
 import { chatRoutes } from './chat/routes';
 import { healthRoutes } from './health/routes';
 import { guardAccess } from './http/access';
-import { answerError } from './http/answer-error';
+import { answerClientError, answerError } from './http/answer-error';
 import type { App } from './http/app';
+import { parseBoundedJson } from './http/bounded-json';
 import { loggerOptions } from './http/logging';
 import { describeRoutes, openApiRoute } from './http/openapi';
 import { addSecurityHeaders } from './http/security-headers';
+import { limitRequests } from './rate-limits/request-rate';
 import { receiptReadingRoutes } from './receipt-reading/routes';
 import type { Services } from './services';
 import { staticAppRoutes } from './static-apps/routes';
@@ -43,10 +45,13 @@ export async function buildApp(services: Services): Promise<App> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
+    clientErrorHandler: answerClientError,
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  parseBoundedJson(app);
 
   await addSecurityHeaders(app);
   await describeRoutes(app);
@@ -54,7 +59,10 @@ export async function buildApp(services: Services): Promise<App> {
     api.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });
+    const limits = await limitRequests(api, settings);
+    api.addHook('onRequest', limits.perClient);
     guardAccess(api, services);
+    api.addHook('onRequest', limits.perUser);
     // Each has a scope of its own, so that one feature's plugins and hooks do not reach another's routes.
     for (const addRoutes of FEATURES) await api.register(async (scope: App) => addRoutes(scope, services));
   });

@@ -1,8 +1,10 @@
 import { forgetExpiredCodes } from './auth/codes';
+import { forgetOldSessions } from './auth/sessions';
 import { buildApp } from './build-app';
 import { openDatabase } from './database/open-database';
 import { openFileStore } from './files';
 import type { App } from './http/app';
+import { closeGracefully } from './http/close-gracefully';
 import { openMailer } from './mail/open-mailer';
 import { forgetLapsedCounters } from './rate-limits/counters';
 import type { Services } from './services';
@@ -38,7 +40,7 @@ export async function startServer(
     }, TIDY_INTERVAL_MS);
     const stop = async (): Promise<void> => {
       clearInterval(tidying);
-      await app.close();
+      await closeGracefully(app);
       files.close();
       await db.destroy();
     };
@@ -52,4 +54,5 @@ export async function startServer(
 async function tidy({ db, nowMs }: Services): Promise<void> {
   await forgetExpiredCodes(db, nowMs());
   await forgetLapsedCounters(db, nowMs());
+  await forgetOldSessions(db, nowMs());
 }

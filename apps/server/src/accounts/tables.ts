@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Migration } from 'kysely';
 
 export const ROLES = ['childminder', 'agent'] as const;
@@ -6,6 +7,10 @@ export type Role = (typeof ROLES)[number];
 export interface AccountTables {
   /** One address may have both roles, as two users that share nothing. */
   users: { id: string; email: string; role: Role; created_at_ms: number };
+  /** Ids that are never handed out again. */
+  deleted_users: { id: string };
+  /** One row: the secret from which user ids are derived. */
+  user_id_key: { secret: string };
 }
 
 export const accountMigrations: Record<string, Migration> = {
@@ -19,6 +24,15 @@ export const accountMigrations: Record<string, Migration> = {
         .addColumn('created_at_ms', 'bigint', (column) => column.notNull())
         .addUniqueConstraint('users_email_role', ['email', 'role'])
         .execute();
+      await db.schema
+        .createTable('deleted_users')
+        .addColumn('id', 'text', (column) => column.primaryKey())
+        .execute();
+      await db.schema
+        .createTable('user_id_key')
+        .addColumn('secret', 'text', (column) => column.primaryKey())
+        .execute();
+      await db.insertInto('user_id_key').values({ secret: randomUUID() }).execute();
     },
   },
 };

@@ -7,6 +7,8 @@ const HOUR_MS = 3_600_000;
 const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * 24 * HOUR_MS, agent: 12 * HOUR_MS };
 /** Noting every request would turn each read into a write. */
 const LAST_SEEN_PRECISION_MS = HOUR_MS;
+/** How long a device that has gone quiet can still be told that its account was deleted. */
+const KEEP_ENDED_SESSION_MS = 730 * 24 * HOUR_MS;
 
 export interface Session {
   readonly id: string;
@@ -68,7 +70,9 @@ export async function resumeSession(
       .updateTable('sessions')
       .set({ last_seen_at_ms: nowMs })
       .where('token_hash', '=', tokenHash)
-      .execute();
+      .execute()
+      // On a full disk she must still be able to read. The next request tries again.
+      .catch(() => undefined);
   }
   return accept({ id: row.id, userId: row.user_id, role: row.role });
 }
@@ -113,4 +117,11 @@ export async function listDevices(db: Database, current: Session, nowMs: number)
     lastSeenAt: new Date(row.last_seen_at_ms).toISOString(),
     isCurrent: row.id === current.id,
   }));
+}
+
+export async function forgetOldSessions(db: Database, nowMs: number): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('last_seen_at_ms', '<', nowMs - KEEP_ENDED_SESSION_MS)
+    .execute();
 }

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addAgentCommand } from '../agents/command';
+import { addBackupCommands } from '../backup/command';
 import { addInspectBankCommand } from '../bank/command';
 import { addInspectReceiptCommand } from '../receipt-reading/command';
 import { addInspectTaxCommand } from '../tax-params/command';
@@ -18,6 +19,7 @@ program
   .action(async () => (await import('./serve')).serve());
 
 addAgentCommand(program);
+addBackupCommands(program);
 
 const inspect = program.command('inspect').description('run a file through the code that the app runs');
 addInspectTaxCommand(inspect);

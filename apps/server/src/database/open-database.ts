@@ -1,17 +1,19 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Dialect, Kysely } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Settings } from '../settings/settings';
 import type { Database, Tables } from './database';
 import { migrate } from './migrations';
 
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
-export const SQLITE_FILE = 'database.sqlite';
+export function sqlitePath(dataDir: string): string {
+  return join(dataDir, 'database.sqlite');
+}
 
 /** Opens the database and brings it up to date. Close it with `destroy()`. */
 export async function openDatabase(settings: DatabaseSettings): Promise<Database> {
-  const db = new Kysely<Tables>({ dialect: await chooseDialect(settings) });
+  const db = await connectDatabase(settings);
   try {
     await migrate(db);
     return db;
@@ -21,8 +23,13 @@ export async function openDatabase(settings: DatabaseSettings): Promise<Database
   }
 }
 
-async function chooseDialect({ databaseUrl, dataDir }: DatabaseSettings): Promise<Dialect> {
-  if (databaseUrl) return (await import('./postgres')).postgresDialect(databaseUrl);
+/** Opens the database as it is, at whatever version. */
+export async function connectDatabase({ databaseUrl, dataDir }: DatabaseSettings): Promise<Database> {
+  if (databaseUrl) {
+    const { postgresDialect } = await import('./postgres');
+    return new Kysely<Tables>({ dialect: postgresDialect(databaseUrl) });
+  }
+  const { sqliteDialect } = await import('./sqlite');
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  return (await import('./sqlite')).sqliteDialect(join(dataDir, SQLITE_FILE));
+  return new Kysely<Tables>({ dialect: sqliteDialect(sqlitePath(dataDir)) });
 }

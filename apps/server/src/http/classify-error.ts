@@ -27,7 +27,7 @@ function invalidField(field: string, reason: string): Problem {
   });
 }
 
-function unreadable(status: number, reason: string): Problem {
+export function unreadable(status: number, reason: string): Problem {
   return defineProblem(status, 'invalid-request', {
     nl: `Het verzoek is niet te lezen (${reason}).`,
     en: `The request cannot be read (${reason}).`,

@@ -29,10 +29,14 @@ async function singlePageApp(app: App, { root }: { root: string }): Promise<void
       setHeaders: setCacheHeader,
     });
   }
-  app.setNotFoundHandler((request, reply) => {
-    const isPage = ['GET', 'HEAD'].includes(request.method) && request.headers.accept?.includes('text/html');
-    const isFrontPage = request.method === 'GET' && request.url === app.prefix;
-    if (isBuilt && (isPage || isFrontPage)) return reply.sendFile('index.html');
-    throw new ProblemError(NOT_FOUND);
+  const sendPage = (reply: FastifyReply): FastifyReply => {
+    if (!isBuilt) throw new ProblemError(NOT_FOUND);
+    return reply.sendFile('index.html');
+  };
+  app.get('/', (_request, reply) => sendPage(reply));
+  app.setNotFoundHandler(({ method, headers }, reply) => {
+    const isPage = ['GET', 'HEAD'].includes(method) && headers.accept?.includes('text/html');
+    if (!isPage) throw new ProblemError(NOT_FOUND);
+    return sendPage(reply);
   });
 }

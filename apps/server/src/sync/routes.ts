@@ -1,11 +1,12 @@
-import { SYNC_PROTOCOL_VERSION, syncReply, syncRequest } from '@childminder/core/sync';
+import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION, syncReply, syncRequest } from '@childminder/core/sync';
+import compress from '@fastify/compress';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../http/app';
 import { defineProblem, ProblemError } from '../http/problem';
 import type { Services } from '../services';
 import { runSyncRound } from './sync-round';
 
-const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
+export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 
 const SERVER_OUTDATED = defineProblem(409, 'server-outdated', {
   nl: 'De app is nieuwer dan de server. Je gegevens blijven op je apparaat tot de server is bijgewerkt.',
@@ -18,20 +19,37 @@ const schema = {
   response: { 200: syncReply },
 };
 
-/** Before validation, since a later protocol may have another shape. */
-async function refuseLaterProtocol({ body }: FastifyRequest): Promise<void> {
-  const protocol = syncRequest.shape.protocol.safeParse(Object(body).protocol).data ?? 0;
-  if (protocol > SYNC_PROTOCOL_VERSION) throw new ProblemError(SERVER_OUTDATED, { field: 'protocol' });
+const PUSH_TOO_LONG = defineProblem(413, 'too-many-records', {
+  nl: `Stuur hoogstens ${MAX_PUSH_RECORDS} records tegelijk.`,
+  en: `Send at most ${MAX_PUSH_RECORDS} records at a time.`,
+});
+
+/** Before validation: a later protocol may have another shape, and zod checks a list's items before its length. */
+async function refuseEarly({ body }: FastifyRequest): Promise<void> {
+  const { protocol, push }: Record<string, unknown> = Object(body);
+  if (typeof protocol === 'number' && protocol > SYNC_PROTOCOL_VERSION) {
+    throw new ProblemError(SERVER_OUTDATED, { field: 'protocol' });
+  }
+  if (Array.isArray(push) && push.length > MAX_PUSH_RECORDS) {
+    throw new ProblemError(PUSH_TOO_LONG, { field: 'push' });
+  }
 }
 
-export function syncRoutes(app: App, { db }: Services): void {
+export async function syncRoutes(app: App, { db }: Services): Promise<void> {
+  // The fastest level already makes a first sync several times smaller.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   app.post(
     '/sync',
     {
       config: { access: 'childminder' },
       schema,
       bodyLimit: MAX_SYNC_BODY_BYTES,
-      preValidation: refuseLaterProtocol,
+      preValidation: refuseEarly,
     },
     async ({ session, body }, reply) => sendJsonText(reply, await runSyncRound(db, session.userId, body)),
   );

@@ -1,11 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { findOrCreateUser } from '../accounts/users';
 import type { Services } from '../services';
 import { type Environment, readSettings } from '../settings/settings';
 import { startServer } from '../start-server';
 import { newEmail, signIn, type TestUser } from './sign-in';
+import { makeTestPlace } from './test-place';
 
 export interface TestServer {
   readonly url: string;
@@ -23,10 +21,11 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-/** A real server in this process, on a free port and on data of its own. Rate limits are out of the way. */
+/** A real server in this process, on a free port. Unless `DATA_DIR` is given, it has a test place of its own. */
 export async function startTestServer(overrides: Environment = {}): Promise<TestServer> {
-  const dataDir = overrides.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'childminder-')));
-  const env = { DATA_DIR: dataDir, RATE_LIMIT_FACTOR: '100000', ...overrides, PORT: '0' };
+  const place = overrides.DATA_DIR ? undefined : await makeTestPlace();
+  const env: Environment = { ...place?.env, ...overrides, PORT: '0' };
+  const { dataDir } = readSettings(env);
   let clockOffsetMs = 0;
   const surroundings = { nowMs: () => Date.now() + clockOffsetMs, print: () => {} };
   let running = await startServer(readSettings(env), surroundings);
@@ -54,7 +53,7 @@ export async function startTestServer(overrides: Environment = {}): Promise<Test
     },
     async stop() {
       await running.stop();
-      if (!overrides.DATA_DIR) await rm(dataDir, { recursive: true, force: true });
+      await place?.remove();
     },
   };
 }
