@@ -8,15 +8,17 @@ export const MAX_PDF_PAGES = 100;
 export const MAX_ACCOUNT_FILE_BYTES = 5 * 1024 ** 3;
 
 /** Why a file cannot be a receipt. The app and the server use the same codes. */
-export const FILE_PROBLEMS = [
-  'file-too-large',
-  'file-type-unsupported',
-  'file-damaged',
-  'file-password-locked',
-  'image-too-many-pixels',
-  'pdf-too-many-pages',
-] as const;
-export type FileProblem = (typeof FILE_PROBLEMS)[number];
+export type FileProblem =
+  | 'file-too-large'
+  | 'file-type-unsupported'
+  | 'file-damaged'
+  | 'file-password-locked'
+  | 'file-too-complex'
+  | 'file-unreadable'
+  | 'heic-unsupported'
+  | 'image-too-many-pixels'
+  | 'pdf-too-many-pages'
+  | 'account-storage-full';
 
 export interface PixelSize {
   readonly width: number;

@@ -1,2 +1,4 @@
+export * from './file-problem-text';
 export * from './files';
 export * from './links';
+export * from './proposal';

@@ -1,7 +1,6 @@
-import type { Books, Expense, Income, Receipt } from '../records';
-
-/** What a receipt can belong to. */
-export type Booking = Expense | Income;
+import { groupBy } from '../lists';
+import type { Booking } from '../money';
+import type { Books, Receipt } from '../records';
 
 type Bookings = Pick<Books, 'expense' | 'income'>;
 
@@ -18,13 +17,7 @@ export function receiptLinks(books: Bookings & Pick<Books, 'receipt'>): ReceiptL
   for (const booking of [...books.expense, ...books.income]) bookings.set(booking.id, booking);
   const bookingOf = ({ linkedId }: Receipt): Booking | undefined => bookings.get(linkedId ?? '');
 
-  const byBooking = new Map<string | undefined, Receipt[]>();
-  for (const receipt of books.receipt) {
-    const bookingId = bookingOf(receipt)?.id;
-    const group = byBooking.get(bookingId) ?? [];
-    byBooking.set(bookingId, group);
-    group.push(receipt);
-  }
+  const byBooking = groupBy(books.receipt, (receipt) => bookingOf(receipt)?.id);
   return {
     bookingOf,
     receiptsOf: (bookingId) => byBooking.get(bookingId) ?? [],

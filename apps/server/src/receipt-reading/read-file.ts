@@ -1,0 +1,69 @@
+import type { Day } from '@childminder/core/dates';
+import { combineReadings, isSettled, readReceiptText } from '@childminder/core/receipt-text';
+import type { FileProblem, Proposal } from '@childminder/core/receipts';
+import { accept, type Result, refuse } from '@childminder/core/result';
+import { fileTypeFromBuffer } from 'file-type';
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { readingsOf } from './ocr';
+import { openHeic, openImage } from './open-image';
+import { hasInvisibleText, pagePicture, pageText, withPdf } from './pdf-pages';
+import type { Picture } from './picture';
+
+const PICTURE_PIXELS = 8_000_000;
+const MAX_TEXT_PAGES = 10;
+const MAX_SCANNED_PAGES = 2;
+/** After this it goes by the readings that it has, well before the sandbox would stop it. */
+const READING_TIME_MS = 20_000;
+
+const IMAGE_OPENERS: Partial<Record<string, typeof openImage>> = {
+  'image/jpeg': openImage,
+  'image/png': openImage,
+  'image/webp': openImage,
+  'image/heic': openHeic,
+  'image/heif': openHeic,
+};
+
+interface Job {
+  readonly today: Day;
+  readonly deadlineMs: number;
+}
+
+async function readPicture(picture: Picture, job: Job, earlier: readonly Proposal[] = []): Promise<Proposal> {
+  const readings = [...earlier];
+  for await (const text of readingsOf(picture)) {
+    readings.push(readReceiptText(text, job.today));
+    if (isSettled(readings) || Date.now() > job.deadlineMs) break;
+  }
+  return combineReadings(readings);
+}
+
+async function readPdf(pdf: PDFDocumentProxy, job: Job): Promise<Proposal> {
+  const pageNumbers = Array.from({ length: Math.min(pdf.numPages, MAX_TEXT_PAGES) }, (_, index) => index + 1);
+  const pages = await Promise.all(pageNumbers.map((pageNumber) => pdf.getPage(pageNumber)));
+  const texts = await Promise.all(pages.map(pageText));
+
+  let found = readReceiptText(texts.join('\n'), job.today);
+  const isScan = pages[0] && (await hasInvisibleText(pages[0]));
+  if (!isScan && found.totalCents !== null) return found;
+
+  found = combineReadings([]);
+  for (const [index, page] of pages.slice(0, MAX_SCANNED_PAGES).entries()) {
+    // The scanner's own text counts as one more reading.
+    const read = await readPicture(await pagePicture(page), job, [
+      readReceiptText(texts[index] ?? '', job.today),
+    ]);
+    found = { date: found.date ?? read.date, totalCents: read.totalCents, shop: found.shop ?? read.shop };
+    if (found.totalCents !== null || Date.now() > job.deadlineMs) break;
+  }
+  return found;
+}
+
+export async function readFile(bytes: Uint8Array, today: Day): Promise<Result<Proposal, FileProblem>> {
+  const job = { today, deadlineMs: Date.now() + READING_TIME_MS };
+  const mimeType = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? '';
+  if (mimeType === 'application/pdf') return withPdf(bytes, (pdf) => readPdf(pdf, job));
+
+  const picture = await IMAGE_OPENERS[mimeType]?.(bytes, PICTURE_PIXELS);
+  if (!picture) return refuse('file-type-unsupported');
+  return picture.ok ? accept(await readPicture(picture.value, job)) : picture;
+}
