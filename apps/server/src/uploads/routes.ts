@@ -82,7 +82,7 @@ export async function uploadRoutes(app: App, services: Services): Promise<void> 
     takeInventory(services, session.userId),
   );
 
-  app.get('/uploads/:receiptId', { config, schema: getSchema }, ({ session, params }, reply) =>
-    sendUpload(reply, services, { userId: session.userId, id: params.receiptId }),
-  );
+  app.get('/uploads/:receiptId', { config, schema: getSchema }, async ({ session, params }, reply) => {
+    await sendUpload(reply, services, { userId: session.userId, id: params.receiptId });
+  });
 }
