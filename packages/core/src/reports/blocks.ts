@@ -21,6 +21,11 @@ export interface Column {
   readonly align?: 'right';
 }
 
+/** For amounts and other numbers, which line up at the right. */
+export function figureColumn(title: string, widthPct: number): Column {
+  return { title, widthPct, align: 'right' };
+}
+
 type Cells = readonly string[];
 
 /** Plain cells, a total in bold, or the name of the group of rows below it. */

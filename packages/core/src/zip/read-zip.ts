@@ -32,7 +32,11 @@ function checksumOf(bytes: Uint8Array): number {
   return entry.crc >>> 0;
 }
 
-async function readEntry(file: LargeFile, header: DataView, maxBytes: number): Promise<Uint8Array | undefined> {
+async function readEntry(
+  file: LargeFile,
+  header: DataView,
+  maxBytes: number,
+): Promise<Uint8Array | undefined> {
   const packedBytes = header.getUint32(20, true);
   const sizeBytes = header.getUint32(24, true);
   const offset = header.getUint32(42, true);
@@ -53,7 +57,9 @@ async function readContents(file: LargeFile): Promise<Uint8Array | undefined> {
     if (tail.getUint32(end, true) !== END_SIGNATURE) continue;
     const length = tail.getUint32(end + 12, true);
     const offset = tail.getUint32(end + 16, true);
-    return length <= MAX_CONTENTS_BYTES && offset + length <= file.sizeBytes ? file.read(offset, length) : undefined;
+    return length <= MAX_CONTENTS_BYTES && offset + length <= file.sizeBytes
+      ? file.read(offset, length)
+      : undefined;
   }
   return undefined;
 }

@@ -1,0 +1,3 @@
+export * from './archive-format';
+export * from './readable-files';
+export * from './restore';

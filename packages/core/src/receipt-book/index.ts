@@ -1,0 +1,3 @@
+export * from './numbering';
+export * from './photo-budget';
+export * from './receipt-index';

@@ -1,0 +1,75 @@
+import { addDays, type Day, yearOf } from '../dates';
+import { incomeFromHours, unbookedMonths } from '../hours';
+import type { Language } from '../language';
+import { sortedBy } from '../lists';
+import { type Books, type Change, derivedId, type Invoice, type Profile } from '../records';
+import type { InvoiceDetails } from './invoice-form';
+import type { Statement } from './statement';
+
+const PAYMENT_TERM_DAYS = 14;
+
+/** `2027-001`. */
+export function invoiceNumber({ issuedOn, sequence }: Invoice): string {
+  return `${yearOf(issuedOn)}-${String(sequence).padStart(3, '0')}`;
+}
+
+/** Oldest first. */
+export function inOrderOfIssue(invoices: readonly Invoice[]): Invoice[] {
+  return sortedBy(
+    sortedBy(invoices, ({ id }) => id),
+    ({ issuedOn, sequence }) => yearOf(issuedOn) * 1e6 + sequence,
+  );
+}
+
+/** The month's invoices, oldest first. The last one stands, and replaces those before it. */
+export function invoicesFor({ child, month }: Statement, invoices: readonly Invoice[]): Invoice[] {
+  return inOrderOfIssue(
+    invoices.filter((invoice) => invoice.childId === child.id && invoice.month === month),
+  );
+}
+
+/** Two devices that are offline can both take the next number. The one to renumber is the same on each. */
+export function hasTakenNumber(invoice: Invoice, invoices: readonly Invoice[]): boolean {
+  return invoices.some((other) => other.id < invoice.id && invoiceNumber(other) === invoiceNumber(invoice));
+}
+
+function nextSequence(invoices: readonly Invoice[], today: Day): number {
+  const thisYear = invoices.filter(({ issuedOn }) => yearOf(issuedOn) === yearOf(today));
+  return thisYear.reduce((highest, { sequence }) => Math.max(highest, sequence), 0) + 1;
+}
+
+export interface InvoiceOrder {
+  readonly statement: Statement;
+  readonly details: InvoiceDetails;
+  readonly books: Books;
+  readonly profile: Profile;
+  readonly today: Day;
+  readonly language: Language;
+}
+
+/** Also books the hours as income, which locks them, and keeps her own details for the next time. */
+export function issueInvoice(order: InvoiceOrder): { invoice: Invoice; change: Change } {
+  const { statement, details, books, profile, today, language } = order;
+  const { child, month, lines } = statement;
+  const { name, address, iban, chamberOfCommerceNumber } = details;
+  const earlier = invoicesFor(statement, books.invoice);
+  const invoice: Invoice = {
+    id: derivedId('invoice', child.id, month, earlier.length),
+    kind: 'invoice',
+    issuedOn: today,
+    dueOn: addDays(today, PAYMENT_TERM_DAYS),
+    sequence: nextSequence(books.invoice, today),
+    childId: child.id,
+    childName: child.name,
+    month,
+    from: { name, address, iban, chamberOfCommerceNumber },
+    to: { name: details.parentName, address: details.parentAddress },
+    lines: [...lines],
+    replacesId: earlier.at(-1)?.id,
+  };
+  const incomes = unbookedMonths(books, yearOf(month), today)
+    .filter((unbooked) => unbooked.child.id === child.id && unbooked.month === month)
+    .map((unbooked) => incomeFromHours(unbooked, language));
+  const changedProfile = { ...profile, displayName: name, address, iban, chamberOfCommerceNumber };
+  return { invoice, change: { save: [invoice, ...incomes, changedProfile] } };
+}

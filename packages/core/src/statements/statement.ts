@@ -1,0 +1,85 @@
+import { sumBy } from '../amounts';
+import { type Month, monthOf } from '../dates';
+import { billedLines, countedEntries, type FixedHours, fixedHoursOf } from '../hours';
+import { groupBy, sortedBy } from '../lists';
+import type { BillLine, Books, Child, HourEntry } from '../records';
+
+/** One child's month, priced exactly as its income is. */
+export interface Statement {
+  readonly child: Child;
+  readonly month: Month;
+  /** By date and time, each with the amount that it adds to the bill. */
+  readonly entries: readonly HourEntry[];
+  readonly lines: readonly BillLine[];
+  readonly amountCents: number;
+}
+
+const hourlyCents = ({ amountCents, surchargeCents = 0 }: HourEntry): number => amountCents - surchargeCents;
+
+function linesByRate(type: BillLine['type'], entries: readonly HourEntry[]): BillLine[] {
+  const paid = entries.filter((entry) => hourlyCents(entry) > 0);
+  return Array.from(
+    groupBy(paid, ({ rateCents }) => rateCents),
+    ([rateCents, group]) => ({
+      type,
+      hours: { minutes: sumBy(group, ({ minutes }) => minutes), rateCents },
+      amountCents: sumBy(group, hourlyCents),
+    }),
+  );
+}
+
+function fixedLine({ minutes, rateCents, amountCents }: FixedHours): BillLine {
+  return { type: 'fixed-hours', hours: { minutes, rateCents }, amountCents };
+}
+
+export function totalCentsOf(lines: readonly BillLine[]): number {
+  return sumBy(lines, ({ amountCents }) => amountCents);
+}
+
+function statementOf(child: Child, month: Month, booked: readonly HourEntry[]): Statement {
+  const fixedHours = fixedHoursOf(child, month);
+  const billed = new Map(
+    billedLines({ child, month, entries: booked, fixedHours }).map((line) => [line.id, line]),
+  );
+  const entries = sortedBy(booked, ({ date, start }) => date + start).map((entry) => ({
+    ...entry,
+    ...billed.get(entry.id),
+  }));
+  const surchargeCents = sumBy(entries, (entry) => entry.surchargeCents ?? 0);
+  const lines: BillLine[] = [
+    ...(fixedHours ? [fixedLine(fixedHours)] : []),
+    ...linesByRate(
+      'care',
+      entries.filter(({ absence }) => !absence),
+    ),
+    ...linesByRate(
+      'paid-absence',
+      entries.filter(({ absence }) => absence),
+    ),
+    ...(surchargeCents > 0 ? [{ type: 'surcharge', amountCents: surchargeCents } as const] : []),
+  ];
+  return { child, month, entries, lines, amountCents: totalCentsOf(lines) };
+}
+
+/** For each child with hours or fixed hours in the month, by name. */
+export function statementsOf(books: Books, month: Month): Statement[] {
+  const inMonth = countedEntries(books).filter(({ date }) => monthOf(date) === month);
+  const byChild = groupBy(inMonth, ({ childId }) => childId);
+  return sortedBy(books.child, ({ name, id }) => `${name.toLowerCase()} ${id}`)
+    .map((child) => statementOf(child, month, byChild.get(child.id) ?? []))
+    .filter(({ entries, lines }) => entries.length + lines.length > 0);
+}
+
+export type PaymentState = 'not-booked' | 'expected' | 'received';
+
+export function paymentStateOf({ child, month, amountCents }: Statement, books: Books): PaymentState {
+  const incomes = books.income.filter(
+    ({ fromHours }) => fromHours?.childId === child.id && fromHours.month === month,
+  );
+  const bookedCents = sumBy(
+    incomes.flatMap(({ fromHours }) => fromHours?.entries ?? []),
+    (line) => line.amountCents,
+  );
+  if (bookedCents < amountCents) return 'not-booked';
+  return incomes.some(({ expected }) => expected) ? 'expected' : 'received';
+}

@@ -1,0 +1,3 @@
+export * from './export-jobs';
+export * from './overview-text';
+export * from './year-files';
