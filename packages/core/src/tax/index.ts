@@ -8,3 +8,4 @@ export * from './situation';
 export * from './table';
 export * from './table-for';
 export * from './tables';
+export * from './whole-euros';

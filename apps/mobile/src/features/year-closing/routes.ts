@@ -1,3 +1,12 @@
 import type { FeatureRoutes } from '@/ui';
+import { FilingSheetScreen } from './filing-sheet-screen';
 
-export const yearClosingRoutes: FeatureRoutes = {};
+declare module '@/ui/navigation' {
+  interface Routes {
+    FilingSheet: undefined;
+  }
+}
+
+export const yearClosingRoutes: FeatureRoutes = {
+  FilingSheet: { path: 'tax/filing-sheet', screen: () => FilingSheetScreen },
+};

@@ -1,0 +1,25 @@
+import { wantsLastYear, type YearReport } from '@childminder/core/year-report';
+import type { ReactNode } from 'react';
+import { Notice, useGo, useText } from '@/ui';
+import { taxText } from './text';
+
+/** What makes the estimate less sure than it could be, each with its remedy. */
+export function TaxNotices({ report }: { readonly report: YearReport }): ReactNode {
+  const t = useText(taxText).notices;
+  const go = useGo();
+  if (report.isClosed) return <Notice text={t.closed(report.year)} />;
+  return (
+    <>
+      {!report.isSituationStated && (
+        <Notice
+          tone="warning"
+          text={t.unstated(report.year)}
+          action={{ label: t.state, onPress: () => go.to('TaxSettings') }}
+        />
+      )}
+      {wantsLastYear(report) && report.totals.incomeCents > 0 && (
+        <Notice text={t.noForecast} action={{ label: t.forecast, onPress: () => go.to('ExpectedProfit') }} />
+      )}
+    </>
+  );
+}

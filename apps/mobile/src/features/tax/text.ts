@@ -1,0 +1,218 @@
+import { defineText } from '@childminder/core/language';
+
+export const taxText = defineText({
+  nl: {
+    title: 'Belasting',
+    answer: {
+      label: (year: number): string => `Nu opzijzetten voor ${year}`,
+      nothingBooked: 'Zodra je inkomsten boekt, zie je hier wat je opzijzet.',
+      nothingDue: 'Je hoeft nu niets opzij te zetten.',
+      covered: 'Je hebt genoeg opzijgezet.',
+      coveredThen: (monthly: string): string =>
+        `Je bent bij. Zet hierna ongeveer ${monthly} per maand opzij.`,
+      now: (amount: string): string => `Zet nu ${amount} opzij.`,
+      nowThen: (amount: string, monthly: string): string =>
+        `Zet nu ${amount} opzij; daarna ongeveer ${monthly} per maand.`,
+      estimate: (tax: string, profit: string): string => `Geschatte belasting: ${tax} over ${profit} winst.`,
+      yearEstimate: (tax: string, profit: string): string =>
+        `Geschatte belasting: ${tax} over ${profit} verwachte jaarwinst.`,
+      refund: (amount: string): string =>
+        `Door je verlies of aftrek krijg je naar schatting ${amount} belasting terug.`,
+    },
+    notices: {
+      unstated: (year: number): string =>
+        `Je situatie in ${year} is nog niet ingevuld. We rekenen daarom zonder aftrek en zonder ander inkomen.`,
+      state: 'Situatie invullen',
+      noForecast: 'Er is nog te weinig geboekt om het jaar te voorspellen, dus dit bedrag kan te laag zijn.',
+      forecast: 'Verwachte winst invullen',
+      closed: (year: number): string =>
+        `${year} is afgesloten. Je kunt nog wel bijhouden wat je opzijzet en betaalt.`,
+    },
+    reserve: {
+      title: 'Je reservering',
+      target: 'Nodig tot nu toe',
+      targetHint: (marginPct: number): string =>
+        `De belasting over wat je al verdiende, plus ${marginPct}% marge.`,
+      reserved: 'Al opzijgezet',
+      prepaid: 'Al vooruitbetaald',
+      recommended: 'Aanbevolen reservering',
+      history: 'Bekijk of wijzig je bedragen',
+      record: 'Noteer wat je opzijzet',
+      chart: 'Nodig en opzijgezet',
+      needed: 'Nodig',
+      covered: 'Opzij of betaald',
+    },
+    forecast: {
+      title: (year: number): string => `Verwachting voor ${year}`,
+      profit: 'Verwachte winst',
+      source: {
+        booked: 'Wat je tot nu toe hebt geboekt.',
+        'own-figure': 'Je eigen schatting.',
+        'last-year': 'Je winst van vorig jaar, tot de eerste maand rond is.',
+      },
+      fromMonths: (first: string, last: string): string =>
+        first === last
+          ? `Als het doorgaat zoals in ${first}.`
+          : `Als het doorgaat zoals in ${first} t/m ${last}.`,
+      keepTitle: 'Wat je overhoudt',
+      ofNextHundred: 'Van de volgende €\u00a0100',
+      perHour: 'Per gewerkt uur',
+      formTitle: 'Verwachte winst',
+      field: (year: number): string => `Winst over heel ${year}`,
+      fieldHint: 'Je inkomsten min je kosten. Laat dit leeg, dan rekent de app het zelf uit.',
+      atLeast: (amount: string): string => `Je hebt al ${amount} winst geboekt. Met minder rekenen we niet.`,
+    },
+    calculation: {
+      period: 'Periode van de berekening',
+      soFar: 'Tot nu toe',
+      wholeYear: 'Heel het jaar',
+      profit: 'Je winst',
+      deductions: 'Van winst naar belastbaar inkomen',
+      tax: 'Je belasting',
+      soFarNote:
+        'Alsof het jaar nu stopt. De kortingen gelden voor een heel jaar, dus je reservering rust op de verwachting.',
+    },
+    more: {
+      situation: 'Je situatie',
+      status: { entrepreneur: 'Ondernemer', 'other-work': 'Overig werk' },
+      filing: 'Aangifteblad',
+      filingHint: 'De cijfers voor je aangifte.',
+      leftOut: 'Wat de schatting weglaat',
+      leftOutList: [
+        'Hypotheekrente, premies voor lijfrente en arbeidsongeschiktheid, persoonlijke aftrek, en box 2 en 3. Die boxen verlagen vanaf 2025 ook de algemene heffingskorting.',
+        'Verlies of ongebruikte zelfstandigenaftrek uit andere jaren.',
+        'Het lagere tarief in het jaar waarin je de AOW-leeftijd bereikt, en de korting voor alleenstaande ouderen.',
+        'De langere eerste schijf als je vóór 1946 bent geboren, en de uitbetaling van heffingskorting als je vóór 1963 bent geboren.',
+        'Het terugbetalen van investeringsaftrek als je binnen vijf jaar verkoopt.',
+        'Wat je winst doet met je eigen toeslagen.',
+      ],
+    },
+    ledger: {
+      title: (year: number): string => `Reservering ${year}`,
+      note: 'Deze bedragen zijn geen kosten en veranderen je winst niet.',
+      empty: 'Nog niets opzijgezet',
+      emptyText: 'Noteer wat je op een spaarrekening zet of vooruitbetaalt. Het advies gaat dan omlaag.',
+      amount: 'Bedrag',
+      type: 'Wat heb je gedaan?',
+      date: 'Datum',
+      remark: 'Notitie',
+      saved: 'Je reservering is bijgewerkt.',
+      removed: 'Bedrag verwijderd.',
+      types: {
+        'set-aside': 'Opzijgezet',
+        'taken-out': 'Opgenomen',
+        'prepaid-income-tax': 'Inkomstenbelasting betaald',
+        'prepaid-zvw': 'Bijdrage Zvw betaald',
+      },
+      typeHints: {
+        'set-aside': 'Bijvoorbeeld op een spaarrekening.',
+        'taken-out': 'Ook als je er een aanslag van betaalt.',
+        'prepaid-income-tax': 'Op een voorlopige aanslag.',
+        'prepaid-zvw': 'Op een voorlopige aanslag.',
+      },
+    },
+  },
+  en: {
+    title: 'Tax',
+    answer: {
+      label: (year) => `Set aside now for ${year}`,
+      nothingBooked: 'Once you book income, you will see here what to set aside.',
+      nothingDue: 'There is nothing to set aside now.',
+      covered: 'You have set enough aside.',
+      coveredThen: (monthly) => `You are up to date. After this, set aside about ${monthly} a month.`,
+      now: (amount) => `Set aside ${amount} now.`,
+      nowThen: (amount, monthly) => `Set aside ${amount} now; after that about ${monthly} a month.`,
+      estimate: (tax, profit) => `Estimated tax: ${tax} on a profit of ${profit}.`,
+      yearEstimate: (tax, profit) => `Estimated tax: ${tax} on an expected profit of ${profit} this year.`,
+      refund: (amount) => `Your loss or deductions earn you an estimated ${amount} of tax back.`,
+    },
+    notices: {
+      unstated: (year) =>
+        `Your situation in ${year} is not filled in yet, so we count no deductions and no other income.`,
+      state: 'Fill in your situation',
+      noForecast: 'Too little is booked to forecast the year, so this amount may be too low.',
+      forecast: 'Enter your expected profit',
+      closed: (year) => `${year} is closed. You can still record what you set aside and pay.`,
+    },
+    reserve: {
+      title: 'Your reserve',
+      target: 'Needed so far',
+      targetHint: (marginPct) => `The tax on what you have earned, plus a ${marginPct}% margin.`,
+      reserved: 'Already reserved',
+      prepaid: 'Already prepaid',
+      recommended: 'Recommended reserve',
+      history: 'See or change your amounts',
+      record: 'Record what you set aside',
+      chart: 'Needed and reserved',
+      needed: 'Needed',
+      covered: 'Reserved or paid',
+    },
+    forecast: {
+      title: (year) => `Forecast for ${year}`,
+      profit: 'Expected profit',
+      source: {
+        booked: 'What you have booked so far.',
+        'own-figure': 'Your own estimate.',
+        'last-year': 'Last year’s profit, until the first month is complete.',
+      },
+      fromMonths: (first, last) =>
+        first === last ? `If it goes on as in ${first}.` : `If it goes on as from ${first} to ${last}.`,
+      keepTitle: 'What you keep',
+      ofNextHundred: 'Of the next €100',
+      perHour: 'Per hour worked',
+      formTitle: 'Expected profit',
+      field: (year) => `Profit over all of ${year}`,
+      fieldHint: 'Your income less your costs. Leave this empty and the app works it out.',
+      atLeast: (amount) => `You have already booked a profit of ${amount}. We never count on less.`,
+    },
+    calculation: {
+      period: 'Period of the calculation',
+      soFar: 'So far',
+      wholeYear: 'Whole year',
+      profit: 'Your profit',
+      deductions: 'From profit to taxable income',
+      tax: 'Your tax',
+      soFarNote:
+        'As if the year ended now. The credits are for a whole year, so your reserve rests on the forecast.',
+    },
+    more: {
+      situation: 'Your situation',
+      status: { entrepreneur: 'Entrepreneur', 'other-work': 'Other work' },
+      filing: 'Filing sheet',
+      filingHint: 'The figures for your tax return.',
+      leftOut: 'What the estimate leaves out',
+      leftOutList: [
+        'Mortgage interest, annuity and disability premiums, personal deductions, and boxes 2 and 3. From 2025 those boxes also lower the general tax credit.',
+        'Losses or unused zelfstandigenaftrek from other years.',
+        'The lower rate in the year in which you reach state pension age, and the credit for single pensioners.',
+        'The longer first bracket if you were born before 1946, and the payout of unused credit if you were born before 1963.',
+        'Paying back investment allowance when you sell within five years.',
+        'What your profit does to your own allowances (toeslagen).',
+      ],
+    },
+    ledger: {
+      title: (year) => `Reserve for ${year}`,
+      note: 'These amounts are not costs and do not change your profit.',
+      empty: 'Nothing set aside yet',
+      emptyText: 'Record what you put in a savings account or prepay. The advice then goes down.',
+      amount: 'Amount',
+      type: 'What did you do?',
+      date: 'Date',
+      remark: 'Note',
+      saved: 'Your reserve is updated.',
+      removed: 'Amount deleted.',
+      types: {
+        'set-aside': 'Set aside',
+        'taken-out': 'Taken out',
+        'prepaid-income-tax': 'Income tax paid',
+        'prepaid-zvw': 'Zvw contribution paid',
+      },
+      typeHints: {
+        'set-aside': 'In a savings account, for example.',
+        'taken-out': 'Also when you pay an assessment from it.',
+        'prepaid-income-tax': 'On a provisional assessment.',
+        'prepaid-zvw': 'On a provisional assessment.',
+      },
+    },
+  },
+});
