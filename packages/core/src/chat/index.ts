@@ -1,1 +1,3 @@
+export * from './format-moment';
 export * from './messages';
+export * from './thread';

@@ -1,0 +1,44 @@
+import type { ChatMessage, ThreadPage } from './messages';
+
+/** As much of a thread as a device or the console holds. */
+export type Thread = Omit<ThreadPage, 'hasMore'>;
+
+export const EMPTY_THREAD: Thread = { messages: [], readSequence: 0, awaitsReply: false };
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Brings a thread up to date. It is the same object when nothing has changed. */
+export async function catchUp(
+  held: Thread,
+  fetchAfter: (sequence: number) => Promise<ThreadPage>,
+): Promise<Thread> {
+  // Asking for the last message again shows whether the server was put back to an older backup.
+  const last = held.messages.at(-1);
+  let page = await fetchAfter(last ? last.sequence - 1 : 0);
+  if (last && page.messages[0]?.id !== last.id) return catchUp(EMPTY_THREAD, fetchAfter);
+
+  const messages: ChatMessage[] = [...held.messages.slice(0, -1), ...page.messages];
+  while (page.hasMore) {
+    page = await fetchAfter(messages.length);
+    messages.push(...page.messages);
+  }
+  const { readSequence, awaitsReply } = page;
+  const unchanged =
+    messages.length === held.messages.length &&
+    readSequence === held.readSequence &&
+    awaitsReply === held.awaitsReply;
+  return unchanged ? held : { messages, readSequence, awaitsReply };
+}
+
+export function unreadCount({ messages, readSequence }: Thread): number {
+  return messages.filter(({ sender, sequence }) => sender === 'agent' && sequence > readSequence).length;
+}
+
+/** How often an app in the foreground looks for replies while the chat is closed. */
+export function idleCheckIntervalMs({ messages, awaitsReply }: Thread, nowMs: number): number {
+  const last = messages.at(-1);
+  const isLive = last !== undefined && nowMs - Date.parse(last.sentAt) < HOUR_MS / 2;
+  if (isLive) return MINUTE_MS / 2;
+  return awaitsReply ? 5 * MINUTE_MS : HOUR_MS;
+}
