@@ -1,0 +1,89 @@
+import {
+  type EventFormValues,
+  eventTypeNames,
+  hasTimes,
+  mayBeAllDay,
+  mayHaveChild,
+} from '@childminder/core/calendar';
+import { sortedBy } from '@childminder/core/lists';
+import { EVENT_TYPES } from '@childminder/core/records';
+import { useFormikContext } from 'formik';
+import type { ReactNode } from 'react';
+import { useRecords } from '@/data';
+import {
+  ChoiceField,
+  Columns,
+  DateField,
+  Notice,
+  Section,
+  SwitchField,
+  TextField,
+  TimeField,
+  useGo,
+  useText,
+} from '@/ui';
+import { calendarText } from './text';
+
+function ChildField(): ReactNode {
+  const t = useText(calendarText).form;
+  const go = useGo();
+  const { type, childId } = useFormikContext<EventFormValues>().values;
+  const children = useRecords('child').filter(({ id, archived }) => !archived || id === childId);
+  const options = sortedBy(children, ({ name }) => name.toLowerCase()).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+
+  if (type === 'holiday') {
+    return (
+      <ChoiceField
+        name="childId"
+        label={t.whose}
+        hint={t.holidayHint}
+        options={[{ value: '', label: t.myself }, ...options]}
+      />
+    );
+  }
+  return options.length > 0 ? (
+    <ChoiceField name="childId" label={t.child} options={options} />
+  ) : (
+    <Notice
+      tone="warning"
+      text={t.noChildren}
+      action={{ label: t.addChild, onPress: () => go.to('ChildForm') }}
+    />
+  );
+}
+
+export function EventFields(): ReactNode {
+  const { form: t, allDay } = useText(calendarText);
+  const typeNames = useText(eventTypeNames);
+  const { values } = useFormikContext<EventFormValues>();
+  const aboutChild = mayHaveChild(values.type);
+
+  return (
+    <>
+      <ChoiceField
+        name="type"
+        label={t.type}
+        options={EVENT_TYPES.map((value) => ({ value, label: typeNames[value] }))}
+      />
+      {aboutChild ? <ChildField /> : <TextField name="title" label={t.title} />}
+      <Columns minWidth={156}>
+        <DateField name="date" label={values.severalDays ? t.firstDay : t.date} />
+        {values.severalDays && <DateField name="endDate" label={t.lastDay} />}
+      </Columns>
+      {hasTimes(values) && (
+        <Columns>
+          <TimeField name="start" label={t.start} />
+          <TimeField name="end" label={t.end} />
+        </Columns>
+      )}
+      <Section>
+        {mayBeAllDay(values.type) && <SwitchField name="allDay" label={allDay} />}
+        <SwitchField name="severalDays" label={t.severalDays} />
+      </Section>
+      {aboutChild && <TextField name="title" label={t.optionalTitle} />}
+    </>
+  );
+}
