@@ -1,0 +1,8 @@
+import type { LargeFile } from '@childminder/core/zip';
+
+export interface PickedLargeFile extends LargeFile {
+  close(): void;
+}
+
+/** For a file that may not fit in memory. Undefined when she picks none. */
+export type PickLargeFile = () => Promise<PickedLargeFile | undefined>;
