@@ -32,3 +32,4 @@ export * from './typography';
 export * from './use-format';
 export * from './use-text';
 export * from './use-today';
+export * from './shown';

@@ -1,5 +1,5 @@
 import type { Translated } from '@childminder/core/language';
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, type NavigationAction, StackActions, useNavigation } from '@react-navigation/native';
 import { type ComponentType, useMemo } from 'react';
 import type { IconShape } from './icon';
 
@@ -9,6 +9,7 @@ import type { IconShape } from './icon';
  */
 export interface Routes {
   Dashboard: undefined;
+  More: undefined;
 }
 
 export type RouteName = keyof Routes;
@@ -55,25 +56,19 @@ export interface Go {
   back(): void;
 }
 
-export function useGo(): Go {
-  const navigation = useNavigation();
-  return useMemo(() => {
-    const open = (
-      action: typeof StackActions.replace | typeof navigate,
-      name: string,
-      params?: object,
-    ): void =>
-      navigation.dispatch(
-        isTab(name) ? StackActions.popTo('Tabs', { screen: name, params }) : action(name, params),
-      );
-    return {
-      to: (name: string, params?: object) => open(navigate, name, params),
-      replace: (name: string, params?: object) => open(StackActions.replace, name, params),
-      back: () => navigation.goBack(),
-    };
-  }, [navigation]);
+/** Closes whatever lies on top of the tabs. */
+export function openTab(name: TabName, params?: object): NavigationAction {
+  return StackActions.popTo('Tabs', { screen: name, params });
 }
 
-function navigate(name: string, params?: object): CommonActions.Action {
-  return CommonActions.navigate(name, params);
+export function useGo(): Go {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      to: (name: string, params?: object) => navigation.dispatch(isTab(name) ? openTab(name, params) : CommonActions.navigate(name, params)),
+      replace: (name: string, params?: object) => navigation.dispatch(isTab(name) ? openTab(name, params) : StackActions.replace(name, params)),
+      back: () => navigation.goBack(),
+    }),
+    [navigation],
+  );
 }

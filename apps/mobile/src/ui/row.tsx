@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import type { Action } from './notice';
 import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
@@ -16,7 +18,9 @@ export interface RowProps {
   readonly iconColor?: ColorName;
   /** For a total. */
   readonly strong?: boolean;
-  /** Takes the chevron's place, such as a `Badge` or a lock. Not for a control: see `action`. */
+  /** Stands before the chevron. */
+  readonly badge?: ReactNode;
+  /** Takes the chevron's place, such as a lock. Not for a control: see `action`. */
   readonly trailing?: ReactNode;
   /** A control of its own beside the row. */
   readonly action?: ReactNode;
@@ -34,6 +38,7 @@ export function Row({
   icon,
   iconColor,
   strong,
+  badge,
   trailing,
   action,
   onPress,
@@ -62,6 +67,7 @@ export function Row({
           </Text>
         ) : null}
       </View>
+      {badge}
       {leadsOn ? <Icon shape={ChevronRight} color="outline" size={18} /> : trailing}
     </>
   );
@@ -78,6 +84,20 @@ export function Row({
         </View>
       )}
       {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+/** Ends a group with the way to add to it. */
+export function AddRow({ label, onPress }: Action): ReactNode {
+  return (
+    <View style={[styles.row, { borderColor: useColors().hairline }]}>
+      <Tappable onPress={onPress} style={styles.content}>
+        <Icon shape={Plus} />
+        <Text variant="strong" color="accent" style={styles.words}>
+          {label}
+        </Text>
+      </Tappable>
     </View>
   );
 }

@@ -1,7 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '@/platform/language';
+import { page } from '@/platform/page';
 import { IconButton } from './button';
 import { layoutStyles } from './layout';
 import { uiText } from './text';
@@ -24,12 +27,24 @@ export interface ScreenFrameProps {
   readonly children?: ReactNode;
 }
 
+function usePageTitle(title: string): void {
+  const language = useLanguage();
+  // Sign-in and Setup stand outside the navigator.
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    const describe = (): void => page.describe(title, language);
+    if (navigation?.isFocused() ?? true) describe();
+    return navigation?.addListener('focus', describe);
+  }, [title, language, navigation]);
+}
+
 /** For a screen that does its own scrolling. */
 export function ScreenFrame({ title, actions, footer, children }: ScreenFrameProps): ReactNode {
   const colors = useColors();
   const t = useText(uiText);
   const insets = useSafeAreaInsets();
   const { aboveTabBar, onBack } = use(ScreenPlace);
+  usePageTitle(title);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

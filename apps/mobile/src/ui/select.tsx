@@ -10,8 +10,8 @@ import { RADIUS, space, useColors } from './theme';
 import { Text } from './typography';
 import { useText } from './use-text';
 
-/** One of many options, chosen in a sheet. Also serves as a filter. */
-export function Select<Value>(props: ChoiceProps<Value>): ReactNode {
+/** One of many options, chosen in a sheet. Also serves as a filter, and `compact` in a screen's header. */
+export function Select<Value>({ compact, ...props }: ChoiceProps<Value> & { readonly compact?: boolean }): ReactNode {
   const colors = useColors();
   const t = useText(uiText);
   const [open, setOpen] = useState(false);
@@ -26,9 +26,9 @@ export function Select<Value>(props: ChoiceProps<Value>): ReactNode {
       <Tappable
         aria-label={`${props.label}: ${shown}`}
         onPress={() => setOpen(true)}
-        style={[styles.select, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+        style={[styles.select, !compact && [styles.boxed, { backgroundColor: colors.surface, borderColor: colors.outline }]]}
       >
-        <Text style={styles.shown}>{shown}</Text>
+        <Text variant={compact ? 'strong' : 'body'} color={compact ? 'accent' : 'text'} style={styles.shown}>{shown}</Text>
         <Icon shape={ChevronDown} size={20} />
       </Tappable>
       {open && (
@@ -42,14 +42,13 @@ export function Select<Value>(props: ChoiceProps<Value>): ReactNode {
 
 const styles = StyleSheet.create({
   select: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderWidth: 1,
     borderRadius: RADIUS,
   },
-  shown: { flex: 1 },
+  boxed: { flexGrow: 1, borderWidth: 1 },
+ shown: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type FormikValues, useFormikContext } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
+import { page } from '@/platform/page';
 import { IconButton } from '../button';
 import { confirm } from '../confirm';
 import { useGo } from '../navigation';
@@ -24,8 +25,10 @@ function LeaveGuard({ done, onDone }: { readonly done: boolean; readonly onDone:
   const t = useText(uiText);
   const navigation = useNavigation();
   const { dirty } = useFormikContext();
+  const unsaved = dirty && !done;
 
-  usePreventRemove(dirty && !done, async ({ data }) => {
+  useEffect(() => (unsaved ? page.guardUnload() : undefined), [unsaved]);
+  usePreventRemove(unsaved, async ({ data }) => {
     const leave = await confirm({
       title: t.leaveTitle,
       text: t.leaveText,

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useRecords, useYear } from '@/data';
+import { useYearReport } from '@/features/tax/use-year-report';
+import { AddRow, Block, MonthChart, Row, Section, useFormat, useGo, useText } from '@/ui';
+import { dashboardText } from './text';
+
+export function YearCard(): ReactNode {
+  const t = useText(dashboardText);
+  const format = useFormat();
+  const go = useGo();
+  const year = useYear();
+  const hasChildren = useRecords('child').length > 0;
+  const { totals, months } = useYearReport(year);
+  const assetCents = totals.depreciationCents + totals.investmentAllowanceCents - totals.disposalResultCents;
+
+  return (
+    <>
+      <Section title={t.yearTitle(year)}>
+        <Row title={t.hours} value={format.duration(totals.careMinutes)} onPress={() => go.to('Hours')} />
+        {!hasChildren && <AddRow label={t.firstChild} onPress={() => go.to('ChildForm')} />}
+        {hasChildren && totals.careMinutes === 0 && <AddRow label={t.firstHours} onPress={() => go.to('HourForm')} />}
+        <Row title={t.income} value={format.cents(totals.incomeCents)} onPress={() => go.to('Money', { side: 'income' })} />
+        {totals.incomeCents === 0 && <AddRow label={t.firstIncome} onPress={() => go.to('IncomeForm')} />}
+        <Row title={t.expenses} value={format.cents(totals.spentCents)} subtitle={totals.costsCents === totals.spentCents ? undefined : t.deductible(format.cents(totals.costsCents))} onPress={() => go.to('Money', { side: 'expense' })} />
+        {totals.spentCents === 0 && <AddRow label={t.firstExpense} onPress={() => go.to('ExpenseForm')} />}
+        <Row title={t.kilometres} value={format.km(totals.km)} subtitle={totals.km > 0 ? t.mileageDeduction(format.cents(totals.mileageCents)) : undefined} onPress={() => go.to('Mileage')} />
+        {totals.km === 0 && <AddRow label={t.firstTrip} onPress={() => go.to('TripForm')} />}
+        {assetCents !== 0 && <Row title={t.assets} value={format.cents(assetCents)} onPress={() => go.to('Assets')} />}
+        <Row strong title={t.profit} value={format.cents(totals.profitCents)} onPress={() => go.to('Tax')} />
+      </Section>
+      <Section title={t.perMonth}>
+        <Block>
+          <MonthChart
+            title={t.perMonth}
+            series={[
+              { label: t.income, cents: months.map((month) => month.incomeCents) },
+              { label: t.expenses, cents: months.map((month) => month.spentCents) },
+            ]}
+          />
+        </Block>
+        <Row title={t.annualOverview} onPress={() => go.to('AnnualOverview')} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Page } from './page.types';
+
+/** A phone has no tab to name, reload or close. */
+export const page: Page = { describe: () => undefined, guardUnload: () => () => undefined };

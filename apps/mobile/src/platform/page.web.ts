@@ -1,0 +1,13 @@
+import type { Page } from './page.types';
+
+export const page: Page = {
+  describe(title, language) {
+    document.title = `${title} · Childminder Admin`;
+    document.documentElement.lang = language;
+  },
+  guardUnload() {
+    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
+};

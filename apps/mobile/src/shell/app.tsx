@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SessionProvider, useSession } from '@/data';
+import { ConfirmHost, layoutStyles, useColors } from '@/ui';
+import { CrashBoundary } from './crash-boundary';
+import { extensions } from './extensions';
+import { SessionGate } from './session-gate';
+
+function Ground({ children }: { readonly children: ReactNode }): ReactNode {
+  const { noticeActivity } = useSession();
+  const noticeTouch = (): boolean => {
+    noticeActivity();
+    return false;
+  };
+  return (
+    <View onStartShouldSetResponderCapture={noticeTouch} style={[layoutStyles.fill, { backgroundColor: useColors().ground }]}>
+      {children}
+    </View>
+  );
+}
+
+export function App(): ReactNode {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <SessionProvider extensions={extensions}>
+        <Ground>
+          <CrashBoundary>
+            <SessionGate />
+          </CrashBoundary>
+          <ConfirmHost />
+        </Ground>
+      </SessionProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+import { useOptionalProfile, useSession } from '@/data';
+import { SetupScreen } from '@/features/setup/setup-screen';
+import { CannotOpenScreen, FirstSyncScreen } from '@/features/sign-in/opening-screens';
+import { SignInScreen } from '@/features/sign-in/sign-in-screen';
+import { Shown } from '@/ui';
+import { Navigator } from './navigator';
+
+function SignedIn({ userId }: { readonly userId: string }): ReactNode {
+  return useOptionalProfile() ? <Navigator /> : <SetupScreen userId={userId} />;
+}
+
+export function SessionGate(): ReactNode {
+  const { state } = useSession();
+  // When the server ends her session halfway through a form, that form waits behind the sign-in screen.
+  const [openFor, setOpenFor] = useState<string>();
+  const userId = state.status === 'ready' ? state.userId : state.status === 'must-sign-in' ? openFor : undefined;
+  if (userId !== openFor) setOpenFor(userId);
+
+  return (
+    <>
+      {userId !== undefined && (
+        <Shown key={userId} when={state.status === 'ready'}>
+          <SignedIn userId={userId} />
+        </Shown>
+      )}
+      {(state.status === 'signed-out' || state.status === 'must-sign-in') && <SignInScreen />}
+      {state.status === 'first-sync' && <FirstSyncScreen failure={state.failure} />}
+      {state.status === 'data-too-new' && <CannotOpenScreen reason={{ code: state.status }} />}
+      {state.status === 'storage-unusable' && <CannotOpenScreen reason={{ code: state.problem }} />}
+    </>
+  );
+}

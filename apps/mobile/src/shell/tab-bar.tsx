@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, RADIUS, space, TAB_NAMES, type TabName, Tappable, Text, useColors, useLanguage } from '@/ui';
+import { TABS } from './tabs';
+
+interface TabBarProps {
+  readonly active: string | undefined;
+  /** A column at the side of a wide screen, instead of a bar at the bottom. */
+  readonly rail?: boolean;
+  readonly onSelect: (name: TabName) => void;
+}
+
+export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
+  const colors = useColors();
+  const language = useLanguage();
+  const insets = useSafeAreaInsets();
+  const edge = { backgroundColor: colors.surface, borderColor: colors.hairline, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingTop: rail ? insets.top : 0 };
+
+  return (
+    <View role="navigation" style={[rail ? styles.railEdge : styles.barEdge, edge]}>
+      <View role="tablist" style={rail ? styles.rail : styles.bar}>
+        {TAB_NAMES.map((name) => {
+          const selected = name === active;
+          const highlight = selected && { backgroundColor: colors.accentSoft };
+          const color = selected ? 'accent' : 'quiet';
+          return (
+            <Tappable key={name} role="tab" aria-selected={selected} onPress={() => onSelect(name)} style={rail ? [styles.railTab, highlight] : styles.barTab}>
+              <View style={!rail && [styles.pill, highlight]}>
+                <Icon shape={TABS[name].icon} color={color} size={24} />
+              </View>
+              <Text variant={rail ? 'strong' : 'caption'} color={color} maxFontSizeMultiplier={1.15}>
+                {TABS[name].label[language]}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  barEdge: { borderTopWidth: 1 },
+  bar: { flexDirection: 'row' },
+  barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, outlineOffset: -3 },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg },
+  railEdge: { borderRightWidth: 1 },
+  rail: { width: 216, gap: space.xs, padding: space.md },
+  railTab: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md, borderRadius: RADIUS },
+});

@@ -1,0 +1,66 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { Account } from './account';
+import { CONTROL_ROLES, Driver, plain } from './driver';
+
+export class BrowserDriver extends Driver {
+  constructor(
+    account: Account,
+    readonly page: Page,
+  ) {
+    super(account);
+  }
+
+  private async front() {
+    const sheet = this.page.locator('[aria-modal=true]').last();
+    return (await sheet.count()) > 0 ? sheet : this.page.locator('#root');
+  }
+
+  protected async press(name: RegExp) {
+    const front = await this.front();
+    const control = CONTROL_ROLES.map((role) => front.getByRole(role, { name })).reduce((all, next) => all.or(next)).first();
+    if ((await control.count()) === 0) return false;
+    await control.click();
+    return true;
+  }
+
+  async text() {
+    const parts = await (await this.front()).evaluateAll((roots) => {
+      const read = (node: Node): string[] => {
+        if (!(node instanceof Element)) return [];
+        if (node.ariaHidden === 'true' || !node.checkVisibility({ opacityProperty: true })) return [];
+        const hasOwnText = [...node.childNodes].some((child) => child instanceof Text);
+        return hasOwnText ? [node.textContent] : [...node.childNodes].flatMap(read);
+      };
+      return roots.flatMap(read);
+    });
+    return plain(parts.join(' '));
+  }
+
+  field(label: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true }).last();
+  }
+
+  fill(label: string, text: string) {
+    return this.field(label).fill(text);
+  }
+
+  valueOf(label: string) {
+    return this.field(label).inputValue();
+  }
+
+  async setOnline(online: boolean) {
+    // Going offline before the app has installed itself would test a first visit, not her daily use.
+    if (!online) await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    await this.page.context().setOffline(!online);
+  }
+
+  async goto(path: string) {
+    await this.page.goto(this.account.server.url + path);
+  }
+
+  async expectAccessible() {
+    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`)).toEqual([]);
+  }
+}
