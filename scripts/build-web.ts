@@ -28,14 +28,19 @@ async function writeServiceWorker(): Promise<void> {
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+  await writeFile(
+    `${file}.br`,
+    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
+  );
 }
 
 export async function buildWeb(): Promise<void> {
   await expo(['export', '--platform', 'web', '--output-dir', 'dist/web']);
   await writeServiceWorker();
   const files = await readdir(EXPORTED, { recursive: true });
-  await Promise.all(files.filter((file) => /\.(m?js|css|ttf)$/.test(file)).map((file) => precompress(join(EXPORTED, file))));
+  await Promise.all(
+    files.filter((file) => /\.(m?js|css|ttf)$/.test(file)).map((file) => precompress(join(EXPORTED, file))),
+  );
   await rm(TARGET, { recursive: true, force: true });
   await rename(EXPORTED, TARGET);
 }

@@ -25,7 +25,9 @@ function sourcesIn(path: string): string[] {
 
 function fingerprint(name: string, { folder }: Part): string {
   const hash = createHash('sha256');
-  for (const file of [folder, 'packages', 'package-lock.json', `scripts/build-${name}.ts`].flatMap(sourcesIn)) {
+  for (const file of [folder, 'packages', 'package-lock.json', `scripts/build-${name}.ts`].flatMap(
+    sourcesIn,
+  )) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -37,7 +39,12 @@ mkdirSync('dist', { recursive: true });
 for (const [name, part] of Object.entries(PARTS)) {
   const stamp = `dist/.${name}-built-from`;
   if (wanted.length > 0 && !wanted.includes(name)) continue;
-  if (existsSync(`dist/${name}`) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint(name, part)) continue;
+  if (
+    existsSync(`dist/${name}`) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, 'utf8') === fingerprint(name, part)
+  )
+    continue;
 
   // In a process of its own, so that the build sees a list that it has just rewritten.
   execFileSync(process.execPath, [...process.execArgv, 'scripts/list-tax-tables.ts'], { stdio: 'inherit' });

@@ -4,8 +4,12 @@ import { chromium, type LaunchOptions } from '@playwright/test';
 import { execa } from 'execa';
 
 function findChromium(): string | undefined {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => ['chromium', 'google-chrome'].map((name) => join(folder, name)));
-  return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find((path) => path && existsSync(path));
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => ['chromium', 'google-chrome'].map((name) => join(folder, name)));
+  return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find(
+    (path) => path && existsSync(path),
+  );
 }
 
 export async function installChromiumIfMissing(): Promise<void> {
@@ -19,5 +23,8 @@ export async function installChromiumIfMissing(): Promise<void> {
 }
 
 export function chromiumOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+  };
 }

@@ -29,7 +29,12 @@ function tallyOf({ stats, ...report }: Report): Tally {
 async function runSuite(runner: string, argsFor: (reportFile: string) => string[]): Promise<Tally> {
   const reportFile = join(folder, `${runner}.json`);
   const env = { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile };
-  const { failed: crashed } = await execa(runner, argsFor(reportFile), { stdio: 'inherit', preferLocal: true, reject: false, env });
+  const { failed: crashed } = await execa(runner, argsFor(reportFile), {
+    stdio: 'inherit',
+    preferLocal: true,
+    reject: false,
+    env,
+  });
   const tally = tallyOf(JSON.parse(await readFile(reportFile, 'utf8')));
   // A file that does not load fails the run without failing a test.
   return crashed ? { ...tally, failed: Math.max(1, tally.failed) } : tally;
@@ -37,7 +42,12 @@ async function runSuite(runner: string, argsFor: (reportFile: string) => string[
 
 await installChromiumIfMissing();
 const tallies = [
-  await runSuite('vitest', (file) => ['run', '--reporter=default', '--reporter=json', `--outputFile=${file}`]),
+  await runSuite('vitest', (file) => [
+    'run',
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile=${file}`,
+  ]),
   await runSuite('jest', (file) => ['--config=apps/mobile/jest.config.js', '--json', `--outputFile=${file}`]),
   await runSuite('playwright', () => ['test', '--reporter=list,json']),
 ];

@@ -13,7 +13,16 @@ export interface ServerAddress {
 const { fetch } = globalThis;
 
 export function profileFor(taxYear: number, changes = {}): AnyRecord {
-  return { id: PROFILE_ID, kind: 'profile', userId: 'seeded', displayName: 'Anna de Vries', taxYear, defaultRateCents: 750, createdAt: '2023-01-01T09:00:00.000Z', ...changes };
+  return {
+    id: PROFILE_ID,
+    kind: 'profile',
+    userId: 'seeded',
+    displayName: 'Anna de Vries',
+    taxYear,
+    defaultRateCents: 750,
+    createdAt: '2023-01-01T09:00:00.000Z',
+    ...changes,
+  };
 }
 
 /** Her account as the server holds it, reached over HTTP like any other device of hers. */
@@ -26,7 +35,9 @@ export class Account {
   static async create(server: ServerAddress, { now = DEFAULT_NOW, records = [], isNew }: Start) {
     const account = new Account(server);
     await account.post('/auth/start', { email: account.email });
-    account.token = (await account.post('/auth/verify', { email: account.email, code: await account.mailedCode() })).token;
+    account.token = (
+      await account.post('/auth/verify', { email: account.email, code: await account.mailedCode() })
+    ).token;
     const hasProfile = isNew || records.some(({ kind }) => kind === 'profile');
     await account.add(hasProfile ? records : [profileFor(Number(now.slice(0, 4))), ...records]);
     return account;
@@ -38,7 +49,11 @@ export class Account {
 
   async post(path: string, body: object) {
     const headers = { 'content-type': 'application/json', authorization: `Bearer ${this.token}` };
-    const response = await fetch(this.server.url + path, { method: 'POST', headers, body: JSON.stringify(body) });
+    const response = await fetch(this.server.url + path, {
+      method: 'POST',
+      headers,
+      body: JSON.stringify(body),
+    });
     const text = await response.text();
     if (!response.ok) throw new Error(`${path} answered ${response.status}: ${text}`);
     return text && JSON.parse(text);
@@ -46,7 +61,9 @@ export class Account {
 
   async add(records: readonly AnyRecord[]) {
     for (let start = 0; start < records.length; start += MAX_PUSH_RECORDS) {
-      const push = records.slice(start, start + MAX_PUSH_RECORDS).map((record) => ({ record, deleted: false, baseRevision: 0 }));
+      const push = records
+        .slice(start, start + MAX_PUSH_RECORDS)
+        .map((record) => ({ record, deleted: false, baseRevision: 0 }));
       const { refused } = await this.post('/sync', { protocol: SYNC_PROTOCOL_VERSION, push, limit: 0 });
       if (refused.length > 0) throw new Error(`The server refused ${JSON.stringify(refused)}`);
     }
@@ -54,6 +71,8 @@ export class Account {
 
   async records(kind: string) {
     const { changes } = await this.post('/sync', { protocol: SYNC_PROTOCOL_VERSION });
-    return changes.filter(({ record, deleted }) => record.kind === kind && !deleted).map(({ record }) => record);
+    return changes
+      .filter(({ record, deleted }) => record.kind === kind && !deleted)
+      .map(({ record }) => record);
   }
 }

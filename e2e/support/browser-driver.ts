@@ -18,7 +18,9 @@ export class BrowserDriver extends Driver {
 
   protected async press(name: RegExp) {
     const front = await this.front();
-    const control = CONTROL_ROLES.map((role) => front.getByRole(role, { name })).reduce((all, next) => all.or(next)).first();
+    const control = CONTROL_ROLES.map((role) => front.getByRole(role, { name }))
+      .reduce((all, next) => all.or(next))
+      .first();
     if ((await control.count()) === 0) return false;
     await control.click();
     return true;
@@ -61,6 +63,8 @@ export class BrowserDriver extends Driver {
 
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();
-    expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`)).toEqual([]);
+    expect(
+      violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`),
+    ).toEqual([]);
   }
 }

@@ -17,7 +17,10 @@ interface Opening extends Start {
 // Chromium logs every refused or unanswered request, and those are part of working offline.
 const NETWORK_NOISE = /^Failed to load resource/;
 
-export const test = base.extend<{ errors: string[]; open: (opening?: Opening) => Promise<BrowserDriver> }, { server: BuiltServer }>({
+export const test = base.extend<
+  { errors: string[]; open: (opening?: Opening) => Promise<BrowserDriver> },
+  { server: BuiltServer }
+>({
   server: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
@@ -48,7 +51,10 @@ export const test = base.extend<{ errors: string[]; open: (opening?: Opening) =>
       });
       await context.clock.setSystemTime(opening.now ?? DEFAULT_NOW);
 
-      const app = new BrowserDriver(opening.account ?? (await Account.create(server, opening)), await context.newPage());
+      const app = new BrowserDriver(
+        opening.account ?? (await Account.create(server, opening)),
+        await context.newPage(),
+      );
       await app.goto('/');
       if (!opening.signedOut) await app.begin(opening);
       return app;

@@ -22,7 +22,9 @@ export function plain(text: string): string {
 /** The whole name first; else a name that starts with these words, as a row's starts with its title. */
 export function namePatterns(name: string | RegExp): RegExp[] {
   if (typeof name !== 'string') return [name];
-  const words = plain(name).replace(/[.*+?^${}()|[\]\\/]/g, '\\$&').replaceAll(' ', '\\s*');
+  const words = plain(name)
+    .replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')
+    .replaceAll(' ', '\\s*');
   return [new RegExp(`^${words}$`), new RegExp(`^${words}`)];
 }
 
@@ -42,7 +44,8 @@ export abstract class Driver {
   async until(isSo: () => Promise<boolean> | boolean, wanted: string) {
     const deadline = performance.now() + PATIENCE_MS;
     while (!(await isSo())) {
-      if (performance.now() > deadline) throw new Error(`Waited for ${wanted}. The screen says:\n${await this.text()}`);
+      if (performance.now() > deadline)
+        throw new Error(`Waited for ${wanted}. The screen says:\n${await this.text()}`);
       await sleep(25);
     }
   }

@@ -19,11 +19,17 @@ function install(): void {
       },
     }),
   );
-  worker.addEventListener('controlling', ({ isUpdate }) => isUpdate && useNewVersion.setState({ switchOver: reload }));
+  worker.addEventListener(
+    'controlling',
+    ({ isUpdate }) => isUpdate && useNewVersion.setState({ switchOver: reload }),
+  );
 
   // Both fail while offline; the next start or return tries again.
   Promise.allSettled([worker.register(), navigator.storage.persist()]);
-  document.addEventListener('visibilitychange', () => document.hidden || Promise.allSettled([worker.update()]));
+  document.addEventListener(
+    'visibilitychange',
+    () => document.hidden || Promise.allSettled([worker.update()]),
+  );
 }
 
 export const appUpdate: AppUpdate = { install, useSwitch: () => useNewVersion().switchOver };

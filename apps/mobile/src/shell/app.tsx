@@ -15,7 +15,10 @@ function Ground({ children }: { readonly children: ReactNode }): ReactNode {
     return false;
   };
   return (
-    <View onStartShouldSetResponderCapture={noticeTouch} style={[layoutStyles.fill, { backgroundColor: useColors().ground }]}>
+    <View
+      onStartShouldSetResponderCapture={noticeTouch}
+      style={[layoutStyles.fill, { backgroundColor: useColors().ground }]}
+    >
       {children}
     </View>
   );

@@ -1,13 +1,15 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
 import { isTab } from '@/ui';
 import { screens } from './screens';
 
 function pathsWhere(belongs: (name: string) => boolean): Record<string, string> {
-  return Object.fromEntries(screens.filter(({ name }) => belongs(name)).map(({ name, path }) => [name, path]));
+  return Object.fromEntries(
+    screens.filter(({ name }) => belongs(name)).map(({ name, path }) => [name, path]),
+  );
 }
 
 /** Web addresses and deep links. The tabs always lie underneath, so a reloaded screen has a way back. */
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> = {
   prefixes: ['childminder://'],
   config: {
     initialRouteName: 'Tabs',

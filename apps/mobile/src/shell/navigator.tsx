@@ -1,5 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer, useNavigation } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useNavigation,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +21,10 @@ const NO_HEADER = { headerShown: false };
 function Placed({ inTab, children }: { readonly inTab: boolean; readonly children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const wide = useIsWide();
-  const place = useMemo(() => (inTab ? { aboveTabBar: !wide } : { onBack: () => navigation.goBack() }), [inTab, wide, navigation]);
+  const place = useMemo(
+    () => (inTab ? { aboveTabBar: !wide } : { onBack: () => navigation.goBack() }),
+    [inTab, wide, navigation],
+  );
   return (
     <ScreenPlace value={place}>
       <CrashBoundary>{children}</CrashBoundary>
@@ -26,10 +34,17 @@ function Placed({ inTab, children }: { readonly inTab: boolean; readonly childre
 
 function Tabs(): ReactNode {
   const wide = useIsWide();
-  const tabBar = ({ state, navigation }: BottomTabBarProps): ReactNode => !wide && <TabBar active={state.routeNames[state.index]} onSelect={(name) => navigation.navigate(name)} />;
+  const tabBar = ({ state, navigation }: BottomTabBarProps): ReactNode =>
+    !wide && <TabBar active={state.routeNames[state.index]} onSelect={(name) => navigation.navigate(name)} />;
 
   return (
-    <Tab.Navigator initialRouteName="Dashboard" backBehavior="history" screenOptions={NO_HEADER} tabBar={tabBar} screenLayout={({ children }) => <Placed inTab>{children}</Placed>}>
+    <Tab.Navigator
+      initialRouteName="Dashboard"
+      backBehavior="history"
+      screenOptions={NO_HEADER}
+      tabBar={tabBar}
+      screenLayout={({ children }) => <Placed inTab>{children}</Placed>}
+    >
       {screens
         .filter(({ name }) => isTab(name))
         .map(({ name, screen }) => (
@@ -42,16 +57,27 @@ function Tabs(): ReactNode {
 export function Navigator(): ReactNode {
   const { ground } = useColors();
   const wide = useIsWide();
-  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
+    [ground],
+  );
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={NO_HEADER}
-        screenLayout={({ route, children }) => (route.name === 'Tabs' ? children : <Placed inTab={false}>{children}</Placed>)}
+        screenLayout={({ route, children }) =>
+          route.name === 'Tabs' ? children : <Placed inTab={false}>{children}</Placed>
+        }
         layout={({ state: { routes }, navigation, children }) => (
           <View style={styles.besideRail}>
-            {wide && <TabBar rail active={(routes[0] && getFocusedRouteNameFromRoute(routes[0])) ?? 'Dashboard'} onSelect={(name) => navigation.dispatch(openTab(name))} />}
+            {wide && (
+              <TabBar
+                rail
+                active={(routes[0] && getFocusedRouteNameFromRoute(routes[0])) ?? 'Dashboard'}
+                onSelect={(name) => navigation.dispatch(openTab(name))}
+              />
+            )}
             <View style={layoutStyles.fill}>{children}</View>
           </View>
         )}

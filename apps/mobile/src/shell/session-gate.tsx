@@ -14,7 +14,8 @@ export function SessionGate(): ReactNode {
   const { state } = useSession();
   // When the server ends her session halfway through a form, that form waits behind the sign-in screen.
   const [openFor, setOpenFor] = useState<string>();
-  const userId = state.status === 'ready' ? state.userId : state.status === 'must-sign-in' ? openFor : undefined;
+  const userId =
+    state.status === 'ready' ? state.userId : state.status === 'must-sign-in' ? openFor : undefined;
   if (userId !== openFor) setOpenFor(userId);
 
   return (

@@ -15,7 +15,13 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
   const colors = useColors();
   const language = useLanguage();
   const insets = useSafeAreaInsets();
-  const edge = { backgroundColor: colors.surface, borderColor: colors.hairline, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingTop: rail ? insets.top : 0 };
+  const edge = {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingTop: rail ? insets.top : 0,
+  };
 
   return (
     <View role="navigation" style={[rail ? styles.railEdge : styles.barEdge, edge]}>
@@ -25,7 +31,13 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
           const highlight = selected && { backgroundColor: colors.accentSoft };
           const color = selected ? 'accent' : 'quiet';
           return (
-            <Tappable key={name} role="tab" aria-selected={selected} onPress={() => onSelect(name)} style={rail ? [styles.railTab, highlight] : styles.barTab}>
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onSelect(name)}
+              style={rail ? [styles.railTab, highlight] : styles.barTab}
+            >
               <View style={!rail && [styles.pill, highlight]}>
                 <Icon shape={TABS[name].icon} color={color} size={24} />
               </View>
@@ -47,5 +59,11 @@ const styles = StyleSheet.create({
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg },
   railEdge: { borderRightWidth: 1 },
   rail: { width: 216, gap: space.xs, padding: space.md },
-  railTab: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md, borderRadius: RADIUS },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: RADIUS,
+  },
 });

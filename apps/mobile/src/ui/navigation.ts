@@ -65,8 +65,10 @@ export function useGo(): Go {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      to: (name: string, params?: object) => navigation.dispatch(isTab(name) ? openTab(name, params) : CommonActions.navigate(name, params)),
-      replace: (name: string, params?: object) => navigation.dispatch(isTab(name) ? openTab(name, params) : StackActions.replace(name, params)),
+      to: (name: string, params?: object) =>
+        navigation.dispatch(isTab(name) ? openTab(name, params) : CommonActions.navigate(name, params)),
+      replace: (name: string, params?: object) =>
+        navigation.dispatch(isTab(name) ? openTab(name, params) : StackActions.replace(name, params)),
       back: () => navigation.goBack(),
     }),
     [navigation],

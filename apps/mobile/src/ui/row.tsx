@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import type { Action } from './notice';
 import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
+import type { Action } from './notice';
 import { Tappable } from './tappable';
 import { type ColorName, space, useColors } from './theme';
 import { Text } from './typography';

@@ -11,7 +11,10 @@ import { Text } from './typography';
 import { useText } from './use-text';
 
 /** One of many options, chosen in a sheet. Also serves as a filter, and `compact` in a screen's header. */
-export function Select<Value>({ compact, ...props }: ChoiceProps<Value> & { readonly compact?: boolean }): ReactNode {
+export function Select<Value>({
+  compact,
+  ...props
+}: ChoiceProps<Value> & { readonly compact?: boolean }): ReactNode {
   const colors = useColors();
   const t = useText(uiText);
   const [open, setOpen] = useState(false);
@@ -26,9 +29,14 @@ export function Select<Value>({ compact, ...props }: ChoiceProps<Value> & { read
       <Tappable
         aria-label={`${props.label}: ${shown}`}
         onPress={() => setOpen(true)}
-        style={[styles.select, !compact && [styles.boxed, { backgroundColor: colors.surface, borderColor: colors.outline }]]}
+        style={[
+          styles.select,
+          !compact && [styles.boxed, { backgroundColor: colors.surface, borderColor: colors.outline }],
+        ]}
       >
-        <Text variant={compact ? 'strong' : 'body'} color={compact ? 'accent' : 'text'} style={styles.shown}>{shown}</Text>
+        <Text variant={compact ? 'strong' : 'body'} color={compact ? 'accent' : 'text'} style={styles.shown}>
+          {shown}
+        </Text>
         <Icon shape={ChevronDown} size={20} />
       </Tappable>
       {open && (
@@ -50,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   boxed: { flexGrow: 1, borderWidth: 1 },
- shown: { flexGrow: 1, flexShrink: 1 },
+  shown: { flexGrow: 1, flexShrink: 1 },
 });

@@ -57,5 +57,8 @@ export function selectableYears(currentYear: number, yearInView: number): number
 export const emailForm = z.object({ email: typed.email });
 
 export const codeForm = z.object({
-  code: z.string().transform((code) => code.replace(/[\s-]/g, '')).pipe(z.string().regex(/^\d{6}$/, 'code-incomplete')),
+  code: z
+    .string()
+    .transform((code) => code.replace(/[\s-]/g, ''))
+    .pipe(z.string().regex(/^\d{6}$/, 'code-incomplete')),
 });

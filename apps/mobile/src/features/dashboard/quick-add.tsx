@@ -22,7 +22,12 @@ export function QuickAdd(): ReactNode {
   return (
     <Columns gap="sm" minWidth={64}>
       {SHORTCUTS.map(({ route, label, icon }) => (
-        <Tappable key={route} aria-label={t.add(t[label])} onPress={() => go.to(route)} style={[styles.shortcut, { backgroundColor: colors.surface }]}>
+        <Tappable
+          key={route}
+          aria-label={t.add(t[label])}
+          onPress={() => go.to(route)}
+          style={[styles.shortcut, { backgroundColor: colors.surface }]}
+        >
           <Icon shape={icon} size={24} />
           <Text variant="small">{t[label]}</Text>
         </Tappable>
@@ -31,4 +36,6 @@ export function QuickAdd(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { alignItems: 'center', gap: space.xs, paddingVertical: space.md, borderRadius: RADIUS } });
+const styles = StyleSheet.create({
+  shortcut: { alignItems: 'center', gap: space.xs, paddingVertical: space.md, borderRadius: RADIUS },
+});

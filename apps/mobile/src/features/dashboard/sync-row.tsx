@@ -7,5 +7,9 @@ import { dashboardText } from './text';
 
 export function SyncRow(): ReactNode {
   const t = useText(dashboardText);
-  return useSyncStatus() === 'saved' ? <Row icon={CloudCheck} title={t.saved} /> : <Row icon={CloudUpload} title={t.unsent} />;
+  return useSyncStatus() === 'saved' ? (
+    <Row icon={CloudCheck} title={t.saved} />
+  ) : (
+    <Row icon={CloudUpload} title={t.unsent} />
+  );
 }

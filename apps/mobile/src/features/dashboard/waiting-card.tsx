@@ -18,8 +18,17 @@ export function WaitingCard(): ReactNode {
 
   return (
     <Section title={t.waiting}>
-      {year !== thisYear && <Row icon={CalendarClock} title={t.newYear(thisYear)} subtitle={t.newYearHint(year)} onPress={() => viewYear(thisYear)} />}
-      {switchVersion && <Row icon={RefreshCw} title={t.newVersion} subtitle={t.newVersionHint} onPress={switchVersion} />}
+      {year !== thisYear && (
+        <Row
+          icon={CalendarClock}
+          title={t.newYear(thisYear)}
+          subtitle={t.newYearHint(year)}
+          onPress={() => viewYear(thisYear)}
+        />
+      )}
+      {switchVersion && (
+        <Row icon={RefreshCw} title={t.newVersion} subtitle={t.newVersionHint} onPress={switchVersion} />
+      )}
       <SyncRow />
     </Section>
   );

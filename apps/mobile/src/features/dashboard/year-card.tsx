@@ -18,14 +18,36 @@ export function YearCard(): ReactNode {
       <Section title={t.yearTitle(year)}>
         <Row title={t.hours} value={format.duration(totals.careMinutes)} onPress={() => go.to('Hours')} />
         {!hasChildren && <AddRow label={t.firstChild} onPress={() => go.to('ChildForm')} />}
-        {hasChildren && totals.careMinutes === 0 && <AddRow label={t.firstHours} onPress={() => go.to('HourForm')} />}
-        <Row title={t.income} value={format.cents(totals.incomeCents)} onPress={() => go.to('Money', { side: 'income' })} />
+        {hasChildren && totals.careMinutes === 0 && (
+          <AddRow label={t.firstHours} onPress={() => go.to('HourForm')} />
+        )}
+        <Row
+          title={t.income}
+          value={format.cents(totals.incomeCents)}
+          onPress={() => go.to('Money', { side: 'income' })}
+        />
         {totals.incomeCents === 0 && <AddRow label={t.firstIncome} onPress={() => go.to('IncomeForm')} />}
-        <Row title={t.expenses} value={format.cents(totals.spentCents)} subtitle={totals.costsCents === totals.spentCents ? undefined : t.deductible(format.cents(totals.costsCents))} onPress={() => go.to('Money', { side: 'expense' })} />
+        <Row
+          title={t.expenses}
+          value={format.cents(totals.spentCents)}
+          subtitle={
+            totals.costsCents === totals.spentCents
+              ? undefined
+              : t.deductible(format.cents(totals.costsCents))
+          }
+          onPress={() => go.to('Money', { side: 'expense' })}
+        />
         {totals.spentCents === 0 && <AddRow label={t.firstExpense} onPress={() => go.to('ExpenseForm')} />}
-        <Row title={t.kilometres} value={format.km(totals.km)} subtitle={totals.km > 0 ? t.mileageDeduction(format.cents(totals.mileageCents)) : undefined} onPress={() => go.to('Mileage')} />
+        <Row
+          title={t.kilometres}
+          value={format.km(totals.km)}
+          subtitle={totals.km > 0 ? t.mileageDeduction(format.cents(totals.mileageCents)) : undefined}
+          onPress={() => go.to('Mileage')}
+        />
         {totals.km === 0 && <AddRow label={t.firstTrip} onPress={() => go.to('TripForm')} />}
-        {assetCents !== 0 && <Row title={t.assets} value={format.cents(assetCents)} onPress={() => go.to('Assets')} />}
+        {assetCents !== 0 && (
+          <Row title={t.assets} value={format.cents(assetCents)} onPress={() => go.to('Assets')} />
+        )}
         <Row strong title={t.profit} value={format.cents(totals.profitCents)} onPress={() => go.to('Tax')} />
       </Section>
       <Section title={t.perMonth}>

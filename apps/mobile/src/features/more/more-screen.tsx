@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { LanguageSwitch } from '@/features/settings/language-switch';
 import { SignOutRow } from '@/features/sign-in/sign-out-row';
-import { type FeatureRoutes, type MenuSection, Row, Screen, Section, useGo, useLanguage, useText } from '@/ui';
+import {
+  type FeatureRoutes,
+  type MenuSection,
+  Row,
+  Screen,
+  Section,
+  useGo,
+  useLanguage,
+  useText,
+} from '@/ui';
 import { moreText } from './text';
 
 const SECTIONS: readonly MenuSection[] = ['year', 'records', 'settings', 'account'];
@@ -17,7 +26,15 @@ export function MoreScreen({ routes }: { readonly routes: FeatureRoutes }): Reac
       {SECTIONS.map((section) => (
         <Section key={section} title={t.sections[section]}>
           {Object.entries(routes).map(([name, { menu }]) =>
-            menu?.section === section ? <Row key={name} icon={menu.icon} title={menu.label[language]} badge={menu.badge && <menu.badge />} onPress={() => open(name)} /> : null,
+            menu?.section === section ? (
+              <Row
+                key={name}
+                icon={menu.icon}
+                title={menu.label[language]}
+                badge={menu.badge && <menu.badge />}
+                onPress={() => open(name)}
+              />
+            ) : null,
           )}
         </Section>
       ))}

@@ -3,7 +3,12 @@ import { defineText } from '@childminder/core/language';
 export const moreText = defineText({
   nl: {
     title: 'Meer',
-    sections: { year: 'Je jaar', records: 'Je administratie', settings: 'Instellingen', account: 'Hulp en account' },
+    sections: {
+      year: 'Je jaar',
+      records: 'Je administratie',
+      settings: 'Instellingen',
+      account: 'Hulp en account',
+    },
   },
   en: {
     title: 'More',

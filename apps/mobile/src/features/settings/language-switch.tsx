@@ -9,5 +9,7 @@ const OPTIONS = [
 ] as const;
 
 export function LanguageSwitch(): ReactNode {
-  return <Segmented label="Taal / Language" options={OPTIONS} value={useLanguage()} onChange={chooseLanguage} />;
+  return (
+    <Segmented label="Taal / Language" options={OPTIONS} value={useLanguage()} onChange={chooseLanguage} />
+  );
 }

@@ -24,7 +24,13 @@ export function ProfileScreen(): ReactNode {
   };
 
   return (
-    <EntryForm title={t.profile} initialValues={initialValues} schema={profileForm} problems={useText(businessProblemText)} onSave={(details) => write({ save: [{ ...profile, ...details }] })}>
+    <EntryForm
+      title={t.profile}
+      initialValues={initialValues}
+      schema={profileForm}
+      problems={useText(businessProblemText)}
+      onSave={(details) => write({ save: [{ ...profile, ...details }] })}
+    >
       <BasicFields year={profile.taxYear} />
       <Heading>{t.businessDetails}</Heading>
       <TextField name="address" label={t.address} autoComplete="street-address" multiline />

@@ -15,6 +15,14 @@ declare module '@/ui/navigation' {
 const { nl, en } = settingsText;
 
 export const settingsRoutes: FeatureRoutes = {
-  Profile: { path: 'profile', screen: () => ProfileScreen, menu: { section: 'settings', icon: User, label: { nl: nl.profile, en: en.profile } } },
-  TaxSettings: { path: 'tax/settings', screen: () => TaxSettingsScreen, menu: { section: 'settings', icon: SlidersHorizontal, label: { nl: nl.taxSettings, en: en.taxSettings } } },
+  Profile: {
+    path: 'profile',
+    screen: () => ProfileScreen,
+    menu: { section: 'settings', icon: User, label: { nl: nl.profile, en: en.profile } },
+  },
+  TaxSettings: {
+    path: 'tax/settings',
+    screen: () => TaxSettingsScreen,
+    menu: { section: 'settings', icon: SlidersHorizontal, label: { nl: nl.taxSettings, en: en.taxSettings } },
+  },
 };

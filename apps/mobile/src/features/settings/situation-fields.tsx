@@ -29,7 +29,12 @@ export function SituationFields({ year }: { readonly year: number }): ReactNode 
       </Section>
       <AmountField name="wagesCents" label={t.wages} hint={t.wagesHint} />
       <AmountField name="pensionCents" label={t.pension} hint={t.pensionHint} />
-      <AmountField name="mileageRateCents" label={t.mileageRate} placeholder={format.typedCents(mileageRateCents)} hint={t.mileageRateHint(format.cents(mileageRateCents))} />
+      <AmountField
+        name="mileageRateCents"
+        label={t.mileageRate}
+        placeholder={format.typedCents(mileageRateCents)}
+        hint={t.mileageRateHint(format.cents(mileageRateCents))}
+      />
     </>
   );
 }

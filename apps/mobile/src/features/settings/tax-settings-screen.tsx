@@ -15,7 +15,12 @@ export function TaxSettingsScreen(): ReactNode {
   const situation = record ?? situationFor(books, year);
 
   return (
-    <EntryForm title={t.situationIn(year)} initialValues={typedSituation(situation, useLanguage())} schema={situationForm} onSave={(answers) => write({ save: [{ ...situation, ...answers }] })}>
+    <EntryForm
+      title={t.situationIn(year)}
+      initialValues={typedSituation(situation, useLanguage())}
+      schema={situationForm}
+      onSave={(answers) => write({ save: [{ ...situation, ...answers }] })}
+    >
       <Text color="quiet">{t.onlyThisYear(year)}</Text>
       <SituationFields year={year} />
     </EntryForm>

@@ -23,9 +23,11 @@ export const settingsText = defineText({
     entrepreneur: 'Ik ben ondernemer',
     entrepreneurHint: 'Winst uit onderneming. Je werkt zelfstandig, meestal voor drie of meer gezinnen.',
     hoursCriterion: 'Ik werk minstens 1.225 uur per jaar',
-    hoursCriterionHint: 'Het urencriterium: zo’n 24 eigen uren per week, en meer dan de helft van je werktijd.',
+    hoursCriterionHint:
+      'Het urencriterium: zo’n 24 eigen uren per week, en meer dan de helft van je werktijd.',
     starter: 'Ik ben starter',
-    starterHint: 'Je was in een van de vorige vijf jaar geen ondernemer en kreeg hooguit twee keer zelfstandigenaftrek.',
+    starterHint:
+      'Je was in een van de vorige vijf jaar geen ondernemer en kreeg hooguit twee keer zelfstandigenaftrek.',
     aowAge: 'Ik heb de AOW-leeftijd',
     aowAgeHint: 'Al op 1 januari.',
     youngChild: 'Er woont een kind onder de 12 bij mij',
@@ -59,9 +61,11 @@ export const settingsText = defineText({
     entrepreneur: 'I am an entrepreneur',
     entrepreneurHint: 'Business profit. You work independently, usually for three or more families.',
     hoursCriterion: 'I work at least 1,225 hours a year',
-    hoursCriterionHint: 'The hours criterion: about 24 of your own hours a week, and more than half of your working time.',
+    hoursCriterionHint:
+      'The hours criterion: about 24 of your own hours a week, and more than half of your working time.',
     starter: 'I am a starter',
-    starterHint: 'You were not an entrepreneur in one of the last five years, and had the self-employed deduction at most twice.',
+    starterHint:
+      'You were not an entrepreneur in one of the last five years, and had the self-employed deduction at most twice.',
     aowAge: 'I have reached state pension (AOW) age',
     aowAgeHint: 'Already on 1 January.',
     youngChild: 'A child under 12 lives with me',

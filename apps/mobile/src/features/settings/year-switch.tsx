@@ -18,5 +18,13 @@ export function useViewYear(): (year: number) => Promise<void> {
 export function YearSwitch(): ReactNode {
   const t = useText(settingsText);
   const { taxYear } = useProfile();
-  return <Select compact label={t.year} options={useYearOptions(taxYear)} value={taxYear} onChange={useViewYear()} />;
+  return (
+    <Select
+      compact
+      label={t.year}
+      options={useYearOptions(taxYear)}
+      value={taxYear}
+      onChange={useViewYear()}
+    />
+  );
 }

@@ -1,5 +1,11 @@
 import { yearOf } from '@childminder/core/dates';
-import { type SetupBasics, type SituationAnswers, setupForm, situationForm, typedSituation } from '@childminder/core/profile';
+import {
+  type SetupBasics,
+  type SituationAnswers,
+  setupForm,
+  situationForm,
+  typedSituation,
+} from '@childminder/core/profile';
 import { PROFILE_ID, type WriteResult } from '@childminder/core/records';
 import { accept } from '@childminder/core/result';
 import { situationFor } from '@childminder/core/tax';
@@ -7,7 +13,7 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from '@/data';
 import { BasicFields } from '@/features/settings/basic-fields';
 import { SituationFields } from '@/features/settings/situation-fields';
-import { Form, Shown, Screen, ScreenPlace, SubmitButton, Text, useLanguage, useText, useToday } from '@/ui';
+import { Form, Screen, ScreenPlace, Shown, SubmitButton, Text, useLanguage, useText, useToday } from '@/ui';
 import { setupText } from './text';
 
 export function SetupScreen({ userId }: { readonly userId: string }): ReactNode {
@@ -30,7 +36,11 @@ export function SetupScreen({ userId }: { readonly userId: string }): ReactNode 
   return (
     <>
       <Shown when={!basics}>
-        <Form initialValues={{ displayName: '', defaultRateCents: '', taxYear: thisYear, accountantEmail: '' }} schema={setupForm} onSave={async (parsed) => accept(setBasics(parsed))}>
+        <Form
+          initialValues={{ displayName: '', defaultRateCents: '', taxYear: thisYear, accountantEmail: '' }}
+          schema={setupForm}
+          onSave={async (parsed) => accept(setBasics(parsed))}
+        >
           <Screen title={t.welcome} footer={<SubmitButton label={t.next} />}>
             <Text color="quiet">{t.basicsIntro}</Text>
             <BasicFields year={thisYear} />

@@ -9,13 +9,23 @@ import { SignOutRow } from './sign-out-row';
 import { signInText } from './text';
 
 /** `reason` is a code of ours, or the server's own explanation. */
-export function CannotOpenScreen({ reason, children }: { readonly reason: Failure; readonly children?: ReactNode }): ReactNode {
+export function CannotOpenScreen({
+  reason,
+  children,
+}: {
+  readonly reason: Failure;
+  readonly children?: ReactNode;
+}): ReactNode {
   const t = useText(signInText);
   const { retry } = useSession();
   const known: Record<string, string> = { 'data-too-new': t.tooNew, 'storage-full': t.storageFull };
   return (
     <Screen title="Childminder Admin" footer={<Button label={t.tryAgain} onPress={retry} />}>
-      <EmptyState icon={HardDrive} title={t.cannotOpen} text={reason.detail ?? known[reason.code] ?? t.storageFailed} />
+      <EmptyState
+        icon={HardDrive}
+        title={t.cannotOpen}
+        text={reason.detail ?? known[reason.code] ?? t.storageFailed}
+      />
       {children}
     </Screen>
   );

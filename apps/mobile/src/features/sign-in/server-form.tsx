@@ -6,7 +6,8 @@ import { Form, type FormProps, type SaveOutcome, ScreenPlace, useText } from '@/
 import { RetryScreen } from './retry-screen';
 import { signInText } from './text';
 
-interface ServerFormProps<Values extends FormikValues, Parsed> extends Pick<FormProps<Values, Parsed>, 'initialValues' | 'schema' | 'children'> {
+interface ServerFormProps<Values extends FormikValues, Parsed>
+  extends Pick<FormProps<Values, Parsed>, 'initialValues' | 'schema' | 'children'> {
   readonly send: (parsed: Parsed) => Promise<Result<void, Failure>>;
 }
 
@@ -20,7 +21,11 @@ function RetrySubmit({ onBack }: { readonly onBack: () => void }): ReactNode {
 }
 
 /** A sign-in step. While the server is out of reach, the retry screen stands in for it and keeps its values. */
-export function ServerForm<Values extends FormikValues, Parsed>({ send, children, ...form }: ServerFormProps<Values, Parsed>): ReactNode {
+export function ServerForm<Values extends FormikValues, Parsed>({
+  send,
+  children,
+  ...form
+}: ServerFormProps<Values, Parsed>): ReactNode {
   const t = useText(signInText);
   const [failure, setFailure] = useState<Failure>();
   const unreachable = failure?.code === 'unreachable';
@@ -35,7 +40,11 @@ export function ServerForm<Values extends FormikValues, Parsed>({ send, children
   };
 
   return (
-    <Form {...form} onSave={submit} problems={{ ...(failure?.detail && { [failure.code]: failure.detail }), ...t.problems }}>
+    <Form
+      {...form}
+      onSave={submit}
+      problems={{ ...(failure?.detail && { [failure.code]: failure.detail }), ...t.problems }}
+    >
       {unreachable ? <RetrySubmit onBack={() => setFailure(undefined)} /> : children}
     </Form>
   );

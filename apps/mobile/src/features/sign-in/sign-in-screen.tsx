@@ -4,7 +4,22 @@ import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { type Failure, useSession } from '@/data';
 import { LanguageSwitch } from '@/features/settings/language-switch';
-import { Button, EmailField, Heading, hideToast, Notice, Screen, ScreenPlace, Stack, SubmitButton, showToast, space, Text, TextField, useText } from '@/ui';
+import {
+  Button,
+  EmailField,
+  Heading,
+  hideToast,
+  Notice,
+  Screen,
+  ScreenPlace,
+  Stack,
+  SubmitButton,
+  showToast,
+  space,
+  Text,
+  TextField,
+  useText,
+} from '@/ui';
 import appIcon from '../../../public/icon-192.png';
 import { ServerForm } from './server-form';
 import { signInText } from './text';
@@ -37,7 +52,10 @@ function CodeStep({ email, onBack }: { readonly email: string; readonly onBack: 
 export function SignInScreen(): ReactNode {
   const t = useText(signInText);
   const { state, requestCode } = useSession();
-  const [{ email, codeSent }, setStep] = useState({ email: 'email' in state ? state.email : '', codeSent: false });
+  const [{ email, codeSent }, setStep] = useState({
+    email: 'email' in state ? state.email : '',
+    codeSent: false,
+  });
   const sendCode = async (typed: { email: string }): Promise<Result<void, Failure>> => {
     const sent = await requestCode(typed.email);
     if (sent.ok) setStep({ email: typed.email, codeSent: true });
@@ -62,4 +80,6 @@ export function SignInScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ icon: { width: 72, height: 72, borderRadius: space.lg, marginBottom: space.sm } });
+const styles = StyleSheet.create({
+  icon: { width: 72, height: 72, borderRadius: space.lg, marginBottom: space.sm },
+});

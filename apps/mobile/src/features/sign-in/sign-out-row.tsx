@@ -10,8 +10,16 @@ export function SignOutRow(): ReactNode {
   const askAndSignOut = async (): Promise<void> => {
     const unsent = await countUnsent();
     const text = unsent > 0 ? t.unsent(unsent) : t.allSent;
-    if (await confirm({ title: t.signOutTitle, text, confirmLabel: t.signOut, destructive: unsent > 0 })) await signOut();
+    if (await confirm({ title: t.signOutTitle, text, confirmLabel: t.signOut, destructive: unsent > 0 }))
+      await signOut();
   };
 
-  return <Row icon={LogOut} title={t.signOut} subtitle={'email' in state ? state.email : undefined} onPress={askAndSignOut} />;
+  return (
+    <Row
+      icon={LogOut}
+      title={t.signOut}
+      subtitle={'email' in state ? state.email : undefined}
+      onPress={askAndSignOut}
+    />
+  );
 }

@@ -3,19 +3,24 @@ import { defineText } from '@childminder/core/language';
 export const signInText = defineText({
   nl: {
     promise: 'Je administratie in een minuut per dag',
-    intro: 'Voor gastouders. Houd je uren, kosten en bonnen bij, en zie wat je opzij moet zetten voor de belasting.',
+    intro:
+      'Voor gastouders. Houd je uren, kosten en bonnen bij, en zie wat je opzij moet zetten voor de belasting.',
     email: 'E-mailadres',
     emailHint: 'Je krijgt een code per e-mail. Een wachtwoord is niet nodig.',
     sendCode: 'Stuur mij een code',
     codeTitle: 'Vul je code in',
-    codeSentTo: (email: string) => `We hebben een code van zes cijfers gestuurd naar ${email}. Die is 10 minuten geldig.`,
+    codeSentTo: (email: string) =>
+      `We hebben een code van zes cijfers gestuurd naar ${email}. Die is 10 minuten geldig.`,
     code: 'Code',
     signIn: 'Inloggen',
     resend: 'Stuur een nieuwe code',
     resent: 'Er is een nieuwe code onderweg.',
     signInAgain: 'Log opnieuw in. Alles wat je hebt ingevuld staat nog op dit toestel.',
     accountDeleted: 'Je account is verwijderd. Er staat niets meer van je op dit toestel.',
-    problems: { 'code-incomplete': 'Vul de zes cijfers uit de e-mail in.', 'code-invalid': 'Code ongeldig of verlopen.' },
+    problems: {
+      'code-incomplete': 'Vul de zes cijfers uit de e-mail in.',
+      'code-invalid': 'Code ongeldig of verlopen.',
+    },
     noConnection: 'Geen verbinding',
     unreachable: 'We kunnen de server niet bereiken',
     checkInternet: 'Kijk of je internet hebt en probeer het opnieuw.',
@@ -23,17 +28,20 @@ export const signInText = defineText({
     fetching: 'Je administratie wordt opgehaald',
     fetchingHint: 'Dit hoeft maar één keer op dit toestel.',
     cannotOpen: 'Je administratie kan niet worden geopend',
-    tooNew: 'Je gegevens komen uit een nieuwere versie van de app. Werk de app bij; er is niets aan veranderd.',
+    tooNew:
+      'Je gegevens komen uit een nieuwere versie van de app. Werk de app bij; er is niets aan veranderd.',
     storageFull: 'Je toestel is vol. Maak ruimte vrij en probeer het opnieuw.',
     storageFailed: 'De opslag van dit toestel werkt nu niet. Sluit de app en open hem opnieuw.',
     signOut: 'Uitloggen',
     signOutTitle: 'Uitloggen?',
     allSent: 'Alles is veilig bewaard in je account en wordt van dit toestel gehaald.',
-    unsent: (count: number) => `${count === 1 ? '1 wijziging is' : `${count} wijzigingen zijn`} nog niet verstuurd. We bewaren dat op dit toestel, alleen voor jou, tot je hier weer inlogt.`,
+    unsent: (count: number) =>
+      `${count === 1 ? '1 wijziging is' : `${count} wijzigingen zijn`} nog niet verstuurd. We bewaren dat op dit toestel, alleen voor jou, tot je hier weer inlogt.`,
   },
   en: {
     promise: 'Your books in a minute a day',
-    intro: 'For home childminders. Keep track of your hours, costs and receipts, and see what to set aside for tax.',
+    intro:
+      'For home childminders. Keep track of your hours, costs and receipts, and see what to set aside for tax.',
     email: 'E-mail address',
     emailHint: 'You get a code by e-mail. No password needed.',
     sendCode: 'Send me a code',
@@ -45,7 +53,10 @@ export const signInText = defineText({
     resent: 'A new code is on its way.',
     signInAgain: 'Please sign in again. All that you entered is still on this device.',
     accountDeleted: 'Your account has been deleted. Nothing of yours is left on this device.',
-    problems: { 'code-incomplete': 'Enter the six digits from the e-mail.', 'code-invalid': 'Code invalid or expired.' },
+    problems: {
+      'code-incomplete': 'Enter the six digits from the e-mail.',
+      'code-invalid': 'Code invalid or expired.',
+    },
     noConnection: 'No connection',
     unreachable: 'We cannot reach the server',
     checkInternet: 'Check that you are online and try again.',
@@ -59,6 +70,7 @@ export const signInText = defineText({
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     allSent: 'Everything is safe in your account and will be removed from this device.',
-    unsent: (count: number) => `${count === 1 ? '1 change has' : `${count} changes have`} not been sent yet. We keep that on this device, for you alone, until you sign in here again.`,
+    unsent: (count: number) =>
+      `${count === 1 ? '1 change has' : `${count} changes have`} not been sent yet. We keep that on this device, for you alone, until you sign in here again.`,
   },
 });
