@@ -9,8 +9,8 @@ export interface ServerAddress {
   readonly dataDir: string;
 }
 
-// Node's own, kept before a phone test replaces the global one.
-const { fetch } = globalThis;
+// In a phone test the global fetch is the phone's, which goes offline with it.
+const { fetch } = globalThis.testHost ?? globalThis;
 
 export function profileFor(taxYear: number, changes = {}): AnyRecord {
   return {
