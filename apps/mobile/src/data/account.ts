@@ -6,7 +6,7 @@ import { OpenRows } from './books/open-rows';
 import { Writer } from './books/writer';
 import type { Clock } from './clock';
 import type { Connection } from './connection';
-import type { DataExtension } from './queue/job';
+import type { DataExtension, JobContext } from './queue/job';
 import { Queue } from './queue/queue';
 import { type Database, openDatabase } from './storage/database';
 import type { DeviceStorage } from './storage/device-storage.types';
@@ -43,7 +43,11 @@ export class Account {
     // New at each start: a database put back from a phone's backup would reuse a lasting id's counts.
     const writerId = parts.newId().slice(-WRITER_ID_LENGTH);
     this.writer = new Writer(records, library, writerId);
-    this.replication = new Replication({ database, openRows, api: connection.api, clock });
+    const context = (): JobContext => ({ ...connection, userId, store: this.store });
+    const onServerRestore = async (): Promise<void> => {
+      for (const { afterServerRestore } of extensions) await afterServerRestore?.(context());
+    };
+    this.replication = new Replication({ database, openRows, api: connection.api, clock, onServerRestore });
     this.sync = new SyncSchedule(this.replication, clock);
 
     const jobTypes = extensions.flatMap(({ jobs = [] }) => jobs);
@@ -55,12 +59,7 @@ export class Account {
       recordsOfKind: (kind) => library.recordsOfKind(kind),
       allRecords: () => library.allRecords(),
       device,
-      queue: new Queue({
-        device,
-        clock,
-        jobTypes,
-        context: () => ({ ...connection, userId, store: this.store }),
-      }),
+      queue: new Queue({ device, clock, jobTypes, context }),
     };
     this.wakeQueueWhenServerReturns();
   }
@@ -95,13 +94,20 @@ export class Account {
   }
 
   /** For what is no plain save or removal, such as choosing between two versions. */
-  carryOut(id: string, plan: Plan): Promise<WriteResult> {
-    return this.sendAfter(this.writer.carryOut([id], plan));
+  carryOut(plan: Plan): Promise<WriteResult> {
+    return this.sendAfter(this.writer.carryOut(plan));
   }
 
   /** Tries to send everything now. */
   async flush(): Promise<void> {
     await Promise.all([this.sync.now(), this.store.queue.wake()]);
+  }
+
+  /** The same, with the records that the server refused before. True if all went through. */
+  async retryAll(): Promise<boolean> {
+    this.replication.offerRefusedAgain();
+    await this.flush();
+    return this.unsentCount === 0 && !this.sync.failure;
   }
 
   start(): void {

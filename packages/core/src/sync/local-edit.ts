@@ -11,15 +11,16 @@ export interface Step {
   readonly to: Content;
 }
 
-/** Works an action out against the records as they are stored at the moment of writing. */
-export type Plan = (stored: ReadonlyMap<string, Content>) => Result<readonly Step[], 'record-invalid'>;
+export type Steps = Result<readonly Step[], 'record-invalid'>;
+
+/** An action of hers, worked out against these records as they are stored at the moment of writing. */
+export interface Plan {
+  readonly ids: readonly string[];
+  stepsFrom(stored: ReadonlyMap<string, Content>): Steps;
+}
 
 export function livingRecord(content: Content | undefined): AnyRecord | undefined {
   return content && !content.deleted ? (content.record as AnyRecord) : undefined;
-}
-
-export function idsIn({ save = [], remove = [] }: Change): string[] {
-  return [...new Set([...save.map(({ id }) => id), ...remove])];
 }
 
 function isSame(one: Content, other: Content): boolean {
@@ -46,7 +47,7 @@ function replay({ from, to }: Step, current: Content): Content {
   return isSame(current, from) ? to : merge(from, to, current);
 }
 
-function planSave(record: AnyRecord, current?: Content, opened?: AnyRecord): ReturnType<Plan> {
+function planSave(record: AnyRecord, current?: Content, opened?: AnyRecord): Steps {
   const checked = checkRecord(record, opened ?? current?.record);
   if (!checked.ok) return checked;
   const to = saved(checked.value, current?.rivals);
@@ -60,30 +61,37 @@ function planSave(record: AnyRecord, current?: Content, opened?: AnyRecord): Ret
 export function planChange({ save = [], remove = [], basedOn = [] }: Change): Plan {
   const openedById = new Map(basedOn.map((record) => [record.id, record]));
   const savedById = new Map(save.map((record) => [record.id, record]));
-  return (stored) => {
-    const steps: Step[] = [];
-    for (const [id, record] of savedById) {
-      const planned = planSave(record, stored.get(id), openedById.get(id));
-      if (!planned.ok) return planned;
-      steps.push(...planned.value);
-    }
-    for (const id of new Set(remove)) {
-      const from = stored.get(id);
-      if (from && !from.deleted && !savedById.has(id)) steps.push({ from, to: contentOf(from.record, true) });
-    }
-    return accept(steps);
+  const removedIds = [...new Set(remove)].filter((id) => !savedById.has(id));
+  return {
+    ids: [...savedById.keys(), ...removedIds],
+    stepsFrom(stored) {
+      const steps: Step[] = [];
+      for (const [id, record] of savedById) {
+        const planned = planSave(record, stored.get(id), openedById.get(id));
+        if (!planned.ok) return planned;
+        steps.push(...planned.value);
+      }
+      for (const id of removedIds) {
+        const from = stored.get(id);
+        if (from && !from.deleted) steps.push({ from, to: contentOf(from.record, true) });
+      }
+      return accept(steps);
+    },
   };
 }
 
 /** Takes back these steps and nothing else that has happened to their records. */
 export function planUndo(steps: readonly Step[]): Plan {
-  return (stored) =>
-    accept(
-      steps.flatMap(({ from, to }) => {
-        const current = stored.get(to.record.id) ?? to;
-        return stepsBetween(current, replay({ from: to, to: from }, current));
-      }),
-    );
+  return {
+    ids: steps.map(({ to }) => to.record.id),
+    stepsFrom: (stored) =>
+      accept(
+        steps.flatMap(({ from, to }) => {
+          const current = stored.get(to.record.id) ?? to;
+          return stepsBetween(current, replay({ from: to, to: from }, current));
+        }),
+      ),
+  };
 }
 
 /** The record as it would be if she chose the rival. */
@@ -93,14 +101,17 @@ export function recordWithRival({ record, deleted }: Content, rival: Rival): Wir
 
 /** Settles a conflict, unless another device has already done so. */
 export function planChoice(rival: Rival, choice: 'standing' | 'rival'): Plan {
-  return (stored) => {
-    const from = stored.get(rival.record.id);
-    if (!from?.rivals?.some((open) => dequal(open, rival))) return accept([]);
-    const rest = from.rivals.filter((open) => !dequal(open, rival));
-    const to =
-      choice === 'rival'
-        ? saved(recordWithRival(from, rival), rest)
-        : contentOf(from.record, from.deleted, rest);
-    return accept([{ from, to }]);
+  return {
+    ids: [rival.record.id],
+    stepsFrom(stored) {
+      const from = stored.get(rival.record.id);
+      if (!from?.rivals?.some((open) => dequal(open, rival))) return accept([]);
+      const rest = from.rivals.filter((open) => !dequal(open, rival));
+      const to =
+        choice === 'rival'
+          ? saved(recordWithRival(from, rival), rest)
+          : contentOf(from.record, from.deleted, rest);
+      return accept([{ from, to }]);
+    },
   };
 }

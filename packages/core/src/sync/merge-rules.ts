@@ -8,16 +8,20 @@ interface MergeRule<Field = string> {
 }
 
 const RULES: { readonly [K in Kind]?: MergeRule<keyof RecordOf<K> & string> } = {
+  annualStatement: { together: [['amountCents', 'monthsCents']] },
   calendarEvent: { together: [['date', 'endDate', 'times']] },
   child: { together: [['startDate', 'endDate']] },
   expense: { together: [['amountCents', 'withoutVat', 'asset']] },
   exportJob: { minor: ['state', 'files'] },
-  hourEntry: { together: [['date', 'start', 'end', 'minutes', 'rateCents', 'amountCents']] },
+  hourEntry: {
+    together: [['date', 'start', 'end', 'minutes', 'rateCents', 'amountCents', 'surchargeCents', 'absence']],
+  },
   income: { together: [['amountCents', 'fromHours']] },
   profile: { minor: ['taxYear', 'createdAt'] },
   receipt: { together: [['mimeType', 'sizeBytes']] },
+  recurringCost: { together: [['everyMonths', 'firstDate']], minor: ['handledThrough'] },
   trip: { together: [['km', 'returnTrip', 'totalKm', 'rateCents', 'deductibleCents']] },
-  yearClosing: { minor: ['closedOn'] },
+  yearClosing: { minor: ['closedOn', 'deductibility'] },
 };
 
 const ruleFor = (kind: string): MergeRule | undefined => RULES[kind as Kind];

@@ -3,6 +3,8 @@ import { fieldGroups, isMinorField } from './merge-rules';
 import type { WireRecord } from './protocol';
 import { type Content, contentOf, type Rival } from './version';
 
+const UNKNOWN = Symbol('unknown');
+
 export function differsIn(fields: readonly string[], one: WireRecord, other: WireRecord): boolean {
   return fields.some((field) => !dequal(one[field], other[field]));
 }
@@ -57,6 +59,13 @@ function mergeWithDeletion(base: Content, deletion: Content, edit: Content): Con
   const { record } = mergeFields(base.record, edit.record, deletion.record);
   const rivals = mergeRivals(base, deletion, edit);
   return contentOf(deletion.record, true, fields.length > 0 ? [...rivals, { record, fields }] : rivals);
+}
+
+/** Stands in for a common version that nobody has. It differs from both, so each difference is a dispute. */
+export function unknownBase(one: Content, other: Content, { didExist }: { didExist: boolean }): Content {
+  const fields = Object.keys({ ...one.record, ...other.record }).map((field) => [field, UNKNOWN]);
+  const { id, kind } = one.record;
+  return { record: { ...Object.fromEntries(fields), id, kind }, deleted: !didExist };
 }
 
 /**

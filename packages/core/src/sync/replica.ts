@@ -1,4 +1,4 @@
-import { merge } from './merge';
+import { merge, unknownBase } from './merge';
 import type { PushedRecord, ServerRecord } from './protocol';
 import {
   type Content,
@@ -50,8 +50,7 @@ function reconcile(mine: Version, ancestors: readonly Version[], theirs: Version
   if (base) return merge(base, theirs, mine);
   if (includesEdits(mine.edits, theirs.edits)) return mine;
   // Two devices each made this record, or a restore took their common version away.
-  const { id, kind } = mine.record;
-  return merge({ record: { id, kind }, deleted: !shareEdits(mine.edits, theirs.edits) }, theirs, mine);
+  return merge(unknownBase(theirs, mine, { didExist: shareEdits(mine.edits, theirs.edits) }), theirs, mine);
 }
 
 /** The copy after hearing how the server holds the record. Old news gives the same copy back. */

@@ -4,12 +4,12 @@ import { accept, type Result, refuse } from '@childminder/core/result';
 import {
   afterEdit,
   type Content,
-  idsIn,
   livingRecord,
   type Plan,
   planChange,
   planUndo,
   type Step,
+  type Steps,
 } from '@childminder/core/sync';
 import { type RecordRow, rowOf } from '../storage/record-row';
 import { refuseForStorage } from '../storage/storage-problem';
@@ -29,16 +29,16 @@ export class Writer {
     // With the next year in view at hand, no screen has to wait for it.
     const profile = change.save?.find((record) => record.kind === 'profile');
     if (profile) await this.library.books(profile.taxYear).catch(() => {});
-    return this.carryOut(idsIn(change), planChange(change));
+    return this.carryOut(planChange(change));
   }
 
-  async carryOut(ids: readonly string[], plan: Plan): Promise<WriteResult> {
+  async carryOut(plan: Plan): Promise<WriteResult> {
     let planned: Result<readonly Step[], WriteProblem> = accept([]);
     // Rows that another tab got to first are planned again; the rest are written by then.
     const steps = new Map<string, Step>();
     try {
-      await this.table.update(ids, (stored) => {
-        planned = this.allow(plan(stored), stored);
+      await this.table.update(plan.ids, (stored) => {
+        planned = this.allow(plan.stepsFrom(stored), stored);
         if (!planned.ok) return [];
         return planned.value.map((step) => {
           steps.set(step.to.record.id, step);
@@ -49,13 +49,10 @@ export class Writer {
       return refuseForStorage(error);
     }
     if (!planned.ok) return planned;
-    return accept({ undo: () => this.carryOut(ids, planUndo([...steps.values()])) });
+    return accept({ undo: () => this.carryOut(planUndo([...steps.values()])) });
   }
 
-  private allow(
-    planned: ReturnType<Plan>,
-    stored: ReadonlyMap<string, Content>,
-  ): Result<readonly Step[], WriteProblem> {
+  private allow(planned: Steps, stored: ReadonlyMap<string, Content>): Result<readonly Step[], WriteProblem> {
     if (!planned.ok) return planned;
     const outcomes = planned.value.map(({ to }) => to);
     const change: Change = {

@@ -42,6 +42,8 @@ export interface Job<Payload> extends StoredJob<Payload> {
 /** What a feature adds to the data layer. */
 export interface DataExtension {
   readonly jobs?: readonly JobType[];
+  /** The server went back to a backup: queue again what it may lack. Runs again if it throws. */
+  readonly afterServerRestore?: (context: JobContext) => Promise<void>;
   /** Removes what it keeps of this account outside the database. */
   readonly clear?: (userId: string) => Promise<void>;
 }

@@ -40,6 +40,10 @@ export class Queue {
     return this.stored.length;
   }
 
+  get hasRefused(): boolean {
+    return this.stored.some((job) => job.problem);
+  }
+
   /** Oldest first. The array keeps its identity until something in the queue changes. */
   jobs<Payload>(jobType: JobType<Payload>): readonly Job<Payload>[] {
     const lane = this.laneOf(jobType);

@@ -39,6 +39,7 @@ export interface ReplicationParts {
   readonly openRows: OpenRows;
   readonly api: ApiClient;
   readonly clock: Clock;
+  onServerRestore(): Promise<void>;
 }
 
 /** Exchanges records with `/sync`. Every step may be cut short or repeated without harm. */
@@ -121,6 +122,7 @@ export class Replication {
     const { records } = this.parts.database;
     const ids = (await records.select(['day'], {})).map(({ id }) => id);
     await records.update(ids, (stored) => [...stored.values()].map(afterServerRestore).map(rowOf));
+    if (earlier) await this.parts.onServerRestore();
     const progress = { epoch, revision: 0, hasCaughtUp: earlier?.hasCaughtUp ?? false };
     await this.advance(earlier, progress);
     return progress;

@@ -1,3 +1,12 @@
-import type { FeatureRoutes } from '@/ui';
+import type { FeatureRoutes } from '@/ui/navigation';
+import { AttentionScreen } from './attention-screen';
 
-export const attentionRoutes: FeatureRoutes = {};
+declare module '@/ui/navigation' {
+  interface Routes {
+    Attention: undefined;
+  }
+}
+
+export const attentionRoutes: FeatureRoutes = {
+  Attention: { path: 'attention', screen: () => AttentionScreen },
+};

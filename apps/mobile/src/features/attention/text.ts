@@ -1,0 +1,39 @@
+import { defineText } from '@childminder/core/language';
+
+export const attentionText = defineText({
+  nl: {
+    title: 'Aandacht nodig',
+    quietTitle: 'Opslaan',
+    status: { saved: 'Alles is opgeslagen', waiting: 'Wacht op versturen', attention: 'Aandacht nodig' },
+    explanations: {
+      saved: 'Je administratie staat op dit toestel en op de server.',
+      waiting: 'Je werk staat op dit toestel. Het gaat vanzelf naar de server zodra die bereikbaar is.',
+    },
+    waitingRow: (count: number) =>
+      count === 1 ? '1 ding om na te kijken' : `${count} dingen om na te kijken`,
+    deviceFull: 'Je toestel is vol, dus bijwerken lukt niet. Maak ruimte vrij. Er gaat niets verloren.',
+    deviceFailed: 'Bijwerken op dit toestel is niet gelukt. Sluit de app en open hem opnieuw.',
+    refusedJobs: 'Een bon of bericht kon niet worden verstuurd. Bij Bonnen of in de chat zie je waarom.',
+    retry: 'Nu proberen',
+    stillUnsent: 'Nog niet alles is verstuurd. De app blijft het proberen.',
+    settled: 'Je keuze is opgeslagen',
+    more: (count: number) => `Hierna volgen er nog ${count}.`,
+  },
+  en: {
+    title: 'Needs attention',
+    quietTitle: 'Saving',
+    status: { saved: 'Everything is saved', waiting: 'Waiting to be sent', attention: 'Needs attention' },
+    explanations: {
+      saved: 'Your books are on this device and on the server.',
+      waiting: 'Your work is on this device. It goes to the server by itself once that can be reached.',
+    },
+    waitingRow: (count: number) => (count === 1 ? '1 thing to check' : `${count} things to check`),
+    deviceFull: 'Your device is full, so it cannot be brought up to date. Free some space. Nothing is lost.',
+    deviceFailed: 'This device could not be brought up to date. Close the app and open it again.',
+    refusedJobs: 'A receipt or message could not be sent. Receipts or the chat shows why.',
+    retry: 'Try now',
+    stillUnsent: 'Not everything has been sent yet. The app keeps trying.',
+    settled: 'Your choice is saved',
+    more: (count: number) => `${count} more will follow.`,
+  },
+});

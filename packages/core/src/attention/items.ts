@@ -1,0 +1,104 @@
+import { findDoubleBookings, findOverlaps, invoicedIncomeIds } from '../hours';
+import { type AnyRecord, type Books, isKnownKind } from '../records';
+import {
+  contentOf,
+  livingRecord,
+  type Plan,
+  planChange,
+  planChoice,
+  planUndo,
+  type Refusal,
+  type Replica,
+  recordWithRival,
+} from '../sync';
+
+export interface Side {
+  /** Absent where this side is that the record is gone. */
+  readonly record: AnyRecord | undefined;
+  /** Makes this side the outcome. Absent where that cannot be done in one step. */
+  readonly choose?: Plan;
+}
+
+/** Something that only she can settle. Until then `first` counts and `second` does not. */
+export interface AttentionItem {
+  readonly type: 'both-changed' | 'changed-and-deleted' | 'refused' | 'overlap' | 'booked-twice';
+  readonly key: string;
+  readonly subject: AnyRecord;
+  readonly first: Side;
+  readonly second: Side;
+  readonly refusal?: Refusal;
+}
+
+function rivalItems(replica: Replica): AttentionItem[] {
+  return (replica.rivals ?? []).map((rival, index) => {
+    const other = recordWithRival(replica, rival) as AnyRecord;
+    return {
+      type: replica.deleted ? 'changed-and-deleted' : 'both-changed',
+      key: `rival ${replica.record.id} ${index}`,
+      subject: livingRecord(replica) ?? other,
+      first: { record: livingRecord(replica), choose: planChoice(rival, 'standing') },
+      second: { record: other, choose: planChoice(rival, 'rival') },
+    };
+  });
+}
+
+function refusedItems(replica: Replica): AttentionItem[] {
+  const { record, revision, unsent } = replica;
+  if (!unsent?.refusal) return [];
+  const onServer = (revision > 0 && unsent.ancestors[0]) || contentOf(record, true);
+  return [
+    {
+      type: 'refused',
+      key: `refused ${record.id}`,
+      subject: record as AnyRecord,
+      first: { record: livingRecord(replica) },
+      second: { record: livingRecord(onServer), choose: planUndo([{ from: onServer, to: replica }]) },
+      refusal: unsent.refusal,
+    },
+  ];
+}
+
+const removing = ({ id }: AnyRecord): Plan => planChange({ remove: [id] });
+
+function overlapItems(books: HoursBooks): AttentionItem[] {
+  const locks = invoicedIncomeIds(books.income);
+  return (
+    findOverlaps(books)
+      // When both are locked, she first settles the income that holds them.
+      .filter(({ extra }) => !locks.has(extra.id))
+      .map(({ kept, extra }) => ({
+        type: 'overlap',
+        key: `overlap ${extra.id}`,
+        subject: kept,
+        first: { record: kept, choose: removing(extra) },
+        second: { record: extra, choose: locks.has(kept.id) ? undefined : removing(kept) },
+      }))
+  );
+}
+
+function bookedTwiceItems(books: HoursBooks): AttentionItem[] {
+  return findDoubleBookings(books).map(({ kept, extra }) => {
+    const repeatsItself = kept.id === extra.id;
+    return {
+      type: 'booked-twice',
+      key: `booked-twice ${extra.id}`,
+      subject: kept,
+      first: { record: kept, choose: repeatsItself ? undefined : removing(extra) },
+      second: { record: repeatsItself ? undefined : extra, choose: removing(kept) },
+    };
+  });
+}
+
+type HoursBooks = Pick<Books, 'hourEntry' | 'income'>;
+
+/** `troubled` are the refused and disputed records of all years; `books` are one year's. */
+export function attentionItems(troubled: readonly Replica[], books: HoursBooks): AttentionItem[] {
+  // A kind from a newer app waits for a device that can show it.
+  const known = troubled.filter(({ record }) => isKnownKind(record.kind));
+  return [
+    ...known.flatMap(refusedItems),
+    ...known.flatMap(rivalItems),
+    ...bookedTwiceItems(books),
+    ...overlapItems(books),
+  ];
+}

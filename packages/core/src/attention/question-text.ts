@@ -1,0 +1,62 @@
+import { defineText } from '../language';
+
+export const questionText = defineText({
+  nl: {
+    explanations: {
+      'both-changed': 'Dit is op twee plekken anders ingevuld. Welke versie klopt?',
+      'changed-and-deleted': 'Dit is op de ene plek verwijderd en op de andere gewijzigd. Wat wil je ermee?',
+      overlap: 'Voor dit kind staan op hetzelfde moment twee keer uren. Welke kloppen? De andere verdwijnen.',
+      'booked-twice':
+        'Dezelfde uren zijn twee keer als inkomsten geboekt. Ze tellen maar één keer mee. Uren die na je keuze overblijven, kun je opnieuw boeken.',
+      refused: 'De server kon dit niet opslaan, dus het staat alleen op dit toestel.',
+    },
+    refusals: {
+      'account-full': 'Je account is vol.',
+      'record-too-large': 'Het is te groot.',
+    },
+    checkField: (label: string) => `Pas het aan bij “${label}”, of neem het terug.`,
+    counts: 'Telt nu mee',
+    other: 'Andere versie',
+    deleted: 'Verwijderd',
+    changed: 'Gewijzigd',
+    onDevice: 'Op dit toestel',
+    onServer: 'Op de server',
+    notThere: 'Staat er niet',
+    withoutIt: 'Zonder deze inkomsten',
+    locked: 'Al als inkomsten geboekt',
+    keep: 'Deze houden',
+    keepDeleted: 'Verwijderd laten',
+    restore: 'Terugzetten',
+    takeBack: 'Mijn wijziging terugnemen',
+    remove: 'Verwijderen',
+  },
+  en: {
+    explanations: {
+      'both-changed': 'This was filled in differently in two places. Which version is right?',
+      'changed-and-deleted': 'This was deleted in one place and changed in another. What do you want to do?',
+      overlap: 'This child has two entries at the same time. Which is right? The other one is removed.',
+      'booked-twice':
+        'The same hours were booked as income twice. They count only once. Hours that are left after your choice can be booked again.',
+      refused: 'The server could not store this, so it is only on this device.',
+    },
+    refusals: {
+      'account-full': 'Your account is full.',
+      'record-too-large': 'It is too large.',
+    },
+    checkField: (label: string) => `Change its “${label}”, or take it back.`,
+    counts: 'Counts now',
+    other: 'Other version',
+    deleted: 'Deleted',
+    changed: 'Changed',
+    onDevice: 'On this device',
+    onServer: 'On the server',
+    notThere: 'Not there',
+    withoutIt: 'Without this income',
+    locked: 'Already booked as income',
+    keep: 'Keep this one',
+    keepDeleted: 'Leave it deleted',
+    restore: 'Put it back',
+    takeBack: 'Take back my change',
+    remove: 'Delete',
+  },
+});
