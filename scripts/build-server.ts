@@ -10,7 +10,8 @@ export async function buildServer(): Promise<void> {
   const { dependencies } = JSON.parse(await readFile(new URL('package.json', SERVER_DIR), 'utf8'));
   await rm(OUTPUT_DIR, { recursive: true, force: true });
   await build({
-    entryPoints: [fileURLToPath(new URL('src/cli/main.ts', SERVER_DIR))],
+    absWorkingDir: fileURLToPath(SERVER_DIR),
+    entryPoints: { main: 'src/cli/main.ts', 'sandbox-process': 'src/receipt-reading/sandbox-process.ts' },
     outdir: OUTPUT_DIR,
     external: Object.keys(dependencies).filter((name) => !name.startsWith('@childminder/')),
     bundle: true,

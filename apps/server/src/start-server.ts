@@ -1,16 +1,12 @@
-import { forgetExpiredCodes } from './auth/codes';
-import { forgetOldSessions } from './auth/sessions';
 import { buildApp } from './build-app';
 import { openDatabase } from './database/open-database';
 import { openFileStore } from './files';
 import type { App } from './http/app';
 import { closeGracefully } from './http/close-gracefully';
+import { keepTidy } from './keep-tidy';
 import { openMailer } from './mail/open-mailer';
-import { forgetLapsedCounters } from './rate-limits/counters';
 import type { Services } from './services';
 import type { Settings } from './settings/settings';
-
-const TIDY_INTERVAL_MS = 3_600_000;
 
 export interface RunningServer {
   readonly url: string;
@@ -35,11 +31,9 @@ export async function startServer(
     const services: Services = { settings, db, files, mailer: openMailer(settings, print), nowMs };
     const app = await buildApp(services);
     const url = await app.listen({ host: settings.host, port: settings.port });
-    const tidying = setInterval(() => {
-      tidy(services).catch((err: unknown) => app.log.error({ err }, 'tidying failed'));
-    }, TIDY_INTERVAL_MS);
+    const stopTidying = keepTidy(services, (err) => app.log.error({ err }, 'tidying failed'));
     const stop = async (): Promise<void> => {
-      clearInterval(tidying);
+      await stopTidying();
       await closeGracefully(app);
       files.close();
       await db.destroy();
@@ -49,10 +43,4 @@ export async function startServer(
     await db.destroy();
     throw error;
   }
-}
-
-async function tidy({ db, nowMs }: Services): Promise<void> {
-  await forgetExpiredCodes(db, nowMs());
-  await forgetLapsedCounters(db, nowMs());
-  await forgetOldSessions(db, nowMs());
 }

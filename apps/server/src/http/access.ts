@@ -16,7 +16,7 @@ declare module 'fastify' {
   }
 }
 
-export const SESSION_PROBLEMS = {
+const SESSION_PROBLEMS = {
   'signed-out': defineProblem(401, 'signed-out', {
     nl: 'Je bent niet ingelogd. Log opnieuw in.',
     en: 'You are not signed in. Sign in again.',
@@ -39,8 +39,10 @@ const WRONG_ROLE = defineProblem(403, 'wrong-role', {
 export function guardAccess(app: App, { db, nowMs }: Services): void {
   app.decorateRequest('session');
 
-  app.addHook('onRoute', ({ config, method, url }) => {
+  app.addHook('onRoute', ({ config, method, schema, url }) => {
     if (!config?.access) throw new Error(`${method} ${url} must say who may call it, in config.access`);
+    // The access test walks the OpenAPI document.
+    if (schema?.hide) throw new Error(`${method} ${url} may not be left out of the OpenAPI document`);
   });
 
   app.addHook('onRequest', async (request) => {

@@ -6,6 +6,12 @@ import { classifyError, unreadable } from './classify-error';
 import { languageOf } from './language';
 import { PROBLEM_MEDIA_TYPE, type Problem, type ProblemBody } from './problem';
 
+/**
+ * Fastify hangs up on a body that it refuses, and a client that is still sending then sees a broken connection
+ * instead of the reason. Up to this size we let it finish, and throw the bytes away.
+ */
+const MAX_DISCARDED_BYTES = 64 * 1024 * 1024;
+
 const CLIENT_ERROR_STATUS: Record<string, number> = {
   HPE_HEADER_OVERFLOW: 431,
   ERR_HTTP_REQUEST_TIMEOUT: 408,
@@ -23,6 +29,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   if (problem.status >= 500) request.log.error({ req: request, err: cause }, problem.code);
   if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+  if (Number(request.headers['content-length']) <= MAX_DISCARDED_BYTES) reply.removeHeader('connection');
   reply.code(problem.status).header('cache-control', 'no-store').type(PROBLEM_MEDIA_TYPE);
   reply.send(problemJson(problem, languageOf(request), field));
 }

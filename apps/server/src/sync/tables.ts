@@ -1,4 +1,4 @@
-import type { Migration } from 'kysely';
+import { type Migration, sql } from 'kysely';
 
 export interface SyncTables {
   /** One row per account. Every push locks it, so an account's revisions commit in order. */
@@ -29,6 +29,8 @@ export const syncMigrations: Record<string, Migration> = {
         .addPrimaryKeyConstraint('records_key', ['user_id', 'id'])
         .execute();
       await db.schema.createIndex('records_changes').on('records').columns(['user_id', 'revision']).execute();
+      // For the sweep of deleted receipts' files, which would otherwise read every record.
+      await sql`create index records_deleted on records (user_id, id) where deleted = 1`.execute(db);
     },
   },
 };

@@ -17,16 +17,19 @@ interface Call {
 
 /** A request that the typed client would not let us make. A POST if it has a body. */
 export async function call(url: string, { method, token, headers, body }: Call = {}): Promise<Answer> {
-  const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(url, {
     method: method ?? (body === undefined ? 'GET' : 'POST'),
     headers: {
-      ...(isJson && { 'content-type': 'application/json' }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
       ...(token && { authorization: `Bearer ${token}` }),
       ...headers,
     },
-    body: typeof body === 'string' || body instanceof FormData ? body : JSON.stringify(body),
+    body: typeof body === 'string' ? body : JSON.stringify(body),
   });
+  return readAnswer(response);
+}
+
+export async function readAnswer(response: Response): Promise<Answer> {
   const text = await response.text();
   const isProblem =
     text !== '' && response.headers.get('content-type')?.startsWith('application/problem+json');

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { Environment } from '../settings/settings';
 
 const REPOSITORY = fileURLToPath(new URL('../../../..', import.meta.url));
-const FROM_SOURCE = ['--import', 'tsx', 'apps/server/src/cli/main.ts'];
+const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'apps/server/src/cli/main.ts'];
 
 interface Launched {
   readonly child: ChildProcessWithoutNullStreams;
@@ -13,8 +13,8 @@ interface Launched {
 }
 
 /** Takes nothing from this process's settings, so that a test cannot reach a real installation. */
-function launch(nodeArguments: readonly string[], env: Environment): Launched {
-  const child = spawn(process.execPath, nodeArguments, {
+function launch([program = '', ...args]: readonly string[], env: Environment): Launched {
+  const child = spawn(program, args, {
     cwd: REPOSITORY,
     env: { PATH: process.env.PATH, ...env },
   });
@@ -51,9 +51,19 @@ export interface ServerProcess {
   kill(signal: 'SIGTERM' | 'SIGKILL'): Promise<number | null>;
 }
 
+export interface LaunchOptions {
+  /** A command that sets something up, and then becomes the command that follows it. */
+  readonly wrapper?: readonly string[];
+  /** Another way to run `childminder-admin` than from source. */
+  readonly command?: readonly string[];
+}
+
 /** `serve` in a process of its own, on a free port unless `env` names one. */
-export async function spawnServer(env: Environment, entry = FROM_SOURCE): Promise<ServerProcess> {
-  const { child, output, exitCode } = launch([...entry, 'serve'], { PORT: '0', ...env });
+export async function spawnServer(
+  env: Environment,
+  { wrapper = [], command = FROM_SOURCE }: LaunchOptions = {},
+): Promise<ServerProcess> {
+  const { child, output, exitCode } = launch([...wrapper, ...command, 'serve'], { PORT: '0', ...env });
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /running at (\S+)\n/.exec(output.stdout)?.[1];

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import type { Environment } from '../settings/settings';
-import { type ServerProcess, spawnServer } from './server-process';
+import { type LaunchOptions, type ServerProcess, spawnServer } from './server-process';
 import { makeTestPlace, type TestPlace } from './test-place';
 import { startTestServer, type TestServer } from './test-server';
 
@@ -18,8 +18,8 @@ export async function placeForTest(options?: { sqliteOnly: boolean }): Promise<T
   return place;
 }
 
-export async function processForTest(env: Environment, entry?: string[]): Promise<ServerProcess> {
-  const server = await spawnServer(env, entry);
+export async function processForTest(env: Environment, options?: LaunchOptions): Promise<ServerProcess> {
+  const server = await spawnServer(env, options);
   onTestFinished(async () => void (await server.kill('SIGKILL')));
   return server;
 }
