@@ -1,5 +1,18 @@
 // Packages that ship as ES modules or Flow only.
-const NEEDS_BABEL = ['(jest-)?react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@shopify', 'gifted-charts-core', 'lucide-react-native', 'mingo', 'uuid', 'react-error-boundary'];
+const NEEDS_BABEL = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'mingo',
+  'uuid',
+  'react-error-boundary',
+];
 
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

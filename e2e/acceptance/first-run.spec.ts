@@ -13,21 +13,29 @@ scenario('check 1: a fresh account shows zeros and a way to add to each', { isNe
   );
 });
 
-scenario('Setup names a wrong value beside its field and keeps what she typed', { isNew: true }, async (app) => {
-  await app.fill('Je naam', 'Şule');
-  await app.fill('Je uurtarief', '7,505');
-  await app.tap('Verder');
-  await app.see('Je uurtarief € Er staan te veel cijfers achter de komma');
-  expect(await app.valueOf('Je uurtarief')).toBe('7,505');
+scenario(
+  'Setup names a wrong value beside its field and keeps what she typed',
+  { isNew: true },
+  async (app) => {
+    await app.fill('Je naam', 'Şule');
+    await app.fill('Je uurtarief', '7,505');
+    await app.tap('Verder');
+    await app.see('Je uurtarief € Er staan te veel cijfers achter de komma');
+    expect(await app.valueOf('Je uurtarief')).toBe('7,505');
 
-  await app.fill('Je uurtarief', '€ 7.5');
-  await app.tap('Verder', 'Ik ben ondernemer', 'Ik ben starter');
-  await app.fill('Loon uit een baan', '12.500,-');
-  await app.tap('Terug');
-  expect(await app.valueOf('Je naam')).toBe('Şule');
-  await app.tap('Verder', 'Aan de slag');
+    await app.fill('Je uurtarief', '€ 7.5');
+    await app.tap('Verder', 'Ik ben ondernemer', 'Ik ben starter');
+    await app.fill('Loon uit een baan', '12.500,-');
+    await app.tap('Terug');
+    expect(await app.valueOf('Je naam')).toBe('Şule');
+    await app.tap('Verder', 'Aan de slag');
 
-  await app.until(async () => (await app.account.records('profile')).length > 0, 'the profile to sync');
-  expect(await app.account.records('profile')).toMatchObject([{ displayName: 'Şule', defaultRateCents: 750, taxYear: 2026 }]);
-  expect(await app.account.records('situation')).toMatchObject([{ status: 'entrepreneur', isStarter: true, wagesCents: 1_250_000 }]);
-});
+    await app.until(async () => (await app.account.records('profile')).length > 0, 'the profile to sync');
+    expect(await app.account.records('profile')).toMatchObject([
+      { displayName: 'Şule', defaultRateCents: 750, taxYear: 2026 },
+    ]);
+    expect(await app.account.records('situation')).toMatchObject([
+      { status: 'entrepreneur', isStarter: true, wagesCents: 1_250_000 },
+    ]);
+  },
+);

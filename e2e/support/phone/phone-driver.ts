@@ -1,4 +1,7 @@
-import { computeAriaDisabled, computeAriaLabel } from '@testing-library/react-native/build/helpers/accessibility';
+import {
+  computeAriaDisabled,
+  computeAriaLabel,
+} from '@testing-library/react-native/build/helpers/accessibility';
 import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { CONTROL_ROLES, Driver, plain } from '../driver';
@@ -13,18 +16,29 @@ function wordsIn(node: ReactTestInstance | string): string {
 function shown(matches: (node: ReactTestInstance) => boolean) {
   const front = screen.UNSAFE_root.findAll((node) => node.type === 'Modal').at(-1) ?? screen.UNSAFE_root;
   const cache = new WeakMap();
-  return front.findAll((node) => typeof node.type === 'string' && matches(node) && !isHiddenFromAccessibility(node, { cache }));
+  return front.findAll(
+    (node) => typeof node.type === 'string' && matches(node) && !isHiddenFromAccessibility(node, { cache }),
+  );
 }
 
 export class PhoneDriver extends Driver {
   protected async press(name: RegExp) {
-    const [control] = shown((node) => CONTROL_ROLES.includes(node.props.role) && !computeAriaDisabled(node) && name.test(plain(computeAriaLabel(node) ?? wordsIn(node))));
+    const [control] = shown(
+      (node) =>
+        CONTROL_ROLES.includes(node.props.role) &&
+        !computeAriaDisabled(node) &&
+        name.test(plain(computeAriaLabel(node) ?? wordsIn(node))),
+    );
     if (control) fireEvent.press(control);
     return control !== undefined;
   }
 
   async text() {
-    return plain(shown((node) => node.type === 'Text').map(wordsIn).join(' '));
+    return plain(
+      shown((node) => node.type === 'Text')
+        .map(wordsIn)
+        .join(' '),
+    );
   }
 
   private async field(label: string) {

@@ -15,7 +15,8 @@ function setClock(now: string) {
   const aheadMs = RealDate.parse(now) - RealDate.now();
   const nowMs = () => RealDate.now() + aheadMs;
   globalThis.Date = new Proxy(RealDate, {
-    construct: (target, args, newTarget) => Reflect.construct(target, args.length > 0 ? args : [nowMs()], newTarget),
+    construct: (target, args, newTarget) =>
+      Reflect.construct(target, args.length > 0 ? args : [nowMs()], newTarget),
     get: (target, key) => (key === 'now' ? nowMs : Reflect.get(target, key)),
   });
 }

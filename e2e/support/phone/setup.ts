@@ -7,7 +7,12 @@ jest.mock('expo-sqlite', () => require('./device').device.sqlite);
 
 jest.mock('expo-sqlite/kv-store', () => {
   const { preferences } = require('./device').device;
-  return { Storage: { getItemSync: (key) => preferences.get(key) ?? null, setItemSync: (key, value) => void preferences.set(key, value) } };
+  return {
+    Storage: {
+      getItemSync: (key) => preferences.get(key) ?? null,
+      setItemSync: (key, value) => void preferences.set(key, value),
+    },
+  };
 });
 
 jest.mock('expo-secure-store', () => {
@@ -31,7 +36,10 @@ jest.mock('expo-network', () => {
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'nl-NL' }] }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 // Nothing is laid out here, so the list is told that it has room.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -44,7 +52,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-globalThis.fetch = (...request) => (device.isOnline ? globalThis.testHost.fetch(...request) : Promise.reject(new TypeError('Network request failed')));
+globalThis.fetch = (...request) =>
+  device.isOnline
+    ? globalThis.testHost.fetch(...request)
+    : Promise.reject(new TypeError('Network request failed'));
 
 becomeLikeHermes();
 beforeEach(() => device.wipe());

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { UpcomingCard } from '@/features/calendar/upcoming-card';
 import { YearSwitch } from '@/features/settings/year-switch';
+import { ReserveCard } from '@/features/tax/reserve-card';
 import { Screen, useText } from '@/ui';
 import { QuickAdd } from './quick-add';
 import { dashboardText } from './text';
@@ -10,9 +12,11 @@ import { YearCard } from './year-card';
 export function DashboardScreen(): ReactNode {
   return (
     <Screen title={useText(dashboardText).title} actions={<YearSwitch />}>
+      <ReserveCard />
       <QuickAdd />
       <WaitingCard />
       <YearCard />
+      <UpcomingCard />
     </Screen>
   );
 }
