@@ -59,3 +59,11 @@ globalThis.fetch = (...request) =>
 
 becomeLikeHermes();
 beforeEach(() => device.wipe());
+
+// As in the browser, a logged error fails the test.
+const logError = jest.spyOn(console, 'error');
+afterEach(() => {
+  const errors = logError.mock.calls.map(([message]) => String(message));
+  logError.mockClear();
+  expect(errors).toEqual([]);
+});
