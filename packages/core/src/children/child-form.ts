@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Day } from '../dates';
 import { stored, typed } from '../fields';
-import { type Child, child, type RateChange } from '../records';
+import { type Child, child, type HourEntry, type RateChange } from '../records';
 import { rateCentsOn, withPeriod } from './terms';
 
 const optionalLine = typed.optional(typed.text());
@@ -31,18 +31,18 @@ export function newChild(id: string, { rateFrom, rateChanges, ...fields }: Child
 
 interface RateContext {
   readonly today: Day;
-  /** The day of the child's first hours, if it has any. */
-  readonly firstEntryDay: Day | undefined;
+  /** Of all years. */
+  readonly entries: readonly HourEntry[];
 }
 
 /** The form shows today's rate. Another amount starts a new period, unless no care comes before it. */
-export function editedChild(before: Child, form: ChildForm, { today, firstEntryDay }: RateContext): Child {
+export function editedChild(before: Child, form: ChildForm, { today, entries }: RateContext): Child {
   const { rateCents, rateFrom, ...fields } = form;
   const edited = { ...before, ...fields };
   if (rateCents === rateCentsOn(edited, today)) return edited;
 
-  const fromTheStart = rateFrom <= form.startDate && rateFrom <= (firstEntryDay ?? rateFrom);
-  if (fromTheStart) return { ...edited, rateCents, rateChanges: undefined };
+  const hasEarlierHours = entries.some(({ childId, date }) => childId === before.id && date < rateFrom);
+  if (rateFrom <= form.startDate && !hasEarlierHours) return { ...edited, rateCents, rateChanges: undefined };
   const change: RateChange = { from: rateFrom, rateCents };
   return { ...edited, rateChanges: withPeriod(edited.rateChanges, change) };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { aChild, anEntry, booksWith } from '../hours/testing/care-records';
-import type { Child } from '../records';
+import type { Child, HourEntry } from '../records';
 import { ageOn, archiveChild, canDeleteChild, childForm, contractForm, editedChild, rateCentsOn } from '.';
 
 const typed = {
@@ -16,8 +16,8 @@ const typed = {
 };
 
 describe('the child form', () => {
-  const edit = (fields: object, firstEntryDay?: string): Child =>
-    editedChild(aChild(), childForm.parse({ ...typed, ...fields }), { today: '2027-01-06', firstEntryDay });
+  const edit = (fields: object, entries: HourEntry[] = []): Child =>
+    editedChild(aChild(), childForm.parse({ ...typed, ...fields }), { today: '2027-01-06', entries });
 
   test('changes nothing when she only saves', () => {
     expect(edit({})).toEqual(aChild());
@@ -31,7 +31,7 @@ describe('the child form', () => {
   test('corrects the first rate, unless there are earlier hours', () => {
     const fromTheStart = { rateCents: '8', rateFrom: '1-1-2025' };
     expect(edit(fromTheStart)).toEqual(aChild({ rateCents: 800 }));
-    expect(rateCentsOn(edit(fromTheStart, '2024-12-30'), '2024-12-30')).toBe(750);
+    expect(rateCentsOn(edit(fromTheStart, [anEntry('2024-12-30 08:00-12:00')]), '2024-12-30')).toBe(750);
   });
 
   test('refuses an end before the start', () => {

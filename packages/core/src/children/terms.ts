@@ -36,6 +36,10 @@ export function contractOn(child: Child, day: Day): Omit<Contract, 'from'> {
   return inForceOn(child.contracts, day) ?? ACTUAL_HOURS_ONLY;
 }
 
+export function hasFixedHours(child: Child, day: Day): boolean {
+  return contractOn(child, day).fixedMonthlyMinutes !== undefined;
+}
+
 export function isInCareOn(child: Child, day: Day): boolean {
   return day >= child.startDate && day <= (child.endDate ?? day);
 }

@@ -1,6 +1,6 @@
 import { sumBy } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
-import { byName, contractOn, payerOf } from '../children';
+import { byName, hasFixedHours, payerOf } from '../children';
 import { type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
 import { stored } from '../fields';
 import { defineText, type Language } from '../language';
@@ -36,7 +36,7 @@ export function billedLines({
   fixedHours,
 }: Billable): { id: string; amountCents: number }[] {
   // An entry from a device that had not yet seen the contract is still priced by the hour.
-  const onlySurcharges = contractOn(child, `${month}-01`).fixedMonthlyMinutes !== undefined;
+  const onlySurcharges = hasFixedHours(child, `${month}-01`);
   const lines = entries.map(({ id, amountCents, surchargeCents = 0 }) => ({
     id,
     amountCents: onlySurcharges ? surchargeCents : amountCents,

@@ -7,7 +7,7 @@ import { sortedBy } from '../lists';
 import type { Books } from '../records';
 
 /** How many children the law allows at any one moment. */
-const GROUP_LIMITS = [
+export const GROUP_LIMITS = [
   { underAge: 13, most: 6 },
   { underAge: 4, most: 5 },
   { underAge: 2, most: 4 },

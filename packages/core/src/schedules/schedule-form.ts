@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { typed } from '../fields';
 import { timesOverlap } from '../hours';
-import { MAX_SCHEDULE_SLOTS, type ScheduleSlot, scheduleSlot } from '../records';
+import { type ScheduleSlot, scheduleSlot } from '../records';
 
 function clash(one: ScheduleSlot, other: ScheduleSlot): boolean {
   const sameWeeks = one.weeks === other.weeks || one.weeks === 'every' || other.weeks === 'every';
@@ -13,7 +13,7 @@ const slot = scheduleSlot
   .refine(({ start, end }) => end > start, { path: ['end'], error: 'end-before-start' });
 
 export const scheduleForm = z
-  .object({ from: typed.day, slots: z.array(slot).max(MAX_SCHEDULE_SLOTS) })
+  .object({ from: typed.day, slots: z.array(slot) })
   .superRefine(({ slots }, context) => {
     for (const [index, current] of slots.entries()) {
       if (slots.slice(0, index).some((earlier) => clash(earlier, current))) {

@@ -5,7 +5,7 @@ import { defineKind } from './define-kind';
 export const MAX_ENTRY_MINUTES = 24 * 60;
 export const MAX_FIXED_MONTHLY_MINUTES = 31 * MAX_ENTRY_MINUTES;
 const MAX_PERIODS = 200;
-export const MAX_SCHEDULE_SLOTS = 42;
+export const MAX_SLOTS_PER_DAY = 4;
 
 const rateChange = z.object({ from: stored.day, rateCents: stored.hourlyRateCents });
 export type RateChange = z.infer<typeof rateChange>;
@@ -20,7 +20,7 @@ export const scheduleSlot = z.object({
 });
 export type ScheduleSlot = z.infer<typeof scheduleSlot>;
 
-const schedule = z.object({ from: stored.day, slots: z.array(scheduleSlot).max(MAX_SCHEDULE_SLOTS) });
+const schedule = z.object({ from: stored.day, slots: z.array(scheduleSlot).max(7 * MAX_SLOTS_PER_DAY) });
 export type Schedule = z.infer<typeof schedule>;
 
 const contract = z.object({
@@ -44,7 +44,7 @@ const contract = z.object({
 });
 export type Contract = z.infer<typeof contract>;
 
-/** Rate changes, schedules and contracts each hold from their `from` until the next one. */
+/** Rate changes, schedules and contracts each hold from their `from` until the next one in the list. */
 export const child = defineKind('child', {
   name: stored.requiredLine,
   birthDate: stored.day,

@@ -1,0 +1,58 @@
+import { hasFixedHours } from '@childminder/core/children';
+import { formatTimeSpan } from '@childminder/core/hours';
+import type { HourEntry } from '@childminder/core/records';
+import type { PlannedCare } from '@childminder/core/schedules';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRecords } from '@/data';
+import { Badge, Icon, Row, useFormat, useText } from '@/ui';
+import type { HourFormParams } from './routes';
+import { hoursText } from './text';
+import { useCareWords } from './use-care-words';
+
+export function formParamsOf({ id, childId, date, start, end, absence }: PlannedCare): HourFormParams {
+  return { plannedId: id, childId, date, start, end, ...(absence && { absence }) };
+}
+
+interface EntryRowProps {
+  readonly entry: HourEntry;
+  readonly locked: boolean;
+  readonly onPress?: () => void;
+}
+
+export function EntryRow({ entry, locked, onPress }: EntryRowProps): ReactNode {
+  const t = useText(hoursText);
+  const format = useFormat();
+  const words = useCareWords();
+  const child = useRecords('child').find(({ id }) => id === entry.childId);
+  const inFixedHours = entry.amountCents === 0 && child && hasFixedHours(child, entry.date);
+  const detail = entry.absence ? t.attendance[entry.absence] : words.length(entry.minutes);
+  const lock = (
+    <View role="img" aria-label={t.locked}>
+      <Icon shape={Lock} color="quiet" size={18} />
+    </View>
+  );
+
+  return (
+    <Row
+      title={words.nameOf(entry.childId)}
+      subtitle={`${formatTimeSpan(entry)} · ${detail}${entry.note ? `\n${entry.note}` : ''}`}
+      value={inFixedHours ? t.fixedHours : format.cents(entry.amountCents)}
+      trailing={locked ? lock : undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+export function PlannedRow({ care, onPress }: { readonly care: PlannedCare; readonly onPress: () => void }): ReactNode {
+  const t = useText(hoursText);
+  return (
+    <Row
+      title={useCareWords().nameOf(care.childId)}
+      subtitle={formatTimeSpan(care) + (care.absence ? ` · ${t.attendance[care.absence]}` : '')}
+      trailing={<Badge text={t.planned} />}
+      onPress={onPress}
+    />
+  );
+}

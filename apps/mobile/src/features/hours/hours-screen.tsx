@@ -1,0 +1,56 @@
+import { addDays, isWithin, weekNumberOf, yearOf } from '@childminder/core/dates';
+import { careDays } from '@childminder/core/schedules';
+import Baby from 'lucide-react-native/icons/baby';
+import Euro from 'lucide-react-native/icons/euro';
+import { type ReactNode, useMemo } from 'react';
+import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
+import { OtherWorkButton } from '@/features/hours-criterion/other-work-button';
+import { ReminderRow } from '@/features/today/reminder-row';
+import { Button, Columns, Pager, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import { CopyWeekRow } from './copy-week-row';
+import { NoChildrenScreen } from './no-children';
+import { hoursText } from './text';
+import { useBooksFor } from './use-books-for';
+import { WeekDays } from './week-days';
+import { useWeekInView } from './week-in-view';
+
+export function HoursScreen(): ReactNode {
+  const t = useText(hoursText);
+  const format = useFormat();
+  const go = useGo();
+  const today = useToday();
+  const [week, showWeekOf] = useWeekInView();
+  const books = useBooksFor(week);
+  const days = useMemo(() => careDays(books, week), [books, week]);
+  const isThisWeek = isWithin(today, week);
+  if (books.child.length + books.hourEntry.length === 0) return <NoChildrenScreen title={t.title} />;
+
+  return (
+    <Screen
+      title={t.title}
+      actions={!isThisWeek && <Button look="plain" label={t.thisWeek} onPress={() => showWeekOf(today)} />}
+      footer={
+        <Columns gap="sm">
+          <OtherWorkButton look="secondary" />
+          <Button label={t.add} onPress={() => go.to('HourForm', { date: isThisWeek ? today : week.from })} />
+        </Columns>
+      }
+    >
+      <Pager
+        title={t.week(weekNumberOf(week.from))}
+        subtitle={`${format.shortDay(week.from)} – ${format.shortDay(week.to)} ${yearOf(week.to)}`}
+        previousLabel={t.previousWeek}
+        nextLabel={t.nextWeek}
+        onStep={(step) => showWeekOf(addDays(week.from, 7 * step))}
+      />
+      <WeekDays days={days} books={books} />
+      <Section>
+        <CopyWeekRow week={week} />
+        <Row icon={Euro} title={t.income.title} onPress={() => go.to('IncomeFromHours')} />
+        <Row icon={Baby} title={t.children} onPress={() => go.to('Children')} />
+        <HoursCriterionRow />
+        <ReminderRow />
+      </Section>
+    </Screen>
+  );
+}

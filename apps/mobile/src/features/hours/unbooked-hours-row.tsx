@@ -1,0 +1,30 @@
+import { sumBy } from '@childminder/core/amounts';
+import { addMonths, capitalize, monthName, monthOf, yearOf } from '@childminder/core/dates';
+import { unbookedMonths } from '@childminder/core/hours';
+import Euro from 'lucide-react-native/icons/euro';
+import { type ReactNode, useMemo } from 'react';
+import { useBooks } from '@/data';
+import { Row, useFormat, useGo, useText, useToday } from '@/ui';
+import { hoursText } from './text';
+
+/** Finished months that are not income yet. In January those are last year's. */
+export function UnbookedHoursRow(): ReactNode {
+  const t = useText(hoursText).income;
+  const format = useFormat();
+  const go = useGo();
+  const today = useToday();
+  const year = yearOf(addMonths(monthOf(today), -1));
+  const books = useBooks(year);
+  const due = useMemo(() => unbookedMonths(books, year, today).filter(({ month }) => month < monthOf(today)), [books, year, today]);
+  if (due.length === 0 || books.yearClosing.some((closing) => closing.year === year)) return null;
+
+  const months = [...new Set(due.map(({ month }) => monthName(month, format.language)))].join(', ');
+  return (
+    <Row
+      icon={Euro}
+      title={t.waiting}
+      subtitle={`${capitalize(months)} ${year} · ${format.cents(sumBy(due, ({ amountCents }) => amountCents))}`}
+      onPress={() => go.to('IncomeFromHours', { year: String(year) })}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { makePossibleEntries } from '@childminder/core/hours';
+import type { Books } from '@childminder/core/records';
+import type { PlannedCare } from '@childminder/core/schedules';
+import { useStore } from '@/data';
+import { reportWrite, useText } from '@/ui';
+import { hoursText } from './text';
+
+/** Books planned care as it was planned, in one write that she can undo as a whole. */
+export function useConfirmCare(books: Books): (open: readonly PlannedCare[]) => Promise<void> {
+  const t = useText(hoursText);
+  const store = useStore();
+  return async (open) => {
+    const entries = makePossibleEntries(open, books);
+    reportWrite(await store.write({ save: entries }), t.confirmed(entries.length));
+  };
+}

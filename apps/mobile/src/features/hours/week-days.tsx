@@ -1,0 +1,59 @@
+import { sumBy } from '@childminder/core/amounts';
+import { careMinutes, countedEntries, invoicedIncomeIds } from '@childminder/core/hours';
+import type { Books } from '@childminder/core/records';
+import type { CareDay } from '@childminder/core/schedules';
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactNode, useMemo } from 'react';
+import { Button, EmptyState, Row, Section, Stack, useFormat, useGo, useText, useToday } from '@/ui';
+import { EntryRow, formParamsOf, PlannedRow } from './care-rows';
+import { GroupWarning } from './group-warning';
+import { hoursText } from './text';
+import { useConfirmCare } from './use-confirm-care';
+
+function DaySection({ day, locks }: { readonly day: CareDay; readonly locks: ReadonlyMap<string, string> }): ReactNode {
+  const go = useGo();
+  return (
+    <Stack gap="sm">
+      <Section title={useFormat().dayHeading(day.date)}>
+        {day.entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} locked={locks.has(entry.id)} onPress={() => go.to('HourForm', { id: entry.id })} />
+        ))}
+        {day.open.map((care) => (
+          <PlannedRow key={care.id} care={care} onPress={() => go.to('HourForm', formParamsOf(care))} />
+        ))}
+      </Section>
+      <GroupWarning excess={day.excess} />
+    </Stack>
+  );
+}
+
+export function WeekDays({ days, books }: { readonly days: readonly CareDay[]; readonly books: Books }): ReactNode {
+  const t = useText(hoursText);
+  const format = useFormat();
+  const today = useToday();
+  const confirmCare = useConfirmCare(books);
+  const locks = useMemo(() => invoicedIncomeIds(books.income), [books.income]);
+  const busyDays = days.filter(({ entries, open }) => entries.length + open.length > 0);
+  const entries = countedEntries({ hourEntry: days.flatMap((day) => day.entries), income: books.income });
+  const due = days.flatMap(({ date, open }) => (date <= today ? open : []));
+  if (busyDays.length === 0) return <EmptyState icon={Clock} title={t.emptyWeek} text={t.emptyWeekText} />;
+
+  return (
+    <>
+      {entries.length > 0 && (
+        <Section>
+          <Row
+            strong
+            title={t.weekTotal}
+            subtitle={t.careGiven(format.duration(careMinutes(entries)))}
+            value={format.cents(sumBy(entries, ({ amountCents }) => amountCents))}
+          />
+        </Section>
+      )}
+      {due.length > 0 && <Button look="secondary" label={t.confirmPlanned(due.length)} onPress={() => confirmCare(due)} />}
+      {busyDays.map((day) => (
+        <DaySection key={day.date} day={day} locks={locks} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { clampDay, type Day, type DayRange, weekRange, yearRange } from '@childminder/core/dates';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { useYear } from '@/data';
+import { useToday } from '@/ui';
+
+/** Her choice lapses overnight and with a switch of year, so the tab opens where she expects it. */
+const useChoice = create<{ day?: Day; year?: number; chosenOn?: Day }>(() => ({}));
+
+export function useWeekInView(): [week: DayRange, showWeekOf: (day: Day) => void] {
+  const today = useToday();
+  const year = useYear();
+  const choice = useChoice();
+  const chosen = choice.year === year && choice.chosenOn === today ? choice.day : undefined;
+  const day = chosen ?? clampDay(today, yearRange(year));
+  const week = useMemo(() => weekRange(day), [day]);
+  return [week, (next) => useChoice.setState({ day: next, year, chosenOn: today })];
+}
