@@ -67,12 +67,15 @@ test.each([
 });
 
 test('she is told when her switch and her hours disagree, but not before they say anything', () => {
-  expect(disagreementWith(true, 'behind')).toBe('claimed-but-short');
-  expect(disagreementWith(false, 'met')).toBe('reached-but-not-claimed');
+  const claims = { status: 'entrepreneur', meetsHoursCriterion: true } as const;
+  const doesNot = { ...claims, meetsHoursCriterion: false };
+  expect(disagreementWith({ ...claims, status: 'other-work' }, 'behind')).toBeUndefined();
+  expect(disagreementWith(claims, 'behind')).toBe('claimed-but-short');
+  expect(disagreementWith(doesNot, 'met')).toBe('reached-but-not-claimed');
   expect([
-    disagreementWith(true, 'too-early'),
-    disagreementWith(true, 'on-course'),
-    disagreementWith(false, 'missed'),
+    disagreementWith(claims, 'too-early'),
+    disagreementWith(claims, 'on-course'),
+    disagreementWith(doesNot, 'missed'),
   ]).toEqual([undefined, undefined, undefined]);
 });
 

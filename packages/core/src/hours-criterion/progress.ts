@@ -1,10 +1,10 @@
 import { scale, sumBy } from '../amounts';
 import { type Day, daysBetween, yearRange } from '../dates';
+import type { Situation } from '../records';
 import { type WorkBooks, type WorkDay, workLog } from './work-log';
 
 /** Per calendar year, also for someone who starts in August. */
-export const CRITERION_HOURS = 1225;
-export const CRITERION_MINUTES = CRITERION_HOURS * 60;
+export const CRITERION_MINUTES = 1225 * 60;
 
 /** Less than this says too little about a year. */
 const DAYS_BEFORE_A_PACE = 28;
@@ -18,7 +18,7 @@ export interface HoursCriterion {
   readonly totalMinutes: number;
   /** By the end of the year, at the pace since her first working day of it. */
   readonly projectedMinutes: number;
-  /** What she has to work in each remaining week to get there. */
+  /** What she has to work in each remaining week to get there, rounded up to whole hours. */
   readonly neededMinutesPerWeek: number;
   readonly outlook: Outlook;
 }
@@ -36,7 +36,7 @@ export function hoursCriterion(books: WorkBooks, year: number, today: Day): Hour
   const daysLeft = today < from ? daysBetween(from, yearEnd) + 1 : daysBetween(to, yearEnd);
   const projectedMinutes = totalMinutes + scale(totalMinutes, daysLeft, Math.max(daysAtWork, 1));
   const shortMinutes = Math.max(0, CRITERION_MINUTES - totalMinutes);
-  const neededMinutesPerWeek = Math.ceil((shortMinutes * 7) / Math.max(daysLeft, 7));
+  const neededMinutesPerWeek = 60 * Math.ceil((shortMinutes * 7) / Math.max(daysLeft, 7) / 60);
 
   const outlook = ((): Outlook => {
     if (shortMinutes === 0) return 'met';
@@ -50,7 +50,8 @@ export function hoursCriterion(books: WorkBooks, year: number, today: Day): Hour
 export type Disagreement = 'claimed-but-short' | 'reached-but-not-claimed';
 
 /** How her "I meet the hours criterion" switch differs from what her hours say, if it does. */
-export function disagreementWith(claimed: boolean, outlook: Outlook): Disagreement | undefined {
-  if (claimed) return outlook === 'behind' || outlook === 'missed' ? 'claimed-but-short' : undefined;
+export function disagreementWith(situation: Pick<Situation, 'status' | 'meetsHoursCriterion'>, outlook: Outlook): Disagreement | undefined {
+  if (situation.status !== 'entrepreneur') return undefined;
+  if (situation.meetsHoursCriterion) return outlook === 'behind' || outlook === 'missed' ? 'claimed-but-short' : undefined;
   return outlook === 'met' || outlook === 'on-course' ? 'reached-but-not-claimed' : undefined;
 }

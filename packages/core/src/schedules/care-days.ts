@@ -1,5 +1,6 @@
+import { areSiblings } from '../children';
 import { addDays, type Day, type DayRange, daysIn, isWithin, type Time, weekRange, yearOf } from '../dates';
-import { childDayKey, type EntryDraft, isPaidByTheHour, isWorked } from '../hours';
+import { childDayKey, type EntryDraft, isPaidByTheHour, isWorked, timesOverlap } from '../hours';
 import { groupBy, sortedBy } from '../lists';
 import type { Books, Child, HourEntry } from '../records';
 import { findGroupExcess, type GroupExcess } from './group-limits';
@@ -81,4 +82,11 @@ export function markCare(care: EntryDraft, mark: QuickMark, now: Time): EntryDra
     default:
       return care.absence === mark ? undefined : { ...care, absence: mark };
   }
+}
+
+/** The care of brothers and sisters who are there at the same time. */
+export function siblingCare(care: EntryDraft, sameDay: readonly EntryDraft[], children: readonly Child[]): EntryDraft[] {
+  const child = children.find(({ id }) => id === care.childId);
+  const siblingIds = children.flatMap((other) => (child && areSiblings(child, other) ? [other.id] : []));
+  return sameDay.filter((other) => siblingIds.includes(other.childId) && isWorked(other) && timesOverlap(other, care));
 }

@@ -3,3 +3,4 @@ export * from './group-limits';
 export { type PlanBooks, type PlannedCare, plannedCare } from './planned-care';
 export * from './schedule-form';
 export * from './usual-care';
+export * from './reminders';

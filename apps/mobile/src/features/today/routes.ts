@@ -1,3 +1,12 @@
 import type { FeatureRoutes } from '@/ui';
+import { ReminderScreen } from './reminder-screen';
 
-export const todayRoutes: FeatureRoutes = {};
+declare module '@/ui/navigation' {
+  interface Routes {
+    Reminder: undefined;
+  }
+}
+
+export const todayRoutes: FeatureRoutes = {
+  Reminder: { path: 'hours/reminder', screen: () => ReminderScreen },
+};

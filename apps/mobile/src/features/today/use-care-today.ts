@@ -1,0 +1,23 @@
+import { yearOf } from '@childminder/core/dates';
+import type { Books } from '@childminder/core/records';
+import { type CareDay, careDays } from '@childminder/core/schedules';
+import { useMemo } from 'react';
+import { useBooks } from '@/data';
+import { useConfirmCare } from '@/features/hours/use-confirm-care';
+import { type Action, useText, useToday } from '@/ui';
+import { todayText } from './text';
+
+/** Whichever year is in view. */
+export function useCareToday(): { books: Books; day: CareDay | undefined } {
+  const today = useToday();
+  const books = useBooks(yearOf(today));
+  return useMemo(() => ({ books, day: careDays(books, { from: today, to: today })[0] }), [books, today]);
+}
+
+/** The dashboard's main action, for as long as some of today's care is not booked. */
+export function useConfirmToday(): Action | undefined {
+  const t = useText(todayText);
+  const { books, day } = useCareToday();
+  const confirmCare = useConfirmCare(books);
+  return day?.open.length ? { label: t.confirmDay, onPress: () => confirmCare(day.open) } : undefined;
+}
