@@ -17,7 +17,10 @@ function inTurn<Value>(work: (notifications: Notifications) => Promise<Value>): 
 
 async function nameChannel(notifications: Notifications, name: string): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance: notifications.AndroidImportance.DEFAULT });
+  await notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name,
+    importance: notifications.AndroidImportance.DEFAULT,
+  });
 }
 
 export const reminders: Reminders = {

@@ -16,16 +16,17 @@ export function inForceOn<Item extends Period>(
   periods: readonly Item[] | undefined,
   day: Day,
 ): Item | undefined {
-  let latest: Item | undefined;
-  for (const period of periods ?? []) {
-    if (period.from <= day && (!latest || period.from > latest.from)) latest = period;
-  }
-  return latest;
+  return periods?.findLast(({ from }) => from <= day);
 }
 
 /** The new period holds from its first day on, so it replaces those that start then or later. */
 export function withPeriod<Item extends Period>(periods: readonly Item[] | undefined, period: Item): Item[] {
   return [...(periods ?? []).filter(({ from }) => from < period.from), period];
+}
+
+/** From when an edit holds unless she says otherwise: today, or the start of a period that is yet to begin. */
+export function proposedStart(periods: readonly Period[] | undefined, today: Day): Day {
+  return periods?.findLast(({ from }) => from > today)?.from ?? today;
 }
 
 export function rateCentsOn(child: Child, day: Day): number {

@@ -50,8 +50,12 @@ export function hoursCriterion(books: WorkBooks, year: number, today: Day): Hour
 export type Disagreement = 'claimed-but-short' | 'reached-but-not-claimed';
 
 /** How her "I meet the hours criterion" switch differs from what her hours say, if it does. */
-export function disagreementWith(situation: Pick<Situation, 'status' | 'meetsHoursCriterion'>, outlook: Outlook): Disagreement | undefined {
+export function disagreementWith(
+  situation: Pick<Situation, 'status' | 'meetsHoursCriterion'>,
+  outlook: Outlook,
+): Disagreement | undefined {
   if (situation.status !== 'entrepreneur') return undefined;
-  if (situation.meetsHoursCriterion) return outlook === 'behind' || outlook === 'missed' ? 'claimed-but-short' : undefined;
+  if (situation.meetsHoursCriterion)
+    return outlook === 'behind' || outlook === 'missed' ? 'claimed-but-short' : undefined;
   return outlook === 'met' || outlook === 'on-course' ? 'reached-but-not-claimed' : undefined;
 }

@@ -85,8 +85,14 @@ export function markCare(care: EntryDraft, mark: QuickMark, now: Time): EntryDra
 }
 
 /** The care of brothers and sisters who are there at the same time. */
-export function siblingCare(care: EntryDraft, sameDay: readonly EntryDraft[], children: readonly Child[]): EntryDraft[] {
+export function siblingCare(
+  care: EntryDraft,
+  sameDay: readonly EntryDraft[],
+  children: readonly Child[],
+): EntryDraft[] {
   const child = children.find(({ id }) => id === care.childId);
   const siblingIds = children.flatMap((other) => (child && areSiblings(child, other) ? [other.id] : []));
-  return sameDay.filter((other) => siblingIds.includes(other.childId) && isWorked(other) && timesOverlap(other, care));
+  return sameDay.filter(
+    (other) => siblingIds.includes(other.childId) && isWorked(other) && timesOverlap(other, care),
+  );
 }

@@ -5,7 +5,18 @@ import { useFormikContext } from 'formik';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import type * as z from 'zod';
-import { AmountField, DateField, IconButton, MoreFields, Row, Section, TextField, useFormat, useText, useToday } from '@/ui';
+import {
+  AmountField,
+  DateField,
+  IconButton,
+  MoreFields,
+  Row,
+  Section,
+  TextField,
+  useFormat,
+  useText,
+  useToday,
+} from '@/ui';
 import { childrenText } from './text';
 
 export type ChildValues = z.input<typeof childForm>;
@@ -28,7 +39,9 @@ function RatePeriods({ child }: { readonly child: Child }): ReactNode {
 
   return (
     <>
-      {(isNewRate || errors.rateFrom) && <DateField name="rateFrom" label={t.rateFrom} hint={t.rateFromHint} />}
+      {(isNewRate || errors.rateFrom) && (
+        <DateField name="rateFrom" label={t.rateFrom} hint={t.rateFromHint} />
+      )}
       {rateChanges.length > 0 && (
         <Section title={t.rates}>
           {[...rateChanges].reverse().map((change) => (
@@ -36,7 +49,13 @@ function RatePeriods({ child }: { readonly child: Child }): ReactNode {
               key={change.from}
               title={format.cents(change.rateCents)}
               subtitle={t.since(format.day(change.from))}
-              action={<IconButton icon={X} label={t.removeRate(format.day(change.from))} onPress={() => remove(change)} />}
+              action={
+                <IconButton
+                  icon={X}
+                  label={t.removeRate(format.day(change.from))}
+                  onPress={() => remove(change)}
+                />
+              }
             />
           ))}
           <Row title={format.cents(child.rateCents)} subtitle={t.firstRate} />
@@ -56,7 +75,11 @@ export function ChildFields({ child }: { readonly child: Child | undefined }): R
       {child && <RatePeriods child={child} />}
       <TextField name="parentName" label={t.parentName} autoCapitalize="words" autoComplete="off" />
       <TextField name="bureau" label={t.bureau} hint={t.bureauHint} autoCapitalize="words" />
-      <MoreFields names={['placementNo', 'startDate', 'endDate']} title={t.more} startOpen={child?.endDate !== undefined}>
+      <MoreFields
+        names={['placementNo', 'startDate', 'endDate']}
+        title={t.more}
+        startOpen={child?.endDate !== undefined}
+      >
         <TextField name="placementNo" label={t.placementNo} autoCorrect={false} />
         <DateField name="startDate" label={t.startDate} />
         <DateField name="endDate" label={t.endDate} />

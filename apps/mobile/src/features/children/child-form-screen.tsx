@@ -1,4 +1,12 @@
-import { archiveChild, type ChildForm, canDeleteChild, childForm, editedChild, newChild, rateCentsOn } from '@childminder/core/children';
+import {
+  archiveChild,
+  type ChildForm,
+  canDeleteChild,
+  childForm,
+  editedChild,
+  newChild,
+  rateCentsOn,
+} from '@childminder/core/children';
 import { formatTypedDay } from '@childminder/core/dates';
 import type { Child } from '@childminder/core/records';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -6,7 +14,23 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useProfile, useRecords, useStore } from '@/data';
 import { newId } from '@/platform/ids';
-import { Button, confirm, EntryForm, Notice, Row, reportWrite, type SaveOutcome, type ScreenProps, Section, showToast, useFormat, useGo, useText, useToday } from '@/ui';
+import {
+  Button,
+  confirm,
+  EntryForm,
+  Notice,
+  Row,
+  reportWrite,
+  type SaveOutcome,
+  type ScreenProps,
+  Section,
+  showToast,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
+import { reportSave } from '@/ui/report-save';
 import { ChildFields, type ChildValues } from './child-fields';
 import { scheduleSummary } from './schedule-summary';
 import { childrenText } from './text';
@@ -39,8 +63,18 @@ function TermsLinks({ child }: { readonly child: Child }): ReactNode {
   const basis = child.contracts?.at(-1)?.fixedMonthlyMinutes ? t.contract.fixed : t.contract.actual;
   return (
     <Section>
-      <Row icon={CalendarClock} title={t.schedule.title} subtitle={scheduleSummary(child, language)} onPress={() => go.to('ChildSchedule', { id: child.id })} />
-      <Row icon={FileText} title={t.contract.title} subtitle={basis} onPress={() => go.to('ChildContract', { id: child.id })} />
+      <Row
+        icon={CalendarClock}
+        title={t.schedule.title}
+        subtitle={scheduleSummary(child, language)}
+        onPress={() => go.to('ChildSchedule', { id: child.id })}
+      />
+      <Row
+        icon={FileText}
+        title={t.contract.title}
+        subtitle={basis}
+        onPress={() => go.to('ChildContract', { id: child.id })}
+      />
     </Section>
   );
 }
@@ -61,14 +95,19 @@ function useArchiving(): Archiving {
 
   return {
     archive,
-    restore: async (child) => reportWrite(await store.write({ save: [{ ...child, archived: false }] }), t.restored(child.name)),
+    restore: async (child) =>
+      reportWrite(await store.write({ save: [{ ...child, archived: false }] }), t.restored(child.name)),
     remove: async (child) => {
       if (canDeleteChild(child, await loadHistory(store))) {
         return reportWrite(await store.write({ remove: [child.id] }), t.removed(child.name));
       }
       const title = t.hasHours(child.name);
       if (child.archived) showToast(title);
-      return !child.archived && (await confirm({ title, text: t.archiveText, confirmLabel: t.archive })) && archive(child);
+      return (
+        !child.archived &&
+        (await confirm({ title, text: t.archiveText, confirmLabel: t.archive })) &&
+        archive(child)
+      );
     },
   };
 }
@@ -84,13 +123,15 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>): ReactNode 
   const create = async (form: ChildForm): Promise<SaveOutcome> => {
     const id = newId();
     const written = await write({ save: [newChild(id, form)] });
-    if (written.ok) showToast(t.saved(form.name), { label: t.fillSchedule, onPress: () => go.to('ChildSchedule', { id }) });
+    if (written.ok)
+      showToast(t.saved(form.name), { label: t.fillSchedule, onPress: () => go.to('ChildSchedule', { id }) });
     return written;
   };
   const update = async (before: Child, form: ChildForm): Promise<SaveOutcome> => {
-    const written = await saveTerms(editedChild(before, form, { today, entries: await store.recordsOfKind('hourEntry') }));
-    if (written.ok) reportWrite(written, t.saved(form.name));
-    return written;
+    return reportSave(
+      await saveTerms(editedChild(before, form, { today, entries: await store.recordsOfKind('hourEntry') })),
+      t.saved(form.name),
+    );
   };
 
   return (
@@ -101,10 +142,14 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>): ReactNode 
       onSave={(form) => (child ? update(child, form) : create(form))}
       onDelete={latest && (() => remove(latest))}
     >
-      {latest?.archived && <Notice text={t.isArchived} action={{ label: t.restore, onPress: () => restore(latest) }} />}
+      {latest?.archived && (
+        <Notice text={t.isArchived} action={{ label: t.restore, onPress: () => restore(latest) }} />
+      )}
       {latest && <TermsLinks child={latest} />}
       <ChildFields child={child} />
-      {latest && !latest.archived && <Button look="plain" label={t.archive} onPress={async () => (await archive(latest)) && go.back()} />}
+      {latest && !latest.archived && (
+        <Button look="plain" label={t.archive} onPress={async () => (await archive(latest)) && go.back()} />
+      )}
     </EntryForm>
   );
 }

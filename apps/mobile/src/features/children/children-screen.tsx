@@ -33,14 +33,24 @@ export function ChildrenScreen(): ReactNode {
             ))}
           </Section>
           <Section>
-            <Row icon={Users} title={t.group.title} subtitle={t.group.summary} onPress={() => go.to('GroupSize')} />
+            <Row
+              icon={Users}
+              title={t.group.title}
+              subtitle={t.group.summary}
+              onPress={() => go.to('GroupSize')}
+            />
           </Section>
         </>
       )}
       {archived.length > 0 && (
         <Section>
           {archived.map(({ id, name }) => (
-            <Row key={id} title={name} trailing={<Badge text={t.archived} />} onPress={() => go.to('ChildForm', { id })} />
+            <Row
+              key={id}
+              title={name}
+              badge={<Badge text={t.archived} />}
+              onPress={() => go.to('ChildForm', { id })}
+            />
           ))}
         </Section>
       )}

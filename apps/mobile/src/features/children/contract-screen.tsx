@@ -1,16 +1,36 @@
 import { formatTypedNumber } from '@childminder/core/amounts';
-import { contractForm, contractOn, withPeriod } from '@childminder/core/children';
+import { contractForm, contractOn, proposedStart, withPeriod } from '@childminder/core/children';
 import { addMonths, capitalize, type Month, monthOf } from '@childminder/core/dates';
 import type { Child, Contract } from '@childminder/core/records';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useRecords } from '@/data';
-import { AmountField, ChoiceField, Columns, EntryForm, NumberField, type SaveOutcome, type ScreenProps, Section, SwitchField, TimeField, useFormat, useText, useToday } from '@/ui';
+import {
+  AmountField,
+  ChoiceField,
+  Columns,
+  EntryForm,
+  NumberField,
+  type SaveOutcome,
+  type ScreenProps,
+  Section,
+  SwitchField,
+  TimeField,
+  useFormat,
+  useText,
+  useToday,
+} from '@/ui';
+import { reportSave } from '@/ui/report-save';
 import { ChildGoneScreen } from './child-gone';
 import { childrenText } from './text';
 import { useChildEditing } from './use-child-editing';
 
-const USUAL_OPENING_HOURS = { centsPerHour: undefined, opensAt: '07:30', closesAt: '18:00', allWeekend: true };
+const USUAL_OPENING_HOURS = {
+  centsPerHour: undefined,
+  opensAt: '07:30',
+  closesAt: '18:00',
+  allWeekend: true,
+};
 const MONTHS_BACK = 13;
 const MONTHS_AHEAD = 6;
 
@@ -26,10 +46,11 @@ interface ContractValues extends Pick<Contract, 'paysSickDays' | 'paysDaysOff' |
 function useContractValues(child: Child): ContractValues {
   const format = useFormat();
   const today = useToday();
-  const latestFrom = child.contracts?.at(-1)?.from ?? today;
-  const from = latestFrom > today ? latestFrom : today;
+  const from = proposedStart(child.contracts, today);
   const { fixedMonthlyMinutes, surcharge, ...paid } = contractOn(child, from);
-  const elsewhere = useRecords('child').map((other) => contractOn(other, from).surcharge).find(Boolean);
+  const elsewhere = useRecords('child')
+    .map((other) => contractOn(other, from).surcharge)
+    .find(Boolean);
   const proposed = surcharge ?? elsewhere ?? USUAL_OPENING_HOURS;
   return {
     ...paid,
@@ -61,7 +82,9 @@ function ContractFields(): ReactNode {
   const t = useText(childrenText).contract;
   const format = useFormat();
   const { values, initialValues } = useFormikContext<ContractValues>();
-  const months = Array.from({ length: MONTHS_AHEAD + MONTHS_BACK }, (_, index) => addMonths(initialValues.fromMonth, MONTHS_AHEAD - index));
+  const months = Array.from({ length: MONTHS_AHEAD + MONTHS_BACK }, (_, index) =>
+    addMonths(initialValues.fromMonth, MONTHS_AHEAD - index),
+  );
   const bases = [
     { value: 'actual', label: t.actual },
     { value: 'fixed', label: t.fixed, hint: t.fixedHint },
@@ -83,15 +106,33 @@ function ContractFields(): ReactNode {
         <SwitchField name="hasSurcharge" label={t.hasSurcharge} />
       </Section>
       {values.hasSurcharge && <SurchargeFields />}
-      <ChoiceField name="fromMonth" label={t.from} hint={t.fromHint} look="select" options={months.map((value) => ({ value, label: capitalize(format.month(value)) }))} />
+      <ChoiceField
+        name="fromMonth"
+        label={t.from}
+        hint={t.fromHint}
+        look="select"
+        options={months.map((value) => ({ value, label: capitalize(format.month(value)) }))}
+      />
     </>
   );
 }
 
-function ContractForm({ child, onSave }: { readonly child: Child; readonly onSave: (contract: Contract) => Promise<SaveOutcome> }): ReactNode {
+function ContractForm({
+  child,
+  onSave,
+}: {
+  readonly child: Child;
+  readonly onSave: (contract: Contract) => Promise<SaveOutcome>;
+}): ReactNode {
   const t = useText(childrenText).contract;
   return (
-    <EntryForm title={t.titleFor(child.name)} initialValues={useContractValues(child)} schema={contractForm} problems={t.problems} onSave={onSave}>
+    <EntryForm
+      title={t.titleFor(child.name)}
+      initialValues={useContractValues(child)}
+      schema={contractForm}
+      problems={t.problems}
+      onSave={onSave}
+    >
       <ContractFields />
     </EntryForm>
   );

@@ -1,11 +1,24 @@
 import { sortedBy } from '@childminder/core/lists';
 import { GROUP_LIMITS, OWN_CHILDREN_COUNT_UNTIL_AGE, ownChildForm } from '@childminder/core/schedules';
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useRecords, useStore } from '@/data';
 import { newId } from '@/platform/ids';
-import { DateField, Form, IconButton, Row, reportWrite, type SaveOutcome, Screen, Section, Sheet, SubmitButton, useFormat, useText } from '@/ui';
+import {
+  AddRow,
+  DateField,
+  Form,
+  IconButton,
+  Row,
+  reportWrite,
+  type SaveOutcome,
+  Screen,
+  Section,
+  Sheet,
+  SubmitButton,
+  useFormat,
+  useText,
+} from '@/ui';
 import { childrenText } from './text';
 
 function OwnChildSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
@@ -32,7 +45,8 @@ export function GroupSizeScreen(): ReactNode {
   const store = useStore();
   const ownChildren = sortedBy(useRecords('ownChild'), ({ birthDate }) => birthDate);
   const [adding, setAdding] = useState(false);
-  const remove = async (id: string): Promise<boolean> => reportWrite(await store.write({ remove: [id] }), t.removed);
+  const remove = async (id: string): Promise<boolean> =>
+    reportWrite(await store.write({ remove: [id] }), t.removed);
 
   return (
     <Screen title={t.title}>
@@ -43,9 +57,15 @@ export function GroupSizeScreen(): ReactNode {
       </Section>
       <Section title={t.own} note={t.ownNote(OWN_CHILDREN_COUNT_UNTIL_AGE)}>
         {ownChildren.map(({ id, birthDate }) => (
-          <Row key={id} title={t.bornOn(format.day(birthDate))} action={<IconButton icon={X} label={t.removeOwn(format.day(birthDate))} onPress={() => remove(id)} />} />
+          <Row
+            key={id}
+            title={t.bornOn(format.day(birthDate))}
+            action={
+              <IconButton icon={X} label={t.removeOwn(format.day(birthDate))} onPress={() => remove(id)} />
+            }
+          />
         ))}
-        <Row icon={Plus} title={t.addOwn} onPress={() => setAdding(true)} />
+        <AddRow label={t.addOwn} onPress={() => setAdding(true)} />
       </Section>
       {adding && <OwnChildSheet onClose={() => setAdding(false)} />}
     </Screen>

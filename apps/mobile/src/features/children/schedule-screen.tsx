@@ -1,10 +1,32 @@
-import { withPeriod } from '@childminder/core/children';
+import { proposedStart, withPeriod } from '@childminder/core/children';
 import { capitalize, formatTypedDay, weekdayName, weekNumberOf } from '@childminder/core/dates';
 import { MAX_SLOTS_PER_DAY, type Schedule, type ScheduleSlot } from '@childminder/core/records';
 import { DEFAULT_TIMES, scheduleForm } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Block, Button, Chip, ChipGroup, ChoiceField, Columns, DateField, EntryForm, FieldFrame, reportWrite, type SaveOutcome, type ScreenProps, Section, SwitchRow, Text, TimeField, useFormField, useLanguage, useText, useToday } from '@/ui';
+import {
+  AddRow,
+  Block,
+  Button,
+  Chip,
+  ChipGroup,
+  ChoiceField,
+  Columns,
+  DateField,
+  EntryForm,
+  FieldFrame,
+  type SaveOutcome,
+  type ScreenProps,
+  Section,
+  SwitchRow,
+  Text,
+  TimeField,
+  useFormField,
+  useLanguage,
+  useText,
+  useToday,
+} from '@/ui';
+import { reportSave } from '@/ui/report-save';
 import { ChildGoneScreen } from './child-gone';
 import { childrenText } from './text';
 import { useChildEditing } from './use-child-editing';
@@ -13,7 +35,13 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const WEEKS = ['every', 'even', 'odd'] as const;
 const AFTER_SCHOOL = { start: '15:00', end: '18:00' };
 
-function DaySlots({ weekday, alternates }: { readonly weekday: number; readonly alternates: boolean }): ReactNode {
+function DaySlots({
+  weekday,
+  alternates,
+}: {
+  readonly weekday: number;
+  readonly alternates: boolean;
+}): ReactNode {
   const t = useText(childrenText).schedule;
   const day = capitalize(weekdayName(weekday, useLanguage()));
   const { value: slots, setValue } = useFormField<ScheduleSlot[]>('slots');
@@ -30,13 +58,26 @@ function DaySlots({ weekday, alternates }: { readonly weekday: number; readonly 
               <TimeField name={`slots.${index}.end`} label={t.end} />
             </Columns>
             {alternates && (
-              <ChoiceField name={`slots.${index}.weeks`} label={t.weeks} options={WEEKS.map((value) => ({ value, label: t.weekChoices[value] }))} />
+              <ChoiceField
+                name={`slots.${index}.weeks`}
+                label={t.weeks}
+                options={WEEKS.map((value) => ({ value, label: t.weekChoices[value] }))}
+              />
             )}
-            {indexes.length > 1 && <Button look="plain" label={t.removeTimes} onPress={() => setValue(slots.filter((_, other) => other !== index))} />}
+            {indexes.length > 1 && (
+              <Button
+                look="plain"
+                label={t.removeTimes}
+                onPress={() => setValue(slots.filter((_, other) => other !== index))}
+              />
+            )}
           </Block>
         ))}
         {indexes.length < MAX_SLOTS_PER_DAY && (
-          <Button look="plain" label={t.addTimes} onPress={() => setValue([...slots, { weekday, weeks: 'every', ...AFTER_SCHOOL }])} />
+          <AddRow
+            label={t.addTimes}
+            onPress={() => setValue([...slots, { weekday, weeks: 'every', ...AFTER_SCHOOL }])}
+          />
         )}
       </Section>
     </View>
@@ -67,13 +108,24 @@ function ScheduleFields(): ReactNode {
       <FieldFrame name="slots" label={t.days}>
         <ChipGroup label={t.days}>
           {WEEKDAYS.map((weekday) => (
-            <Chip key={weekday} role="checkbox" label={capitalize(weekdayName(weekday, language, 'short'))} checked={comesOn(weekday)} onPress={() => toggleDay(weekday)} />
+            <Chip
+              key={weekday}
+              role="checkbox"
+              label={capitalize(weekdayName(weekday, language, 'short'))}
+              checked={comesOn(weekday)}
+              onPress={() => toggleDay(weekday)}
+            />
           ))}
         </ChipGroup>
       </FieldFrame>
       {slots.length > 0 && (
         <Section>
-          <SwitchRow title={t.alternates} subtitle={t.thisWeek(weekNumberOf(today))} checked={alternates} onChange={toggleAlternates} />
+          <SwitchRow
+            title={t.alternates}
+            subtitle={t.thisWeek(weekNumberOf(today))}
+            checked={alternates}
+            onChange={toggleAlternates}
+          />
         </Section>
       )}
       {WEEKDAYS.map((weekday) => (
@@ -90,14 +142,17 @@ export function ScheduleScreen({ route }: ScreenProps<'ChildSchedule'>): ReactNo
   const { child, write } = useChildEditing(route.params?.id);
   if (!child) return <ChildGoneScreen title={t.title} />;
 
-  const { from = today, slots = [] } = child.schedules?.at(-1) ?? {};
+  const slots = child.schedules?.at(-1)?.slots ?? [];
   const save = async (schedule: Schedule): Promise<SaveOutcome> =>
-    reportSave(await write({ save: [{ ...child, schedules: withPeriod(child.schedules, schedule) }] }), t.saved);
+    reportSave(
+      await write({ save: [{ ...child, schedules: withPeriod(child.schedules, schedule) }] }),
+      t.saved,
+    );
 
   return (
     <EntryForm
       title={t.titleFor(child.name)}
-      initialValues={{ from: formatTypedDay(from > today ? from : today), slots }}
+      initialValues={{ from: formatTypedDay(proposedStart(child.schedules, today)), slots }}
       schema={scheduleForm}
       problems={t.problems}
       onSave={save}

@@ -41,7 +41,8 @@ export const childrenText = defineText({
       title: 'Weekrooster',
       titleFor: (name: string) => `Rooster van ${name}`,
       none: 'Nog geen rooster',
-      explanation: 'Met een rooster bevestig je een gewone dag met één tik. Er wordt niets geboekt tot jij dat doet.',
+      explanation:
+        'Met een rooster bevestig je een gewone dag met één tik. Er wordt niets geboekt tot jij dat doet.',
       days: 'Op welke dagen?',
       alternates: 'Verschilt per even en oneven week',
       weeks: 'In welke weken?',

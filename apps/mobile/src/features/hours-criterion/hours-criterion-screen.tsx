@@ -5,7 +5,22 @@ import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useMemo } from 'react';
 import { useProfile, useRecords, useStore, useYear } from '@/data';
 import { YearSwitch } from '@/features/settings/year-switch';
-import { Answer, Block, Button, ListScreen, Notice, ProgressBar, Row, reportWrite, Section, Text, useFormat, useGo, useText, useToday } from '@/ui';
+import {
+  Answer,
+  Block,
+  Button,
+  ListScreen,
+  Notice,
+  ProgressBar,
+  Row,
+  reportWrite,
+  Section,
+  Text,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
 import { useSharePdf } from '@/ui/use-share-pdf';
 import { OtherWorkButton } from './other-work-button';
 import { criterionText } from './text';
@@ -23,20 +38,32 @@ function Standing(): ReactNode {
   const { outlook } = progress;
 
   const lines = [`${capitalize(t.outlook[outlook])}.`];
-  if (outlook === 'on-course' || outlook === 'behind') lines.push(t.projection(wholeHours(progress.projectedMinutes)));
-  if (outlook === 'too-early' || outlook === 'behind') lines.push(t.needed(wholeHours(progress.neededMinutesPerWeek)));
+  if (outlook === 'on-course' || outlook === 'behind')
+    lines.push(t.projection(wholeHours(progress.projectedMinutes)));
+  if (outlook === 'too-early' || outlook === 'behind')
+    lines.push(t.needed(wholeHours(progress.neededMinutesPerWeek)));
   const followHours = async (): Promise<boolean> =>
-    reportWrite(await store.write({ save: [{ ...situation, meetsHoursCriterion: !situation.meetsHoursCriterion }] }), t.switched);
+    reportWrite(
+      await store.write({ save: [{ ...situation, meetsHoursCriterion: !situation.meetsHoursCriterion }] }),
+      t.switched,
+    );
 
   return (
     <>
-      <Answer label={t.worked(year)} value={t.hours(wholeHours(progress.totalMinutes))} lines={[lines.join(' ')]} />
+      <Answer
+        label={t.worked(year)}
+        value={t.hours(wholeHours(progress.totalMinutes))}
+        lines={[lines.join(' ')]}
+      />
       {situation.status !== 'entrepreneur' && <Notice text={t.onlyEntrepreneurs} />}
       {disagreement && (
         <Notice
           tone="warning"
           text={t.disagreement[disagreement]}
-          action={{ label: situation.meetsHoursCriterion ? t.stopClaiming : t.startClaiming, onPress: followHours }}
+          action={{
+            label: situation.meetsHoursCriterion ? t.stopClaiming : t.startClaiming,
+            onPress: followHours,
+          }}
         />
       )}
       <Section note={t.explanation(wholeHours(CRITERION_MINUTES))}>
@@ -47,7 +74,12 @@ function Standing(): ReactNode {
         <Row title={t.care} subtitle={t.careHint} value={format.duration(progress.careMinutes)} />
         <Row title={t.otherWork} subtitle={t.otherWorkHint} value={format.duration(progress.otherMinutes)} />
       </Section>
-      <Button look="secondary" icon={Printer} label={t.print} onPress={() => sharePdf(workLogReport(progress, { year, today, name, language: format.language }))} />
+      <Button
+        look="secondary"
+        icon={Printer}
+        label={t.print}
+        onPress={() => sharePdf(workLogReport(progress, { year, today, name, language: format.language }))}
+      />
     </>
   );
 }
@@ -59,7 +91,13 @@ export function HoursCriterionScreen(): ReactNode {
   const go = useGo();
   const logged = useRecords('otherWork');
   const sections = useMemo(
-    () => [{ key: 'other-work', title: t.otherWork, items: sortedBy(logged, ({ date, id }) => date + id).reverse() }],
+    () => [
+      {
+        key: 'other-work',
+        title: t.otherWork,
+        items: sortedBy(logged, ({ date, id }) => date + id).reverse(),
+      },
+    ],
     [logged, t],
   );
 

@@ -20,7 +20,9 @@ export function OtherWorkButton({ look }: { readonly look?: 'secondary' }): Reac
   const log = async (activity: WorkActivity): Promise<void> => {
     const minutes = usualMinutes(activity, logged);
     setOpen(false);
-    const written = await store.write({ save: [{ id: newId(), kind: 'otherWork', date: today, activity, minutes }] });
+    const written = await store.write({
+      save: [{ id: newId(), kind: 'otherWork', date: today, activity, minutes }],
+    });
     reportWrite(written, t.logged(names[activity], format.duration(minutes)));
   };
   const openForm = (): void => {
@@ -35,7 +37,13 @@ export function OtherWorkButton({ look }: { readonly look?: 'secondary' }): Reac
         <Sheet title={t.logToday} onClose={() => setOpen(false)}>
           <Section note={t.otherWorkHint}>
             {WORK_ACTIVITIES.map((activity) => (
-              <Row key={activity} title={names[activity]} value={format.duration(usualMinutes(activity, logged))} trailing={null} onPress={() => log(activity)} />
+              <Row
+                key={activity}
+                title={names[activity]}
+                value={format.duration(usualMinutes(activity, logged))}
+                trailing={null}
+                onPress={() => log(activity)}
+              />
             ))}
           </Section>
           <Button look="secondary" label={t.otherTime} onPress={openForm} />

@@ -4,7 +4,19 @@ import { WORK_ACTIVITIES } from '@childminder/core/records';
 import type { ReactNode } from 'react';
 import { useEditing } from '@/data';
 import { newId } from '@/platform/ids';
-import { ChoiceField, DateField, EntryForm, NumberField, reportSave, reportWrite, type ScreenProps, TextField, useFormat, useText, useToday } from '@/ui';
+import {
+  ChoiceField,
+  DateField,
+  EntryForm,
+  NumberField,
+  reportWrite,
+  type ScreenProps,
+  TextField,
+  useFormat,
+  useText,
+  useToday,
+} from '@/ui';
+import { reportSave } from '@/ui/report-save';
 import { criterionText } from './text';
 
 export function OtherWorkFormScreen({ route }: ScreenProps<'OtherWorkForm'>): ReactNode {
@@ -33,7 +45,11 @@ export function OtherWorkFormScreen({ route }: ScreenProps<'OtherWorkForm'>): Re
       }
       onDelete={work && (async () => reportWrite(await write({ remove: [work.id] }), t.removed))}
     >
-      <ChoiceField name="activity" label={t.form.activity} options={WORK_ACTIVITIES.map((value) => ({ value, label: names[value] }))} />
+      <ChoiceField
+        name="activity"
+        label={t.form.activity}
+        options={WORK_ACTIVITIES.map((value) => ({ value, label: names[value] }))}
+      />
       <NumberField name="minutes" label={t.form.minutes} inputMode="numeric" />
       <DateField name="date" label={t.form.date} />
       <TextField name="note" label={t.form.note} />

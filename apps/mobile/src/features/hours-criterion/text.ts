@@ -17,7 +17,8 @@ export const criterionText = defineText({
     needed: (hours: string) => `Je hebt nog ongeveer ${hours} uur per week nodig.`,
     explanation: (needed: string) =>
       `Voor de zelfstandigenaftrek werk je minstens ${needed} uur per kalenderjaar in je opvang, ook als je later in het jaar begint. Ben je geen starter, dan moet dat ook meer dan de helft van al je werktijd zijn.`,
-    onlyEntrepreneurs: 'Dit telt alleen voor ondernemers. Je belasting wordt nu berekend als inkomsten uit overig werk.',
+    onlyEntrepreneurs:
+      'Dit telt alleen voor ondernemers. Je belasting wordt nu berekend als inkomsten uit overig werk.',
     disagreement: {
       'claimed-but-short':
         'Je belasting rekent erop dat je het urencriterium haalt, maar je uren wijzen daar niet op. Vul ontbrekende uren aan, anders zet je misschien te weinig opzij.',
@@ -36,7 +37,12 @@ export const criterionText = defineText({
     logToday: 'Ander werk van vandaag',
     otherTime: 'Andere duur of dag',
     logged: (activity: string, duration: string) => `${activity}: ${duration} genoteerd`,
-    form: { activity: 'Wat heb je gedaan?', minutes: 'Duur in minuten', date: 'Datum', note: 'Notitie (niet verplicht)' },
+    form: {
+      activity: 'Wat heb je gedaan?',
+      minutes: 'Duur in minuten',
+      date: 'Datum',
+      note: 'Notitie (niet verplicht)',
+    },
     removed: 'Ander werk verwijderd',
     problems: { 'duration-invalid': 'Vul hele minuten in, van 1 tot en met 1440. Anderhalf uur is 90.' },
   },
@@ -56,7 +62,8 @@ export const criterionText = defineText({
     needed: (hours) => `You still need about ${hours} hours a week.`,
     explanation: (needed) =>
       `For the self-employed deduction you work at least ${needed} hours per calendar year in your childcare, even if you start later in the year. Unless you are a starter, that must also be more than half of all your working time.`,
-    onlyEntrepreneurs: 'This only counts for entrepreneurs. Your tax is now worked out as income from other work.',
+    onlyEntrepreneurs:
+      'This only counts for entrepreneurs. Your tax is now worked out as income from other work.',
     disagreement: {
       'claimed-but-short':
         'Your tax assumes that you meet the hours criterion, but your hours do not point that way. Add any missing hours, or you may be setting aside too little.',
@@ -75,7 +82,12 @@ export const criterionText = defineText({
     logToday: 'Other work today',
     otherTime: 'Another length or day',
     logged: (activity, duration) => `${activity}: ${duration} logged`,
-    form: { activity: 'What did you do?', minutes: 'Length in minutes', date: 'Date', note: 'Note (optional)' },
+    form: {
+      activity: 'What did you do?',
+      minutes: 'Length in minutes',
+      date: 'Date',
+      note: 'Note (optional)',
+    },
     removed: 'Other work deleted',
     problems: { 'duration-invalid': 'Enter whole minutes, from 1 to 1440. An hour and a half is 90.' },
   },

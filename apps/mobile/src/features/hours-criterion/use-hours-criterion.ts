@@ -1,5 +1,11 @@
 import { formatNumber } from '@childminder/core/amounts';
-import { CRITERION_MINUTES, type Disagreement, disagreementWith, type HoursCriterion, hoursCriterion } from '@childminder/core/hours-criterion';
+import {
+  CRITERION_MINUTES,
+  type Disagreement,
+  disagreementWith,
+  type HoursCriterion,
+  hoursCriterion,
+} from '@childminder/core/hours-criterion';
 import type { Situation } from '@childminder/core/records';
 import { situationFor } from '@childminder/core/tax';
 import { useMemo } from 'react';
@@ -24,7 +30,10 @@ export function useHoursCriterion(): CriterionInView {
   const year = useYear();
   const books = useBooks(year);
   const { hourEntry, otherWork } = books;
-  const progress = useMemo(() => hoursCriterion({ hourEntry, otherWork }, year, today), [hourEntry, otherWork, year, today]);
+  const progress = useMemo(
+    () => hoursCriterion({ hourEntry, otherWork }, year, today),
+    [hourEntry, otherWork, year, today],
+  );
   const situation = situationFor(books, year);
   const wholeHours = (minutes: number): string => formatNumber(Math.floor(minutes / 60), 0, language);
   return {

@@ -4,7 +4,6 @@ import type { HourEntry } from '@childminder/core/records';
 import type { PlannedCare } from '@childminder/core/schedules';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useRecords } from '@/data';
 import { Badge, Icon, Row, useFormat, useText } from '@/ui';
 import type { HourFormParams } from './routes';
@@ -28,30 +27,32 @@ export function EntryRow({ entry, locked, onPress }: EntryRowProps): ReactNode {
   const child = useRecords('child').find(({ id }) => id === entry.childId);
   const inFixedHours = entry.amountCents === 0 && child && hasFixedHours(child, entry.date);
   const detail = entry.absence ? t.attendance[entry.absence] : words.length(entry.minutes);
-  const lock = (
-    <View role="img" aria-label={t.locked}>
-      <Icon shape={Lock} color="quiet" size={18} />
-    </View>
-  );
+  const lines = [`${formatTimeSpan(entry)} · ${detail}`, entry.note, locked && t.locked];
 
   return (
     <Row
       title={words.nameOf(entry.childId)}
-      subtitle={`${formatTimeSpan(entry)} · ${detail}${entry.note ? `\n${entry.note}` : ''}`}
+      subtitle={lines.filter(Boolean).join('\n')}
       value={inFixedHours ? t.fixedHours : format.cents(entry.amountCents)}
-      trailing={locked ? lock : undefined}
+      trailing={locked ? <Icon shape={Lock} color="quiet" size={18} /> : undefined}
       onPress={onPress}
     />
   );
 }
 
-export function PlannedRow({ care, onPress }: { readonly care: PlannedCare; readonly onPress: () => void }): ReactNode {
+export function PlannedRow({
+  care,
+  onPress,
+}: {
+  readonly care: PlannedCare;
+  readonly onPress: () => void;
+}): ReactNode {
   const t = useText(hoursText);
   return (
     <Row
       title={useCareWords().nameOf(care.childId)}
       subtitle={formatTimeSpan(care) + (care.absence ? ` · ${t.attendance[care.absence]}` : '')}
-      trailing={<Badge text={t.planned} />}
+      badge={<Badge text={t.planned} />}
       onPress={onPress}
     />
   );

@@ -5,5 +5,12 @@ import { hoursText } from './text';
 
 export function GroupWarning({ excess }: { readonly excess: GroupExcess | undefined }): ReactNode {
   const t = useText(hoursText);
-  return excess && <Notice tone="warning" text={t.groupTooLarge(excess.from, excess.count, excess.underAge, excess.most)} />;
+  return (
+    excess && (
+      <Notice
+        tone="warning"
+        text={t.groupTooLarge(excess.from, excess.count, excess.underAge, excess.most)}
+      />
+    )
+  );
 }

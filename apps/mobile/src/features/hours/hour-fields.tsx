@@ -7,7 +7,21 @@ import { usualCare } from '@childminder/core/schedules';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useRef } from 'react';
 import type * as z from 'zod';
-import { Chip, ChipGroup, ChoiceField, Columns, DateField, FieldFrame, MoreFields, Section, SwitchField, TextField, TimeField, useFormField, useText } from '@/ui';
+import {
+  Chip,
+  ChipGroup,
+  ChoiceField,
+  Columns,
+  DateField,
+  FieldFrame,
+  MoreFields,
+  Section,
+  SwitchField,
+  TextField,
+  TimeField,
+  useFormField,
+  useText,
+} from '@/ui';
 import { HourPreview } from './hour-preview';
 import { hoursText } from './text';
 
@@ -16,13 +30,20 @@ export type HourValues = z.input<typeof hourForm>;
 function TogetherWith({ others }: { readonly others: readonly Child[] }): ReactNode {
   const label = useText(hoursText).form.togetherWith;
   const { value: ids, setValue } = useFormField<string[]>('alsoChildIds');
-  const toggle = (id: string): void => setValue(ids.includes(id) ? ids.filter((it) => it !== id) : [...ids, id]);
+  const toggle = (id: string): void =>
+    setValue(ids.includes(id) ? ids.filter((it) => it !== id) : [...ids, id]);
   return (
     others.length > 0 && (
       <FieldFrame name="alsoChildIds" label={label}>
         <ChipGroup label={label}>
           {others.map(({ id, name }) => (
-            <Chip key={id} role="checkbox" label={name} checked={ids.includes(id)} onPress={() => toggle(id)} />
+            <Chip
+              key={id}
+              role="checkbox"
+              label={name}
+              checked={ids.includes(id)}
+              onPress={() => toggle(id)}
+            />
           ))}
         </ChipGroup>
       </FieldFrame>
@@ -37,7 +58,14 @@ function useUsualTimes(books: Books): (childId: string) => void {
   return (childId) => {
     const date = parseDay(values.date);
     const untouched = values.start === proposed.current.start && values.end === proposed.current.end;
-    const usual = date.ok && untouched && usualCare(books, date.value, books.child.filter(({ id }) => id === childId));
+    const usual =
+      date.ok &&
+      untouched &&
+      usualCare(
+        books,
+        date.value,
+        books.child.filter(({ id }) => id === childId),
+      );
     if (!usual) return;
     proposed.current = usual;
     setValues({ ...values, childId, start: usual.start, end: usual.end });
@@ -48,7 +76,9 @@ export function HourFields({ books, isNew }: { readonly books: Books; readonly i
   const { form: t, attendance } = useText(hoursText);
   const { values, initialValues } = useFormikContext<HourValues>();
   const proposeTimes = useUsualTimes(books);
-  const children = byName(books.child.filter(({ id, archived }) => !archived || id === initialValues.childId));
+  const children = byName(
+    books.child.filter(({ id, archived }) => !archived || id === initialValues.childId),
+  );
   const chosen = children.find(({ id }) => id === values.childId);
   const siblingsFirst = sortedBy(children, (child) => (chosen && areSiblings(child, chosen) ? 0 : 1));
 
@@ -70,7 +100,11 @@ export function HourFields({ books, isNew }: { readonly books: Books; readonly i
         <SwitchField name="endsNextDay" label={t.endsNextDay} />
       </Section>
       {isNew && <TogetherWith others={siblingsFirst.filter((child) => child !== chosen)} />}
-      <MoreFields names={['note']} title={t.more} startOpen={initialValues.attendance !== 'present' || initialValues.note !== ''}>
+      <MoreFields
+        names={['note']}
+        title={t.more}
+        startOpen={initialValues.attendance !== 'present' || initialValues.note !== ''}
+      >
         <ChoiceField
           name="attendance"
           label={t.attendance}

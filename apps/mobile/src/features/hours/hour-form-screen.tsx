@@ -1,13 +1,33 @@
 import { activeChildren } from '@childminder/core/children';
 import { addDays, formatTypedDay, yearOf } from '@childminder/core/dates';
 import { stored } from '@childminder/core/fields';
-import { changeOfHourForm, type EntryDraft, type HourForm, hourForm, invoicedIncomeIds } from '@childminder/core/hours';
+import {
+  changeOfHourForm,
+  type EntryDraft,
+  type HourForm,
+  hourForm,
+  invoicedIncomeIds,
+} from '@childminder/core/hours';
 import { ABSENCES, type Books, type HourEntry } from '@childminder/core/records';
 import { refuse } from '@childminder/core/result';
+import { usualCare } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
 import { useBooks, useEditing, useStore } from '@/data';
 import { newId } from '@/platform/ids';
-import { EntryForm, Notice, reportWrite, type SaveOutcome, Screen, type ScreenProps, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import {
+  EntryForm,
+  Notice,
+  reportWrite,
+  type SaveOutcome,
+  Screen,
+  type ScreenProps,
+  Section,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
+import { reportSave } from '@/ui/report-save';
 import { EntryRow } from './care-rows';
 import { HourFields, type HourValues } from './hour-fields';
 import { NoChildrenScreen } from './no-children';
@@ -16,10 +36,13 @@ import { hoursText } from './text';
 import { loadBooksFor } from './use-books-for';
 import { useCareWords } from './use-care-words';
 import { useWeekInView } from './week-in-view';
-import { usualCare } from '@childminder/core/schedules';
 
 /** The planned care that the address names, or else her usual care. */
-function proposedCare(params: HourFormParams, date: string, books: Books): Omit<EntryDraft, 'id'> | undefined {
+function proposedCare(
+  params: HourFormParams,
+  date: string,
+  books: Books,
+): Omit<EntryDraft, 'id'> | undefined {
   const named = books.child.filter(({ id }) => id === params.childId);
   const usual = usualCare(books, date, named.length > 0 ? named : activeChildren(books.child));
   const absence = ABSENCES.find((known) => known === params.absence);
@@ -28,10 +51,25 @@ function proposedCare(params: HourFormParams, date: string, books: Books): Omit<
 
 function valuesOf({ childId, date, start, end, absence, note = '' }: Omit<EntryDraft, 'id'>): HourValues {
   const attendance = absence ?? 'present';
-  return { childId, alsoChildIds: [], date: formatTypedDay(date), start, end, endsNextDay: false, attendance, note };
+  return {
+    childId,
+    alsoChildIds: [],
+    date: formatTypedDay(date),
+    start,
+    end,
+    endsNextDay: false,
+    attendance,
+    note,
+  };
 }
 
-function LockedEntry({ entry, incomeId }: { readonly entry: HourEntry; readonly incomeId: string }): ReactNode {
+function LockedEntry({
+  entry,
+  incomeId,
+}: {
+  readonly entry: HourEntry;
+  readonly incomeId: string;
+}): ReactNode {
   const t = useText(hoursText);
   const go = useGo();
   return (
@@ -39,7 +77,10 @@ function LockedEntry({ entry, incomeId }: { readonly entry: HourEntry; readonly 
       <Section title={useFormat().dayHeading(entry.date)}>
         <EntryRow entry={entry} locked />
       </Section>
-      <Notice text={t.form.lockedText} action={{ label: t.form.openIncome, onPress: () => go.to('IncomeForm', { id: incomeId }) }} />
+      <Notice
+        text={t.form.lockedText}
+        action={{ label: t.form.openIncome, onPress: () => go.to('IncomeForm', { id: incomeId }) }}
+      />
     </Screen>
   );
 }
@@ -69,8 +110,8 @@ export function HourFormScreen({ route: { params = {} } }: ScreenProps<'HourForm
       return refuse(change.problem.code === 'end-before-start' ? { end: change.problem.code } : 'refused');
     }
     const written = await write(change.value);
-    if (written.ok && reportWrite(written, t.form.saved)) showWeekOf(form.date);
-    return written;
+    if (written.ok) showWeekOf(form.date);
+    return reportSave(written, t.form.saved);
   };
 
   return (

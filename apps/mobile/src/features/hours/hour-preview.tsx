@@ -24,7 +24,11 @@ function PriceRow({ child, entries, named }: PriceRowProps): ReactNode {
     return hasFixedHours(child, date) ? t.inFixedHours : t.unpaid;
   };
   const surchargeCents = sumBy(entries, (entry) => entry.surchargeCents ?? 0);
-  const details = [named && child.name, ...new Set(entries.map(basisOf)), surchargeCents > 0 && t.surcharge(format.cents(surchargeCents))];
+  const details = [
+    named && child.name,
+    ...new Set(entries.map(basisOf)),
+    surchargeCents > 0 && t.surcharge(format.cents(surchargeCents)),
+  ];
 
   return (
     <Row
@@ -40,7 +44,8 @@ function PriceRow({ child, entries, named }: PriceRowProps): ReactNode {
 export function HourPreview({ books }: { readonly books: Books }): ReactNode {
   const t = useText(hoursText).form;
   const form = hourForm.safeParse(useFormikContext().values).data;
-  const change = form && changeOfHourForm(form, { newId: 'preview' }, { ...books, hourEntry: [], income: [] });
+  const change =
+    form && changeOfHourForm(form, { newId: 'preview' }, { ...books, hourEntry: [], income: [] });
   if (!form || !change?.ok) return null;
 
   const byChild = groupBy(change.value.save, ({ childId }) => childId);
@@ -51,7 +56,9 @@ export function HourPreview({ books }: { readonly books: Books }): ReactNode {
       <Section note={own.length > 1 ? t.split : undefined}>
         {books.child.map((child) => {
           const entries = byChild.get(child.id);
-          return entries && <PriceRow key={child.id} child={child} entries={entries} named={byChild.size > 1} />;
+          return (
+            entries && <PriceRow key={child.id} child={child} entries={entries} named={byChild.size > 1} />
+          );
         })}
       </Section>
       {clockChange !== 0 && <Notice text={clockChange < 0 ? t.clockForward : t.clockBack} />}

@@ -6,7 +6,20 @@ import { groupBy } from '@childminder/core/lists';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useBooks, useStore, useYear } from '@/data';
-import { Button, CheckRow, EmptyState, reportWrite, Screen, type ScreenProps, Section, Text, useFormat, useGo, useText, useToday } from '@/ui';
+import {
+  Button,
+  CheckRow,
+  EmptyState,
+  reportWrite,
+  Screen,
+  type ScreenProps,
+  Section,
+  Text,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
 import { hoursText } from './text';
 
 const keyOf = ({ month, child }: UnbookedMonth): string => `${month} ${child.id}`;
@@ -17,10 +30,15 @@ interface MonthRowProps {
   readonly onChange: (checked: boolean) => void;
 }
 
-function MonthRow({ unbooked: { child, entries, fixedHours, amountCents }, ...choice }: MonthRowProps): ReactNode {
+function MonthRow({
+  unbooked: { child, entries, fixedHours, amountCents },
+  ...choice
+}: MonthRowProps): ReactNode {
   const t = useText(hoursText);
   const format = useFormat();
-  const subtitle = fixedHours ? t.income.fixed(format.duration(fixedHours.minutes)) : t.careGiven(format.duration(careMinutes(entries)));
+  const subtitle = fixedHours
+    ? t.income.fixed(format.duration(fixedHours.minutes))
+    : t.careGiven(format.duration(careMinutes(entries)));
   return <CheckRow title={child.name} subtitle={subtitle} value={format.cents(amountCents)} {...choice} />;
 }
 
@@ -56,11 +74,21 @@ export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>)
   return (
     <Screen
       title={t.title}
-      footer={<Button label={chosen.length > 0 ? t.create(total) : t.chooseFirst} disabled={chosen.length === 0} onPress={create} />}
+      footer={
+        <Button
+          label={chosen.length > 0 ? t.create(total) : t.chooseFirst}
+          disabled={chosen.length === 0}
+          onPress={create}
+        />
+      }
     >
       <Text color="quiet">{t.explanation}</Text>
       {[...groupBy(unbooked, ({ month }) => month)].map(([month, items]) => (
-        <Section key={month} title={capitalize(format.month(month))} aside={isOver(month) ? undefined : t.running}>
+        <Section
+          key={month}
+          title={capitalize(format.month(month))}
+          aside={isOver(month) ? undefined : t.running}
+        >
           {items.map((item) => (
             <MonthRow
               key={item.child.id}

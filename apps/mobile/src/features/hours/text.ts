@@ -54,7 +54,8 @@ export const hoursText = defineText({
       clockBack: 'Deze nacht gaat de klok een uur terug. We tellen de echte tijd: een uur meer.',
       saved: 'Uren opgeslagen',
       removed: 'Uren verwijderd',
-      lockedText: 'Deze uren zijn als inkomsten geboekt en daarom vergrendeld. Verwijder die inkomsten om ze te wijzigen.',
+      lockedText:
+        'Deze uren zijn als inkomsten geboekt en daarom vergrendeld. Verwijder die inkomsten om ze te wijzigen.',
       openIncome: 'Bekijk de inkomsten',
     },
     overlap: (name: string, day: string, times: string) =>
@@ -62,12 +63,14 @@ export const hoursText = defineText({
     problems: {
       'child-unknown': 'Dit kind is verwijderd. Kies een ander kind.',
       'end-before-start': 'Het einde moet na het begin liggen.',
-      'entry-too-long': 'Eén keer opvang mag hooguit 24 uur duren. Deze dag telt er 25: splits hem in tweeën.',
+      'entry-too-long':
+        'Eén keer opvang mag hooguit 24 uur duren. Deze dag telt er 25: splits hem in tweeën.',
       'entry-locked': 'Deze uren zijn al als inkomsten geboekt en daarom vergrendeld.',
     },
     income: {
       title: 'Inkomsten maken van uren',
-      explanation: 'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren gaan daarna op slot.',
+      explanation:
+        'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren gaan daarna op slot.',
       running: 'Loopt nog',
       create: (amount: string) => `Boek ${amount}`,
       chooseFirst: 'Kies een maand',
@@ -105,7 +108,8 @@ export const hoursText = defineText({
     copy: {
       title: 'Copy last week',
       question: 'Copy last week?',
-      adds: (count, amount) => `This books ${count === 1 ? '1 entry' : `${count} entries`}, ${amount} in all.`,
+      adds: (count, amount) =>
+        `This books ${count === 1 ? '1 entry' : `${count} entries`}, ${amount} in all.`,
       skips: (count) => `Skipped: ${count}, because there are hours already or the child no longer comes.`,
       confirm: 'Copy',
       nothing: 'Last week has no hours to copy.',

@@ -15,7 +15,10 @@ export function UnbookedHoursRow(): ReactNode {
   const today = useToday();
   const year = yearOf(addMonths(monthOf(today), -1));
   const books = useBooks(year);
-  const due = useMemo(() => unbookedMonths(books, year, today).filter(({ month }) => month < monthOf(today)), [books, year, today]);
+  const due = useMemo(
+    () => unbookedMonths(books, year, today).filter(({ month }) => month < monthOf(today)),
+    [books, year, today],
+  );
   if (due.length === 0 || books.yearClosing.some((closing) => closing.year === year)) return null;
 
   const months = [...new Set(due.map(({ month }) => monthName(month, format.language)))].join(', ');

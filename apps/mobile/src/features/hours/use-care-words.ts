@@ -14,13 +14,18 @@ export function useCareWords(): CareWords {
   const t = useText(hoursText);
   const format = useFormat();
   const children = useRecords('child');
-  const nameOf = (childId: string): string => children.find(({ id }) => id === childId)?.name ?? t.unknownChild;
+  const nameOf = (childId: string): string =>
+    children.find(({ id }) => id === childId)?.name ?? t.unknownChild;
   return {
     nameOf,
     length: (minutes) => `${format.duration(minutes)} (${minutes}\u00a0min)`,
     problem: (problem) =>
       problem.code === 'overlap'
-        ? t.overlap(nameOf(problem.with.childId), format.shortDay(problem.with.date), formatTimeSpan(problem.with))
+        ? t.overlap(
+            nameOf(problem.with.childId),
+            format.shortDay(problem.with.date),
+            formatTimeSpan(problem.with),
+          )
         : t.problems[problem.code],
   };
 }

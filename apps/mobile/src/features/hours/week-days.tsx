@@ -10,13 +10,24 @@ import { GroupWarning } from './group-warning';
 import { hoursText } from './text';
 import { useConfirmCare } from './use-confirm-care';
 
-function DaySection({ day, locks }: { readonly day: CareDay; readonly locks: ReadonlyMap<string, string> }): ReactNode {
+function DaySection({
+  day,
+  locks,
+}: {
+  readonly day: CareDay;
+  readonly locks: ReadonlyMap<string, string>;
+}): ReactNode {
   const go = useGo();
   return (
     <Stack gap="sm">
       <Section title={useFormat().dayHeading(day.date)}>
         {day.entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} locked={locks.has(entry.id)} onPress={() => go.to('HourForm', { id: entry.id })} />
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            locked={locks.has(entry.id)}
+            onPress={() => go.to('HourForm', { id: entry.id })}
+          />
         ))}
         {day.open.map((care) => (
           <PlannedRow key={care.id} care={care} onPress={() => go.to('HourForm', formParamsOf(care))} />
@@ -27,7 +38,13 @@ function DaySection({ day, locks }: { readonly day: CareDay; readonly locks: Rea
   );
 }
 
-export function WeekDays({ days, books }: { readonly days: readonly CareDay[]; readonly books: Books }): ReactNode {
+export function WeekDays({
+  days,
+  books,
+}: {
+  readonly days: readonly CareDay[];
+  readonly books: Books;
+}): ReactNode {
   const t = useText(hoursText);
   const format = useFormat();
   const today = useToday();
@@ -50,7 +67,9 @@ export function WeekDays({ days, books }: { readonly days: readonly CareDay[]; r
           />
         </Section>
       )}
-      {due.length > 0 && <Button look="secondary" label={t.confirmPlanned(due.length)} onPress={() => confirmCare(due)} />}
+      {due.length > 0 && (
+        <Button look="secondary" label={t.confirmPlanned(due.length)} onPress={() => confirmCare(due)} />
+      )}
       {busyDays.map((day) => (
         <DaySection key={day.date} day={day} locks={locks} />
       ))}

@@ -34,7 +34,8 @@ export function MarkSheet({ care, booked, allCare, books, onClose }: MarkSheetPr
   const words = useCareWords();
   const go = useGo();
   const store = useStore();
-  const namesOf = (group: readonly EntryDraft[]): string => group.map(({ childId }) => words.nameOf(childId)).join(', ');
+  const namesOf = (group: readonly EntryDraft[]): string =>
+    group.map(({ childId }) => words.nameOf(childId)).join(', ');
 
   const save = async (group: readonly EntryDraft[], mark: QuickMark): Promise<void> => {
     onClose();
@@ -42,7 +43,8 @@ export function MarkSheet({ care, booked, allCare, books, onClose }: MarkSheetPr
     if (!entries.ok) return showToast(words.problem(entries.problem));
     const [first] = entries.value;
     const what = first && !first.absence ? formatTimeSpan(first) : t.marks[mark];
-    if (first) reportWrite(await store.write({ save: entries.value }), t.marked(namesOf(entries.value), what));
+    if (first)
+      reportWrite(await store.write({ save: entries.value }), t.marked(namesOf(entries.value), what));
   };
   const openForm = (): void => {
     onClose();
@@ -51,8 +53,15 @@ export function MarkSheet({ care, booked, allCare, books, onClose }: MarkSheetPr
 
   const choices = QUICK_MARKS.filter((mark) => markedNow([care], mark).length > 0).flatMap((mark) => {
     const alone = { mark, group: [care], title: t.marks[mark] };
-    const siblings = mark === 'sick' ? [] : siblingCare(care, allCare, books.child).filter((it) => markedNow([it], mark).length > 0);
-    const together = { mark, group: [care, ...siblings], title: t.together(t.marks[mark], namesOf(siblings)) };
+    const siblings =
+      mark === 'sick'
+        ? []
+        : siblingCare(care, allCare, books.child).filter((it) => markedNow([it], mark).length > 0);
+    const together = {
+      mark,
+      group: [care, ...siblings],
+      title: t.together(t.marks[mark], namesOf(siblings)),
+    };
     return siblings.length > 0 ? [alone, together] : [alone];
   });
 
@@ -60,7 +69,13 @@ export function MarkSheet({ care, booked, allCare, books, onClose }: MarkSheetPr
     <Sheet title={`${namesOf([care])}, ${formatTimeSpan(care)}`} onClose={onClose}>
       <Section>
         {choices.map(({ mark, group, title }) => (
-          <Row key={title} icon={ICONS[mark]} title={title} trailing={null} onPress={() => save(group, mark)} />
+          <Row
+            key={title}
+            icon={ICONS[mark]}
+            title={title}
+            trailing={null}
+            onPress={() => save(group, mark)}
+          />
         ))}
         <Row icon={Pencil} title={t.otherTimes} onPress={openForm} />
       </Section>

@@ -28,7 +28,14 @@ export function MissedWeekRows(): ReactNode {
         showWeekOf(week.from);
         go.to('Hours');
       }}
-      action={<Button look="secondary" label={t.confirm} spokenLabel={t.confirmWeek(weekNumberOf(week.from))} onPress={() => confirmCare(open)} />}
+      action={
+        <Button
+          look="secondary"
+          label={t.confirm}
+          spokenLabel={t.confirmWeek(weekNumberOf(week.from))}
+          onPress={() => confirmCare(open)}
+        />
+      }
     />
   ));
 }

@@ -10,5 +10,9 @@ export function ReminderRow(): ReactNode {
   const t = useText(todayText).reminder;
   const go = useGo();
   const time = useDeviceValue(reminderTime);
-  return reminders.isSupported && <Row icon={Bell} title={t.title} value={time ? t.at(time) : t.off} onPress={() => go.to('Reminder')} />;
+  return (
+    reminders.isSupported && (
+      <Row icon={Bell} title={t.title} value={time ? t.at(time) : t.off} onPress={() => go.to('Reminder')} />
+    )
+  );
 }

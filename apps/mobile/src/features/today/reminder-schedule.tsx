@@ -13,7 +13,7 @@ const DAYS_AHEAD = 28;
 /** Undefined while the reminder is off. */
 export const reminderTime = deviceValue<Time | undefined>('reminder-time', undefined);
 
-export const reminderExtension: DataExtension = { jobs: [], clear: () => reminders.cancelAll() };
+export const reminderExtension: DataExtension = { clear: () => reminders.cancelAll() };
 
 function ScheduleAt({ time }: { readonly time: Time }): null {
   const t = useText(todayText).reminder;
@@ -23,7 +23,9 @@ function ScheduleAt({ time }: { readonly time: Time }): null {
 
   useEffect(() => {
     const momentsMs = reminderMomentsMs({ child, hourEntry, calendarEvent }, range, time);
-    reminders.replaceAll(momentsMs, { channel: t.title, title: t.messageTitle, body: t.messageBody }).catch(console.error);
+    reminders
+      .replaceAll(momentsMs, { channel: t.title, title: t.messageTitle, body: t.messageBody })
+      .catch(console.error);
   }, [child, hourEntry, calendarEvent, range, time, t]);
   return null;
 }

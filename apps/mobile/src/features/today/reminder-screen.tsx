@@ -5,7 +5,17 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useDeviceValue, useStore } from '@/data';
 import { reminders } from '@/platform/reminders';
-import { Button, EntryForm, Notice, type SaveOutcome, Screen, Section, SwitchField, TimeField, useText } from '@/ui';
+import {
+  Button,
+  EntryForm,
+  Notice,
+  type SaveOutcome,
+  Screen,
+  Section,
+  SwitchField,
+  TimeField,
+  useText,
+} from '@/ui';
 import { reminderTime } from './reminder-schedule';
 import { todayText } from './text';
 
@@ -20,7 +30,9 @@ function ReminderFields(): ReactNode {
         <SwitchField name="enabled" label={t.enable} />
       </Section>
       {values.enabled && <TimeField name="time" label={t.time} />}
-      {status === 'denied' && <Button look="secondary" label={t.openSettings} onPress={() => Linking.openSettings()} />}
+      {status === 'denied' && (
+        <Button look="secondary" label={t.openSettings} onPress={() => Linking.openSettings()} />
+      )}
     </>
   );
 }
@@ -31,13 +43,22 @@ export function ReminderScreen(): ReactNode {
   const time = useDeviceValue(reminderTime);
 
   const save = async (form: ReminderForm): Promise<SaveOutcome> => {
-    if (form.enabled) return (await reminders.askPermission(t.title)) ? device.set(reminderTime, form.time) : refuse('denied');
+    if (form.enabled)
+      return (await reminders.askPermission(t.title))
+        ? device.set(reminderTime, form.time)
+        : refuse('denied');
     await reminders.cancelAll();
     return device.remove(reminderTime);
   };
 
   return reminders.isSupported ? (
-    <EntryForm title={t.title} initialValues={{ enabled: time !== undefined, time: time ?? AFTER_PICK_UP }} schema={reminderForm} problems={{ denied: t.denied }} onSave={save}>
+    <EntryForm
+      title={t.title}
+      initialValues={{ enabled: time !== undefined, time: time ?? AFTER_PICK_UP }}
+      schema={reminderForm}
+      problems={{ denied: t.denied }}
+      onSave={save}
+    >
       <ReminderFields />
     </EntryForm>
   ) : (

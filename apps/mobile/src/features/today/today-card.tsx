@@ -21,7 +21,12 @@ function ScheduleInvitation({ books }: { readonly books: Books }): ReactNode {
   if (!first || books.child.some(({ schedules }) => schedules)) return null;
   return (
     <Section>
-      <Row icon={CalendarClock} title={t.makeSchedule} subtitle={t.makeScheduleWhy} onPress={() => go.to('ChildSchedule', { id: first.id })} />
+      <Row
+        icon={CalendarClock}
+        title={t.makeSchedule}
+        subtitle={t.makeScheduleWhy}
+        onPress={() => go.to('ChildSchedule', { id: first.id })}
+      />
     </Section>
   );
 }
@@ -37,7 +42,10 @@ export function TodayCard(): ReactNode {
   if (!day || day.entries.length + day.open.length === 0) return <ScheduleInvitation books={books} />;
 
   // By name, so that a row stays under her thumb when its times change.
-  const allCare = sortedBy<EntryDraft>([...day.entries, ...day.open], (it) => `${nameOf(it.childId)} ${it.start}`);
+  const allCare = sortedBy<EntryDraft>(
+    [...day.entries, ...day.open],
+    (it) => `${nameOf(it.childId)} ${it.start}`,
+  );
   const chosen = allCare.find(({ id }) => id === chosenId);
   const isBooked = (care: EntryDraft): boolean => day.entries.some(({ id }) => id === care.id);
 
@@ -61,7 +69,15 @@ export function TodayCard(): ReactNode {
         })}
       </Section>
       <GroupWarning excess={day.excess} />
-      {chosen && <MarkSheet care={chosen} booked={isBooked(chosen)} allCare={allCare} books={books} onClose={() => setChosenId(undefined)} />}
+      {chosen && (
+        <MarkSheet
+          care={chosen}
+          booked={isBooked(chosen)}
+          allCare={allCare}
+          books={books}
+          onClose={() => setChosenId(undefined)}
+        />
+      )}
     </Stack>
   );
 }
