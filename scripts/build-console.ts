@@ -13,6 +13,12 @@ export async function buildConsole(): Promise<void> {
       emptyOutDir: true,
       // Its content security policy allows no data: addresses.
       assetsInlineLimit: 0,
+      rollupOptions: {
+        onwarn(warning, warn) {
+          // react-query marks its files "use client", which means nothing without server rendering.
+          if (warning.code !== 'MODULE_LEVEL_DIRECTIVE') warn(warning);
+        },
+      },
     },
   });
 }

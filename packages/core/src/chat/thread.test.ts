@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { ChatMessage, ThreadPage } from './messages';
-import { catchUp, EMPTY_THREAD, idleCheckIntervalMs, unreadCount } from './thread';
+import { catchUp, EMPTY_THREAD, idleCheckIntervalMs, readUpTo, unreadCount } from './thread';
 
 const SENT_AT = '2027-01-06T08:00:00.000Z';
 
@@ -38,7 +38,8 @@ test('a thread without news stays the same object, so nothing is drawn or stored
 });
 
 test('only replies that she has not seen are unread', () => {
-  expect(unreadCount({ ...EMPTY_THREAD, messages: messagesOf([...'abcdef']), readSequence: 2 })).toBe(2);
+  const thread = { ...EMPTY_THREAD, messages: messagesOf([...'abcdef']), readSequence: 2 };
+  expect(['a', 'd', 'f', 'gone'].map((id) => unreadCount(readUpTo(thread, id)))).toEqual([2, 1, 0, 2]);
 });
 
 test('the app looks often during a conversation, and hourly when nothing is expected', () => {

@@ -31,6 +31,12 @@ export async function catchUp(
   return unchanged ? held : { messages, readSequence, awaitsReply };
 }
 
+/** The thread as read up to the message with this id, which a device may have shown her while offline. */
+export function readUpTo(thread: Thread, messageId: string): Thread {
+  const sequence = thread.messages.find(({ id }) => id === messageId)?.sequence ?? 0;
+  return sequence > thread.readSequence ? { ...thread, readSequence: sequence } : thread;
+}
+
 export function unreadCount({ messages, readSequence }: Thread): number {
   return messages.filter(({ sender, sequence }) => sender === 'agent' && sequence > readSequence).length;
 }
