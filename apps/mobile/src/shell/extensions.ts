@@ -1,4 +1,5 @@
 import type { DataExtension } from '@/data';
+import { reminderExtension } from '@/features/today/reminder-schedule';
 
 /** The features that queue work or keep files of their own on the device. */
-export const extensions: readonly DataExtension[] = [];
+export const extensions: readonly DataExtension[] = [reminderExtension];

@@ -1,13 +1,22 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, Suspense, useState } from 'react';
 import { useOptionalProfile, useSession } from '@/data';
 import { SetupScreen } from '@/features/setup/setup-screen';
 import { CannotOpenScreen, FirstSyncScreen } from '@/features/sign-in/opening-screens';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
+import { ReminderSchedule } from '@/features/today/reminder-schedule';
 import { Shown } from '@/ui';
 import { Navigator } from './navigator';
 
 function SignedIn({ userId }: { readonly userId: string }): ReactNode {
-  return useOptionalProfile() ? <Navigator /> : <SetupScreen userId={userId} />;
+  if (!useOptionalProfile()) return <SetupScreen userId={userId} />;
+  return (
+    <>
+      <Navigator />
+      <Suspense>
+        <ReminderSchedule />
+      </Suspense>
+    </>
+  );
 }
 
 export function SessionGate(): ReactNode {

@@ -23,6 +23,7 @@ export * from './progress-bar';
 export * from './row';
 export * from './screen';
 export * from './section';
+export { SectionIfAny } from './section-if-any';
 export * from './select';
 export * from './sheet';
 export * from './shown';

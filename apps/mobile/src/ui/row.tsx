@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import type { Action } from './notice';
+import { useCountAsRow } from './section-if-any';
 import { Tappable } from './tappable';
 import { type ColorName, space, useColors } from './theme';
 import { Text } from './typography';
@@ -45,6 +46,7 @@ export function Row({
   control,
 }: RowProps): ReactNode {
   const colors = useColors();
+  useCountAsRow();
   const variant = strong ? 'strong' : 'body';
   const leadsOn = onPress && !action && trailing === undefined;
   const content = (

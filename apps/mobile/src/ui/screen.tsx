@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE + space.lg,
     paddingHorizontal: space.xs,
   },
-  largeTitle: { paddingLeft: space.lg },
+  largeTitle: { paddingLeft: space.md },
   scroller: { outlineOffset: -3 },
   content: { gap: space.lg + space.xs, paddingTop: space.xs, paddingBottom: space.xl },
   footerEdge: { borderTopWidth: 1 },

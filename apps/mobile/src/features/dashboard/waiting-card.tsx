@@ -1,12 +1,13 @@
 import { yearOf } from '@childminder/core/dates';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { useYear } from '@/data';
+import { AttentionWaitingRows } from '@/features/attention/waiting-rows';
 import { useViewYear } from '@/features/settings/year-switch';
+import { HoursWaitingRows } from '@/features/today/waiting-rows';
 import { appUpdate } from '@/platform/app-update';
-import { Row, Section, useText, useToday } from '@/ui';
-import { SyncRow } from './sync-row';
+import { Row, SectionIfAny, useText, useToday } from '@/ui';
 import { dashboardText } from './text';
 
 export function WaitingCard(): ReactNode {
@@ -17,7 +18,11 @@ export function WaitingCard(): ReactNode {
   const switchVersion = appUpdate.useSwitch();
 
   return (
-    <Section title={t.waiting}>
+    <SectionIfAny title={t.waiting}>
+      <AttentionWaitingRows />
+      <Suspense>
+        <HoursWaitingRows />
+      </Suspense>
       {year !== thisYear && (
         <Row
           icon={CalendarClock}
@@ -29,7 +34,6 @@ export function WaitingCard(): ReactNode {
       {switchVersion && (
         <Row icon={RefreshCw} title={t.newVersion} subtitle={t.newVersionHint} onPress={switchVersion} />
       )}
-      <SyncRow />
-    </Section>
+    </SectionIfAny>
   );
 }
