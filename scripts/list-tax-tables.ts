@@ -26,7 +26,7 @@ const years = readdirSync(FOLDER)
 
 const source = `// Written by scripts/list-tax-tables.ts from the files in this folder.
 import type { TaxTable } from '../table';
-${years.map((year) => `import table${year} from './${year}.json';`).join('\n')}
+${years.map((year) => `import table${year} from './${year}.json' with { type: 'json' };`).join('\n')}
 
 // biome-ignore format: one year to a line
 export const BUNDLED_TABLES: readonly TaxTable[] = [

@@ -7,6 +7,15 @@ import type { YearReport } from '../year-report';
 import { type Duplicate, probableDuplicates } from './duplicates';
 import { checkStatements, type StatementChecks } from './statements';
 
+export const CHECKS = [
+  'unbookedHours',
+  'costsWithoutReceipt',
+  'unlinkedReceipts',
+  'duplicates',
+  'emptyMonths',
+] as const;
+export type Check = (typeof CHECKS)[number];
+
 /** What deserves a look before she files. None of it stops her from closing the year. */
 export interface Checklist {
   readonly unbookedHours: readonly UnbookedMonth[];
@@ -62,7 +71,6 @@ export function closingChecklist(books: Books, report: YearReport): Checklist {
   const statements = checkStatements(books, report, unbookedHours);
   const statementsOpen =
     statements.missingBureaus.length > 0 || statements.checks.some(({ agrees }) => !agrees);
-  const openCount =
-    Object.values(findings).filter((found) => found.length > 0).length + Number(statementsOpen);
+  const openCount = CHECKS.filter((check) => findings[check].length > 0).length + Number(statementsOpen);
   return { ...findings, statements, openCount };
 }

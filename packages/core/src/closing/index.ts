@@ -2,4 +2,10 @@ export * from './checklist';
 export * from './close-year';
 export type { Duplicate } from './duplicates';
 export * from './lock';
-export { annualStatementForm, type Lead, type StatementCheck, type StatementChecks } from './statements';
+export {
+  annualStatementForm,
+  type Lead,
+  repeatsBureau,
+  type StatementCheck,
+  type StatementChecks,
+} from './statements';

@@ -29,6 +29,14 @@ export const annualStatementForm = z
     error: 'months-do-not-add-up',
   });
 
+/** A second statement of one bureau would be compared with the same income twice. */
+export function repeatsBureau(statement: AnnualStatement, others: readonly AnnualStatement[]): boolean {
+  return others.some(
+    ({ id, year, bureau }) =>
+      id !== statement.id && year === statement.year && partyKey(bureau) === partyKey(statement.bureau),
+  );
+}
+
 export interface StatementMonth {
   readonly month: Month;
   readonly bookedCents: number;

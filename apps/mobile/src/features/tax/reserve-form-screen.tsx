@@ -16,6 +16,7 @@ import {
   useFormat,
   useText,
 } from '@/ui';
+import { reportSave } from '@/ui/report-save';
 import { taxText } from './text';
 import { useYearReport } from './use-year-report';
 
@@ -38,11 +39,9 @@ export function ReserveFormScreen({ route }: ScreenProps<'ReserveForm'>): ReactN
         movedOn: formatTypedDay(record?.movedOn ?? today),
         note: record?.note ?? '',
       }}
-      onSave={async (entry) => {
-        const written = await write({ save: [{ ...entry, id, kind: 'reserveEntry', year }] });
-        if (written.ok) reportWrite(written, t.saved);
-        return written;
-      }}
+      onSave={async (entry) =>
+        reportSave(await write({ save: [{ ...entry, id, kind: 'reserveEntry', year }] }), t.saved)
+      }
       onDelete={record && (async () => reportWrite(await write({ remove: [id] }), t.removed))}
     >
       <AmountField name="amountCents" label={t.amount} />

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
+import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
+import { YearSwitch } from '@/features/settings/year-switch';
 import { Block, Button, Disclosure, Row, Screen, Section, Text, useGo, useText } from '@/ui';
 import { Calculation } from './calculation';
 import { ForecastSection, TakeHomeSection } from './forecast-section';
@@ -15,7 +17,11 @@ export function TaxScreen(): ReactNode {
   const report = useYearReport(useYear());
 
   return (
-    <Screen title={t.title} footer={<Button label={t.reserve.record} onPress={() => go.to('ReserveForm')} />}>
+    <Screen
+      title={t.title}
+      actions={<YearSwitch />}
+      footer={<Button label={t.reserve.record} onPress={() => go.to('ReserveForm')} />}
+    >
       <ReserveAnswer report={report} />
       <TaxNotices report={report} />
       <ForecastSection report={report} />
@@ -28,6 +34,7 @@ export function TaxScreen(): ReactNode {
           subtitle={t.more.status[report.situation.status]}
           onPress={() => go.to('TaxSettings')}
         />
+        {report.situation.status === 'entrepreneur' && <HoursCriterionRow />}
         <Row title={t.more.filing} subtitle={t.more.filingHint} onPress={() => go.to('FilingSheet')} />
         <Disclosure title={t.more.leftOut}>
           <Block>

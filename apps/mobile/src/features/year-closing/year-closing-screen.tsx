@@ -1,0 +1,104 @@
+import { CHECKS, closeYear, reopenYear } from '@childminder/core/closing';
+import { filingText } from '@childminder/core/filing';
+import { yearClosingId } from '@childminder/core/records';
+import type { ReactNode } from 'react';
+import { useRecord, useStore, useYear } from '@/data';
+import { useViewYear, YearSwitch } from '@/features/settings/year-switch';
+import { useYearReport } from '@/features/tax/use-year-report';
+import {
+  Answer,
+  Button,
+  confirm,
+  Notice,
+  Row,
+  reportWrite,
+  Screen,
+  Section,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
+import { StatementsSection } from './statements-section';
+import { StatusRow } from './status-row';
+import { closingText } from './text';
+import { useChecklist } from './use-checklist';
+
+function CloseButton({ year, isClosed }: { readonly year: number; readonly isClosed: boolean }): ReactNode {
+  const t = useText(closingText);
+  const store = useStore();
+  const today = useToday();
+
+  const close = async (): Promise<void> => {
+    if (!(await confirm({ title: t.closeQuestion(year), text: t.closeText, confirmLabel: t.confirmClose })))
+      return;
+    reportWrite(await store.write(closeYear(await store.books(year), year, today)));
+  };
+  const reopen = async (): Promise<void> => {
+    if (
+      !(await confirm({ title: t.reopenQuestion(year), text: t.reopenText, confirmLabel: t.confirmReopen }))
+    )
+      return;
+    reportWrite(await store.write(reopenYear(year)));
+  };
+
+  return isClosed ? (
+    <Button look="secondary" label={t.reopen(year)} onPress={reopen} />
+  ) : (
+    <Button label={t.close(year)} onPress={close} />
+  );
+}
+
+function Standing({ year, openCount }: { readonly year: number; readonly openCount: number }): ReactNode {
+  const t = useText(closingText);
+  const format = useFormat();
+  const closing = useRecord('yearClosing', yearClosingId(year));
+  if (closing)
+    return (
+      <Answer label={String(year)} value={t.closed} lines={[t.closedHint(format.day(closing.closedOn))]} />
+    );
+  const [value, hint] = openCount > 0 ? [t.open(openCount), t.openHint] : [t.ready, t.readyHint];
+  return <Answer label={t.openLabel(year)} value={value} lines={[hint]} />;
+}
+
+export function YearClosingScreen(): ReactNode {
+  const t = useText(closingText);
+  const filingTitle = useText(filingText).title;
+  const go = useGo();
+  const viewYear = useViewYear();
+  const { year, isClosed, elapsedMonths } = useYearReport(useYear());
+  const checklist = useChecklist(year);
+
+  return (
+    <Screen title={t.title} actions={<YearSwitch />} footer={<CloseButton year={year} isClosed={isClosed} />}>
+      <Standing year={year} openCount={checklist.openCount} />
+      {elapsedMonths < 12 && (
+        <Notice
+          text={t.underWay(year)}
+          action={{ label: t.viewYear(year - 1), onPress: () => viewYear(year - 1) }}
+        />
+      )}
+      {!isClosed && (
+        <Section title={t.checklist}>
+          {CHECKS.map((check) => {
+            const count = checklist[check].length;
+            return (
+              <StatusRow
+                key={check}
+                isFine={count === 0}
+                title={t.checks[check].title}
+                value={count === 0 ? t.none : String(count)}
+                onPress={count === 0 ? undefined : () => go.to('ClosingFindings', { check })}
+              />
+            );
+          })}
+        </Section>
+      )}
+      <StatementsSection {...checklist.statements} isClosed={isClosed} />
+      <Section title={t.next}>
+        <Row title={filingTitle} onPress={() => go.to('FilingSheet')} />
+        <Row title={t.overview} onPress={() => go.to('AnnualOverview')} />
+      </Section>
+    </Screen>
+  );
+}
