@@ -32,9 +32,14 @@ async function upload(api: ApiClient, { bytes, mimeType }: ReceiptFile): Promise
 }
 
 async function uploadReceiptOf(api: ApiClient, expense: Expense): Promise<Receipt> {
-  const file = await (INVOICED_CATEGORIES.includes(expense.categoryId) ? drawInvoice : drawTillReceipt)(expense);
+  const file = await (INVOICED_CATEGORIES.includes(expense.categoryId) ? drawInvoice : drawTillReceipt)(
+    expense,
+  );
   const id = await upload(api, file);
-  return linkReceipt({ id, kind: 'receipt', date: expense.date, mimeType: file.mimeType, sizeBytes: file.bytes.length }, expense);
+  return linkReceipt(
+    { id, kind: 'receipt', date: expense.date, mimeType: file.mimeType, sizeBytes: file.bytes.length },
+    expense,
+  );
 }
 
 async function holdChat({ childminder, agent }: Parties, shown: Expense): Promise<void> {
@@ -42,7 +47,9 @@ async function holdChat({ childminder, agent }: Parties, shown: Expense): Promis
     accepted(childminder.api.POST('/chat/messages', { body: { id: randomUUID(), body, attachmentKey } }));
   const params = { path: { threadId: childminder.userId } };
   const reply = (body: string): Promise<void> =>
-    accepted(agent.api.POST('/support/threads/{threadId}/messages', { params, body: { id: randomUUID(), body } }));
+    accepted(
+      agent.api.POST('/support/threads/{threadId}/messages', { params, body: { id: randomUUID(), body } }),
+    );
 
   await ask('Hoi! Moet ik de papieren bon bewaren als ik er een foto van heb gemaakt?');
   await reply('Hoi Marjan, een goed leesbare foto van de hele bon is genoeg. Bewaar die wel zeven jaar.');

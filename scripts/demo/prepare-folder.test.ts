@@ -23,7 +23,10 @@ test('the demo account holds years of books, receipts and a chat, and a new acco
   expect(receiptLinks(books).unlinked).toEqual([]);
   const params = { path: { receiptId: books.receipt[0]?.id ?? '' } };
   const file = await demo.api.GET('/uploads/{receiptId}', { params, parseAs: 'blob' });
-  expect([file.data?.type, file.data?.size]).toEqual([books.receipt[0]?.mimeType, books.receipt[0]?.sizeBytes]);
+  expect([file.data?.type, file.data?.size]).toEqual([
+    books.receipt[0]?.mimeType,
+    books.receipt[0]?.sizeBytes,
+  ]);
   expect(await bodiesOf(demo)).toHaveLength(4);
   expect(await pullAll(await server.signIn())).toEqual([]);
 });

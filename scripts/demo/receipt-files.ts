@@ -13,12 +13,25 @@ const LINE_HEIGHT = 48;
 
 function linesOf({ counterparty = '', date, description, amountCents }: Expense): string[] {
   const amount = formatCents(amountCents, 'nl');
-  return [counterparty, 'Voorbeeldstraat 1, Voorbeeldstad', '', `Datum ${formatTypedDay(date)}`, '', description, '', `TOTAAL ${amount}`, '', 'Voorbeeld uit de demo'];
+  return [
+    counterparty,
+    'Voorbeeldstraat 1, Voorbeeldstad',
+    '',
+    `Datum ${formatTypedDay(date)}`,
+    '',
+    description,
+    '',
+    `TOTAAL ${amount}`,
+    '',
+    'Voorbeeld uit de demo',
+  ];
 }
 
 /** The demo's own words hold nothing that XML needs escaped. */
 export async function drawTillReceipt(expense: Expense): Promise<ReceiptFile> {
-  const lines = linesOf(expense).map((line, index) => `<text x="60" y="${100 + index * LINE_HEIGHT}">${line}</text>`);
+  const lines = linesOf(expense).map(
+    (line, index) => `<text x="60" y="${100 + index * LINE_HEIGHT}">${line}</text>`,
+  );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="660" font-family="monospace" font-size="30">
     <rect width="100%" height="100%" fill="#fbfaf5"/>${lines.join('')}</svg>`;
   return { bytes: await sharp(Buffer.from(svg)).jpeg().toBuffer(), mimeType: 'image/jpeg' };
