@@ -68,7 +68,6 @@ test('when the server ends her session, the form that she was filling in waits f
 
 test('signing out clears the browser; unsent work waits for her alone', async ({ open }) => {
   const app = await open();
-  const databases = () => app.page.evaluate(async () => (await indexedDB.databases()).length);
   await app.setOnline(false);
   await app.tap('Meer', 'Profiel');
   await app.fill('Je naam', 'Anna van Dijk');
@@ -79,10 +78,11 @@ test('signing out clears the browser; unsent work waits for her alone', async ({
 
   await app.setOnline(true);
   await app.signIn();
+  await app.see('Je jaar 2026');
   await app.tap('Meer', 'Uitloggen');
   await app.see('Alles is veilig bewaard');
   expect(await app.account.records('profile')).toMatchObject([{ displayName: 'Anna van Dijk' }]);
-  expect(await databases()).toBeGreaterThan(0);
+  expect(await app.storedRowCount()).toBeGreaterThan(0);
   await app.tap('Uitloggen');
-  await expect.poll(databases).toBe(0);
+  await expect.poll(() => app.storedRowCount()).toBe(0);
 });

@@ -61,6 +61,15 @@ export class BrowserDriver extends Driver {
     await this.page.goto(this.account.server.url + path);
   }
 
+  /** Everything that this browser keeps in IndexedDB. */
+  async storedRowCount() {
+    const { origins } = await this.page.context().storageState({ indexedDB: true });
+    return origins
+      .flatMap(({ indexedDB }) => indexedDB)
+      .flatMap(({ stores }) => stores)
+      .flatMap(({ records }) => records).length;
+  }
+
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();
     expect(

@@ -1,4 +1,8 @@
 import type { Page } from './page.types';
 
 /** A phone has no tab to name, reload or close. */
-export const page: Page = { describe: () => undefined, guardUnload: () => () => undefined };
+export const page: Page = {
+  describe: () => undefined,
+  forgetAddress: () => undefined,
+  guardUnload: () => () => undefined,
+};

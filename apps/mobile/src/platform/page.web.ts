@@ -5,6 +5,7 @@ export const page: Page = {
     document.title = `${title} · Childminder Admin`;
     document.documentElement.lang = language;
   },
+  forgetAddress: () => history.replaceState(null, '', '/'),
   guardUnload() {
     const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);

@@ -1,13 +1,16 @@
-import { type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, Suspense, useEffect, useState } from 'react';
 import { useOptionalProfile, useSession } from '@/data';
 import { SetupScreen } from '@/features/setup/setup-screen';
 import { CannotOpenScreen, FirstSyncScreen } from '@/features/sign-in/opening-screens';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { ReminderSchedule } from '@/features/today/reminder-schedule';
+import { page } from '@/platform/page';
 import { Shown } from '@/ui';
 import { Navigator } from './navigator';
 
 function SignedIn({ userId }: { readonly userId: string }): ReactNode {
+  // Whoever signs in next starts at the dashboard.
+  useEffect(() => page.forgetAddress, []);
   if (!useOptionalProfile()) return <SetupScreen userId={userId} />;
   return (
     <>
