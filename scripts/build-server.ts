@@ -1,19 +1,22 @@
 import { readFile, rm } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const SERVER_DIR = new URL('../apps/server/', import.meta.url);
-const OUTPUT_DIR = fileURLToPath(new URL('../dist/server', import.meta.url));
+const TARGET = 'dist/server';
 
-/** Bundles the command with core into `dist/server/main.js`. The server's own libraries stay in node_modules. */
+/**
+ * Bundles the command with its libraries, at the versions that were tested. Those with native code or data
+ * files cannot be bundled: they are the root package's `dependencies`, and all that an installation fetches.
+ */
 export async function buildServer(): Promise<void> {
-  const { dependencies } = JSON.parse(await readFile(new URL('package.json', SERVER_DIR), 'utf8'));
-  await rm(OUTPUT_DIR, { recursive: true, force: true });
+  const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+  await rm(TARGET, { recursive: true, force: true });
   await build({
-    absWorkingDir: fileURLToPath(SERVER_DIR),
-    entryPoints: { main: 'src/cli/main.ts', 'sandbox-process': 'src/receipt-reading/sandbox-process.ts' },
-    outdir: OUTPUT_DIR,
-    external: Object.keys(dependencies).filter((name) => !name.startsWith('@childminder/')),
+    entryPoints: {
+      main: 'apps/server/src/cli/main.ts',
+      'sandbox-process': 'apps/server/src/receipt-reading/sandbox-process.ts',
+    },
+    outdir: TARGET,
+    external: Object.keys(dependencies),
     bundle: true,
     splitting: true,
     format: 'esm',

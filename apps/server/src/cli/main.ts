@@ -9,6 +9,9 @@ import { describeFailure } from './terminal';
 
 // A command's action imports its code, so that no command waits for another's libraries.
 
+// The S3 client is bundled, so what its later versions need of Node is nothing that an operator can act on.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 const program = new Command('childminder-admin').description(
   'Bookkeeping and tax planner for Dutch home childminders. Settings come from the environment.',
 );

@@ -34,10 +34,8 @@ export function findExcess(json: string): Problem | undefined {
   return undefined;
 }
 
-/** Makes JSON the only body that a route takes, unless it adds a parser of its own. */
 export function parseBoundedJson(app: App): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, json, done) => {
     // Many clients send this content type with every POST, also with one that has no body.
     if (json === '') return done(null, undefined);

@@ -29,7 +29,7 @@ test('a malformed request gets a problem that names the field', async () => {
 test('what is refused before any route has the same shape', async () => {
   const { url } = await serverForTest();
   const answers = [
-    await call(`${url}/auth/start`, { body: 'email=a', headers: { 'content-type': 'text/plain' } }),
+    await call(`${url}/auth/start`, { body: 'email=a', headers: { 'content-type': 'application/xml' } }),
     await call(`${url}/%zz`),
     await call(`${url}/health`, { headers: { 'x-long': 'x'.repeat(20_000) } }),
     await call(`${url}/health`, { method: 'PUT' }),
