@@ -37,3 +37,7 @@ export const fileProblemText = defineText<Record<FileProblem, string>>({
     'account-storage-full': `Your storage of ${MAX_ACCOUNT_GB} GB is full. Send us a message in the chat.`,
   },
 });
+
+export function isFileProblem(code: string): code is FileProblem {
+  return Object.hasOwn(fileProblemText.nl, code);
+}

@@ -1,8 +1,14 @@
-import { groupBy } from '../lists';
-import type { Booking } from '../money';
+import { addDays, type Day, daysBetween, isWithin } from '../dates';
+import { groupBy, sortedBy } from '../lists';
+import { type Booking, partiesResemble, partyKey } from '../money';
 import type { Books, Receipt } from '../records';
 
-type Bookings = Pick<Books, 'expense' | 'income'>;
+export type ReceiptBooks = Pick<Books, 'expense' | 'income' | 'receipt'>;
+
+/** An invoice may be paid weeks after its date. */
+export const LINK_RANGE_DAYS = 45;
+/** A card payment can reach the bank a long weekend after the till receipt. */
+const SAME_PURCHASE_DAYS = 4;
 
 export interface ReceiptLinks {
   /** Undefined for a receipt without a link, or whose booking was deleted. */
@@ -12,7 +18,7 @@ export interface ReceiptLinks {
 }
 
 /** Linking gives a receipt its booking's date, so one year's books hold both ends of a link. */
-export function receiptLinks(books: Bookings & Pick<Books, 'receipt'>): ReceiptLinks {
+export function receiptLinks(books: ReceiptBooks): ReceiptLinks {
   const bookings = new Map<string, Booking>();
   for (const booking of [...books.expense, ...books.income]) bookings.set(booking.id, booking);
   const bookingOf = ({ linkedId }: Receipt): Booking | undefined => bookings.get(linkedId ?? '');
@@ -31,6 +37,8 @@ export function linkReceipt(receipt: Receipt, booking: Booking): Receipt {
     ...receipt,
     linkedId: booking.id,
     date: booking.date,
+    undated: undefined,
+    shop: receipt.shop ?? booking.counterparty,
     amountCents: receipt.amountCents ?? booking.amountCents,
   };
 }
@@ -48,4 +56,35 @@ export function relinkReceipts(
   const dropped = before.filter((receipt) => !chosen.some(({ id }) => id === receipt.id));
   const moved = chosen.filter(({ linkedId, date }) => linkedId !== booking.id || date !== booking.date);
   return [...dropped.map(unlinkReceipt), ...moved.map((receipt) => linkReceipt(receipt, booking))];
+}
+
+export interface Purchase {
+  readonly date: Day;
+  readonly amountCents?: number | undefined;
+  readonly shop?: string | undefined;
+}
+
+/** The bookings around a purchase: those of the same amount first, then the nearest in time. */
+export function linkCandidates(books: ReceiptBooks, { date, amountCents }: Purchase): Booking[] {
+  const range = { from: addDays(date, -LINK_RANGE_DAYS), to: addDays(date, LINK_RANGE_DAYS) };
+  return sortedBy(
+    [...books.expense, ...books.income].filter((booking) => isWithin(booking.date, range)),
+    (booking) => Math.abs(daysBetween(date, booking.date)) - (booking.amountCents === amountCents ? 1000 : 0),
+  );
+}
+
+/** The expense that is this purchase already, typed or from the bank, so that it is not booked twice. */
+export function findSamePurchase(
+  books: ReceiptBooks,
+  { date, amountCents, shop }: Purchase,
+): Booking | undefined {
+  const sameAmount = books.expense.filter((expense) => expense.amountCents === amountCents);
+  const key = partyKey(shop);
+  return linkCandidates({ ...books, expense: sameAmount, income: [] }, { date }).find((expense) => {
+    const days = Math.abs(daysBetween(date, expense.date));
+    // One that has its receipt is another purchase, unless she photographed that receipt twice.
+    if (books.receipt.some(({ linkedId }) => linkedId === expense.id) && days > 0) return false;
+    const otherKey = partyKey(expense.counterparty);
+    return days <= SAME_PURCHASE_DAYS && (!key || !otherKey || partiesResemble(key, otherKey));
+  });
 }

@@ -1,0 +1,66 @@
+import {
+  type FileProblem,
+  MAX_IMAGE_PIXELS,
+  MAX_PDF_PAGES,
+  type ReceiptMimeType,
+} from '@childminder/core/receipts';
+import { MAX_RECEIPT_BYTES } from '@childminder/core/records';
+import { accept, type Result, refuse } from '@childminder/core/result';
+import { type ImageMeta, imageMeta } from 'image-meta';
+import { preparePhoto } from '@/platform/photo';
+
+/** Small print on an A4 page stays legible, at well under a megabyte. */
+const RECEIPT_PHOTO = { maxPixels: 5_000_000, quality: 0.8 };
+const PHOTO_TYPES = ['jpg', 'png', 'heic', 'webp'];
+
+export interface PreparedFile {
+  readonly bytes: Uint8Array;
+  readonly mimeType: ReceiptMimeType;
+}
+
+type Prepared = Result<PreparedFile, FileProblem>;
+
+/** Opens it as the receipt book will. A PDF that only forbids editing opens with an empty password. */
+async function checkPdf(bytes: Uint8Array): Promise<Prepared> {
+  const { PDFDocument, ParseSpeeds } = await import('@cantoo/pdf-lib');
+  try {
+    const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast };
+    const pageCount = (await PDFDocument.load(bytes, options)).getPageCount();
+    if (pageCount > MAX_PDF_PAGES) return refuse('pdf-too-many-pages');
+    return pageCount > 0 ? accept({ bytes, mimeType: 'application/pdf' }) : refuse('file-damaged');
+  } catch (error) {
+    return refuse(
+      /needs password|password incorrect/i.test(String(error)) ? 'file-password-locked' : 'file-damaged',
+    );
+  }
+}
+
+function readImageHeader(bytes: Uint8Array): Result<ImageMeta, FileProblem> {
+  try {
+    const header = imageMeta(bytes);
+    return PHOTO_TYPES.includes(header.type ?? '') ? accept(header) : refuse('file-type-unsupported');
+  } catch (error) {
+    return refuse(
+      /unsupported file type: undefined/i.test(String(error)) ? 'file-type-unsupported' : 'file-damaged',
+    );
+  }
+}
+
+async function redrawImage(bytes: Uint8Array): Promise<Prepared> {
+  const header = readImageHeader(bytes);
+  if (!header.ok) return header;
+  if (header.value.width * header.value.height > MAX_IMAGE_PIXELS) return refuse('image-too-many-pixels');
+
+  const photo = await preparePhoto(bytes, RECEIPT_PHOTO);
+  if (photo.ok) return accept({ bytes: photo.value.bytes, mimeType: 'image/jpeg' });
+  return header.value.type === 'heic' ? refuse('heic-unsupported') : photo;
+}
+
+/** Judges a file by its content. A PDF stays as it is; any photo becomes an upright JPEG. */
+export async function prepareReceiptFile(bytes: Uint8Array): Promise<Prepared> {
+  const isPdf = String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
+  const prepared = await (isPdf ? checkPdf(bytes) : redrawImage(bytes)).catch(() =>
+    refuse('file-unreadable'),
+  );
+  return prepared.ok && prepared.value.bytes.length > MAX_RECEIPT_BYTES ? refuse('file-too-large') : prepared;
+}
