@@ -22,6 +22,8 @@ export function sendUpload(id: string, context: JobContext): Promise<JobOutcome>
 
 export interface AccountUploads {
   read(id: string): Promise<Result<Uint8Array, FetchProblem>>;
+  /** Without asking the server. */
+  readKept(id: string): Promise<Uint8Array | undefined>;
   add(id: string, bytes: Uint8Array): Promise<Result<void, StorageProblem>>;
   keep(id: string, bytes: Uint8Array): Promise<Result<void, StorageProblem>>;
 }
@@ -31,6 +33,7 @@ export function useUploads(): AccountUploads {
   return useMemo(
     () => ({
       read: (id) => uploads.read(context, id),
+      readKept: (id) => uploads.filesOf(context.userId).get(id),
       add: (id, bytes) => uploads.add(context, id, bytes),
       keep: (id, bytes) => uploads.keep(context, id, bytes),
     }),
