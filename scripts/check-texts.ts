@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { execa } from 'execa';
 
 // The type checker finds a missing translation; this finds one that nothing shows. It reads the formatter's layout.
@@ -14,8 +15,10 @@ const files = paths
 const code = files.map(({ source }) => source.replace(DICTIONARY, '$1'));
 const allCode = code.join('\n');
 
-function unusedKeys(name: string, body: string): string[] {
-  const readers = code.filter((source) => new RegExp(`\\b${name}\\b`).test(source)).join('\n');
+function unusedKeys(path: string, name: string, body: string): string[] {
+  const readers = code
+    .filter((source, index) => source.includes(name) || files[index]?.path.startsWith(`${dirname(path)}/`))
+    .join('\n');
   const isRead = (key: string): boolean => new RegExp(`\\.${key}\\b|[{,]\\s*${key}\\s*[,}]`).test(readers);
   // A phrase for a status or problem is looked up by that code, which then stands quoted somewhere.
   return [...body.matchAll(KEY)]
@@ -26,7 +29,7 @@ function unusedKeys(name: string, body: string): string[] {
 const dictionaries = files.flatMap(({ path, source }) =>
   [...source.matchAll(DICTIONARY)].map(([, name = '', body = '']) => ({
     path,
-    unused: unusedKeys(name, body),
+    unused: unusedKeys(path, name, body),
   })),
 );
 const faulty = dictionaries.filter(({ unused }) => unused.length > 0);

@@ -10,6 +10,7 @@ const NEEDS_BABEL = [
   'gifted-charts-core',
   'lucide-react-native',
   'mingo',
+  'image-meta',
   'uuid',
   'react-error-boundary',
 ];
@@ -29,7 +30,10 @@ function phone(platform) {
       '/support/scenario$': '<rootDir>/../../e2e/support/phone/scenario.ts',
     },
     testEnvironment: '<rootDir>/../../e2e/support/phone/environment.ts',
-    setupFilesAfterEnv: ['<rootDir>/../../e2e/support/phone/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/../../e2e/support/phone/setup.ts',
+      '<rootDir>/../../e2e/support/phone/setup-files.ts',
+    ],
   };
 }
 
