@@ -1,6 +1,7 @@
 import { defineText } from '@childminder/core/language';
 import type { Report } from '@childminder/core/reports';
 import { shareFile } from '@/platform/share';
+import type { OutgoingFile } from '@/platform/share.types';
 import { showToast } from './toast';
 import { useText } from './use-text';
 
@@ -15,18 +16,25 @@ export const shareText = defineText({
   },
 });
 
-/** Prints a report and hands it over. Return the promise to a `Button`, which ignores taps meanwhile. */
-export function useSharePdf(): (report: Report) => Promise<void> {
+/** Makes a file and hands it over, and tells her when that fails or ends in her downloads. */
+export function useShareFile(): (make: () => OutgoingFile | Promise<OutgoingFile>) => Promise<void> {
   const t = useText(shareText);
-  return async (report) => {
+  return async (make) => {
     try {
-      const { reportPdf } = await import('@/platform/pdf/report-pdf');
-      const content = await reportPdf(report);
-      const handover = await shareFile({ name: report.fileName, mimeType: 'application/pdf', content });
-      if (handover === 'downloaded') showToast(t.downloaded);
+      if ((await shareFile(await make())) === 'downloaded') showToast(t.downloaded);
     } catch (error) {
       console.error(error);
       showToast(t.failed);
     }
   };
+}
+
+/** Return its promise to a `Button`, which ignores further taps meanwhile. */
+export function useSharePdf(): (report: Report) => Promise<void> {
+  const share = useShareFile();
+  return (report) =>
+    share(async () => {
+      const { reportPdf } = await import('@/platform/pdf/report-pdf');
+      return { name: report.fileName, mimeType: 'application/pdf', content: await reportPdf(report) };
+    });
 }

@@ -1,9 +1,9 @@
 import { csvAmount, writeCsv } from '../csv';
 import { type Day, formatDay, yearOf } from '../dates';
 import { defineText, type Language } from '../language';
-import { sortedBy } from '../lists';
+import { groupBy, sortedBy } from '../lists';
 import type { NumberedReceipt } from '../receipt-book';
-import { type AnyRecord, type Books, filingDay, type Receipt } from '../records';
+import { type AnyRecord, type Books, booksOf, filingDay, type Receipt } from '../records';
 import { fileNameOf } from '../reports';
 import { statementText } from '../statements';
 import type { ZipEntry } from '../zip';
@@ -57,14 +57,23 @@ export function archiveFileName(name: string, today: Day, language: Language): s
   return fileNameOf([text[language].archive, today, name], 'zip');
 }
 
-/** The years that get a folder, oldest first. */
-export function archivedYears(records: readonly AnyRecord[]): number[] {
-  const days = records.flatMap((record) => {
-    if (record.kind === 'calendarEvent') return [];
-    if (record.kind === 'invoice') return record.issuedOn;
-    return record.kind === 'expense' ? record.date : (filingDay(record) ?? []);
+function daysOf(record: AnyRecord): Day[] {
+  if (record.kind === 'invoice') return [record.issuedOn];
+  if (record.kind === 'expense') return [record.date, record.asset?.disposal?.date ?? record.date];
+  return record.kind !== 'calendarEvent' && 'date' in record ? [record.date] : [];
+}
+
+/** The years that get a folder, oldest first, each with its books. */
+export function archivedYears(records: readonly AnyRecord[]): { year: number; books: Books }[] {
+  const byYear = groupBy(records, (record) => {
+    const day = filingDay(record);
+    return day === undefined ? undefined : yearOf(day);
   });
-  return sortedBy(new Set(days.map(yearOf)), (year) => year);
+  const standing = byYear.get(undefined) ?? [];
+  return sortedBy(new Set(records.flatMap(daysOf).map(yearOf)), (year) => year).map((year) => ({
+    year,
+    books: booksOf([...standing, ...(byYear.get(year) ?? [])]),
+  }));
 }
 
 /** `2026/Bonnen/B012-2026-03-04-Albert-Heijn.jpg` */

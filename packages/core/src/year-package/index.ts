@@ -1,3 +1,1 @@
-export * from './export-jobs';
-export * from './overview-text';
 export * from './year-files';

@@ -7,9 +7,10 @@ import { LANGUAGES, type Language } from '../language';
 import { anExpense, anIncome } from '../money/testing/bookings';
 import { type AnyRecord, booksOf, type Profile, type Receipt } from '../records';
 import { reportBody } from '../reports';
+import { overviewText } from '../year-overview';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { reportOf } from '../year-report/testing/reports';
-import { overviewText, type YearFiles, yearFiles } from '.';
+import { type YearFiles, yearFiles } from '.';
 import { aProfile } from './testing/profile';
 import {
   type AuditLine,

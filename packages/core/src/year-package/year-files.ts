@@ -3,9 +3,8 @@ import type { Language } from '../language';
 import { type NumberedReceipt, numberReceipts } from '../receipt-book';
 import type { Books, Profile } from '../records';
 import { fileNameOf, type Report } from '../reports';
+import { overviewReport, overviewText } from '../year-overview';
 import type { YearReport } from '../year-report';
-import { overviewReport } from './overview-report';
-import { overviewText } from './overview-text';
 import { transactionsCsv } from './transactions-csv';
 
 export interface YearFilesInput {

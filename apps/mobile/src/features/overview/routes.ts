@@ -1,3 +1,17 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { FeatureRoutes } from '@/ui';
+import { AnnualOverviewScreen } from './annual-overview-screen';
 
-export const overviewRoutes: FeatureRoutes = {};
+declare module '@/ui/navigation' {
+  interface Routes {
+    AnnualOverview: undefined;
+  }
+}
+
+export const overviewRoutes: FeatureRoutes = {
+  AnnualOverview: {
+    path: 'overview',
+    screen: () => AnnualOverviewScreen,
+    menu: { section: 'year', icon: ChartColumn, label: { nl: 'Jaaroverzicht', en: 'Annual overview' } },
+  },
+};

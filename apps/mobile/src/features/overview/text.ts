@@ -1,0 +1,26 @@
+import { defineText } from '@childminder/core/language';
+
+export const overviewScreenText = defineText({
+  nl: {
+    title: 'Jaaroverzicht',
+    profit: (year: number): string => `Winst ${year}`,
+    emptyTitle: (year: number): string => `Nog niets in ${year}`,
+    emptyText: 'Zodra je uren, inkomsten of kosten invult, staat hier je jaar.',
+    costsAndMileage: 'Kosten en kilometers',
+    inAndOut: (income: string, costs: string): string => `${income} in, ${costs} uit`,
+    paid: (amount: string): string => `van ${amount} betaald`,
+    trips: (count: number): string => (count === 1 ? '1 rit' : `${count} ritten`),
+    workings: 'Bekijk de berekening',
+  },
+  en: {
+    title: 'Annual overview',
+    profit: (year) => `Profit ${year}`,
+    emptyTitle: (year) => `Nothing in ${year} yet`,
+    emptyText: 'Once you enter hours, income or costs, your year shows here.',
+    costsAndMileage: 'Costs and mileage',
+    inAndOut: (income, costs) => `${income} in, ${costs} out`,
+    paid: (amount) => `of ${amount} paid`,
+    trips: (count) => (count === 1 ? '1 trip' : `${count} trips`),
+    workings: 'See the calculation',
+  },
+});

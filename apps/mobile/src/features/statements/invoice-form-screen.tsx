@@ -1,0 +1,98 @@
+import { businessProblemText } from '@childminder/core/business-details';
+import { yearOf } from '@childminder/core/dates';
+import type { WriteResult } from '@childminder/core/records';
+import {
+  type InvoiceDetails,
+  invoiceForm,
+  invoiceFormValues,
+  invoiceNumber,
+  invoiceReport,
+  issueInvoice,
+  statementsOf,
+} from '@childminder/core/statements';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useBooks, useProfile, useStore } from '@/data';
+import {
+  EmptyState,
+  EntryForm,
+  Row,
+  Screen,
+  type ScreenProps,
+  Section,
+  showToast,
+  TextField,
+  useFormat,
+  useText,
+  useToday,
+} from '@/ui';
+import { useSharePdf } from '@/ui/use-share-pdf';
+import { statementsText } from './text';
+import { useMonth } from './use-month';
+
+function InvoiceFields(): ReactNode {
+  const t = useText(statementsText);
+  return (
+    <>
+      <TextField name="parentName" label={t.parentName} autoCapitalize="words" />
+      <TextField name="parentAddress" label={t.parentAddress} multiline />
+      <TextField name="name" label={t.name} autoCapitalize="words" autoComplete="name" />
+      <TextField name="address" label={t.address} multiline />
+      <TextField name="iban" label={t.iban} autoCapitalize="characters" autoCorrect={false} />
+      <TextField name="chamberOfCommerceNumber" label={t.chamberNumber} inputMode="numeric" />
+    </>
+  );
+}
+
+export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>): ReactNode {
+  const t = useText(statementsText);
+  const problems = useText(businessProblemText);
+  const format = useFormat();
+  const today = useToday();
+  const store = useStore();
+  const profile = useProfile();
+  const sharePdf = useSharePdf();
+  const month = useMonth(route.params?.month);
+  const books = useBooks(yearOf(month));
+  const statement = statementsOf(books, month).find(({ child }) => child.id === route.params?.childId);
+  if (!statement || statement.amountCents === 0) {
+    return (
+      <Screen title={t.makeInvoice}>
+        <EmptyState icon={FileText} title={t.emptyTitle} text={t.emptyText} />
+      </Screen>
+    );
+  }
+
+  const save = async (details: InvoiceDetails): Promise<WriteResult> => {
+    const { language } = format;
+    const { invoice, change } = issueInvoice({ statement, details, books, profile, today, language });
+    const written = await store.write(change);
+    const share = {
+      label: t.share,
+      onPress: () => sharePdf(invoiceReport(invoice, books.invoice, language)),
+    };
+    if (written.ok) showToast(t.made(invoiceNumber(invoice)), share);
+    return written;
+  };
+
+  return (
+    <EntryForm
+      title={t.makeInvoice}
+      submitLabel={t.makeInvoice}
+      initialValues={invoiceFormValues(statement.child, profile, books.invoice)}
+      schema={invoiceForm}
+      problems={problems}
+      onSave={save}
+    >
+      <Section note={t.formNote}>
+        <Row
+          strong
+          title={statement.child.name}
+          subtitle={format.month(month)}
+          value={format.cents(statement.amountCents)}
+        />
+      </Section>
+      <InvoiceFields />
+    </EntryForm>
+  );
+}

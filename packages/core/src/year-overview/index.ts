@@ -1,0 +1,2 @@
+export * from './overview-report';
+export * from './overview-text';
