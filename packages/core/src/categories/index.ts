@@ -1,3 +1,4 @@
 export * from './categories';
 export * from './category';
+export * from './category-form';
 export * from './system-categories';

@@ -3,14 +3,15 @@ import { formatTypedCents, percentOf } from '../amounts';
 import { formatTypedDay } from '../dates';
 import { stored, typed } from '../fields';
 import type { Language } from '../language';
-import type { Expense, Income } from '../records';
+import { type Expense, type Income, type RecurringCost, recurringCost } from '../records';
 import type { Booking } from './booking';
+import { repeatExpense } from './recurring-costs';
 
 export const VAT_RATES = ['21', '9', '0'] as const;
 const VAT_PCT = { '21': 21, '9': 9, '0': 0 } as const;
 
 /** Childcare is exempt from VAT, so she reclaims none and it is part of the cost. */
-export function withVatCents(amountCents: number, vatPct: number): number {
+function withVatCents(amountCents: number, vatPct: number): number {
   return percentOf(amountCents, 100 + vatPct);
 }
 
@@ -37,6 +38,9 @@ export const expenseForm = z
     vatIncluded: z.boolean(),
     vatPct: z.enum(VAT_RATES),
     businessSharePct: typed.wholePct,
+    lasting: z.boolean(),
+    /** 0 for a cost that does not come back. */
+    everyMonths: z.literal([0, 1, 3, 12]),
   })
   .transform(({ amount, vatIncluded, vatPct, ...fields }, context) => {
     const withoutVat = vatIncluded ? undefined : { amountCents: amount, vatPct: VAT_PCT[vatPct] };
@@ -47,6 +51,34 @@ export const expenseForm = z
     return { ...fields, amountCents, withoutVat };
   });
 export type ExpenseFormValues = z.input<typeof expenseForm>;
+
+/** What the cost comes to as typed so far; undefined while the amount cannot be read. */
+export function typedCostCents({ amount, vatIncluded, vatPct }: ExpenseFormValues): number | undefined {
+  const cents = bookingFields.amount.safeParse(amount).data;
+  return cents && withVatCents(cents, vatIncluded ? 0 : VAT_PCT[vatPct]);
+}
+
+/** Five years is the fastest that the law allows. */
+export const USUAL_ASSET = { yearsOfUse: 5, residualCents: 0 };
+
+/** The expense, and the series that it starts. What the form does not show is kept from `before`. */
+export function expenseRecords(
+  before: Pick<Expense, 'id'> & Partial<Expense>,
+  { lasting, everyMonths, ...fields }: z.output<typeof expenseForm>,
+): [Expense, ...RecurringCost[]] {
+  const asset = lasting ? (before.asset ?? USUAL_ASSET) : undefined;
+  const expense: Expense = { ...before, ...fields, kind: 'expense', asset };
+  return everyMonths === 0 ? [expense] : [expense, repeatExpense(expense, everyMonths)];
+}
+
+export const recurringCostForm = z
+  .object({
+    ...bookingFields,
+    businessSharePct: typed.wholePct,
+    everyMonths: recurringCost.shape.everyMonths,
+  })
+  .omit({ date: true })
+  .transform(({ amount, ...fields }) => ({ ...fields, amountCents: amount }));
 
 function bookingValues(
   booking: Partial<Booking>,
@@ -72,5 +104,7 @@ export function expenseFormValues(expense: Partial<Expense>, language: Language)
     vatIncluded: !withoutVat,
     vatPct: `${withoutVat?.vatPct ?? 21}`,
     businessSharePct: String(businessSharePct),
+    lasting: expense.asset !== undefined,
+    everyMonths: 0,
   };
 }

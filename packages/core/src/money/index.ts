@@ -1,3 +1,4 @@
+export * from './asset-form';
 export * from './booking';
 export * from './booking-forms';
 export * from './party';

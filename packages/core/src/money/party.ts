@@ -65,3 +65,14 @@ export function habitsOf(bookings: readonly Booking[]): Map<string, Habit> {
   }
   return habits;
 }
+
+const MAX_SUGGESTIONS = 3;
+
+/** The latest counterparties that fit what she has typed so far. */
+export function suggestedHabits(habits: ReadonlyMap<string, Habit>, typedName: string): Habit[] {
+  const typedKey = partyKey(typedName);
+  return [...habits]
+    .filter(([key]) => key.includes(typedKey))
+    .slice(0, MAX_SUGGESTIONS)
+    .map(([, habit]) => habit);
+}

@@ -3,6 +3,7 @@ import { stored } from '../../fields';
 import { defineKind } from './define-kind';
 
 const MAX_ENTRIES_PER_MONTH = 500;
+export const MAX_YEARS_OF_USE = 50;
 
 const purpose = {
   categoryId: stored.id,
@@ -19,6 +20,8 @@ const bankRow = z.object({
   account: stored.line,
   /** See `partyKey`. */
   party: stored.line,
+  /** She booked every payment to this party, so the next import proposes the same. */
+  always: z.boolean().optional(),
 });
 export type BankRowRef = z.infer<typeof bankRow>;
 
@@ -50,7 +53,7 @@ export const expense = defineKind('expense', {
   /** Set on a lasting purchase, which is depreciated instead of deducted at once. */
   asset: z
     .object({
-      yearsOfUse: z.int().min(1).max(50),
+      yearsOfUse: z.int().min(1).max(MAX_YEARS_OF_USE),
       residualCents: stored.cents,
       /** These give no investment allowance. */
       isCarOrHome: z.boolean().optional(),

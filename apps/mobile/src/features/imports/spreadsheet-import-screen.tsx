@@ -1,0 +1,77 @@
+import { type Books, booksOf } from '@childminder/core/records';
+import { accept, type Result, refuse } from '@childminder/core/result';
+import type { SheetPlan } from '@childminder/core/spreadsheet';
+import type { FileProblem, Table } from '@childminder/core/tables';
+import TableIcon from 'lucide-react-native/icons/table';
+import { type ReactNode, useState } from 'react';
+import { useStore } from '@/data';
+import type { PickedFile } from '@/platform/pick-file.types';
+import { Button, EmptyState, reportWrite, Select, useText } from '@/ui';
+import { ChooseFileScreen } from './choose-file-screen';
+import { ImportDoneScreen, type Imported } from './import-done-screen';
+import { SheetPreviewScreen } from './sheet-preview-screen';
+import { sheetText } from './text';
+
+interface OpenFile {
+  readonly tables: readonly Table[];
+  readonly books: Books;
+}
+
+export function SpreadsheetImportScreen(): ReactNode {
+  const t = useText(sheetText);
+  const store = useStore();
+  const [file, setFile] = useState<OpenFile>();
+  const [sheet, setSheet] = useState(0);
+  const [imported, setImported] = useState<Imported>();
+  const table = file?.tables[sheet];
+
+  const read = async ({ name, bytes }: PickedFile): Promise<Result<OpenFile, FileProblem>> => {
+    const { readTables } = await import('@childminder/core/files');
+    const read = await readTables(bytes);
+    if (!read.ok) return read;
+    // A CSV file's name may say what its amounts are, as a sheet's does.
+    const tables = read.value
+      .filter(({ rows }) => rows.length > 0)
+      .map((one) => ({ ...one, name: one.name ?? name }));
+    return tables.length > 0
+      ? accept({ tables, books: booksOf(await store.allRecords()) })
+      : refuse({ code: 'file-empty' });
+  };
+
+  if (!file || !table) {
+    return (
+      <ChooseFileScreen title={t.title} read={read} onRead={setFile}>
+        <EmptyState icon={TableIcon} title={t.introTitle} text={t.intro} />
+      </ChooseFileScreen>
+    );
+  }
+
+  const add = async ({ bookings, newCategories }: SheetPlan): Promise<void> => {
+    const result = await store.write({ save: [...newCategories, ...bookings] });
+    if (reportWrite(result) && result.ok)
+      setImported({ added: bookings, matchedCount: 0, undo: result.value.undo });
+  };
+  const openNextSheet = async (): Promise<void> => {
+    setFile({ ...file, books: booksOf(await store.allRecords()) });
+    setSheet((sheet + 1) % file.tables.length);
+    setImported(undefined);
+  };
+  const hasSheets = file.tables.length > 1;
+
+  return imported ? (
+    <ImportDoneScreen imported={imported} onUndone={() => setImported(undefined)}>
+      {hasSheets && <Button look="secondary" label={t.nextSheet} onPress={openNextSheet} />}
+    </ImportDoneScreen>
+  ) : (
+    <SheetPreviewScreen key={sheet} table={table} books={file.books} onAdd={add}>
+      {hasSheets && (
+        <Select
+          label={t.sheet}
+          options={file.tables.map(({ name = '' }, value) => ({ value, label: name }))}
+          value={sheet}
+          onChange={setSheet}
+        />
+      )}
+    </SheetPreviewScreen>
+  );
+}

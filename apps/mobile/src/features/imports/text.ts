@@ -1,0 +1,191 @@
+import { defineText } from '@childminder/core/language';
+
+const counted = (count: number, one: string, many: string): string => `${count} ${count === 1 ? one : many}`;
+
+export const importText = defineText({
+  nl: {
+    chooseFile: 'Bestand kiezen',
+    reading: 'Bezig met lezen…',
+    nothingImported: 'Er is niets ingelezen.',
+    readerMissing:
+      'Dit onderdeel kon niet worden geladen. Maak verbinding met internet en probeer het opnieuw.',
+    present: (count: number) => `${counted(count, 'regel staat', 'regels staan')} al in je administratie.`,
+    closedYear: (count: number) =>
+      `Overgeslagen, want het jaar is afgesloten: ${counted(count, 'regel', 'regels')}.`,
+    doneTitle: 'Ingelezen',
+    added: {
+      income: (count: number) => `Nieuwe inkomsten: ${count}`,
+      expense: (count: number) => `Nieuwe kosten: ${count}`,
+    },
+    matched: (count: number) => `Gekoppeld aan wat je al had: ${count}`,
+    years: (years: string) => `Je vindt ze bij Geld, onder ${years}.`,
+    large: 'Gaat dit langer dan een jaar mee?',
+    largeNote: 'Dan is het een investering. Tik erop om dat aan te geven.',
+    done: 'Klaar',
+    undo: 'Alles ongedaan maken',
+    undone: 'Het inlezen is ongedaan gemaakt',
+    leaveTitle: 'Stoppen met inlezen?',
+    leaveText: 'Er is nog niets geboekt, en je keuzes gaan verloren.',
+    leave: 'Stoppen',
+    stay: 'Verdergaan',
+  },
+  en: {
+    chooseFile: 'Choose file',
+    reading: 'Reading…',
+    nothingImported: 'Nothing was imported.',
+    readerMissing: 'This part could not be loaded. Connect to the internet and try again.',
+    present: (count: number) => `${counted(count, 'row is', 'rows are')} already in your books.`,
+    closedYear: (count: number) => `Left out because the year is closed: ${counted(count, 'row', 'rows')}.`,
+    doneTitle: 'Imported',
+    added: {
+      income: (count: number) => `New income: ${count}`,
+      expense: (count: number) => `New expenses: ${count}`,
+    },
+    matched: (count: number) => `Matched to what you had: ${count}`,
+    years: (years: string) => `You will find them in Money, under ${years}.`,
+    large: 'Does this last longer than a year?',
+    largeNote: 'Then it is an asset. Tap it to say so.',
+    done: 'Done',
+    undo: 'Undo everything',
+    undone: 'The import has been undone',
+    leaveTitle: 'Stop importing?',
+    leaveText: 'Nothing has been booked yet, and your choices will be lost.',
+    leave: 'Stop',
+    stay: 'Continue',
+  },
+});
+
+export const bankText = defineText({
+  nl: {
+    title: 'Bankbestand',
+    introTitle: 'Laat je bank het typewerk doen',
+    intro:
+      'Download je transacties in de app of op de site van je bank, als CSV, MT940 of CAMT.053. Daarna kies je wat zakelijk is.',
+    privacy:
+      'Het bestand wordt op dit toestel gelezen. Privébetalingen worden niet bewaard en niet verstuurd.',
+    instruction: 'Alles is privé, tot jij het zakelijk maakt. Tik op een naam om te kiezen.',
+    nothingNew: 'Niets nieuws in dit bestand',
+    standings: {
+      check: 'Heb je dit al geboekt?',
+      new: 'Nieuwe namen',
+      sometimes: 'Soms zakelijk',
+      business: 'Zakelijk, net als vorige keer',
+      matched: 'Dit had je al',
+      private: 'Privé, net als vorige keer',
+    },
+    unnamed: 'Zonder naam',
+    private: 'Privé',
+    notBooked: 'Niet boeken',
+    payments: (count: number) => counted(count, 'betaling', 'betalingen'),
+    someOf: (count: number, total: number) => `${count} van de ${total} betalingen`,
+    matchedTo: (what: string) => `Hoort bij ${what}`,
+    whichPayments: 'Vink aan wat zakelijk is.',
+    showMore: 'Toon meer',
+    belongsTo: 'Deze betaling hoort bij',
+    bookAs: 'Boeken als',
+    orBookAs: 'Of boek als nieuw',
+    surplus: (amount: string) => `Er is ${amount} meer betaald. Dat verschil wordt erbij geboekt.`,
+    shortfall: (amount: string) =>
+      `Er is ${amount} minder betaald. Kijk de specificatie na. Houdt het bureau kosten in, boek die dan bij Kosten.`,
+    book: (count: number) =>
+      count === 0 ? 'Klaar, niets boeken' : `${counted(count, 'betaling', 'betalingen')} boeken`,
+  },
+  en: {
+    title: 'Bank file',
+    introTitle: 'Let your bank do the typing',
+    intro:
+      'Download your transactions in your bank’s app or on its site, as CSV, MT940 or CAMT.053. Then you choose what is business.',
+    privacy: 'The file is read on this device. Private payments are neither kept nor sent.',
+    instruction: 'Everything is private until you make it business. Tap a name to choose.',
+    nothingNew: 'Nothing new in this file',
+    standings: {
+      check: 'Have you booked this already?',
+      new: 'New names',
+      sometimes: 'Sometimes business',
+      business: 'Business, like last time',
+      matched: 'You already had this',
+      private: 'Private, like last time',
+    },
+    unnamed: 'No name',
+    private: 'Private',
+    notBooked: 'Do not book',
+    payments: (count: number) => counted(count, 'payment', 'payments'),
+    someOf: (count: number, total: number) => `${count} of ${total} payments`,
+    matchedTo: (what: string) => `Belongs to ${what}`,
+    whichPayments: 'Tick what is business.',
+    showMore: 'Show more',
+    belongsTo: 'This payment belongs to',
+    bookAs: 'Book as',
+    orBookAs: 'Or book as new',
+    surplus: (amount: string) => `${amount} more was paid. That difference will be booked as well.`,
+    shortfall: (amount: string) =>
+      `${amount} less was paid. Check the specification. If the bureau withholds a fee, add it to your expenses.`,
+    book: (count: number) =>
+      count === 0 ? 'Done, book nothing' : `Book ${counted(count, 'payment', 'payments')}`,
+  },
+});
+
+export const sheetText = defineText({
+  nl: {
+    title: 'Spreadsheet',
+    introTitle: 'Neem je oude overzicht mee',
+    intro:
+      'Kies een Excel- of CSV-bestand met per regel een datum en een bedrag. Je ziet eerst een voorbeeld.',
+    sheet: 'Tabblad',
+    columns: 'Kolommen',
+    noColumn: 'Geen',
+    column: (number: number) => `Kolom ${number}`,
+    roles: {
+      date: 'Datum',
+      amount: 'Bedrag',
+      income: 'Alleen inkomsten',
+      expense: 'Alleen kosten',
+      side: 'Bij of af',
+      counterparty: 'Naam',
+      description: 'Omschrijving',
+      category: 'Categorie',
+      businessSharePct: 'Zakelijk deel',
+    },
+    chooseColumns: 'Kies bij Kolommen waar de datum en het bedrag staan.',
+    amountsAre: 'Wat zijn deze bedragen?',
+    amounts: { expense: 'Kosten', income: 'Inkomsten', signed: 'Allebei: kosten hebben een min' },
+    dayOrder: '01/02 betekent',
+    dayOrders: { 'day-first': '1 februari', 'month-first': '2 januari' },
+    withoutAmount: (count: number) =>
+      `Zonder bedrag, dus overgeslagen: ${counted(count, 'regel', 'regels')}.`,
+    newCategories: (names: string) =>
+      `Nieuwe categorieën: ${names}. Kijk daarna bij Categorieën of ze aftrekbaar zijn.`,
+    add: (count: number) => `${counted(count, 'regel', 'regels')} inlezen`,
+    nextSheet: 'Nog een tabblad inlezen',
+  },
+  en: {
+    title: 'Spreadsheet',
+    introTitle: 'Bring your old records along',
+    intro: 'Choose an Excel or CSV file with a date and an amount on each row. You see a preview first.',
+    sheet: 'Sheet',
+    columns: 'Columns',
+    noColumn: 'None',
+    column: (number: number) => `Column ${number}`,
+    roles: {
+      date: 'Date',
+      amount: 'Amount',
+      income: 'Income only',
+      expense: 'Expenses only',
+      side: 'In or out',
+      counterparty: 'Name',
+      description: 'Description',
+      category: 'Category',
+      businessSharePct: 'Business share',
+    },
+    chooseColumns: 'Under Columns, choose where the date and the amount are.',
+    amountsAre: 'What are these amounts?',
+    amounts: { expense: 'Expenses', income: 'Income', signed: 'Both: expenses have a minus' },
+    dayOrder: '01/02 means',
+    dayOrders: { 'day-first': '1 February', 'month-first': '2 January' },
+    withoutAmount: (count: number) => `Left out for lack of an amount: ${counted(count, 'row', 'rows')}.`,
+    newCategories: (names: string) =>
+      `New categories: ${names}. Afterwards, check under Categories whether they are deductible.`,
+    add: (count: number) => `Import ${counted(count, 'row', 'rows')}`,
+    nextSheet: 'Import another sheet',
+  },
+});

@@ -1,0 +1,39 @@
+import type { Booking } from '@childminder/core/money';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { Row, useFormat, useGo, useText } from '@/ui';
+import { moneyText } from './text';
+
+interface BookingRowProps {
+  readonly booking: Booking;
+  readonly title: string;
+  readonly categoryName: string;
+}
+
+export function BookingRow({ booking, title, categoryName }: BookingRowProps): ReactNode {
+  const t = useText(moneyText);
+  const format = useFormat();
+  const go = useGo();
+  const { id, kind, date, amountCents } = booking;
+  const facts =
+    kind === 'income'
+      ? [booking.expected ? t.expected : t.received, booking.counterparty]
+      : [
+          booking.asset ? t.asset : categoryName,
+          booking.businessSharePct < 100 && t.share(booking.businessSharePct),
+        ];
+  const status =
+    kind === 'income' &&
+    (booking.expected ? ({ icon: Clock, iconColor: 'warning' } as const) : { icon: CircleCheck });
+
+  return (
+    <Row
+      {...status}
+      title={title}
+      subtitle={[format.shortDay(date), ...facts].filter((fact) => fact && fact !== title).join(' · ')}
+      value={format.cents(amountCents)}
+      onPress={() => go.to(kind === 'income' ? 'IncomeForm' : 'ExpenseForm', { id })}
+    />
+  );
+}

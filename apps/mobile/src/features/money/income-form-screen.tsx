@@ -1,0 +1,63 @@
+import { CARE_CATEGORY_ID } from '@childminder/core/categories';
+import { incomeForm, incomeFormValues } from '@childminder/core/money';
+import type { ReactNode } from 'react';
+import { categoriesText } from '@/features/categories/text';
+import { ReceiptField } from '@/features/receipts';
+import {
+  AmountField,
+  Columns,
+  DateField,
+  EntryForm,
+  MoreFields,
+  Notice,
+  type ScreenProps,
+  Section,
+  SwitchField,
+  TextField,
+  useLanguage,
+  useText,
+} from '@/ui';
+import { FutureDateNotice, PartyFields } from './booking-fields';
+import { GoneScreen } from './gone-screen';
+import { bookingText, moneyText } from './text';
+import { useBookingForm } from './use-booking-form';
+
+export function IncomeFormScreen({ route }: ScreenProps<'IncomeForm'>): ReactNode {
+  const t = useText(bookingText);
+  const { add, received } = useText(moneyText);
+  const { sides } = useText(categoriesText);
+  const language = useLanguage();
+  const { record, id, prefill, receipts, save, remove } = useBookingForm('income', route.params);
+  if (route.params?.id && !record) return <GoneScreen title={sides.income} />;
+
+  const isFromHours = record?.fromHours !== undefined;
+  const start = record ?? { ...prefill, categoryId: prefill.categoryId ?? CARE_CATEGORY_ID };
+
+  return (
+    <EntryForm
+      title={record ? sides.income : add.income}
+      initialValues={incomeFormValues(start, language)}
+      schema={incomeForm}
+      onSave={(fields) => save({ ...record, ...fields, id, kind: 'income' })}
+      onDelete={remove}
+    >
+      {isFromHours && <Notice text={t.madeFromHours} />}
+      <Columns minWidth={150}>
+        <AmountField name="amount" label={t.amount} readOnly={isFromHours} />
+        <DateField name="date" label={t.date} readOnly={isFromHours} />
+      </Columns>
+      {!isFromHours && <FutureDateNotice />}
+      <Section>
+        <SwitchField name="received" label={received} hint={t.receivedHint} />
+      </Section>
+      <PartyFields side="income" isNew={!record} />
+      <MoreFields
+        names={['description']}
+        startOpen={Boolean(start.description) || receipts.chosen.length > 0}
+      >
+        <TextField name="description" label={t.description} />
+        <ReceiptField field={receipts} />
+      </MoreFields>
+    </EntryForm>
+  );
+}

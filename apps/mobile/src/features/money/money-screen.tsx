@@ -1,0 +1,146 @@
+import { sumBy } from '@childminder/core/amounts';
+import type { Side } from '@childminder/core/categories';
+import { capitalize, monthName, yearOf } from '@childminder/core/dates';
+import { countedIncomes } from '@childminder/core/hours';
+import { type Booking, groupByMonth } from '@childminder/core/money';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useBooks, useYear } from '@/data';
+import { categoriesText } from '@/features/categories/text';
+import { useCategories } from '@/features/categories/use-categories';
+import { YearSwitch } from '@/features/settings/year-switch';
+import {
+  Button,
+  EmptyState,
+  ListScreen,
+  Row,
+  type ScreenProps,
+  Section,
+  Segmented,
+  useFormat,
+  useGo,
+  useText,
+} from '@/ui';
+import { optionsOf } from '@/ui/options-of';
+import { BookingRow } from './booking-row';
+import { MoneyFilters, NO_FILTER } from './money-filters';
+import { MoneyMenu } from './money-menu';
+import { moneyText } from './text';
+import { useBookingTitle } from './use-booking-title';
+import { MoneyWaitingRows } from './waiting-rows';
+
+function useBookings(side: Side, year: number): Booking[] {
+  const books = useBooks(year);
+  return useMemo(
+    () =>
+      side === 'income' ? countedIncomes(books) : books.expense.filter(({ date }) => yearOf(date) === year),
+    [books, side, year],
+  );
+}
+
+function Shortcuts({ side }: { readonly side: Side }): ReactNode {
+  const t = useText(moneyText);
+  const go = useGo();
+  return (
+    <Section>
+      {side === 'income' ? (
+        <Row icon={Clock} title={t.fromHours} onPress={() => go.to('IncomeFromHours')} />
+      ) : (
+        <MoneyWaitingRows />
+      )}
+      <Row icon={Landmark} title={t.bankImport} onPress={() => go.to('BankImport')} />
+    </Section>
+  );
+}
+
+function BookingList({ side, year }: { readonly side: Side; readonly year: number }): ReactNode {
+  const t = useText(moneyText);
+  const sides = optionsOf(useText(categoriesText).sides);
+  const format = useFormat();
+  const go = useGo();
+  const navigation = useNavigation();
+  const categories = useCategories();
+  const titleOf = useBookingTitle();
+  const bookings = useBookings(side, year);
+  const [filters, setFilters] = useState({ income: NO_FILTER, expense: NO_FILTER });
+  const filter = filters[side];
+  const setFilter = (chosen: typeof filter): void => setFilters({ ...filters, [side]: chosen });
+
+  const shown = bookings.filter(
+    (booking) =>
+      booking.date.startsWith(filter.month) &&
+      (!filter.categoryId || categories.of(booking).id === filter.categoryId),
+  );
+  const totalOf = (items: readonly Booking[]): string =>
+    format.cents(sumBy(items, (item) => item.amountCents));
+  const sections = groupByMonth(shown).map(({ month, items }) => ({
+    key: month,
+    title: capitalize(monthName(month, format.language)),
+    aside: totalOf(items),
+    items,
+  }));
+
+  return (
+    <ListScreen
+      title={t.title}
+      actions={
+        <>
+          <YearSwitch />
+          <MoneyMenu />
+        </>
+      }
+      sections={sections}
+      renderItem={(booking) => (
+        <BookingRow
+          booking={booking}
+          title={titleOf(booking)}
+          categoryName={categories.of(booking).name[format.language]}
+        />
+      )}
+      empty={
+        bookings.length === 0 ? (
+          <EmptyState icon={Wallet} title={t.empty[side](year)} text={t.emptyHint[side]} />
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title={t.noMatch}
+            action={{ label: t.showAll, onPress: () => setFilter(NO_FILTER) }}
+          />
+        )
+      }
+      footer={
+        <Button
+          icon={Plus}
+          label={t.add[side]}
+          onPress={() => go.to(side === 'income' ? 'IncomeForm' : 'ExpenseForm')}
+        />
+      }
+    >
+      <Segmented
+        label={t.show}
+        options={sides}
+        value={side}
+        onChange={(chosen) => navigation.setParams({ side: chosen } as never)}
+      />
+      <Shortcuts side={side} />
+      {bookings.length > 0 && <MoneyFilters bookings={bookings} filter={filter} onChange={setFilter} />}
+      {sections.length > 1 && (
+        <Section>
+          <Row strong title={t.total} value={totalOf(shown)} />
+        </Section>
+      )}
+    </ListScreen>
+  );
+}
+
+export function MoneyScreen({ route }: ScreenProps<'Money'>): ReactNode {
+  const year = useYear();
+  return (
+    <BookingList key={year} year={year} side={route.params?.side === 'expense' ? 'expense' : 'income'} />
+  );
+}

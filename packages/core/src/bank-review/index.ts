@@ -1,0 +1,4 @@
+export * from './apply-review';
+export * from './choice';
+export type { BankRow } from './rows';
+export * from './start-review';

@@ -1,0 +1,149 @@
+import type { BankTransaction } from '../bank';
+import type { Side } from '../categories';
+import { payerOf } from '../children';
+import { type Day, yearOf } from '../dates';
+import { stored } from '../fields';
+import { countedIncomes, incomeFromHours, unbookedMonths } from '../hours';
+import type { Language } from '../language';
+import { groupBy, sortedBy } from '../lists';
+import { type Booking, habitsOf, partiesResemble, partyKey } from '../money';
+import type { Books, Income } from '../records';
+import { type Choice, PRIVATE, type ReviewItem } from './choice';
+import { type Matcher, matchRows } from './matching';
+import { type BankRow, bankRows, importedBefore } from './rows';
+
+export interface ReviewContext {
+  /** Of all years. */
+  readonly books: Books;
+  /** Ids of the items in which she left something private last time. They stay on the device. */
+  readonly privateParties: readonly string[];
+  readonly today: Day;
+  readonly language: Language;
+}
+
+export interface Review {
+  readonly items: readonly ReviewItem[];
+  readonly importedBeforeCount: number;
+  readonly closedYearCount: number;
+}
+
+const partyId = ({ side, party }: { side: Side; party: string }): string => `${side} ${party}`;
+
+/** A payout may arrive before she has made income of the hours. Matching it then makes that income. */
+function incomesStillToMake(years: ReadonlySet<number>, { books, today, language }: ReviewContext): Income[] {
+  return [...years]
+    .filter((year) => books.yearClosing.every((closing) => closing.year !== year))
+    .flatMap((year) => {
+      const hourEntry = books.hourEntry.filter(({ date }) => yearOf(date) === year);
+      return unbookedMonths({ ...books, hourEntry }, year, today);
+    })
+    .map((unbooked) => incomeFromHours(unbooked, language));
+}
+
+function openBookings(rows: readonly BankRow[], context: ReviewContext): Booking[] {
+  const rowYears = new Set(rows.map(({ date }) => yearOf(date)));
+  const years = new Set([...rowYears].flatMap((year) => [year - 1, year, year + 1]));
+  const { books } = context;
+  const counted = new Set(countedIncomes(books).map(({ id }) => id));
+  const incomes = books.income.filter(({ id }) => counted.has(id));
+  return [...incomes, ...incomesStillToMake(years, context), ...books.expense].filter(
+    ({ bankRow, date }) => !bankRow && years.has(yearOf(date)),
+  );
+}
+
+interface Learned {
+  /** By `partyId`: her latest booking that came from, or was matched to, a row of that party. */
+  readonly latest: ReadonlyMap<string, Booking>;
+  readonly typed: Record<Side, ReturnType<typeof habitsOf>>;
+  readonly privateParties: ReadonlySet<string>;
+  readonly payers: readonly string[];
+}
+
+function learn({ books, privateParties }: ReviewContext): Learned {
+  const fromBank = [...books.income, ...books.expense].filter(({ bankRow }) => bankRow);
+  const names = [
+    ...books.child.map(payerOf),
+    ...books.income.map((one) => (one.expected ? one.counterparty : undefined)),
+  ];
+  return {
+    latest: new Map(
+      sortedBy(fromBank, ({ date }) => date).map((booking) => [
+        partyId({ side: booking.kind, party: booking.bankRow?.party ?? '' }),
+        booking,
+      ]),
+    ),
+    typed: { income: habitsOf(books.income), expense: habitsOf(books.expense) },
+    privateParties: new Set(privateParties),
+    payers: [...new Set(names)].map(partyKey),
+  };
+}
+
+function partyItem(id: string, rows: ReviewItem['rows'], learned: Learned): ReviewItem {
+  const [{ side, party }] = rows;
+  const latest = learned.latest.get(id);
+  const habit = latest ?? learned.typed[side].get(party);
+  const wasPrivate = learned.privateParties.has(id);
+  const item = { id, side, rows, candidates: [] };
+  if (!habit) return { ...item, standing: wasPrivate ? 'private' : 'new', proposal: PRIVATE };
+
+  const businessSharePct = 'businessSharePct' in habit ? habit.businessSharePct : 100;
+  const proposal: Choice = { ...PRIVATE, categoryId: habit.categoryId, businessSharePct };
+  // One typed receipt from the supermarket does not make her own groceries a cost.
+  return latest?.bankRow?.always && !wasPrivate
+    ? { ...item, standing: 'business', proposal }
+    : { ...item, standing: 'sometimes', proposal: { ...proposal, privateRows: new Set(rows) } };
+}
+
+/** Undefined for a row that cannot be in her books yet. */
+function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewItem | undefined {
+  const match = matcher.matches.get(row);
+  if (!match && row.side === 'expense') return undefined;
+  const latest = learned.latest.get(partyId(row));
+  const paysForHours = latest?.kind === 'income' && latest.fromHours !== undefined;
+  const isPayer =
+    row.side === 'income' &&
+    (latest !== undefined || learned.payers.some((payer) => partiesResemble(payer, row.party)));
+  const awaited = isPayer || (match && row.side === 'income') ? matcher.awaitedAround(row) : [];
+  if (!match && awaited.length === 0 && !paysForHours) return undefined;
+
+  const matched = match && (match.isSure || paysForHours) ? match.bookings : [];
+  return {
+    id: `row ${row.index}`,
+    standing: matched.length > 0 ? 'matched' : 'check',
+    side: row.side,
+    rows: [row],
+    candidates: [...(match?.bookings ?? []), ...awaited],
+    proposal: { ...PRIVATE, matched },
+  };
+}
+
+/** Sorts a bank file's rows by what she has to decide. Everything that is not known starts as private. */
+export function startReview(transactions: readonly BankTransaction[], context: ReviewContext): Review {
+  const { income, expense, yearClosing } = context.books;
+  const rows = bankRows(transactions).filter(
+    ({ amountCents }) => amountCents !== 0 && Math.abs(amountCents) <= stored.MAX_AMOUNT_CENTS,
+  );
+  const imported = importedBefore(rows, [...income, ...expense]);
+  const closedYears = new Set(yearClosing.map(({ year }) => year));
+  const fresh = rows.filter((row) => !imported.has(row));
+  const matcher = matchRows(fresh, openBookings(fresh, context));
+  const learned = learn(context);
+
+  const payments: ReviewItem[] = [];
+  const others: BankRow[] = [];
+  const bookable = fresh.filter(({ date }) => !closedYears.has(yearOf(date)));
+  for (const row of bookable) {
+    const item = paymentItem(row, matcher, learned);
+    if (item) payments.push(item);
+    else others.push(row);
+  }
+  const parties = [...groupBy(others, partyId)].map(([id, alike]) =>
+    partyItem(id, alike as [BankRow, ...BankRow[]], learned),
+  );
+
+  return {
+    items: [...payments, ...sortedBy(parties, ({ side, id }) => `${Number(side === 'expense')} ${id}`)],
+    importedBeforeCount: imported.size,
+    closedYearCount: fresh.length - bookable.length,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './guess-layout';
+export * from './plan-import';
+export * from './sheet-layout';
