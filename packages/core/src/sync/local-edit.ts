@@ -34,28 +34,23 @@ function stepsBetween(from: Content, to: Content): Step[] {
 }
 
 /** A rival that says the same as the record leaves nothing to choose. */
-function saved(record: WireRecord, rivals: Content['rivals']): Content {
-  return contentOf(
-    record,
-    false,
-    rivals?.filter((rival) => differsIn(rival.fields, rival.record, record)),
-  );
+function withoutIdleRivals({ record, deleted, rivals }: Content): Content {
+  const open = rivals?.filter((rival) => deleted || differsIn(rival.fields, rival.record, record));
+  return contentOf(record, deleted, open);
 }
 
 /** Repeats a step on a record that may have moved on since. */
 function replay({ from, to }: Step, current: Content): Content {
-  return isSame(current, from) ? to : merge(from, to, current);
+  return withoutIdleRivals(isSame(current, from) ? to : merge(from, to, current));
 }
 
 function planSave(record: AnyRecord, current?: Content, opened?: AnyRecord): Steps {
   const checked = checkRecord(record, opened ?? current?.record);
   if (!checked.ok) return checked;
-  const to = saved(checked.value, current?.rivals);
+  const to = contentOf(checked.value, false, current?.rivals);
   if (!current) return accept([{ from: contentOf(checked.value, true), to }]);
-  if (!opened) return accept(stepsBetween(current, to));
-  return accept(
-    stepsBetween(current, replay({ from: contentOf(opened, false, current.rivals), to }, current)),
-  );
+  const from = opened ? contentOf(opened, false, current.rivals) : current;
+  return accept(stepsBetween(current, replay({ from, to }, current)));
 }
 
 export function planChange({ save = [], remove = [], basedOn = [] }: Change): Plan {
@@ -109,7 +104,7 @@ export function planChoice(rival: Rival, choice: 'standing' | 'rival'): Plan {
       const rest = from.rivals.filter((open) => !dequal(open, rival));
       const to =
         choice === 'rival'
-          ? saved(recordWithRival(from, rival), rest)
+          ? withoutIdleRivals(contentOf(recordWithRival(from, rival), false, rest))
           : contentOf(from.record, from.deleted, rest);
       return accept([{ from, to }]);
     },

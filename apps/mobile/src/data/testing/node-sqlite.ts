@@ -26,21 +26,30 @@ export function sqliteOnDisk(folder: string): SqliteDriver {
 export interface SqliteInMemory extends SqliteDriver {
   /** The files that the device holds. Clear it for a fresh device. */
   readonly files: Map<string, BetterSqlite.Database>;
+  /** Once this many more transactions have been committed, nothing reaches the disk, as in a killed app. */
+  commitsLeft: number;
 }
 
 /** The same in memory. A file outlives its connection, as on a phone. */
 export function sqliteInMemory(): SqliteInMemory {
   const files = new Map<string, BetterSqlite.Database>();
-  return {
+  const driver: SqliteInMemory = {
     files,
+    commitsLeft: Infinity,
     async openDatabaseAsync(fileName) {
       const database = files.get(fileName) ?? new BetterSqlite(':memory:');
       files.set(fileName, database);
-      return connectionTo(database, () => {});
+      const connection = connectionTo(database, () => {});
+      const execAsync = async (sql: string): Promise<void> => {
+        if (sql === 'COMMIT' && driver.commitsLeft-- <= 0) throw new Error('disk I/O error');
+        await connection.execAsync(sql);
+      };
+      return { ...connection, execAsync };
     },
     async deleteDatabaseAsync(fileName) {
       files.get(fileName)?.close();
       files.delete(fileName);
     },
   };
+  return driver;
 }

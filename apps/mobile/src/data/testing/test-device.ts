@@ -75,6 +75,7 @@ export class TestDevice {
   /** Ends the app and starts it again on the same storage. */
   async restart(): Promise<void> {
     await this.session.close();
+    this.sqlite.commitsLeft = Infinity;
     this.session = new Session(this.parts);
     await this.session.start();
   }
