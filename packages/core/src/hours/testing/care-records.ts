@@ -6,6 +6,7 @@ import {
   type Contract,
   type HourEntry,
   type Income,
+  type Schedule,
 } from '../../records';
 import { type EntryDraft, makeEntries } from '../entries';
 import { incomeFromHours, unbookedMonths } from '../income-from-hours';
@@ -42,6 +43,14 @@ export function booksWith(...records: AnyRecord[]): Books {
 
 export function aContract(terms: Partial<Contract> = {}): Contract {
   return { from: '2026-01-01', paysSickDays: false, paysDaysOff: false, paysOwnHolidays: false, ...terms };
+}
+
+/** From 08:00 to 17:00 on these days of every week. */
+export function aSchedule(from: string, weekdays: readonly number[]): Schedule {
+  return {
+    from,
+    slots: weekdays.map((weekday) => ({ weekday, weeks: 'every', start: '08:00', end: '17:00' })),
+  };
 }
 
 /** The incomes that she would make of 2026 once it is over. */
