@@ -71,7 +71,7 @@ test('two offline devices that confirm the same day book it once', async ({ open
   }
   for (const app of [one, other]) {
     await app.setOnline(true);
-    await app.see(/Alles (is )?(opgeslagen|bewaard)/);
+    await expect(app.page.getByRole('button', { name: 'Alles is opgeslagen' })).toBeVisible();
   }
   expect(await one.account.records('hourEntry')).toHaveLength(5);
 });

@@ -1,5 +1,5 @@
 import { activeChildren } from '@childminder/core/children';
-import { addDays, formatTypedDay, yearOf } from '@childminder/core/dates';
+import { addDays, formatTypedDay } from '@childminder/core/dates';
 import { stored } from '@childminder/core/fields';
 import {
   changeOfHourForm,
@@ -12,7 +12,7 @@ import { ABSENCES, type Books, type HourEntry } from '@childminder/core/records'
 import { refuse } from '@childminder/core/result';
 import { usualCare } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
-import { useBooks, useEditing, useStore } from '@/data';
+import { useEditing, useStore } from '@/data';
 import { newId } from '@/platform/ids';
 import {
   EntryForm,
@@ -33,9 +33,12 @@ import { HourFields, type HourValues } from './hour-fields';
 import { NoChildrenScreen } from './no-children';
 import type { HourFormParams } from './routes';
 import { hoursText } from './text';
-import { loadBooksFor } from './use-books-for';
+import { loadBooksFor, useBooksFor } from './use-books-for';
 import { useCareWords } from './use-care-words';
 import { useWeekInView } from './week-in-view';
+
+/** In January her usual times are still those of December. */
+const DAYS_OF_HABIT = 28;
 
 /** The planned care that the address names, or else her usual care. */
 function proposedCare(
@@ -94,7 +97,7 @@ export function HourFormScreen({ route: { params = {} } }: ScreenProps<'HourForm
   const [refusal, setRefusal] = useState('');
   const { record: entry, write } = useEditing('hourEntry', params.id);
   const date = entry?.date ?? stored.day.safeParse(params.date).data ?? today;
-  const books = useBooks(yearOf(date));
+  const books = useBooksFor({ from: addDays(date, -DAYS_OF_HABIT), to: date });
 
   const care = entry ?? proposedCare(params, date, books);
   const incomeId = entry && invoicedIncomeIds(books.income).get(entry.id);
