@@ -26,7 +26,7 @@ test('other work takes two taps, and is printed in the log with her own clock ho
   const app = await open({ records });
   await app.tap('Uren');
   app.taps = 0;
-  await app.tap('Ander werk', 'Cursus');
+  await app.tap('Ander werk noteren', 'Cursus');
   await app.see('9 van 1.225 uur');
   expect(app.taps).toBe(2);
 

@@ -33,6 +33,8 @@ test('a normal day with five children takes one tap from opening the app, and on
   await app.tap('Ongedaan maken');
   await app.see('Bevestig vandaag');
   await expect.poll(() => app.account.records('hourEntry')).toEqual([]);
+  await app.tap('Bevestig vandaag');
+  await expect.poll(() => app.account.records('hourEntry')).toHaveLength(5);
 });
 
 test('arriving, being picked up, sick and absent take two taps each, also for siblings', async ({ open }) => {
@@ -59,6 +61,13 @@ test('a missed week is confirmed at once, also when it lies across New Year', as
   await app.tap('Bevestig week 53');
   await app.seeNo('Week 53');
   await expect.poll(async () => (await app.account.records('hourEntry')).length).toBe(15);
+});
+
+test('a missed week in which she did not work is settled at once too', async ({ open }) => {
+  const app = await open({ records: fiveChildren({ schedules: [aSchedule('2026-06-08', [2])] }) });
+  await app.tap('Week 24', 'Ik was die dagen vrij');
+  await app.see('Emma € 0,00 08:00–17:00 · Zelf vrij', 'Totaal € 0,00 0 u opvang');
+  await app.seeNo('Gepland');
 });
 
 test('two offline devices that confirm the same day book it once', async ({ open }) => {

@@ -1,7 +1,16 @@
 import { describe, expect, test } from 'vitest';
-import { aChild, anEntry, booksWith } from '../hours/testing/care-records';
-import type { Child, HourEntry } from '../records';
-import { ageOn, archiveChild, canDeleteChild, childForm, contractForm, editedChild, rateCentsOn } from '.';
+import { aChild, aContract, anEntry, bookAll, booksWith } from '../hours/testing/care-records';
+import type { Child, Contract, HourEntry } from '../records';
+import {
+  ageOn,
+  archiveChild,
+  canDeleteChild,
+  changesBookedBasis,
+  childForm,
+  contractForm,
+  editedChild,
+  rateCentsOn,
+} from '.';
 
 const typed = {
   name: ' Emma ',
@@ -97,4 +106,13 @@ test('a child with hours cannot be deleted', () => {
 
 test('a child is a year older on its birthday', () => {
   expect(['2024-05-03', '2024-05-04'].map((day) => ageOn('2023-05-04', day))).toEqual([0, 1]);
+});
+
+test('a month that is booked by the hour cannot become fixed hours, but the next one can', () => {
+  const incomes = bookAll(booksWith(aChild(), anEntry('2026-03-02 08:00-12:00')));
+  const changes = (terms: Partial<Contract>): boolean =>
+    changesBookedBasis(aChild(), aContract(terms), incomes);
+  expect(changes({ from: '2026-03-01', fixedMonthlyMinutes: 6000 })).toBe(true);
+  expect(changes({ from: '2026-04-01', fixedMonthlyMinutes: 6000 })).toBe(false);
+  expect(changes({ from: '2026-03-01', paysSickDays: true })).toBe(false);
 });

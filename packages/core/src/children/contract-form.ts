@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { stored, typed } from '../fields';
-import { type Contract, MAX_FIXED_MONTHLY_MINUTES } from '../records';
+import { type Child, type Contract, type Income, MAX_FIXED_MONTHLY_MINUTES } from '../records';
+import { hasFixedHours } from './terms';
 
 const monthlyHours = z
   .number()
@@ -51,3 +52,13 @@ export const contractForm = terms
       ...(form.hasSurcharge && { surcharge: form.surcharge }),
     }),
   );
+
+/** A month that is booked by the hour cannot turn into fixed hours, or back: it would be paid twice. */
+export function changesBookedBasis(child: Child, contract: Contract, incomes: readonly Income[]): boolean {
+  const isFixed = contract.fixedMonthlyMinutes !== undefined;
+  return incomes.some(({ fromHours }) => {
+    if (fromHours?.childId !== child.id) return false;
+    const firstDay = `${fromHours.month}-01`;
+    return firstDay >= contract.from && hasFixedHours(child, firstDay) !== isFixed;
+  });
+}

@@ -91,3 +91,8 @@ test('the printed log has each day with its times, and keeps her note as text', 
   expect(body).toContain('Opvang 08:00–13:00, Schoonmaken (&lt;b&gt;box&lt;/b&gt;)');
   expect(body).toContain('5\u00a0u\u00a045');
 });
+
+test('the hour that the clocks go back counts once, however many children sleep through it', () => {
+  const night = booksWith(anEntry('2026-10-25 00:00-07:00'), anEntry('2026-10-25 00:00-08:00', noor));
+  expect(hoursCriterion(night, 2026, '2026-12-31').careMinutes).toBe(9 * 60);
+});

@@ -1,6 +1,6 @@
 import { sumBy } from '../amounts';
 import { type Day, type DayRange, isWithin, minutesBetween } from '../dates';
-import { isWorked, type TimeSpan } from '../hours';
+import { clockChangeMinutes, isWorked, type TimeSpan, wallClockMinutes } from '../hours';
 import { groupBy, sortedBy } from '../lists';
 import type { Books, HourEntry, OtherWork } from '../records';
 
@@ -15,16 +15,20 @@ export interface WorkDay {
   readonly otherMinutes: number;
 }
 
-type Stretch = Pick<HourEntry, 'start' | 'end' | 'minutes'>;
-
-function mergeStretches(date: Day, entries: readonly HourEntry[]): Stretch[] {
+function mergeSpans(entries: readonly HourEntry[]): TimeSpan[] {
   const merged: TimeSpan[] = [];
   for (const { start, end } of sortedBy(entries, (entry) => entry.start)) {
     const last = merged.at(-1);
     if (!last || start > last.end) merged.push({ start, end });
     else if (end > last.end) merged[merged.length - 1] = { start: last.start, end };
   }
-  return merged.map((span) => ({ ...span, minutes: minutesBetween(date, span.start, span.end) }));
+  return merged;
+}
+
+/** Asking the time zone is slow for a whole year, and only matters when the clocks changed during the care. */
+function realMinutes(date: Day, spans: readonly TimeSpan[], entries: readonly HourEntry[]): number {
+  if (clockChangeMinutes(entries) === 0) return sumBy(spans, wallClockMinutes);
+  return sumBy(spans, ({ start, end }) => minutesBetween(date, start, end));
 }
 
 /** Her own clock hours by day: children who are present together count once, and absences not at all. */
@@ -37,12 +41,13 @@ export function workLog(books: WorkBooks, range: DayRange): WorkDay[] {
   const dates = [...new Set([...care.keys(), ...other.keys()])].filter((date) => isWithin(date, range));
 
   return dates.sort().map((date) => {
-    const careSpans = mergeStretches(date, care.get(date) ?? []);
+    const entries = care.get(date) ?? [];
+    const careSpans = mergeSpans(entries);
     const otherWork = other.get(date) ?? [];
     return {
       date,
       careSpans,
-      careMinutes: sumBy(careSpans, ({ minutes }) => minutes),
+      careMinutes: realMinutes(date, careSpans, entries),
       otherWork,
       otherMinutes: sumBy(otherWork, ({ minutes }) => minutes),
     };

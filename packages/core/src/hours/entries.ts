@@ -12,7 +12,14 @@ import {
 import { accept, type Result, refuse } from '../result';
 import { invoicedIncomeIds } from './locks';
 import { priceCare } from './price';
-import { type CareSpan, childDayKey, END_OF_DAY, START_OF_DAY, timesOverlap } from './time-span';
+import {
+  type CareSpan,
+  childDayKey,
+  END_OF_DAY,
+  START_OF_DAY,
+  timesOverlap,
+  wallClockMinutes,
+} from './time-span';
 
 export type CareBooks = Pick<Books, 'child' | 'hourEntry' | 'income'>;
 
@@ -107,8 +114,7 @@ export function careMinutes(entries: readonly HourEntry[]): number {
 
 /** What a change of the clocks adds to the entries' length on the wall clock: −60, 0 or 60 minutes. */
 export function clockChangeMinutes(entries: readonly HourEntry[]): number {
-  const wallMinutes = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return sumBy(entries, ({ start, end, minutes }) => minutes - (wallMinutes(end) - wallMinutes(start)));
+  return sumBy(entries, (entry) => entry.minutes - wallClockMinutes(entry));
 }
 
 /** The child's entries whose price differs under its present terms. Booked hours and closed years stay. */

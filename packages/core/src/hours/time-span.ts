@@ -19,6 +19,12 @@ export function timesOverlap(one: TimeSpan, other: TimeSpan): boolean {
   return one.start < other.end && other.start < one.end;
 }
 
+/** Its length as the clock shows it, which is the real one on all but two days of the year. */
+export function wallClockMinutes({ start, end }: TimeSpan): number {
+  const minuteOfDay = (time: Time): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return minuteOfDay(end) - minuteOfDay(start);
+}
+
 export function childDayKey({ childId, date }: Pick<CareSpan, 'childId' | 'date'>): string {
   return `${date} ${childId}`;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { weekRange } from '../dates';
-import { makePossibleEntries } from '../hours';
+import { type EntryDraft, makePossibleEntries } from '../hours';
 import { aChild, aContract, aDraft, anEntry, booksWith } from '../hours/testing/care-records';
 import type { AnyRecord, CalendarEvent, Child, ScheduleSlot } from '../records';
 import {
@@ -11,6 +11,7 @@ import {
   openCare,
   plannedCare,
   scheduleForm,
+  siblingCare,
   usualCare,
 } from '.';
 
@@ -186,4 +187,15 @@ test('the usual care is what is planned, else that of a week ago, for a child wi
     start: '09:00',
     end: '15:00',
   });
+});
+
+test('brothers and sisters are those with the same parent who are there at the same time', () => {
+  const children = ['Sanne', 'sanne', 'Sanne', 'Joris'].map((parentName, index) =>
+    aChild({ id: `child-${index}`, parentName }),
+  );
+  const care = (index: number, times: string): EntryDraft =>
+    aDraft(`2026-03-02 ${times}`, { childId: `child-${index}` });
+  const morning = care(0, '08:00-12:00');
+  const day = [morning, care(1, '09:00-17:00'), care(2, '13:00-17:00'), care(3, '08:00-12:00')];
+  expect(siblingCare(morning, day, children)).toEqual([day[1]]);
 });

@@ -1,10 +1,17 @@
 import { formatTypedNumber } from '@childminder/core/amounts';
-import { contractForm, contractOn, proposedStart, withPeriod } from '@childminder/core/children';
+import {
+  changesBookedBasis,
+  contractForm,
+  contractOn,
+  proposedStart,
+  withPeriod,
+} from '@childminder/core/children';
 import { addMonths, capitalize, type Month, monthOf } from '@childminder/core/dates';
 import type { Child, Contract } from '@childminder/core/records';
+import { refuse } from '@childminder/core/result';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { useRecords } from '@/data';
+import { useRecords, useStore } from '@/data';
 import {
   AmountField,
   ChoiceField,
@@ -140,10 +147,17 @@ function ContractForm({
 
 export function ContractScreen({ route }: ScreenProps<'ChildContract'>): ReactNode {
   const t = useText(childrenText).contract;
+  const store = useStore();
   const { child, saveTerms } = useChildEditing(route.params?.id);
   if (!child) return <ChildGoneScreen title={t.title} />;
 
-  const save = async (contract: Contract): Promise<SaveOutcome> =>
-    reportSave(await saveTerms({ ...child, contracts: withPeriod(child.contracts, contract) }), t.saved);
+  const save = async (contract: Contract): Promise<SaveOutcome> => {
+    if (changesBookedBasis(child, contract, await store.recordsOfKind('income')))
+      return refuse('month-booked');
+    return reportSave(
+      await saveTerms({ ...child, contracts: withPeriod(child.contracts, contract) }),
+      t.saved,
+    );
+  };
   return <ContractForm child={child} onSave={save} />;
 }

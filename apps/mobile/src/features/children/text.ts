@@ -78,7 +78,11 @@ export const childrenText = defineText({
       from: 'Geldt vanaf',
       fromHint: 'Uren die al als inkomsten zijn geboekt, veranderen niet.',
       saved: 'Contract opgeslagen',
-      problems: { 'fixed-hours-invalid': 'Vul een aantal uren van 1 tot en met 744 in.' },
+      problems: {
+        'fixed-hours-invalid': 'Vul een aantal uren van 1 tot en met 744 in.',
+        'month-booked':
+          'Vanaf deze maand zijn al uren als inkomsten geboekt. Kies een latere maand, of verwijder eerst die inkomsten.',
+      },
     },
     group: {
       title: 'Groepsgrootte',
@@ -170,7 +174,11 @@ export const childrenText = defineText({
       from: 'Applies from',
       fromHint: 'Hours that are booked as income already do not change.',
       saved: 'Contract saved',
-      problems: { 'fixed-hours-invalid': 'Enter a number of hours from 1 to 744.' },
+      problems: {
+        'fixed-hours-invalid': 'Enter a number of hours from 1 to 744.',
+        'month-booked':
+          'Hours from this month on are booked as income already. Choose a later month, or delete that income first.',
+      },
     },
     group: {
       title: 'Group size',

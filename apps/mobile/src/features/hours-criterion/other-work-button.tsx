@@ -7,7 +7,7 @@ import { Button, Row, reportWrite, Section, Sheet, useFormat, useGo, useText, us
 import { criterionText } from './text';
 
 /** Two taps: this button, and what she did. It takes as long as last time. */
-export function OtherWorkButton({ look }: { readonly look?: 'secondary' }): ReactNode {
+export function OtherWorkButton({ look }: { readonly look?: 'plain' }): ReactNode {
   const t = useText(criterionText);
   const names = useText(activityText);
   const format = useFormat();
@@ -32,7 +32,7 @@ export function OtherWorkButton({ look }: { readonly look?: 'secondary' }): Reac
 
   return (
     <>
-      <Button look={look} label={t.otherWork} onPress={() => setOpen(true)} />
+      <Button look={look} label={t.addOtherWork} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title={t.logToday} onClose={() => setOpen(false)}>
           <Section note={t.otherWorkHint}>

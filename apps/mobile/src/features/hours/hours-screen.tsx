@@ -1,12 +1,13 @@
 import { addDays, isWithin, weekNumberOf, yearOf } from '@childminder/core/dates';
 import { careDays } from '@childminder/core/schedules';
+import { situationFor } from '@childminder/core/tax';
 import Baby from 'lucide-react-native/icons/baby';
 import Euro from 'lucide-react-native/icons/euro';
 import { type ReactNode, useMemo } from 'react';
 import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
 import { OtherWorkButton } from '@/features/hours-criterion/other-work-button';
 import { ReminderRow } from '@/features/today/reminder-row';
-import { Button, Columns, Pager, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import { Button, Pager, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
 import { CopyWeekRow } from './copy-week-row';
 import { NoChildrenScreen } from './no-children';
 import { hoursText } from './text';
@@ -23,17 +24,21 @@ export function HoursScreen(): ReactNode {
   const books = useBooksFor(week);
   const days = useMemo(() => careDays(books, week), [books, week]);
   const isThisWeek = isWithin(today, week);
+  const isEntrepreneur = situationFor(books, yearOf(today)).status === 'entrepreneur';
   if (books.child.length + books.hourEntry.length === 0) return <NoChildrenScreen title={t.title} />;
 
   return (
     <Screen
       title={t.title}
-      actions={!isThisWeek && <Button look="plain" label={t.thisWeek} onPress={() => showWeekOf(today)} />}
+      actions={
+        isThisWeek ? (
+          isEntrepreneur && <OtherWorkButton look="plain" />
+        ) : (
+          <Button look="plain" label={t.thisWeek} onPress={() => showWeekOf(today)} />
+        )
+      }
       footer={
-        <Columns gap="sm">
-          <OtherWorkButton look="secondary" />
-          <Button label={t.add} onPress={() => go.to('HourForm', { date: isThisWeek ? today : week.from })} />
-        </Columns>
+        <Button label={t.add} onPress={() => go.to('HourForm', { date: isThisWeek ? today : week.from })} />
       }
     >
       <Pager

@@ -21,7 +21,9 @@ export const hoursText = defineText({
     locked: 'Vergrendeld',
     fixedHours: 'Vaste uren',
     attendance: { present: 'Aanwezig', sick: 'Ziek', absent: 'Afwezig', 'own-holiday': 'Zelf vrij' },
-    confirmPlanned: (count: number) => `Gepland tot nu toe bevestigen (${count})`,
+    confirmPlanned: (count: number) => `Bevestig ${count} keer geplande opvang`,
+    wasOff: 'Ik was die dagen vrij',
+    markedOff: 'Genoteerd als vrij',
     confirmed: (count: number) => (count === 1 ? '1 keer opvang geboekt' : `${count} keer opvang geboekt`),
     groupTooLarge: (from: string, count: number, underAge: number, most: number) =>
       `Om ${from} zijn er ${count} kinderen jonger dan ${underAge} jaar. Volgens de wet mogen dat er hooguit ${most} zijn.`,
@@ -101,7 +103,9 @@ export const hoursText = defineText({
     locked: 'Locked',
     fixedHours: 'Fixed hours',
     attendance: { present: 'Present', sick: 'Sick', absent: 'Absent', 'own-holiday': 'My day off' },
-    confirmPlanned: (count) => `Confirm planned so far (${count})`,
+    confirmPlanned: (count) => (count === 1 ? 'Confirm 1 planned entry' : `Confirm ${count} planned entries`),
+    wasOff: 'I was off on those days',
+    markedOff: 'Marked as time off',
     confirmed: (count) => (count === 1 ? '1 entry booked' : `${count} entries booked`),
     groupTooLarge: (from, count, underAge, most) =>
       `At ${from} there are ${count} children under the age of ${underAge}. The law allows at most ${most}.`,

@@ -18,7 +18,8 @@ export function useCareWords(): CareWords {
     children.find(({ id }) => id === childId)?.name ?? t.unknownChild;
   return {
     nameOf,
-    length: (minutes) => `${format.duration(minutes)} (${minutes}\u00a0min)`,
+    length: (minutes) =>
+      minutes < 60 ? `${minutes}\u00a0min` : `${format.duration(minutes)} (${minutes}\u00a0min)`,
     problem: (problem) =>
       problem.code === 'overlap'
         ? t.overlap(

@@ -6,11 +6,13 @@ import { reportWrite, useText } from '@/ui';
 import { hoursText } from './text';
 
 /** Books planned care as it was planned, in one write that she can undo as a whole. */
-export function useConfirmCare(books: Books): (open: readonly PlannedCare[]) => Promise<void> {
+export function useConfirmCare(
+  books: Books,
+): (open: readonly PlannedCare[], doneText?: string) => Promise<void> {
   const t = useText(hoursText);
   const store = useStore();
-  return async (open) => {
+  return async (open, doneText) => {
     const entries = makePossibleEntries(open, books);
-    reportWrite(await store.write({ save: entries }), t.confirmed(entries.length));
+    reportWrite(await store.write({ save: entries }), doneText ?? t.confirmed(entries.length));
   };
 }

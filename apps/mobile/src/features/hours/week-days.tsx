@@ -1,7 +1,7 @@
 import { sumBy } from '@childminder/core/amounts';
 import { careMinutes, countedEntries, invoicedIncomeIds } from '@childminder/core/hours';
 import type { Books } from '@childminder/core/records';
-import type { CareDay } from '@childminder/core/schedules';
+import type { CareDay, PlannedCare } from '@childminder/core/schedules';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useMemo } from 'react';
 import { Button, EmptyState, Row, Section, Stack, useFormat, useGo, useText, useToday } from '@/ui';
@@ -38,6 +38,29 @@ function DaySection({
   );
 }
 
+function DueButtons({
+  due,
+  books,
+}: {
+  readonly due: readonly PlannedCare[];
+  readonly books: Books;
+}): ReactNode {
+  const t = useText(hoursText);
+  const today = useToday();
+  const confirmCare = useConfirmCare(books);
+  const markOff = (): Promise<void> =>
+    confirmCare(
+      due.map((care) => ({ ...care, absence: 'own-holiday' })),
+      t.markedOff,
+    );
+  return (
+    <Stack gap="xs">
+      <Button look="secondary" label={t.confirmPlanned(due.length)} onPress={() => confirmCare(due)} />
+      {due.every(({ date }) => date < today) && <Button look="plain" label={t.wasOff} onPress={markOff} />}
+    </Stack>
+  );
+}
+
 export function WeekDays({
   days,
   books,
@@ -48,7 +71,6 @@ export function WeekDays({
   const t = useText(hoursText);
   const format = useFormat();
   const today = useToday();
-  const confirmCare = useConfirmCare(books);
   const locks = useMemo(() => invoicedIncomeIds(books.income), [books.income]);
   const busyDays = days.filter(({ entries, open }) => entries.length + open.length > 0);
   const entries = countedEntries({ hourEntry: days.flatMap((day) => day.entries), income: books.income });
@@ -67,9 +89,7 @@ export function WeekDays({
           />
         </Section>
       )}
-      {due.length > 0 && (
-        <Button look="secondary" label={t.confirmPlanned(due.length)} onPress={() => confirmCare(due)} />
-      )}
+      {due.length > 0 && <DueButtons due={due} books={books} />}
       {busyDays.map((day) => (
         <DaySection key={day.date} day={day} locks={locks} />
       ))}

@@ -54,7 +54,7 @@ export function MarkSheet({ care, booked, allCare, books, onClose }: MarkSheetPr
   const choices = QUICK_MARKS.filter((mark) => markedNow([care], mark).length > 0).flatMap((mark) => {
     const alone = { mark, group: [care], title: t.marks[mark] };
     const siblings =
-      mark === 'sick'
+      mark === 'sick' || mark === 'absent'
         ? []
         : siblingCare(care, allCare, books.child).filter((it) => markedNow([it], mark).length > 0);
     const together = {
