@@ -1,0 +1,54 @@
+import type { AnyRecord } from '@childminder/core/records';
+import { aChild, anEntry } from '../packages/core/src/hours/testing/care-records';
+import { anExpense, anIncome } from '../packages/core/src/money/testing/bookings';
+import { profileFor } from './support/account';
+import { test } from './support/browser';
+
+const NOW = '2027-03-02T10:00:00+01:00';
+const emma = aChild({ bureau: 'De Zon', startDate: '2026-10-01', endDate: '2026-12-31' });
+const fruit = { counterparty: 'Albert Heijn', description: 'Fruit', date: '2026-10-06' };
+
+const records: AnyRecord[] = [
+  profileFor(2026),
+  emma,
+  anIncome({ date: '2026-10-31', amountCents: 60_000, counterparty: 'De Zon' }),
+  anEntry('2026-12-07 08:00-12:00', emma),
+  anExpense(fruit),
+  anExpense(fruit),
+  { id: 'loose', kind: 'receipt', date: '2026-11-02', mimeType: 'image/png', sizeBytes: 1, amountCents: 399 },
+];
+
+test('the checklist finds what is open, and leads to each fix', async ({ open }) => {
+  const app = await open({ now: NOW, records });
+  await app.tap('Meer', 'Jaar afsluiten');
+  await app.see(
+    '6 punten',
+    'Uren zonder inkomsten 1 Kosten zonder bon 2 Losse bonnen 1 Mogelijk dubbel geboekt 1 Maanden zonder inkomsten 1',
+  );
+  await app.expectAccessible();
+
+  await app.tap('De Zon');
+  await app.fill('Totaal over 2026', '630');
+  await app.tap('Opslaan', 'De Zon');
+  await app.see('Je boekte € 30,00 minder', 'Uren die nog geen inkomsten zijn € 30,00');
+  await app.tap('Terug');
+});
+
+test('a closed year is locked until she reopens it', async ({ open }) => {
+  const app = await open({ now: NOW, records });
+  await app.tap('Meer', 'Jaar afsluiten', '2026 afsluiten', 'Afsluiten');
+  await app.see('2026 Afgesloten Sinds 2 maart 2027');
+
+  await app.goto('/tax');
+  await app.tap('Noteer wat je opzijzet', 'Opslaan');
+  await app.see('Je hebt genoeg opzijgezet');
+  await app.tap('Je situatie', 'Ik ben ondernemer', 'Opslaan');
+  await app.see('Dit jaar is afgesloten');
+
+  await app.goto('/closing');
+  await app.tap('2026 heropenen', 'Heropenen');
+  await app.see('Na te kijken voor 2026');
+  await app.goto('/tax');
+  await app.tap('Je situatie', 'Ik ben ondernemer', 'Opslaan');
+  await app.see('MKB-winstvrijstelling');
+});
