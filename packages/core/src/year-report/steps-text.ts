@@ -16,7 +16,10 @@ export const stepsText = defineText({
       profit: ['Winst'],
       SELF: ['Zelfstandigenaftrek', 'Voor ondernemers die 1.225 uur per jaar werken.'],
       STARTER: ['Startersaftrek', 'Extra aftrek in je eerste jaren als ondernemer.'],
-      SME: ['MKB-winstvrijstelling', 'Een vast deel van je winst is vrij van belasting. Dit gaat vanzelf.'],
+      SME: [
+        'MKB-winstvrijstelling',
+        'Een vast deel van je winst is onbelast. In je aangifte krijg je dit altijd.',
+      ],
       'other-income': ['Loon, pensioen of uitkering'],
       'unused-loss': ['Verlies dat dit jaar niet meetelt', 'Je inkomen komt niet onder nul.'],
       'taxable-income': ['Belastbaar inkomen', 'Hierover wordt de belasting berekend.'],
@@ -32,11 +35,10 @@ export const stepsText = defineText({
       extra: ['Geschatte belasting'],
     }),
     standing: {
-      enacted: (): string => 'Indicatief: je aanslag kan afwijken.',
-      provisional: (year: number): string =>
-        `Indicatief en voorlopig: de tarieven van ${year} staan nog niet vast.`,
+      enacted: (): string => 'Dit is indicatief.',
+      provisional: (year: number): string => `Dit is indicatief; de tarieven van ${year} zijn voorlopig.`,
       assumed: (year: number, tableYear: number): string =>
-        `Indicatief, met aangenomen tarieven: voor ${year} is er geen tabel, dus rekenen we met die van ${tableYear}.`,
+        `Dit is indicatief, met aangenomen tarieven: voor ${year} is er geen tabel, dus rekenen we met die van ${tableYear}.`,
     },
   },
   en: {
@@ -55,7 +57,7 @@ export const stepsText = defineText({
       STARTER: ['Starter’s deduction', 'Startersaftrek: extra in your first years as an entrepreneur.'],
       SME: [
         'Small business exemption',
-        'MKB-winstvrijstelling: a fixed part of your profit is tax-free, automatically.',
+        'MKB-winstvrijstelling: a fixed part of your profit is tax-free. Your return always applies it.',
       ],
       'other-income': ['Wages, pension or benefits'],
       'unused-loss': ['Loss that does not count this year', 'Your income does not go below zero.'],
@@ -72,11 +74,10 @@ export const stepsText = defineText({
       extra: ['Estimated tax'],
     }),
     standing: {
-      enacted: (): string => 'Indicative: your assessment may differ.',
-      provisional: (year: number): string =>
-        `Indicative and provisional: the rates for ${year} are not final yet.`,
+      enacted: (): string => 'This is indicative.',
+      provisional: (year: number): string => `This is indicative; the rates for ${year} are provisional.`,
       assumed: (year: number, tableYear: number): string =>
-        `Indicative, with assumed rates: there is no table for ${year}, so we use that of ${tableYear}.`,
+        `This is indicative, with assumed rates: there is no table for ${year}, so we use that of ${tableYear}.`,
     },
   },
 });
