@@ -6,6 +6,7 @@ import { OpenRows } from './books/open-rows';
 import { Writer } from './books/writer';
 import type { Clock } from './clock';
 import type { Connection } from './connection';
+import { CatchingUp } from './queue/catching-up';
 import type { DataExtension, JobContext } from './queue/job';
 import { Queue } from './queue/queue';
 import { type Database, openDatabase } from './storage/database';
@@ -30,7 +31,9 @@ export class Account {
   readonly store: Store;
   readonly replication: Replication;
   readonly sync: SyncSchedule;
+  readonly jobContext: JobContext;
   private readonly writer: Writer;
+  private readonly catchingUp: CatchingUp;
 
   private constructor(
     private readonly parts: AccountParts,
@@ -43,11 +46,7 @@ export class Account {
     // New at each start: a database put back from a phone's backup would reuse a lasting id's counts.
     const writerId = parts.newId().slice(-WRITER_ID_LENGTH);
     this.writer = new Writer(records, library, writerId);
-    const context = (): JobContext => ({ ...connection, userId, store: this.store });
-    const onServerRestore = async (): Promise<void> => {
-      for (const { afterServerRestore } of extensions) await afterServerRestore?.(context());
-    };
-    this.replication = new Replication({ database, openRows, api: connection.api, clock, onServerRestore });
+    this.replication = new Replication({ database, openRows, api: connection.api, clock });
     this.sync = new SyncSchedule(this.replication, clock);
 
     const jobTypes = extensions.flatMap(({ jobs = [] }) => jobs);
@@ -59,9 +58,11 @@ export class Account {
       recordsOfKind: (kind) => library.recordsOfKind(kind),
       allRecords: () => library.allRecords(),
       device,
-      queue: new Queue({ device, clock, jobTypes, context }),
+      queue: new Queue({ device, clock, jobTypes, context: () => this.jobContext }),
     };
-    this.wakeQueueWhenServerReturns();
+    this.jobContext = { ...connection, userId, store: this.store };
+    this.catchingUp = new CatchingUp(extensions);
+    this.followSync();
   }
 
   static async open(parts: AccountParts): Promise<Result<Account, 'data-too-new'>> {
@@ -101,6 +102,8 @@ export class Account {
   /** Tries to send everything now. */
   async flush(): Promise<void> {
     await Promise.all([this.sync.now(), this.store.queue.wake()]);
+    await this.catchingUp.finished;
+    await this.store.queue.finished();
   }
 
   /** The same, with the records that the server refused before. True if all went through. */
@@ -141,11 +144,14 @@ export class Account {
     return accept({ undo: () => this.sendAfter(written.value.undo()) });
   }
 
-  private wakeQueueWhenServerReturns(): void {
+  private followSync(): void {
     let hadFailed = false;
     this.sync.changed.subscribe(() => {
-      if (hadFailed && !this.sync.failure) void this.store.queue.wake();
-      hadFailed = Boolean(this.sync.failure);
+      const hasFailed = this.sync.failure !== undefined;
+      if (!hasFailed) this.catchingUp.afterSync(this.replication.epoch, this.jobContext);
+      // A server that comes back sends no signal the way the network does.
+      if (hadFailed && !hasFailed) void this.store.queue.wake();
+      hadFailed = hasFailed;
     });
   }
 }

@@ -2,7 +2,7 @@ export { answerTo, type Failure } from './connection';
 export { type DeviceValue, deviceValue } from './device-values';
 export * from './hooks/device-hooks';
 export * from './hooks/record-hooks';
-export { SessionProvider, useApi, useSession, useStore } from './hooks/session-provider';
+export { SessionProvider, useApi, useJobContext, useSession, useStore } from './hooks/session-provider';
 export * from './hooks/sync-hooks';
 export {
   type DataExtension,

@@ -3,12 +3,17 @@ import { type AnyRecord, type Books, isKnownKind, type Kind, type RecordOf } fro
 import { Signal } from '../signal';
 import { DELETED, type RecordRow, STANDING } from '../storage/record-row';
 import type { Table } from '../storage/table';
+import { LOADED, type Loading, loading } from './loading';
 import { Shelf } from './shelf';
 
 /** No record is filed in this year, so its shelf holds the standing ones alone. */
 const NO_YEAR = 0;
 
+export const NOT_LOADED = Symbol('not loaded');
+
 const LIVING = { $gte: STANDING };
+
+const isFiled = (day: string): boolean => day !== DELETED && day !== STANDING;
 
 function knownRecords(rows: Iterable<RecordRow>): AnyRecord[] {
   return [...rows]
@@ -21,8 +26,8 @@ export class Library {
   readonly changed = new Signal();
   private readonly standing = new Shelf(NO_YEAR);
   private readonly shelves = new Map<number, Shelf>();
-  private readonly loads = new Map<number, Promise<void>>();
-  private readonly searches = new Map<string, Promise<void>>();
+  private readonly loads = new Map<number, Loading>();
+  private readonly searches = new Map<string, Loading>();
   /** Where the records that a screen asked for by id are filed. */
   private readonly days = new Map<string, string>();
 
@@ -48,8 +53,8 @@ export class Library {
   }
 
   /** The same promise each time, as React needs in order to suspend on it. */
-  loadYear(year: number): Promise<unknown> {
-    const load = this.loads.get(year) ?? this.readYear(year);
+  loadYear(year: number): Loading {
+    const load = this.loads.get(year) ?? loading(this.readYear(year));
     this.loads.set(year, load);
     return load;
   }
@@ -62,8 +67,8 @@ export class Library {
     return this.loadedBooks(year) as Books;
   }
 
-  /** The record, undefined if there is none, or a promise to wait for before asking again. */
-  lookUp(kind: Kind, id: string): AnyRecord | undefined | Promise<unknown> {
+  /** Undefined means that there is no such record in any year. */
+  lookUp(kind: Kind, id: string): AnyRecord | undefined | typeof NOT_LOADED {
     for (const shelf of [this.standing, ...this.shelves.values()]) {
       const record = shelf.find(kind, id);
       if (!record) continue;
@@ -72,9 +77,16 @@ export class Library {
       return record;
     }
     const day = this.days.get(id);
-    if (day === undefined) return this.search(id);
-    const isFiled = day !== DELETED && day !== STANDING;
-    return isFiled && !this.shelves.has(yearOf(day)) ? this.loadYear(yearOf(day)) : undefined;
+    return day === undefined || (isFiled(day) && !this.shelves.has(yearOf(day))) ? NOT_LOADED : undefined;
+  }
+
+  /** Once this is over, `lookUp` has an answer. It stays the same promise for as long as that holds. */
+  loadRecord(kind: Kind, id: string): Loading {
+    const last = this.searches.get(id) ?? LOADED;
+    if (last.status !== 'fulfilled' || this.lookUp(kind, id) !== NOT_LOADED) return last;
+    const search = loading(this.search(id));
+    this.searches.set(id, search);
+    return search;
   }
 
   async find(id: string): Promise<AnyRecord | undefined> {
@@ -104,15 +116,13 @@ export class Library {
     this.changed.emit();
   }
 
-  private search(id: string): Promise<void> {
-    const search =
-      this.searches.get(id) ??
-      this.table.load(
-        async () => [...(await this.table.find([id])).values()],
-        (rows) => this.days.set(id, rows.filter((row) => row.id === id).pop()?.day ?? DELETED),
-      );
-    this.searches.set(id, search);
-    return search;
+  private async search(id: string): Promise<void> {
+    await this.table.load(
+      async () => [...(await this.table.find([id])).values()],
+      (rows) => this.days.set(id, rows.filter((row) => row.id === id).pop()?.day ?? DELETED),
+    );
+    const day = this.days.get(id) ?? DELETED;
+    if (isFiled(day)) await this.loadYear(yearOf(day));
   }
 
   private apply(rows: readonly RecordRow[]): void {

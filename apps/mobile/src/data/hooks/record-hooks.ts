@@ -9,7 +9,8 @@ import {
   type WriteResult,
 } from '@childminder/core/records';
 import { use, useMemo, useRef, useSyncExternalStore } from 'react';
-import type { Library } from '../books/library';
+import { type Library, NOT_LOADED } from '../books/library';
+import { LOADED } from '../books/loading';
 import { useAccount } from './session-provider';
 
 /** Redraws only when what `select` gives is another object or value than before. */
@@ -21,7 +22,7 @@ function useLibrary<Value>(select: (library: Library) => Value): Value {
 /** Suspends while the year loads. */
 function useFromBooks<Value>(year: number, select: (books: Books) => Value): Value {
   const { library } = useAccount();
-  while (!library.loadedBooks(year)) use(library.loadYear(year));
+  use(library.loadYear(year));
   return useLibrary(() => select(library.loadedBooks(year) as Books));
 }
 
@@ -67,14 +68,9 @@ export function useRecords<K extends Kind>(kind: K, range?: DayRange): Books[K] 
 /** From whichever year it is filed in. */
 export function useRecord<K extends Kind>(kind: K, id: string | undefined): RecordOf<K> | undefined {
   const { library } = useAccount();
-  const lookUp = (): ReturnType<Library['lookUp']> =>
-    id === undefined ? undefined : library.lookUp(kind, id);
-  let found = useSyncExternalStore(library.changed.subscribe, lookUp);
-  while (found instanceof Promise) {
-    use(found);
-    found = lookUp();
-  }
-  return found as RecordOf<K> | undefined;
+  use(id === undefined ? LOADED : library.loadRecord(kind, id));
+  const found = useLibrary(() => (id === undefined ? undefined : library.lookUp(kind, id)));
+  return found === NOT_LOADED ? undefined : (found as RecordOf<K> | undefined);
 }
 
 export interface Editing<K extends Kind> {

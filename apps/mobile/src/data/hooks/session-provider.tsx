@@ -15,7 +15,7 @@ import { serverAddress } from '@/platform/server-address';
 import { sessionVault } from '@/platform/session-vault';
 import type { Account } from '../account';
 import { systemClock } from '../clock';
-import type { DataExtension } from '../queue/job';
+import type { DataExtension, JobContext } from '../queue/job';
 import { Session } from '../session/session';
 import type { SessionState } from '../session/session-state';
 import { deviceStorage } from '../storage/device-storage';
@@ -92,6 +92,10 @@ export function useAccount(): Account {
 
 export function useStore(): Store {
   return useAccount().store;
+}
+
+export function useJobContext(): JobContext {
+  return useAccount().jobContext;
 }
 
 export function useApi(): ApiClient {

@@ -42,8 +42,11 @@ export interface Job<Payload> extends StoredJob<Payload> {
 /** What a feature adds to the data layer. */
 export interface DataExtension {
   readonly jobs?: readonly JobType[];
-  /** The server went back to a backup: queue again what it may lack. Runs again if it throws. */
-  readonly afterServerRestore?: (context: JobContext) => Promise<void>;
+  /**
+   * Runs after the first good sync of each start, and again when the server went back to a backup: the
+   * moment to queue what it lacks. If it throws, it runs again after the next sync.
+   */
+  readonly afterCatchingUp?: (context: JobContext) => Promise<void>;
   /** Removes what it keeps of this account outside the database. */
   readonly clear?: (userId: string) => Promise<void>;
 }

@@ -75,13 +75,18 @@ export class Queue {
 
   async remove(id: string): Promise<Result<void, StorageProblem>> {
     const removed = await this.parts.device.remove(storedJob(id));
-    for (const lane of this.lanes.values()) void lane.work();
+    void this.finished();
     return removed;
   }
 
   /** Tries all but the refused jobs now, and resolves when each has had its turn. */
   async wake(): Promise<void> {
     await Promise.all([...this.lanes.values()].map((lane) => lane.wake()));
+  }
+
+  /** Resolves when no job is running or due. */
+  async finished(): Promise<void> {
+    await Promise.all([...this.lanes.values()].map((lane) => lane.work()));
   }
 
   start(): void {

@@ -46,7 +46,7 @@ export class SqliteTable<Doc> {
     const columns = `${columnList(this.fields)}, _json TEXT NOT NULL, PRIMARY KEY (${quoted(this.primaryKey)})`;
     const indexes = this.indexes.map(
       (fields) =>
-        `CREATE INDEX IF NOT EXISTS ${quoted(`${this.name}:${fields.join('+')}`)} ON ${this.table} (${columnList(fields)})`,
+        `CREATE INDEX IF NOT EXISTS ${this.indexName(fields)} ON ${this.table} (${columnList(fields)})`,
     );
     return [`CREATE TABLE IF NOT EXISTS ${this.table} (${columns})`, ...indexes].join(';');
   }
@@ -94,6 +94,10 @@ export class SqliteTable<Doc> {
     };
   }
 
+  private indexName(fields: readonly string[]): string {
+    return quoted(`${this.name}:${fields.join('+')}`);
+  }
+
   private rangeOf({ index, startKeys, endKeys }: RxQueryPlan): Statement {
     const conditions = ['1'];
     const params: SqlValue[] = [];
@@ -111,7 +115,9 @@ export class SqliteTable<Doc> {
       bound(field, '>=', start);
       bound(field, '<=', end);
     }
-    return { sql: `FROM ${this.table} WHERE ${conditions.join(' AND ')}`, params };
+    // Without statistics SQLite may prefer another index that happens to give the same order.
+    const source = `${this.table} INDEXED BY ${this.indexName(index)}`;
+    return { sql: `FROM ${source} WHERE ${conditions.join(' AND ')}`, params };
   }
 }
 

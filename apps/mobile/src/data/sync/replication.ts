@@ -39,7 +39,6 @@ export interface ReplicationParts {
   readonly openRows: OpenRows;
   readonly api: ApiClient;
   readonly clock: Clock;
-  onServerRestore(): Promise<void>;
 }
 
 /** Exchanges records with `/sync`. Every step may be cut short or repeated without harm. */
@@ -50,6 +49,10 @@ export class Replication {
 
   get hasCaughtUp(): boolean {
     return this.parts.database.device.get(syncProgress)?.hasCaughtUp ?? false;
+  }
+
+  get epoch(): string | undefined {
+    return this.parts.database.device.get(syncProgress)?.epoch;
   }
 
   /** A refused record is offered once at each start, and again when she asks. */
@@ -122,7 +125,6 @@ export class Replication {
     const { records } = this.parts.database;
     const ids = (await records.select(['day'], {})).map(({ id }) => id);
     await records.update(ids, (stored) => [...stored.values()].map(afterServerRestore).map(rowOf));
-    if (earlier) await this.parts.onServerRestore();
     const progress = { epoch, revision: 0, hasCaughtUp: earlier?.hasCaughtUp ?? false };
     await this.advance(earlier, progress);
     return progress;

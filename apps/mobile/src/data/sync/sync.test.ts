@@ -173,8 +173,8 @@ test('a server that is older than the app stops the sync and costs nothing', asy
 
 test('after a restore from an older backup, devices send back what the server lacks', async () => {
   const { server, user, addDevice } = await householdForTest();
-  const afterServerRestore = vi.fn(async () => {});
-  const [phone, laptop] = [await addDevice({ extensions: [{ afterServerRestore }] }), await addDevice()];
+  const afterCatchingUp = vi.fn(async () => {});
+  const [phone, laptop] = [await addDevice({ extensions: [{ afterCatchingUp }] }), await addDevice()];
   await phone.save(anExpense('edited'), anExpense('removed'));
   await syncAll(phone, laptop);
   const goBack = await backUpServer(server);
@@ -187,7 +187,7 @@ test('after a restore from an older backup, devices send back what the server la
   expect(await laptop.account.store.allRecords()).toEqual(later);
   expect((await pullAll(user)).filter(({ deleted }) => !deleted)).toHaveLength(2);
   expect(laptop.account.openRows.troubled).toEqual([]);
-  expect(afterServerRestore).toHaveBeenCalledOnce();
+  expect(afterCatchingUp).toHaveBeenCalledTimes(2);
 });
 
 test('a save leaves at once, and a device that was just used hears of it within seconds', async () => {

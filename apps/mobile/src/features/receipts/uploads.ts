@@ -15,7 +15,7 @@ export class Uploads {
 
   readonly extension: DataExtension = {
     jobs: [this.job],
-    afterServerRestore: (context) => this.compareWithServer(context),
+    afterCatchingUp: (context) => this.compareWithServer(context),
     clear: (userId) => this.filesOf(userId).clear(),
   };
 
