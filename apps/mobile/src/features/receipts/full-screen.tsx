@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading, IconButton, layoutStyles, space, useColors, useText } from '@/ui';
+import { Concealed } from '@/ui/concealed';
 import { receiptsText } from './text';
 
 interface FullScreenProps {
@@ -19,7 +20,13 @@ export function FullScreen({ title, onClose, footer, children }: FullScreenProps
   const frame = { backgroundColor: useColors().ground, paddingTop: top, paddingBottom: bottom };
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={!use(Concealed)}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View style={[layoutStyles.fill, frame]}>
         <View style={styles.header}>
           <Heading style={layoutStyles.fill}>{title}</Heading>

@@ -1,3 +1,17 @@
+import SearchIcon from 'lucide-react-native/icons/search';
 import type { FeatureRoutes } from '@/ui';
+import { SearchScreen } from './search-screen';
 
-export const searchRoutes: FeatureRoutes = {};
+declare module '@/ui/navigation' {
+  interface Routes {
+    Search: undefined;
+  }
+}
+
+export const searchRoutes: FeatureRoutes = {
+  Search: {
+    path: 'search',
+    screen: () => SearchScreen,
+    menu: { section: 'records', icon: SearchIcon, label: { nl: 'Zoeken', en: 'Search' } },
+  },
+};

@@ -1,0 +1,2 @@
+export type { Findable, FindableKind } from './findables';
+export * from './search';
