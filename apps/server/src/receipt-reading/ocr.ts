@@ -3,47 +3,67 @@ import { dirname, join } from 'node:path';
 import { createWorker, OEM, PSM, type Word, type Worker } from 'tesseract.js';
 import { edit, evenOut, type Picture, shrink, straighten, toPicture, turn } from './picture';
 
-const DATA_FOLDER = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/nld/package.json'));
+type Model = 'nld' | 'eng';
+
 const FIRST_LOOK_PIXELS = 2_500_000;
 const MAX_LOOK_PIXELS = 8_000_000;
+const CONFIDENCE_LEVELS = [0, 50, 75];
 const SURE_CONFIDENCE = 80;
 const ENOUGH_SURE_WORDS = 8;
 
-/** Tesseract's mistakes differ with the size of the print and the layout it expects, so looks can be compared. */
+/** Tesseract's mistakes differ with the model and with the size of the print, so its readings check each other. */
 const CLOSER_LOOKS = [
-  { wordHeight: 26, stretch: 1.3, layout: PSM.SINGLE_BLOCK },
-  { wordHeight: 36, stretch: 1, layout: PSM.SINGLE_COLUMN },
-  { wordHeight: 20, stretch: 1.15, layout: PSM.SINGLE_BLOCK },
-  { wordHeight: 30, stretch: 1, layout: PSM.SPARSE_TEXT },
+  { model: 'eng', wordHeight: 22, stretch: 1 },
+  { model: 'nld', wordHeight: 17, stretch: 1.15 },
+  { model: 'eng', wordHeight: 28, stretch: 1.25 },
+  { model: 'eng', wordHeight: 16, stretch: 1.1 },
+  { model: 'nld', wordHeight: 24, stretch: 1.3 },
+  { model: 'eng', wordHeight: 34, stretch: 1 },
 ] as const;
 
 interface Look {
-  readonly text: string;
+  /** One for each of `CONFIDENCE_LEVELS`. */
+  readonly texts: readonly string[];
   readonly sureWords: readonly Word[];
 }
 
-let worker: Promise<Worker> | undefined;
+const workers: Partial<Record<Model, Promise<Worker>>> = {};
 
-async function look(picture: Picture, layout: PSM): Promise<Look> {
+async function startWorker(model: Model): Promise<Worker> {
+  const folder = dirname(createRequire(import.meta.url).resolve(`@tesseract.js-data/${model}/package.json`));
   // With a path and no cache, nothing is downloaded or written.
-  worker ??= createWorker('nld', OEM.LSTM_ONLY, {
-    langPath: join(DATA_FOLDER, '4.0.0_best_int'),
+  const worker = await createWorker(model, OEM.LSTM_ONLY, {
+    langPath: join(folder, '4.0.0_best_int'),
     cacheMethod: 'none',
   });
-  const tesseract = await worker;
-  await tesseract.setParameters({
-    tessedit_pageseg_mode: layout,
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
     user_defined_dpi: '300',
     tessedit_do_invert: '0',
   });
+  return worker;
+}
+
+async function look(picture: Picture, model: Model): Promise<Look> {
+  workers[model] ??= startWorker(model);
   const png = await edit(picture).toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
-  const { data } = await tesseract.recognize(png, {}, { text: true, blocks: true });
-  const sureWords = (data.blocks ?? [])
+  const { data } = await (await workers[model]).recognize(png, {}, { text: false, blocks: true });
+  const lines = (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs)
-    .flatMap(({ lines }) => lines)
-    .flatMap(({ words }) => words)
-    .filter(({ text, confidence }) => confidence >= SURE_CONFIDENCE && /\w{4}/.test(text));
-  return { text: data.text, sureWords };
+    .flatMap((paragraph) => paragraph.lines);
+
+  const textFrom = (minConfidence: number): string =>
+    lines
+      .map(({ words }) =>
+        words.flatMap(({ text, confidence }) => (confidence >= minConfidence ? [text] : [])).join(' '),
+      )
+      .join('\n');
+  return {
+    texts: CONFIDENCE_LEVELS.map(textFrom),
+    sureWords: lines
+      .flatMap(({ words }) => words)
+      .filter(({ text, confidence }) => confidence >= SURE_CONFIDENCE && /\w{4}/.test(text)),
+  };
 }
 
 interface UprightLook extends Look {
@@ -58,31 +78,30 @@ async function lookUpright(evened: Picture): Promise<UprightLook | undefined> {
   for (const degrees of [0, 90, 270, 180]) {
     const picture = await straighten(await turn(evened, degrees));
     const small = await shrink(picture, FIRST_LOOK_PIXELS);
-    const seen = await look(small, PSM.SINGLE_BLOCK);
-    if (seen.sureWords.length > (best?.sureWords.length ?? 0)) {
+    const seen = await look(small, 'nld');
+    if (seen.sureWords.length > (best?.sureWords.length ?? 0))
       best = { ...seen, picture, zoom: picture.width / small.width };
-    }
     if (seen.sureWords.length >= ENOUGH_SURE_WORDS) break;
   }
   return best;
 }
 
 /** The text of a picture, read in another way each time. Stop asking once the readings agree. */
-export async function* readingsOf(original: Picture): AsyncIterable<string> {
+export async function* readingsOf(original: Picture): AsyncIterable<readonly string[]> {
   const first = await lookUpright(await evenOut(original));
   if (!first) return;
-  yield first.text;
+  yield first.texts;
 
   const { picture, sureWords, zoom } = first;
   const heights = sureWords.map(({ bbox }) => (bbox.y1 - bbox.y0) * zoom).sort((a, b) => a - b);
   const usualHeight = heights[heights.length >> 1] ?? 1;
   const largestScale = Math.sqrt(MAX_LOOK_PIXELS / (picture.width * picture.height));
-  for (const { wordHeight, stretch, layout } of CLOSER_LOOKS) {
+  for (const { model, wordHeight, stretch } of CLOSER_LOOKS) {
     const scale = Math.min(wordHeight / usualHeight, largestScale);
     const size = {
       width: Math.ceil(picture.width * scale * stretch),
       height: Math.ceil(picture.height * scale),
     };
-    yield (await look(await toPicture(edit(picture).resize({ ...size, fit: 'fill' })), layout)).text;
+    yield (await look(await toPicture(edit(picture).resize({ ...size, fit: 'fill' })), model)).texts;
   }
 }

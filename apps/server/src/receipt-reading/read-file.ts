@@ -1,5 +1,5 @@
 import type { Day } from '@childminder/core/dates';
-import { combineReadings, isSettled, readReceiptText } from '@childminder/core/receipt-text';
+import { Ballot, readReceiptText } from '@childminder/core/receipt-text';
 import type { FileProblem, Proposal } from '@childminder/core/receipts';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import { fileTypeFromBuffer } from 'file-type';
@@ -28,13 +28,15 @@ interface Job {
   readonly deadlineMs: number;
 }
 
-async function readPicture(picture: Picture, job: Job, earlier: readonly Proposal[] = []): Promise<Proposal> {
-  const readings = [...earlier];
-  for await (const text of readingsOf(picture)) {
-    readings.push(readReceiptText(text, job.today));
-    if (isSettled(readings) || Date.now() > job.deadlineMs) break;
+async function readPicture(picture: Picture, job: Job, scannerText = ''): Promise<Proposal> {
+  const ballot = new Ballot(job.today);
+  // A scanner's own text counts as a fairly sure reading.
+  ballot.add([scannerText, scannerText]);
+  for await (const texts of readingsOf(picture)) {
+    ballot.add(texts);
+    if (ballot.isSettled || Date.now() > job.deadlineMs) break;
   }
-  return combineReadings(readings);
+  return ballot.outcome;
 }
 
 async function readPdf(pdf: PDFDocumentProxy, job: Job): Promise<Proposal> {
@@ -42,16 +44,13 @@ async function readPdf(pdf: PDFDocumentProxy, job: Job): Promise<Proposal> {
   const pages = await Promise.all(pageNumbers.map((pageNumber) => pdf.getPage(pageNumber)));
   const texts = await Promise.all(pages.map(pageText));
 
-  let found = readReceiptText(texts.join('\n'), job.today);
+  const written = readReceiptText(texts.join('\n'), job.today);
   const isScan = pages[0] && (await hasInvisibleText(pages[0]));
-  if (!isScan && found.totalCents !== null) return found;
+  if (!isScan && written.totalCents !== null) return written;
 
-  found = combineReadings([]);
+  let found: Proposal = { date: null, totalCents: null, shop: null };
   for (const [index, page] of pages.slice(0, MAX_SCANNED_PAGES).entries()) {
-    // The scanner's own text counts as one more reading.
-    const read = await readPicture(await pagePicture(page), job, [
-      readReceiptText(texts[index] ?? '', job.today),
-    ]);
+    const read = await readPicture(await pagePicture(page), job, texts[index]);
     found = { date: found.date ?? read.date, totalCents: read.totalCents, shop: found.shop ?? read.shop };
     if (found.totalCents !== null || Date.now() > job.deadlineMs) break;
   }

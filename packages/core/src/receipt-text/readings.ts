@@ -6,9 +6,11 @@ import { findShop } from './shop';
 import { type Vote, winner } from './tally';
 import { findTotal } from './total';
 
-const AGREEING_READINGS = 2;
+/** A sure reading gives a value three votes and an unsure one gives it one. */
+const LEAD_TO_SETTLE = 5;
+const LEAD_TO_PROPOSE = 2;
 
-/** What one text says. A file can be read in several ways, each with mistakes of its own. */
+/** What one text says. */
 export function readReceiptText(text: string, today: Day): Proposal {
   const lines = linesOf(text);
   return {
@@ -18,20 +20,43 @@ export function readReceiptText(text: string, today: Day): Proposal {
   };
 }
 
-function votesFor<Value>(values: readonly (Value | null)[]): Vote<Value>[] {
-  return values.flatMap((value) => (value === null ? [] : [{ value, weight: 1 }]));
-}
+/** A picture can be read in several ways, each with mistakes of its own. This counts what they say. */
+export class Ballot {
+  private readonly votes: Proposal[] = [];
 
-/** Whether reading once more could hardly change the date or the total. */
-export function isSettled(readings: readonly Proposal[]): boolean {
-  return (['date', 'totalCents'] as const).every((field) =>
-    winner(votesFor(readings.map((reading) => reading[field])), AGREEING_READINGS),
-  );
-}
+  constructor(private readonly today: Day) {}
 
-/** What most readings say; blank where they are divided. */
-export function combineReadings(readings: readonly Proposal[]): Proposal {
-  const agreed = <Field extends keyof Proposal>(field: Field): Proposal[Field] | null =>
-    winner(votesFor(readings.map((reading) => reading[field])), 1)?.value ?? null;
-  return { date: agreed('date'), totalCents: agreed('totalCents'), shop: agreed('shop') };
+  /** One reading: all its text, then the same with ever more of its doubtful words left out. */
+  add(texts: readonly string[]): void {
+    const [whole, ...surer] = texts.map((text) => readReceiptText(text, this.today));
+    if (!whole) return;
+    // Leaving words out may only confirm a value. Without its total, a receipt would offer its subtotal.
+    const confirmations = surer.map(({ date, totalCents, shop }) => ({
+      date: date === whole.date ? date : null,
+      totalCents: totalCents === whole.totalCents ? totalCents : null,
+      shop,
+    }));
+    this.votes.push(whole, ...confirmations);
+  }
+
+  /** Whether reading once more could hardly change the date or the total. */
+  get isSettled(): boolean {
+    return this.leader('date', LEAD_TO_SETTLE) !== null && this.leader('totalCents', LEAD_TO_SETTLE) !== null;
+  }
+
+  /** Blank where the readings are divided. */
+  get outcome(): Proposal {
+    return {
+      date: this.leader('date', LEAD_TO_PROPOSE),
+      totalCents: this.leader('totalCents', LEAD_TO_PROPOSE),
+      shop: this.leader('shop', LEAD_TO_PROPOSE),
+    };
+  }
+
+  private leader<Field extends keyof Proposal>(field: Field, minLead: number): Proposal[Field] | null {
+    const votes = this.votes.flatMap(({ [field]: value }): Vote<Proposal[Field]>[] =>
+      value === null ? [] : [{ value, weight: 1 }],
+    );
+    return winner(votes, minLead)?.value ?? null;
+  }
 }

@@ -9,11 +9,13 @@ const CHAINS =
   Prénatal, Primera, Sligro, Spar, Trekpleister, Vomar, Wehkamp, Wibra, Xenos, Zeeman`.split(/,\s+/);
 
 const HEAD_LINES = 6;
+const HEADING_LINES = 3;
+const GREETING = /bedankt|welkom|thank|welcome|wishes|wenst|dank|www/i;
 const COMPANY = /^(\p{L}[\p{L}&'’. -]{1,40}?),? (?:B\.?V|N\.?V|V\.?O\.?F|GmbH|AG|Ltd)\b/u;
-const WEB_ADDRESS = /(?:w{2,3}\. ?|@)([a-z][a-z-]{2,30})\. ?(?:nl|com|de|be|eu)\b/i;
+const WEB_ADDRESS = /(?:w{2,3}\. ?|@)([a-z][a-z-]{2,30})\. ?[a-z]{2}/i;
 const NAME = /^\p{Lu}[\p{L}&'’. -]{2,40}$/u;
 const NOT_A_NAME =
-  /factuur|invoice|rechnung|bon\b|receipt|welkom|welcome|bedankt|kopie|order|number|nummer|klant|pagina|datum|tafel|straat|gmail|hotmail|outlook/i;
+  /factuur|invoice|rechnung|bon\b|receipt|welkom|welcome|bedankt|kopie|order|number|nummer|klant|pagina|datum|tafel|straat|www|gmail|hotmail|outlook/i;
 
 const wordsOf = (text: string): string =>
   ` ${text
@@ -44,8 +46,22 @@ function headingVotes(head: readonly string[]): Vote<string>[] {
   return heading ? [{ value: tidy(heading), weight: 2 }] : [];
 }
 
+/** A short name in capitals at the top, such as NS or C&A, which comes back in the thanks or the web address. */
+function initialsVotes(cells: readonly string[]): Vote<string>[] {
+  const greetings = cells.filter((cell) => GREETING.test(cell)).join(' ');
+  const initials =
+    cells
+      .slice(0, HEAD_LINES)
+      .join(' ')
+      .match(/\b[A-Z][A-Z&]{1,3}\b/g) ?? [];
+  const name = initials.find(
+    (word) => wordsOf(greetings).includes(wordsOf(word)) && !/^(WWW|NL|DE|EN|UW|JE|TOT|BON)$/.test(word),
+  );
+  return name ? [{ value: name, weight: 3 }] : [];
+}
+
 export function findShop(lines: readonly string[]): Vote<string> | undefined {
   const cells = lines.flatMap((line) => line.split('\t'));
   const votes = cells.flatMap((cell, index) => votesOnLine(cell, index < HEAD_LINES));
-  return winner([...votes, ...headingVotes(cells.slice(0, HEAD_LINES))], 0.5);
+  return winner([...votes, ...initialsVotes(cells), ...headingVotes(cells.slice(0, HEADING_LINES))], 0.5);
 }

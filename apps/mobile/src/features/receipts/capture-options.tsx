@@ -4,6 +4,7 @@ import { accept, type Result } from '@childminder/core/result';
 import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactNode, useState } from 'react';
+import { useJobContext } from '@/data';
 import { newId } from '@/platform/ids';
 import { pickFile } from '@/platform/pick-file';
 import { openSettings } from '@/platform/viewfinder';
@@ -11,7 +12,7 @@ import { Notice, Row, Section, useProblemText, useText, useToday } from '@/ui';
 import { type CameraProblem, CameraView } from './camera-view';
 import { prepareReceiptFile } from './prepare-file';
 import { receiptsText } from './text';
-import { uploads, useJobContext } from './use-uploads';
+import { uploads } from './use-uploads';
 
 const PICK_OPTIONS = { mimeTypes: ['image/*', 'application/pdf'], maxBytes: MAX_RECEIPT_BYTES };
 

@@ -2,10 +2,10 @@ import { type Proposal, proposedValues, type ReceiptFormValues } from '@childmin
 import type { Receipt } from '@childminder/core/records';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { answerTo } from '@/data';
+import { answerTo, useJobContext } from '@/data';
 import { Notice, useLanguage, useText } from '@/ui';
 import { receiptsText } from './text';
-import { useJobContext, useUploadJob } from './use-uploads';
+import { useUploadJob } from './use-uploads';
 
 /** Has the server read the receipt once it is uploaded, and fills in what she has left open. */
 export function ProposalNotice({ receipt }: { readonly receipt: Receipt }): ReactNode {

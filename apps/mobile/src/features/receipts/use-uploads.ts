@@ -1,19 +1,13 @@
 import type { StorageProblem } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import { useEffect, useMemo, useState } from 'react';
-import { type Job, type JobContext, type JobOutcome, useJobs } from '@/data';
-import { useAccount } from '@/data/hooks/session-provider';
+import { type Job, type JobContext, type JobOutcome, useJobContext, useJobs } from '@/data';
 import { deviceFiles } from '@/platform/device-files';
 import type { FileAddress } from '@/platform/device-files.types';
 import { type FetchProblem, Uploads } from './uploads';
 
 export const uploads = new Uploads(deviceFiles);
 export const receiptsExtension = uploads.extension;
-
-export function useJobContext(): JobContext {
-  const { connection, store } = useAccount();
-  return useMemo(() => ({ ...connection, store, userId: store.userId }), [connection, store]);
-}
 
 /** For use inside another feature's job. */
 export function sendUpload(id: string, context: JobContext): Promise<JobOutcome> {
