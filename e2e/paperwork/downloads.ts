@@ -19,7 +19,9 @@ export async function pagesOf(bytes: Uint8Array | undefined): Promise<string[]> 
   const pages: string[] = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const { items } = await (await pdf.getPage(number)).getTextContent();
-    pages.push(plain(items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : '')).join('')));
+    pages.push(
+      plain(items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : '')).join('')),
+    );
   }
   await pdf.destroy();
   return pages;

@@ -1,5 +1,4 @@
 import { accountRoutes } from '@/features/account/routes';
-import { accountantRoutes } from '@/features/accountant/routes';
 import { archiveRoutes } from '@/features/archive/routes';
 import { attentionRoutes } from '@/features/attention/routes';
 import { calendarRoutes } from '@/features/calendar/routes';
@@ -25,7 +24,6 @@ import type { FeatureRoutes } from '@/ui';
 export const allRoutes: FeatureRoutes = {
   ...taxRoutes,
   ...overviewRoutes,
-  ...accountantRoutes,
   ...yearClosingRoutes,
   ...hoursCriterionRoutes,
   ...statementsRoutes,

@@ -34,7 +34,7 @@ export function useSharePdf(): (report: Report) => Promise<void> {
   const share = useShareFile();
   return (report) =>
     share(async () => {
-      const { reportPdf } = await import('@/platform/pdf/report-pdf');
+      const { reportPdf } = await import('@/platform/file-tools');
       return { name: report.fileName, mimeType: 'application/pdf', content: await reportPdf(report) };
     });
 }

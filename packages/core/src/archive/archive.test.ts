@@ -1,21 +1,15 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { anExpense } from '../money/testing/bookings';
+import type { AnyRecord, Change, WriteResult } from '../records';
+import { accept, type Result, refuse } from '../result';
 import { aProfile } from '../year-package/testing/profile';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { aSituation, reportOf } from '../year-report/testing/reports';
 import { fileOf, zipOf } from '../zip/testing/in-memory';
-import {
-  ARCHIVE_VERSION,
-  type Archive,
-  archivedYears,
-  isEmptyAccount,
-  openArchive,
-  recordsEntry,
-  restoreChange,
-} from '.';
+import { ARCHIVE_VERSION, type Archive, archivedYears, openArchive, recordsEntry, restoreArchive } from '.';
 
 const fixture = (version: number): Uint8Array =>
   readFileSync(new URL(`fixtures/version-${version}.zip`, import.meta.url));
@@ -79,20 +73,36 @@ test.each([
   expect(await openArchive(fileOf(zip))).toEqual({ ok: false, problem });
 });
 
-test('only an account with nothing but its settings counts as empty', () => {
-  expect(isEmptyAccount([aProfile(), aSituation(2027)])).toBe(true);
-  expect(isEmptyAccount([aProfile(), anExpense()])).toBe(false);
-});
+describe('loading a download', () => {
+  async function load(present: AnyRecord[], addFile: () => Result<void> = () => accept(undefined)) {
+    const changes: Change[] = [];
+    const write = async (change: Change): Promise<WriteResult> => {
+      changes.push(change);
+      return accept({ undo: () => write({}) });
+    };
+    const store = { userId: 'user-2', allRecords: async () => present, write };
+    const file = fileOf(fixture(1));
+    const outcome = await restoreArchive({ file, store, addFile: async () => addFile(), onProgress() {} });
+    return { outcome, changes };
+  }
 
-test("loading gives her profile the new account, and drops Setup's tax situation", () => {
-  const change = restoreChange(
-    [aProfile(), aSituation(2026)],
-    [aProfile({ displayName: '' }), aSituation(2027)],
-    'user-2',
-  );
-  expect(change).toEqual({
-    save: [aProfile({ userId: 'user-2' }), aSituation(2026)],
-    remove: ['situation-2027'],
+  test("gives her profile the new account, and drops Setup's tax situation", async () => {
+    const { outcome, changes } = await load([aProfile({ displayName: '' }), aSituation(2027)]);
+    expect(outcome).toEqual(accept({ missingCount: 0 }));
+    expect(changes).toEqual([
+      { save: expect.arrayContaining([aProfile({ userId: 'user-2' })]), remove: ['situation-2027'] },
+    ]);
+  });
+
+  test('writes nothing to an account that has records', async () => {
+    expect(await load([aProfile(), anExpense()])).toEqual({ outcome: refuse('not-empty'), changes: [] });
+  });
+
+  test('writes no record when the device has no room for the files', async () => {
+    expect(await load([], () => refuse('storage-full'))).toEqual({
+      outcome: refuse('storage-full'),
+      changes: [],
+    });
   });
 });
 

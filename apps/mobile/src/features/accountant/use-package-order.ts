@@ -1,9 +1,9 @@
 import type { YearReport } from '@childminder/core/year-report';
 import { useBooks, useProfile } from '@/data';
 import { APP_VERSION } from '@/platform/app-version';
+import type { PackageOrder } from '@/platform/exports/build-package';
 import { useLanguage } from '@/ui';
 import type { OnProgress } from '@/ui/long-task';
-import type { PackageOrder } from './build-package';
 import { useReceiptReader } from './use-receipt-reader';
 
 /** Everything that the year's files are made from, as it is on screen. */

@@ -4,13 +4,13 @@ import type { ExportJob } from '@childminder/core/records';
 import type { YearReport } from '@childminder/core/year-report';
 import { useState } from 'react';
 import { type Store, useProfile, useStore } from '@/data';
+import type { BuiltPackage } from '@/platform/exports/build-package';
 import { newId } from '@/platform/ids';
 import { sendParcel } from '@/platform/share';
 import type { Handover, MailDraft } from '@/platform/share.types';
 import { reportWrite, showToast, useText } from '@/ui';
 import type { LongTask } from '@/ui/long-task';
 import { shareText } from '@/ui/use-share-pdf';
-import type { BuiltPackage } from './build-package';
 import { accountantText } from './text';
 import { usePackageOrder } from './use-package-order';
 
@@ -91,7 +91,7 @@ export function useSendToAccountant(report: YearReport, task: LongTask): Sending
     };
     await logJob(store, job, 'building');
     const built = await task.run(t.building, async (onProgress) =>
-      (await import('./build-package')).buildPackage(orderWith(onProgress)),
+      (await import('@/platform/file-tools')).buildPackage(orderWith(onProgress)),
     );
     if (!built.ok)
       return built.problem === 'failed' ? fail(job) : void (await store.write({ remove: [job.id] }));

@@ -29,7 +29,7 @@ export function YearFileRows({
   const make = async (builder: 'buildOverview' | 'buildReceiptBook'): Promise<void> => {
     if (task.isRunning) return;
     const built = await task.run(t.building, async (onProgress) =>
-      (await import('./build-package'))[builder](orderWith(onProgress)),
+      (await import('@/platform/file-tools'))[builder](orderWith(onProgress)),
     );
     if (!built.ok) return built.problem === 'failed' ? showToast(failed) : undefined;
 

@@ -24,7 +24,10 @@ export function FullDownload(): ReactNode {
 
   const download = async (): Promise<Message | undefined> => {
     const outcome = await task.run(t.downloading, async (onProgress) => {
-      const [{ shareArchive }, records] = await Promise.all([import('./share-archive'), store.allRecords()]);
+      const [{ shareArchive }, records] = await Promise.all([
+        import('@/platform/file-tools'),
+        store.allRecords(),
+      ]);
       const tables = store.device.get(fetchedTables);
       return shareArchive({
         records,

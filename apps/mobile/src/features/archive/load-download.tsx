@@ -1,3 +1,4 @@
+import type { RestoreProblem } from '@childminder/core/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useStore } from '@/data';
@@ -5,7 +6,6 @@ import { useUploads } from '@/features/receipts';
 import { pickLargeFile } from '@/platform/pick-large-file';
 import { Block, Button, Notice, Section, Text, useText } from '@/ui';
 import { TaskProgress, useLongTask } from '@/ui/long-task';
-import type { RestoreProblem } from './restore-archive';
 import { archiveText } from './text';
 
 type Message = ComponentProps<typeof Notice>;
@@ -23,7 +23,7 @@ export function LoadDownload(): ReactNode {
     const file = await pickLargeFile();
     if (!file) return undefined;
     const outcome = await task.run(t.restoring, async (onProgress) => {
-      const { restoreArchive } = await import('./restore-archive');
+      const { restoreArchive } = await import('@/platform/file-tools');
       return restoreArchive({ file, store, addFile: (id, bytes) => uploads.add(id, bytes), onProgress });
     });
     file.close();

@@ -1,5 +1,5 @@
+import type { RestoreProblem } from '@childminder/core/archive';
 import { defineText } from '@childminder/core/language';
-import type { RestoreProblem } from './restore-archive';
 
 export const archiveText = defineText({
   nl: {

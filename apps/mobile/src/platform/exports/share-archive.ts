@@ -17,13 +17,11 @@ import { type TaxTable, tableFor } from '@childminder/core/tax';
 import { type YearFiles, yearFiles } from '@childminder/core/year-package';
 import { yearReport } from '@childminder/core/year-report';
 import { writeZip, type ZipEntry } from '@childminder/core/zip';
-import { APP_VERSION } from '@/platform/app-version';
-import type { ReceiptBookOrder } from '@/platform/pdf/receipt-book-pdf';
-import { reportPdf } from '@/platform/pdf/report-pdf';
-import { shareFile } from '@/platform/share';
-import type { Handover } from '@/platform/share.types';
-
-// Import this file on demand: it brings the PDF, ZIP and XML libraries with it.
+import { APP_VERSION } from '../app-version';
+import type { ReceiptBookOrder } from '../pdf/receipt-book-pdf';
+import { reportPdf } from '../pdf/report-pdf';
+import { shareFile } from '../share';
+import type { Handover } from '../share.types';
 
 interface ArchiveOrder extends Pick<ReceiptBookOrder, 'readFile' | 'onProgress'> {
   readonly records: readonly AnyRecord[];

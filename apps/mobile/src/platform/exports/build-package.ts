@@ -1,11 +1,9 @@
 import type { NumberedReceipt } from '@childminder/core/receipt-book';
 import { type YearFiles, type YearFilesInput, yearFiles } from '@childminder/core/year-package';
 import { writeZip } from '@childminder/core/zip';
-import { type ReceiptBookOrder, receiptBookPdf } from '@/platform/pdf/receipt-book-pdf';
-import { reportPdf } from '@/platform/pdf/report-pdf';
-import type { OutgoingFile } from '@/platform/share.types';
-
-// Import this file on demand: it brings the PDF, ZIP and XML libraries with it.
+import { type ReceiptBookOrder, receiptBookPdf } from '../pdf/receipt-book-pdf';
+import { reportPdf } from '../pdf/report-pdf';
+import type { OutgoingFile } from '../share.types';
 
 export type PackageOrder = YearFilesInput & Pick<ReceiptBookOrder, 'readFile' | 'onProgress'>;
 

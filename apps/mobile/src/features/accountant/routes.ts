@@ -1,3 +1,0 @@
-import type { FeatureRoutes } from '@/ui';
-
-export const accountantRoutes: FeatureRoutes = {};
