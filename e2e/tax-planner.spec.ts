@@ -14,7 +14,10 @@ test('an even €40,000 advises €1,464.60 at the end of March, less what she r
     earned('2026-03-31', 333_334),
   ];
   const app = await open({ now: '2026-03-31T19:00:00+02:00', records: [fullTime, ...quarter] });
-  await app.see('Zet nu € 1.465 opzij; daarna ongeveer € 488 per maand', 'Geschatte belasting: € 5.326');
+  await app.see(
+    'Zet nu € 1.465 opzij; daarna ongeveer € 488 per maand',
+    'Geschatte belasting dit jaar: € 5.326',
+  );
   await app.tap('Nu opzijzetten');
   await app.see('Aanbevolen reservering € 1.464,60', 'Winst € 10.000,00', 'Van de volgende € 100 € 61');
   await app.tap('Heel het jaar');
@@ -83,7 +86,7 @@ test('a year without a table is assumed, until the server has one, which is then
   };
   await app.page.route('**/tax-params/2090', (route) => route.fulfill({ json }));
   await app.goto('/tax');
-  await app.see('Indicatief en voorlopig', 'Geschatte belasting € 4.000');
+  await app.see('de tarieven van 2090 zijn voorlopig', 'Geschatte belasting € 4.000');
 
   await app.page.route('**/tax-params/2090', (route) => route.abort());
   await app.goto('/tax');

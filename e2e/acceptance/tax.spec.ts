@@ -20,7 +20,7 @@ scenario(
       'Belastbaar inkomen € 23.396,40',
       'Bijdrage Zvw € 1.135',
       'Geschatte belasting € 1.135',
-      'Indicatief',
+      'Dit is indicatief',
     );
 
     await app.tap('Zelfstandigenaftrek');

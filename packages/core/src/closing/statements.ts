@@ -64,7 +64,7 @@ export interface StatementCheck {
 
 export interface StatementChecks {
   readonly checks: readonly StatementCheck[];
-  /** Her children's bureaus that paid her this year and have no statement yet. */
+  /** Her children's bureaus that paid her and have no statement yet; none while the year is under way. */
   readonly missingBureaus: readonly string[];
 }
 
@@ -158,6 +158,8 @@ export function checkStatements(
     ({ categoryId }) => categoryId === CARE_CATEGORY_ID,
   );
 
+  const awaited = report.elapsedMonths === 12 ? payers.filter(({ bureau }) => !bureau) : [];
+
   return {
     checks: statements.map((statement) =>
       checkStatement(statement, report, {
@@ -168,10 +170,6 @@ export function checkStatements(
         ),
       }),
     ),
-    missingBureaus: [
-      ...new Set(
-        payers.flatMap(({ name, bureau }) => (bureau ? [] : (closestName(name, childBureaus) ?? []))),
-      ),
-    ],
+    missingBureaus: [...new Set(awaited.flatMap(({ name }) => closestName(name, childBureaus) ?? []))],
   };
 }

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { makeTrip } from '../mileage';
 import { anExpense, anIncome } from '../money/testing/bookings';
+import { chooseDeduction } from '../tax';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { aSituation, FULL_TIME, reportOf } from '../year-report/testing/reports';
 import { type FilingSheet, filingSheet } from './filing-sheet';
+import { filingText } from './text';
 
 const books = [
   anIncome({ amountCents: 3_000_099 }),
@@ -50,6 +52,16 @@ test('an entrepreneur gets a profit-and-loss account with her assets', () => {
   ]);
   expect(sheet.assets).toMatchObject([
     { costCents: 333_300, depreciationCents: 33_300, closingCents: 300_000 },
+  ]);
+});
+
+test('it warns against filing an unfinished year, a guessed situation or a what-if', () => {
+  const { underWay, unstated, switchedOff } = filingText.nl.warnings;
+  const stated = [aSituation(2026, FULL_TIME)];
+  expect(filingSheet(reportOf(stated), 'nl').warnings).toEqual([]);
+  expect(filingSheet(reportOf([], { today: '2026-12-30' }), 'nl').warnings).toEqual([underWay, unstated]);
+  expect(filingSheet(reportOf([...stated, chooseDeduction(2026, 'SME', false)]), 'nl').warnings).toEqual([
+    switchedOff,
   ]);
 });
 

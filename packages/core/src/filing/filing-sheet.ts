@@ -33,6 +33,8 @@ export interface FilingSheet {
   readonly profitCents: number;
   /** In whole euros; empty for other work, whose return has no list of assets. */
   readonly assets: readonly AssetYear[];
+  /** Reasons not to file from it yet. */
+  readonly warnings: readonly string[];
   readonly notes: readonly string[];
 }
 
@@ -111,6 +113,15 @@ function prepayments({ reserve }: YearReport): Amounts {
   return { 'prepaid-income-tax': paid('prepaid-income-tax'), 'prepaid-zvw': paid('prepaid-zvw') };
 }
 
+function warningsFor({ warnings }: Text, report: YearReport): string[] {
+  const switchable = [...report.tax.deductions, report.investmentAllowance];
+  return [
+    ...(report.elapsedMonths < 12 ? [warnings.underWay] : []),
+    ...(report.isSituationStated ? [] : [warnings.unstated]),
+    ...(switchable.some((line) => line?.enabled === false) ? [warnings.switchedOff] : []),
+  ];
+}
+
 export function filingSheet(report: YearReport, language: Language): FilingSheet {
   const t = filingText[language];
   const isBusiness = report.situation.status === 'entrepreneur';
@@ -152,6 +163,7 @@ export function filingSheet(report: YearReport, language: Language): FilingSheet
       .map(([code, lines]) => ({ title: t.sections[code as SectionCode], lines })),
     profitCents,
     assets: isBusiness ? assets : [],
+    warnings: warningsFor(t, report),
     notes: isBusiness ? [t.note, t.balanceNote] : [t.note],
   };
 }

@@ -7,6 +7,11 @@ export const filingText = defineText({
     part: { entrepreneur: 'Winst uit onderneming', 'other-work': 'Resultaat uit overig werk' },
     note: 'In hele euro’s, afgerond in je voordeel. Van je kosten staat hier alleen het aftrekbare deel, dus tel er niets meer bij op.',
     balanceNote: 'De aangifte vraagt ook om een balans. Je banksaldo staat niet in deze app.',
+    warnings: {
+      underWay: 'Dit jaar is nog niet voorbij, dus deze cijfers zijn nog niet compleet.',
+      unstated: 'Je hebt je situatie voor dit jaar niet ingevuld. Dit blad gaat uit van overig werk.',
+      switchedOff: 'Je hebt bij Belasting een aftrekpost uitgezet. Die ontbreekt hier ook.',
+    },
     sections: {
       revenue: 'Opbrengsten',
       costs: 'Kosten',
@@ -57,6 +62,11 @@ export const filingText = defineText({
     },
     note: 'In whole euros, rounded in your favour. Only the deductible part of your costs is shown, so add nothing back.',
     balanceNote: 'The return also asks for a balance sheet. Your bank balance is not in this app.',
+    warnings: {
+      underWay: 'This year is not over, so these figures are not complete yet.',
+      unstated: 'You have not filled in your situation for this year. This sheet assumes other work.',
+      switchedOff: 'You switched a deduction off under Tax. It is missing here too.',
+    },
     sections: {
       revenue: 'Revenue',
       costs: 'Costs',

@@ -1,3 +1,4 @@
+import { sumBy } from '../amounts';
 import type { Language } from '../language';
 import type { DeductionLine, TaxCalculation } from '../tax';
 import { stepsText } from './steps-text';
@@ -73,16 +74,14 @@ export function deductionSteps(tax: TaxCalculation, language: Language): Step[] 
 /** From the tax on taxable income to what the childminding adds. */
 export function taxSteps(tax: TaxCalculation, language: Language): Step[] {
   const { line, total, ifAny } = stepMaker(language);
-  const credits = [
+  const entitled = [
     ...ifAny('general', -tax.generalCreditCents),
     ...ifAny('labour', -tax.labourCreditCents),
     ...ifAny('combination', -tax.combinationCreditCents),
     ...ifAny('elderly', -tax.elderlyCreditCents),
   ];
-  const afterCreditsCents = credits.reduce(
-    (cents, credit) => cents + credit.cents,
-    tax.taxBeforeCreditsCents,
-  );
+  const credits = tax.taxBeforeCreditsCents > 0 ? entitled : [];
+  const afterCreditsCents = tax.taxBeforeCreditsCents + sumBy(credits, ({ cents }) => cents);
   return [
     line('brackets', tax.taxBeforeCreditsCents),
     ...credits,

@@ -45,6 +45,7 @@ export function Calculation({ report }: { readonly report: YearReport }): ReactN
   const [wantsWholeYear, setWantsWholeYear] = useState(false);
   const hasForecast = report.projectedTax.profitCents !== report.tax.profitCents;
   const isWholeYear = hasForecast && wantsWholeYear;
+  const isPartOfYear = hasForecast && !wantsWholeYear;
   const tax = isWholeYear ? report.projectedTax : report.tax;
   const periods = [
     { value: false, label: t.soFar },
@@ -66,7 +67,10 @@ export function Calculation({ report }: { readonly report: YearReport }): ReactN
       <Section title={t.deductions}>
         <StepRows steps={deductionSteps(tax, language)} report={report} format={cents} />
       </Section>
-      <Section title={t.tax} note={hasForecast && !isWholeYear ? t.soFarNote : undefined}>
+      <Section
+        title={isPartOfYear ? t.taxSoFar : t.tax}
+        note={isPartOfYear ? `${t.rounded} ${t.soFarNote}` : t.rounded}
+      >
         <StepRows steps={taxSteps(tax, language)} report={report} format={wholeEuros} />
       </Section>
     </>

@@ -1,3 +1,6 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
 import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
@@ -30,13 +33,19 @@ export function TaxScreen(): ReactNode {
       <TakeHomeSection report={report} />
       <Section>
         <Row
+          icon={UserRound}
           title={t.more.situation}
           subtitle={t.more.status[report.situation.status]}
           onPress={() => go.to('TaxSettings')}
         />
         {report.situation.status === 'entrepreneur' && <HoursCriterionRow />}
-        <Row title={t.more.filing} subtitle={t.more.filingHint} onPress={() => go.to('FilingSheet')} />
-        <Disclosure title={t.more.leftOut}>
+        <Row
+          icon={FileText}
+          title={t.more.filing}
+          subtitle={t.more.filingHint}
+          onPress={() => go.to('FilingSheet')}
+        />
+        <Disclosure icon={Info} title={t.more.leftOut}>
           <Block>
             {t.more.leftOutList.map((line) => (
               <Text key={line} variant="small">

@@ -15,9 +15,9 @@ export const taxText = defineText({
         `Zet nu ${amount} opzij; daarna ongeveer ${monthly} per maand.`,
       estimate: (tax: string, profit: string): string => `Geschatte belasting: ${tax} over ${profit} winst.`,
       yearEstimate: (tax: string, profit: string): string =>
-        `Geschatte belasting: ${tax} over ${profit} verwachte jaarwinst.`,
+        `Geschatte belasting dit jaar: ${tax}, bij ${profit} winst.`,
       refund: (amount: string): string =>
-        `Door je verlies of aftrek krijg je naar schatting ${amount} belasting terug.`,
+        `Door de opvang betaal je naar schatting ${amount} minder belasting.`,
     },
     notices: {
       unstated: (year: number): string =>
@@ -69,8 +69,10 @@ export const taxText = defineText({
       profit: 'Je winst',
       deductions: 'Van winst naar belastbaar inkomen',
       tax: 'Je belasting',
+      taxSoFar: 'Je belasting als het jaar nu stopt',
+      rounded: 'Elke regel is afgerond op hele euro’s.',
       soFarNote:
-        'Alsof het jaar nu stopt. De kortingen gelden voor een heel jaar, dus je reservering rust op de verwachting.',
+        'De kortingen van een heel jaar gaan hier van een paar maanden af. Daarom rust je reservering op de verwachting.',
     },
     more: {
       situation: 'Je situatie',
@@ -123,8 +125,8 @@ export const taxText = defineText({
       now: (amount) => `Set aside ${amount} now.`,
       nowThen: (amount, monthly) => `Set aside ${amount} now; after that about ${monthly} a month.`,
       estimate: (tax, profit) => `Estimated tax: ${tax} on a profit of ${profit}.`,
-      yearEstimate: (tax, profit) => `Estimated tax: ${tax} on an expected profit of ${profit} this year.`,
-      refund: (amount) => `Your loss or deductions earn you an estimated ${amount} of tax back.`,
+      yearEstimate: (tax, profit) => `Estimated tax this year: ${tax}, at a profit of ${profit}.`,
+      refund: (amount) => `Your childminding lowers your tax by an estimated ${amount}.`,
     },
     notices: {
       unstated: (year) =>
@@ -172,8 +174,10 @@ export const taxText = defineText({
       profit: 'Your profit',
       deductions: 'From profit to taxable income',
       tax: 'Your tax',
+      taxSoFar: 'Your tax if the year ended now',
+      rounded: 'Each line is rounded to whole euros.',
       soFarNote:
-        'As if the year ended now. The credits are for a whole year, so your reserve rests on the forecast.',
+        'A whole year’s credits come off a few months here. That is why your reserve rests on the forecast.',
     },
     more: {
       situation: 'Your situation',

@@ -2,8 +2,9 @@ import type { AssetYear } from '@childminder/core/assets';
 import { filingSheet, filingText } from '@childminder/core/filing';
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
+import { YearSwitch } from '@/features/settings/year-switch';
 import { useYearReport } from '@/features/tax/use-year-report';
-import { Answer, Row, Screen, Section, Text, useFormat, useText } from '@/ui';
+import { Answer, Notice, Row, Screen, Section, Text, useFormat, useText } from '@/ui';
 
 function AssetSection({ asset }: { readonly asset: AssetYear }): ReactNode {
   const t = useText(filingText).assets;
@@ -30,8 +31,9 @@ export function FilingSheetScreen(): ReactNode {
   const sheet = filingSheet(report, language);
 
   return (
-    <Screen title={t.title}>
+    <Screen title={t.title} actions={<YearSwitch />}>
       <Answer label={`${sheet.part} ${report.year}`} value={wholeEuros(sheet.profitCents)} />
+      {sheet.warnings.length > 0 && <Notice tone="warning" text={sheet.warnings.join(' ')} />}
       {sheet.sections.map(({ title, lines }) => (
         <Section key={title} title={title}>
           {lines.map(({ code, label, cents, isTotal }) => (

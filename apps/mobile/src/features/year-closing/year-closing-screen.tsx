@@ -1,6 +1,7 @@
 import { CHECKS, closeYear, reopenYear } from '@childminder/core/closing';
 import { filingText } from '@childminder/core/filing';
 import { yearClosingId } from '@childminder/core/records';
+import type { YearReport } from '@childminder/core/year-report';
 import type { ReactNode } from 'react';
 import { useRecord, useStore, useYear } from '@/data';
 import { useViewYear, YearSwitch } from '@/features/settings/year-switch';
@@ -17,21 +18,24 @@ import {
   useFormat,
   useGo,
   useText,
-  useToday,
 } from '@/ui';
 import { StatementsSection } from './statements-section';
 import { StatusRow } from './status-row';
 import { closingText } from './text';
 import { useChecklist } from './use-checklist';
 
-function CloseButton({ year, isClosed }: { readonly year: number; readonly isClosed: boolean }): ReactNode {
+interface ReportProps {
+  readonly report: YearReport;
+}
+
+function CloseButton({ report: { year, today, isClosed, elapsedMonths } }: ReportProps): ReactNode {
   const t = useText(closingText);
   const store = useStore();
-  const today = useToday();
+  const isOver = elapsedMonths === 12;
 
   const close = async (): Promise<void> => {
-    if (!(await confirm({ title: t.closeQuestion(year), text: t.closeText, confirmLabel: t.confirmClose })))
-      return;
+    const text = isOver ? t.closeText : `${t.underWay(year)} ${t.closeText}`;
+    if (!(await confirm({ title: t.closeQuestion(year), text, confirmLabel: t.confirmClose }))) return;
     reportWrite(await store.write(closeYear(await store.books(year), year, today)));
   };
   const reopen = async (): Promise<void> => {
@@ -45,11 +49,14 @@ function CloseButton({ year, isClosed }: { readonly year: number; readonly isClo
   return isClosed ? (
     <Button look="secondary" label={t.reopen(year)} onPress={reopen} />
   ) : (
-    <Button label={t.close(year)} onPress={close} />
+    <Button look={isOver ? 'primary' : 'secondary'} label={t.close(year)} onPress={close} />
   );
 }
 
-function Standing({ year, openCount }: { readonly year: number; readonly openCount: number }): ReactNode {
+function Standing({
+  report: { year, elapsedMonths },
+  openCount,
+}: ReportProps & { readonly openCount: number }): ReactNode {
   const t = useText(closingText);
   const format = useFormat();
   const closing = useRecord('yearClosing', yearClosingId(year));
@@ -58,7 +65,7 @@ function Standing({ year, openCount }: { readonly year: number; readonly openCou
       <Answer label={String(year)} value={t.closed} lines={[t.closedHint(format.day(closing.closedOn))]} />
     );
   const [value, hint] = openCount > 0 ? [t.open(openCount), t.openHint] : [t.ready, t.readyHint];
-  return <Answer label={t.openLabel(year)} value={value} lines={[hint]} />;
+  return <Answer label={t.openLabel(year)} value={value} lines={elapsedMonths === 12 ? [hint] : []} />;
 }
 
 export function YearClosingScreen(): ReactNode {
@@ -66,12 +73,13 @@ export function YearClosingScreen(): ReactNode {
   const filingTitle = useText(filingText).title;
   const go = useGo();
   const viewYear = useViewYear();
-  const { year, isClosed, elapsedMonths } = useYearReport(useYear());
+  const report = useYearReport(useYear());
+  const { year, isClosed, elapsedMonths } = report;
   const checklist = useChecklist(year);
 
   return (
-    <Screen title={t.title} actions={<YearSwitch />} footer={<CloseButton year={year} isClosed={isClosed} />}>
-      <Standing year={year} openCount={checklist.openCount} />
+    <Screen title={t.title} actions={<YearSwitch />} footer={<CloseButton report={report} />}>
+      <Standing report={report} openCount={checklist.openCount} />
       {elapsedMonths < 12 && (
         <Notice
           text={t.underWay(year)}
