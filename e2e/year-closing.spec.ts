@@ -2,7 +2,7 @@ import type { AnyRecord } from '@childminder/core/records';
 import { aChild, anEntry } from '../packages/core/src/hours/testing/care-records';
 import { anExpense, anIncome } from '../packages/core/src/money/testing/bookings';
 import { profileFor } from './support/account';
-import { test } from './support/browser';
+import { expect, test } from './support/browser';
 
 const NOW = '2027-03-02T10:00:00+01:00';
 const emma = aChild({ bureau: 'De Zon', startDate: '2026-10-01', endDate: '2026-12-31' });
@@ -30,13 +30,36 @@ test('the checklist finds what is open, and leads to each fix', async ({ open })
   await app.tap('De Zon');
   await app.fill('Totaal over 2026', '630');
   await app.tap('Opslaan', 'De Zon');
-  await app.see('Je boekte € 30,00 minder', 'Uren die nog geen inkomsten zijn € 30,00');
+  await app.see('Je boekte € 30,00 minder');
+  await app.tap('Uren die nog geen inkomsten zijn', 'Boek € 30,00');
+  await app.see('Klopt met je boekhouding');
   await app.tap('Terug');
+  await app.see('4 punten', 'Uren zonder inkomsten Geen');
+
+  await app.tap('Mogelijk dubbel geboekt', 'Fruit', 'Verwijderen');
+  await app.see('Deze kosten verwijderen?');
+  await app.tap('Verwijderen');
+  await app.see('In orde');
+
+  await app.tap('Terug', 'Maanden zonder inkomsten', 'November 2026');
+  expect(await app.valueOf('Datum')).toBe('30-11-2026');
+  await app.fill('Bedrag', '100');
+  await app.tap('Opslaan');
+  await app.see('In orde');
+
+  await app.tap('Terug', 'Kosten zonder bon', 'Fruit');
+  await app.see('Bon toevoegen');
+  await app.tap('Terug');
+  await app.see('Kosten die je aftrekt');
+  await app.tap('Terug');
+  await app.see('2 punten');
+  await app.tap('Losse bonnen', 'Bon');
+  await app.see('Hoort bij');
 });
 
 test('a closed year is locked until she reopens it', async ({ open }) => {
   const app = await open({ now: NOW, records });
-  await app.tap('Meer', 'Jaar afsluiten', '2026 afsluiten', 'Afsluiten');
+  await app.tap('Sluit 2026 af', '2026 afsluiten', 'Afsluiten');
   await app.see('2026 Afgesloten Sinds 2 maart 2027');
 
   await app.goto('/tax');

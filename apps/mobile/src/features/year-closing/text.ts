@@ -37,7 +37,7 @@ export const closingText = defineText({
       },
       unlinkedReceipts: {
         title: 'Losse bonnen',
-        hint: 'Een bon telt pas mee als hij bij een uitgave hoort. Tik erop om hem te koppelen.',
+        hint: 'Een bon telt pas mee als hij bij kosten hoort. Tik erop om hem te koppelen.',
       },
       duplicates: {
         title: 'Mogelijk dubbel geboekt',
