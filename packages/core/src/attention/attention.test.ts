@@ -131,6 +131,13 @@ test('of overlapping entries that are both booked, the incomes are settled first
   expect(items.map(({ type }) => type)).toEqual(['booked-twice']);
 });
 
+test('hours for a child that another device deleted bring the child back, or go', () => {
+  const [question] = questions([], booksWith(morning));
+  const deletedChild = afterEdit(undefined, contentOf(aChild(), true), 'a');
+  expect(outcomeOf(question?.answers[0].button?.plan, deletedChild)).toEqual([contentOf(aChild(), false)]);
+  expect(question?.answers[1].button?.plan.ids).toEqual([morning.id]);
+});
+
 test.each(LANGUAGES)(
   'every kind of record has a name in %s, and so has each field that she can edit',
   (language) => {

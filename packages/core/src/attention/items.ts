@@ -1,11 +1,13 @@
-import { findDoubleBookings, findOverlaps, invoicedIncomeIds } from '../hours';
-import { type AnyRecord, type Books, isKnownKind } from '../records';
+import { type CareBooks, findDoubleBookings, findOverlaps, invoicedIncomeIds } from '../hours';
+import { groupBy, sortedBy } from '../lists';
+import { type AnyRecord, isKnownKind } from '../records';
 import {
   contentOf,
   livingRecord,
   type Plan,
   planChange,
   planChoice,
+  planPuttingBack,
   planUndo,
   type Refusal,
   type Replica,
@@ -21,7 +23,13 @@ export interface Side {
 
 /** Something that only she can settle. Until then `first` counts and `second` does not. */
 export interface AttentionItem {
-  readonly type: 'both-changed' | 'changed-and-deleted' | 'refused' | 'overlap' | 'booked-twice';
+  readonly type:
+    | 'both-changed'
+    | 'changed-and-deleted'
+    | 'refused'
+    | 'overlap'
+    | 'booked-twice'
+    | 'child-deleted';
   readonly key: string;
   readonly subject: AnyRecord;
   readonly first: Side;
@@ -60,7 +68,7 @@ function refusedItems(replica: Replica): AttentionItem[] {
 
 const removing = ({ id }: AnyRecord): Plan => planChange({ remove: [id] });
 
-function overlapItems(books: HoursBooks): AttentionItem[] {
+function overlapItems(books: CareBooks): AttentionItem[] {
   const locks = invoicedIncomeIds(books.income);
   return (
     findOverlaps(books)
@@ -76,7 +84,7 @@ function overlapItems(books: HoursBooks): AttentionItem[] {
   );
 }
 
-function bookedTwiceItems(books: HoursBooks): AttentionItem[] {
+function bookedTwiceItems(books: CareBooks): AttentionItem[] {
   return findDoubleBookings(books).map(({ kept, extra }) => {
     const repeatsItself = kept.id === extra.id;
     return {
@@ -89,10 +97,32 @@ function bookedTwiceItems(books: HoursBooks): AttentionItem[] {
   });
 }
 
-type HoursBooks = Pick<Books, 'hourEntry' | 'income'>;
+/** One device deleted a child without hours while another entered the first. */
+function deletedChildItems(books: CareBooks): AttentionItem[] {
+  const childIds = new Set(books.child.map(({ id }) => id));
+  const locks = invoicedIncomeIds(books.income);
+  const orphans = sortedBy(
+    books.hourEntry.filter(({ childId }) => !childIds.has(childId)),
+    ({ date, id }) => date + id,
+  );
+  return [...groupBy(orphans, ({ childId }) => childId)].map(([childId, entries]) => {
+    const remove = entries.map(({ id }) => id);
+    const subject = entries[0] as AnyRecord;
+    return {
+      type: 'child-deleted',
+      key: `child-deleted ${childId}`,
+      subject,
+      first: { record: subject, choose: planPuttingBack(childId) },
+      second: {
+        record: undefined,
+        choose: remove.some((id) => locks.has(id)) ? undefined : planChange({ remove }),
+      },
+    };
+  });
+}
 
 /** `troubled` are the refused and disputed records of all years; `books` are one year's. */
-export function attentionItems(troubled: readonly Replica[], books: HoursBooks): AttentionItem[] {
+export function attentionItems(troubled: readonly Replica[], books: CareBooks): AttentionItem[] {
   // A kind from a newer app waits for a device that can show it.
   const known = troubled.filter(({ record }) => isKnownKind(record.kind));
   return [
@@ -100,5 +130,6 @@ export function attentionItems(troubled: readonly Replica[], books: HoursBooks):
     ...known.flatMap(rivalItems),
     ...bookedTwiceItems(books),
     ...overlapItems(books),
+    ...deletedChildItems(books),
   ];
 }

@@ -8,6 +8,8 @@ export const questionText = defineText({
       overlap: 'Voor dit kind staan op hetzelfde moment twee keer uren. Welke kloppen? De andere verdwijnen.',
       'booked-twice':
         'Dezelfde uren zijn twee keer als inkomsten geboekt. Ze tellen maar één keer mee. Uren die na je keuze overblijven, kun je opnieuw boeken.',
+      'child-deleted':
+        'Er staan uren voor een kind dat op een andere plek is verwijderd. Zo kun je ze niet als inkomsten boeken.',
       refused: 'De server kon dit niet opslaan, dus het staat alleen op dit toestel.',
     },
     refusals: {
@@ -24,6 +26,10 @@ export const questionText = defineText({
     notThere: 'Staat er niet',
     withoutIt: 'Zonder deze inkomsten',
     locked: 'Al als inkomsten geboekt',
+    childComes: 'De uren kloppen',
+    childStopped: 'Het kind komt niet',
+    restoreChild: 'Kind terugzetten',
+    removeHours: 'Alle uren van dit kind verwijderen',
     keep: 'Deze houden',
     keepDeleted: 'Verwijderd laten',
     restore: 'Terugzetten',
@@ -37,6 +43,8 @@ export const questionText = defineText({
       overlap: 'This child has two entries at the same time. Which is right? The other one is removed.',
       'booked-twice':
         'The same hours were booked as income twice. They count only once. Hours that are left after your choice can be booked again.',
+      'child-deleted':
+        'There are hours for a child that was deleted in another place. Like this they cannot be booked as income.',
       refused: 'The server could not store this, so it is only on this device.',
     },
     refusals: {
@@ -53,6 +61,10 @@ export const questionText = defineText({
     notThere: 'Not there',
     withoutIt: 'Without this income',
     locked: 'Already booked as income',
+    childComes: 'The hours are right',
+    childStopped: 'The child does not come',
+    restoreChild: 'Put the child back',
+    removeHours: 'Delete all hours of this child',
     keep: 'Keep this one',
     keepDeleted: 'Leave it deleted',
     restore: 'Put it back',

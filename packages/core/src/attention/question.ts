@@ -37,6 +37,11 @@ function labelsOf({ type, second }: AttentionItem, t: Text): readonly [Labels, L
       return [[second.choose ? t.counts : t.locked, t.keep], other];
     case 'booked-twice':
       return [[t.counts, t.keep], second.record ? other : [t.withoutIt, t.remove]];
+    case 'child-deleted':
+      return [
+        [t.childComes, t.restoreChild],
+        [t.childStopped, t.removeHours],
+      ];
     case 'refused':
       return [[t.onDevice, t.keep], second.record ? [t.onServer, t.takeBack] : [t.notThere, t.remove]];
   }

@@ -89,6 +89,17 @@ export function planUndo(steps: readonly Step[]): Plan {
   };
 }
 
+/** Brings a deleted record back as it last was. */
+export function planPuttingBack(id: string): Plan {
+  return {
+    ids: [id],
+    stepsFrom(stored) {
+      const from = stored.get(id);
+      return accept(from ? stepsBetween(from, contentOf(from.record, false, from.rivals)) : []);
+    },
+  };
+}
+
 /** The record as it would be if she chose the rival. */
 export function recordWithRival({ record, deleted }: Content, rival: Rival): WireRecord {
   return deleted ? rival.record : withFields(record, rival.fields, rival.record);

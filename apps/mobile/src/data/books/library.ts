@@ -3,7 +3,7 @@ import { type AnyRecord, type Books, isKnownKind, type Kind, type RecordOf } fro
 import { Signal } from '../signal';
 import { DELETED, type RecordRow, STANDING } from '../storage/record-row';
 import type { Table } from '../storage/table';
-import { LOADED, type Loading, loading } from './loading';
+import { isOver, LOADED, type Loading, loading } from './loading';
 import { Shelf } from './shelf';
 
 /** No record is filed in this year, so its shelf holds the standing ones alone. */
@@ -83,7 +83,7 @@ export class Library {
   /** Once this is over, `lookUp` has an answer. It stays the same promise for as long as that holds. */
   loadRecord(kind: Kind, id: string): Loading {
     const last = this.searches.get(id) ?? LOADED;
-    if (last.status !== 'fulfilled' || this.lookUp(kind, id) !== NOT_LOADED) return last;
+    if (!isOver(last) || this.lookUp(kind, id) !== NOT_LOADED) return last;
     const search = loading(this.search(id));
     this.searches.set(id, search);
     return search;

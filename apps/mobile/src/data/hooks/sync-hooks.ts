@@ -33,7 +33,11 @@ export function useAttention(): Attention {
   const hasRefusedJobs = useSyncExternalStore(store.queue.changed.subscribe, () => store.queue.hasRefused);
   const hourEntry = useRecords('hourEntry');
   const income = useRecords('income');
-  const items = useMemo(() => attentionItems(troubled, { hourEntry, income }), [troubled, hourEntry, income]);
+  const child = useRecords('child');
+  const items = useMemo(
+    () => attentionItems(troubled, { child, hourEntry, income }),
+    [troubled, child, hourEntry, income],
+  );
 
   return {
     items,

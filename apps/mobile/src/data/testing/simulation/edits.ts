@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { incomeFromHours, makeEntries, unbookedMonths } from '@childminder/core/hours';
 import type { Change, Expense } from '@childminder/core/records';
+import { anImage } from '../../../../../server/src/uploads/testing/files';
 import { anExpense } from '../records';
 import { FIELDS } from './model';
 import { type SimulatedDevice, type World, YEAR } from './world';
@@ -92,6 +93,19 @@ const createIncome: Step = async (world, device) => {
   );
 };
 
+const addReceipt: Step = async (world, device) => {
+  const bytes = new Uint8Array(
+    await anImage(8, 8 + world.nextNumber())
+      .jpeg()
+      .toBuffer(),
+  );
+  const file = { mimeType: 'image/jpeg', sizeBytes: bytes.length } as const;
+  const receipt = { id: world.chance.id(), kind: 'receipt', date: CARE_DAYS.from, ...file } as const;
+  assert((await device.uploads.addReceipt(device.account.jobContext, receipt, bytes)).ok);
+  if (!device.isSyncing) await device.account.store.queue.finished();
+  world.receiptFiles.set(receipt.id, bytes);
+};
+
 const settle: Step = async (world, device) => {
   const items = (await device.attention()).sort((a, b) => a.key.localeCompare(b.key));
   if (items.length === 0) return;
@@ -114,6 +128,7 @@ export const EDITS: readonly (readonly [Step, number])[] = [
   [deleteExpense, 2],
   [addHours, 5],
   [createIncome, 3],
+  [addReceipt, 1],
   [settle, 5],
 ];
 

@@ -63,6 +63,16 @@ async function checkMoney(world: World, device: SimulatedDevice): Promise<void> 
   for (const id of world.entryIds) assert(await device.find(id), `${id} is lost.`);
 }
 
+async function checkFiles(world: World, device: SimulatedDevice): Promise<void> {
+  await world.connected(device, world.online, async () => {
+    for (const [id, value] of world.receiptFiles) {
+      assert(await device.find(id), `The receipt ${id} is lost.`);
+      const file = await device.uploads.read(device.account.jobContext, id);
+      assert.deepEqual(file, { ok: true, value }, `The file of ${id} is lost.`);
+    }
+  });
+}
+
 async function check(world: World): Promise<Outcome> {
   const fresh = await world.addDevice('a new device', 0);
   const onServer = await stateOf(fresh);
@@ -71,6 +81,7 @@ async function check(world: World): Promise<Outcome> {
   }
   for (const id of world.model.ids) world.model.check(id, await fresh.shown(id), world);
   await checkMoney(world, fresh);
+  await checkFiles(world, fresh);
   return { openQuestions: (await fresh.attention()).map(({ type }) => type), wasRestored: world.wasRestored };
 }
 

@@ -2,6 +2,8 @@ import { type AttentionItem, attentionItems } from '@childminder/core/attention'
 import type { Books, Expense } from '@childminder/core/records';
 import type { Chance } from '../../../../../../scripts/demo/chance';
 import type { TestUser } from '../../../../../server/src/testing';
+import { memoryFiles } from '../../../features/receipts/testing/memory-files';
+import { Uploads } from '../../../features/receipts/uploads';
 import { LOSING_REPLIES, type Network, OFFLINE, TestDevice } from '../test-device';
 import { Model, type Shown } from './model';
 import type { Servers } from './servers';
@@ -16,9 +18,10 @@ export class SimulatedDevice extends TestDevice {
   constructor(
     readonly name: string,
     readonly clockErrorMs: number,
+    readonly uploads = new Uploads(memoryFiles()),
   ) {
     // The network of each step decides which instance a request goes to.
-    super('http://127.0.0.1');
+    super('http://127.0.0.1', { extensions: [uploads.extension] });
     this.network = OFFLINE;
   }
 
@@ -51,6 +54,7 @@ export class World {
   /** The hour entries that were saved and that nobody chose to remove. */
   readonly entryIds = new Set<string>();
   readonly daysOfEntries = new Map<string, string>();
+  readonly receiptFiles = new Map<string, Uint8Array>();
   readonly devices: SimulatedDevice[] = [];
   goBackToBackup: (() => Promise<void>) | undefined;
   wasRestored = false;
