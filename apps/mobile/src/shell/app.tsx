@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionProvider, useSession } from '@/data';
+import { AppLock } from '@/features/account/app-lock';
 import { ConfirmHost, layoutStyles, useColors } from '@/ui';
 import { CrashBoundary } from './crash-boundary';
 import { extensions } from './extensions';
@@ -29,12 +30,14 @@ export function App(): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       <SessionProvider extensions={extensions}>
-        <Ground>
-          <CrashBoundary>
-            <SessionGate />
-          </CrashBoundary>
-          <ConfirmHost />
-        </Ground>
+        <AppLock>
+          <Ground>
+            <CrashBoundary>
+              <SessionGate />
+            </CrashBoundary>
+            <ConfirmHost />
+          </Ground>
+        </AppLock>
       </SessionProvider>
     </SafeAreaProvider>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, Suspense, useEffect, useState } from 'react';
 import { useOptionalProfile, useSession } from '@/data';
+import { ChatWatcher } from '@/features/chat/chat-watcher';
 import { SetupScreen } from '@/features/setup/setup-screen';
 import { CannotOpenScreen, FirstSyncScreen } from '@/features/sign-in/opening-screens';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
@@ -15,6 +16,7 @@ function SignedIn({ userId }: { readonly userId: string }): ReactNode {
   return (
     <>
       <Navigator />
+      <ChatWatcher />
       <Suspense>
         <ReminderSchedule />
       </Suspense>

@@ -1,8 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, RADIUS, space, TAB_NAMES, type TabName, Tappable, Text, useColors, useLanguage } from '@/ui';
+import { useUnreadReplies } from '@/features/chat/use-thread';
+import {
+  Icon,
+  RADIUS,
+  space,
+  TAB_NAMES,
+  type TabName,
+  Tappable,
+  Text,
+  useColors,
+  useLanguage,
+  useText,
+} from '@/ui';
 import { TABS } from './tabs';
+import { shellText } from './text';
 
 interface TabBarProps {
   readonly active: string | undefined;
@@ -14,6 +27,8 @@ interface TabBarProps {
 export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
   const colors = useColors();
   const language = useLanguage();
+  const t = useText(shellText);
+  const unread = useUnreadReplies() > 0;
   const insets = useSafeAreaInsets();
   const edge = {
     backgroundColor: colors.surface,
@@ -29,20 +44,27 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
         {TAB_NAMES.map((name) => {
           const selected = name === active;
           const highlight = selected && { backgroundColor: colors.accentSoft };
+          const label = TABS[name].label[language];
           const color = selected ? 'accent' : 'quiet';
           return (
             <Tappable
               key={name}
               role="tab"
+              aria-label={unread && name === 'More' ? `${label}, ${t.unread}` : undefined}
               aria-selected={selected}
               onPress={() => onSelect(name)}
               style={rail ? [styles.railTab, highlight] : styles.barTab}
             >
               <View style={!rail && [styles.pill, highlight]}>
                 <Icon shape={TABS[name].icon} color={color} size={24} />
+                {unread && name === 'More' && (
+                  <View
+                    style={[styles.dot, { backgroundColor: colors.danger, borderColor: colors.surface }]}
+                  />
+                )}
               </View>
               <Text variant={rail ? 'strong' : 'caption'} color={color} maxFontSizeMultiplier={1.15}>
-                {TABS[name].label[language]}
+                {label}
               </Text>
             </Tappable>
           );
@@ -57,6 +79,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, outlineOffset: -3 },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg },
+  dot: { position: 'absolute', top: 0, right: '15%', width: 14, height: 14, borderRadius: 7, borderWidth: 2 },
   railEdge: { borderRightWidth: 1 },
   rail: { width: 216, gap: space.xs, padding: space.md },
   railTab: {

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { Concealed } from './concealed';
 import { uiText } from './text';
 import { RADIUS, space, useColors, useIsWide } from './theme';
 import { Heading } from './typography';
@@ -23,6 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   return (
     <Modal
+      visible={!use(Concealed)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -69,6 +69,7 @@ export function formatTypedDay(day: Day | undefined): string {
 
 /** 5 u 30 */
 export function formatDuration(minutes: number, language: Language): string {
+  if (minutes > 0 && minutes < 60) return `${minutes}\u00a0min`;
   const hours = `${formatNumber(Math.floor(minutes / 60), 0, language)}\u00a0${language === 'nl' ? 'u' : 'h'}`;
   return minutes % 60 === 0 ? hours : `${hours}\u00a0${twoDigits(minutes % 60)}`;
 }

@@ -4,8 +4,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, Suspense } from 'react';
 import { useYear } from '@/data';
 import { AttentionWaitingRows } from '@/features/attention/waiting-rows';
+import { ChatWaitingRows } from '@/features/chat/waiting-rows';
+import { MoneyWaitingRows } from '@/features/money/waiting-rows';
+import { ReceiptsWaitingRows } from '@/features/receipts/waiting-rows';
 import { useViewYear } from '@/features/settings/year-switch';
 import { HoursWaitingRows } from '@/features/today/waiting-rows';
+import { ClosingWaitingRows } from '@/features/year-closing/waiting-rows';
 import { appUpdate } from '@/platform/app-update';
 import { Row, SectionIfAny, useText, useToday } from '@/ui';
 import { dashboardText } from './text';
@@ -20,8 +24,12 @@ export function WaitingCard(): ReactNode {
   return (
     <SectionIfAny title={t.waiting}>
       <AttentionWaitingRows />
+      <ChatWaitingRows />
       <Suspense>
         <HoursWaitingRows />
+        <MoneyWaitingRows />
+        <ReceiptsWaitingRows />
+        <ClosingWaitingRows />
       </Suspense>
       {year !== thisYear && (
         <Row
