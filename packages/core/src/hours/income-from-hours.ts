@@ -1,7 +1,7 @@
 import { sumBy } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
 import { byName, hasFixedHours, payerOf } from '../children';
-import { type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
+import { addMonths, type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
 import { stored } from '../fields';
 import { defineText, type Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
@@ -79,4 +79,13 @@ export function incomeFromHours(unbooked: UnbookedMonth, language: Language): In
     expected: true,
     fromHours: { childId: child.id, month, entries },
   };
+}
+
+/** Care money that she typed or imported in that month or the next, which may be for the month's hours. */
+export function possiblePayouts(month: Month, incomes: readonly Income[]): Income[] {
+  const months = [month, addMonths(month, 1)];
+  return incomes.filter(
+    ({ categoryId, fromHours, date }) =>
+      categoryId === CARE_CATEGORY_ID && !fromHours && months.includes(monthOf(date)),
+  );
 }

@@ -26,13 +26,13 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { optionsOf } from '@/ui/options-of';
 import { reportSave } from '@/ui/report-save';
 import { ChildGoneScreen } from './child-gone';
 import { childrenText } from './text';
 import { useChildEditing } from './use-child-editing';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const WEEKS = ['every', 'even', 'odd'] as const;
 const AFTER_SCHOOL = { start: '15:00', end: '18:00' };
 
 function DaySlots({
@@ -58,11 +58,7 @@ function DaySlots({
               <TimeField name={`slots.${index}.end`} label={t.end} />
             </Columns>
             {alternates && (
-              <ChoiceField
-                name={`slots.${index}.weeks`}
-                label={t.weeks}
-                options={WEEKS.map((value) => ({ value, label: t.weekChoices[value] }))}
-              />
+              <ChoiceField name={`slots.${index}.weeks`} label={t.weeks} options={optionsOf(t.weekChoices)} />
             )}
             {indexes.length > 1 && (
               <Button

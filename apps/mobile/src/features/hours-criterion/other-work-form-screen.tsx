@@ -16,6 +16,7 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { optionsOf } from '@/ui/options-of';
 import { reportSave } from '@/ui/report-save';
 import { criterionText } from './text';
 
@@ -45,11 +46,7 @@ export function OtherWorkFormScreen({ route }: ScreenProps<'OtherWorkForm'>): Re
       }
       onDelete={work && (async () => reportWrite(await write({ remove: [work.id] }), t.removed))}
     >
-      <ChoiceField
-        name="activity"
-        label={t.form.activity}
-        options={WORK_ACTIVITIES.map((value) => ({ value, label: names[value] }))}
-      />
+      <ChoiceField name="activity" label={t.form.activity} options={optionsOf(names)} />
       <NumberField name="minutes" label={t.form.minutes} inputMode="numeric" />
       <DateField name="date" label={t.form.date} />
       <TextField name="note" label={t.form.note} />

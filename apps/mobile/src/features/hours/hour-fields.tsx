@@ -2,7 +2,7 @@ import { areSiblings, byName } from '@childminder/core/children';
 import { parseDay } from '@childminder/core/dates';
 import type { hourForm } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
-import { ABSENCES, type Books, type Child } from '@childminder/core/records';
+import type { Books, Child } from '@childminder/core/records';
 import { usualCare } from '@childminder/core/schedules';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useRef } from 'react';
@@ -22,6 +22,7 @@ import {
   useFormField,
   useText,
 } from '@/ui';
+import { optionsOf } from '@/ui/options-of';
 import { HourPreview } from './hour-preview';
 import { hoursText } from './text';
 
@@ -105,11 +106,7 @@ export function HourFields({ books, isNew }: { readonly books: Books; readonly i
         title={t.more}
         startOpen={initialValues.attendance !== 'present' || initialValues.note !== ''}
       >
-        <ChoiceField
-          name="attendance"
-          label={t.attendance}
-          options={(['present', ...ABSENCES] as const).map((value) => ({ value, label: attendance[value] }))}
-        />
+        <ChoiceField name="attendance" label={t.attendance} options={optionsOf(attendance)} />
         <TextField name="note" label={t.note} multiline />
       </MoreFields>
     </>

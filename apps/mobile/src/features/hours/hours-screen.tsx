@@ -3,6 +3,7 @@ import { careDays } from '@childminder/core/schedules';
 import { situationFor } from '@childminder/core/tax';
 import Baby from 'lucide-react-native/icons/baby';
 import Euro from 'lucide-react-native/icons/euro';
+import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useMemo } from 'react';
 import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
 import { OtherWorkButton } from '@/features/hours-criterion/other-work-button';
@@ -52,6 +53,7 @@ export function HoursScreen(): ReactNode {
       <Section>
         <CopyWeekRow week={week} />
         <Row icon={Euro} title={t.income.title} onPress={() => go.to('IncomeFromHours')} />
+        <Row icon={FileText} title={t.statements} onPress={() => go.to('Statements')} />
         <Row icon={Baby} title={t.children} onPress={() => go.to('Children')} />
         <HoursCriterionRow />
         <ReminderRow />

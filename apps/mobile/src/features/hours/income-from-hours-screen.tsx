@@ -1,19 +1,28 @@
 import { sumBy } from '@childminder/core/amounts';
-import { capitalize, monthOf } from '@childminder/core/dates';
+import { capitalize, dayOf, monthOf, yearOf } from '@childminder/core/dates';
 import { stored } from '@childminder/core/fields';
-import { careMinutes, incomeFromHours, type UnbookedMonth, unbookedMonths } from '@childminder/core/hours';
+import {
+  careMinutes,
+  incomeFromHours,
+  possiblePayouts,
+  type UnbookedMonth,
+  unbookedMonths,
+} from '@childminder/core/hours';
 import { groupBy } from '@childminder/core/lists';
+import type { Income } from '@childminder/core/records';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useBooks, useStore, useYear } from '@/data';
+import { useStore, useYear } from '@/data';
 import {
   Button,
   CheckRow,
   EmptyState,
+  Notice,
   reportWrite,
   Screen,
   type ScreenProps,
   Section,
+  Stack,
   Text,
   useFormat,
   useGo,
@@ -21,6 +30,7 @@ import {
   useToday,
 } from '@/ui';
 import { hoursText } from './text';
+import { useBooksFor } from './use-books-for';
 
 const keyOf = ({ month, child }: UnbookedMonth): string => `${month} ${child.id}`;
 
@@ -42,6 +52,12 @@ function MonthRow({
   return <CheckRow title={child.name} subtitle={subtitle} value={format.cents(amountCents)} {...choice} />;
 }
 
+function PayoutWarning({ payouts }: { readonly payouts: readonly Income[] }): ReactNode {
+  const t = useText(hoursText).income;
+  const amount = useFormat().cents(sumBy(payouts, ({ amountCents }) => amountCents));
+  return payouts.length > 0 && <Notice tone="warning" text={t.maybePaid(amount)} />;
+}
+
 export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>): ReactNode {
   const t = useText(hoursText).income;
   const format = useFormat();
@@ -50,7 +66,11 @@ export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>)
   const today = useToday();
   const yearInView = useYear();
   const year = stored.year.safeParse(Number(route.params?.year)).data ?? yearInView;
-  const books = useBooks(year);
+  // December is paid out in the next year.
+  const books = useBooksFor({
+    from: dayOf(year, 1, 1),
+    to: dayOf(year < yearOf(today) ? year + 1 : year, 1, 31),
+  });
   const unbooked = useMemo(() => unbookedMonths(books, year, today), [books, year, today]);
   const [choices, setChoices] = useState<Readonly<Record<string, boolean>>>({});
 
@@ -84,20 +104,19 @@ export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>)
     >
       <Text color="quiet">{t.explanation}</Text>
       {[...groupBy(unbooked, ({ month }) => month)].map(([month, items]) => (
-        <Section
-          key={month}
-          title={capitalize(format.month(month))}
-          aside={isOver(month) ? undefined : t.running}
-        >
-          {items.map((item) => (
-            <MonthRow
-              key={item.child.id}
-              unbooked={item}
-              checked={chosen.includes(item)}
-              onChange={(checked) => setChoices({ ...choices, [keyOf(item)]: checked })}
-            />
-          ))}
-        </Section>
+        <Stack key={month} gap="sm">
+          <Section title={capitalize(format.month(month))} aside={isOver(month) ? undefined : t.running}>
+            {items.map((item) => (
+              <MonthRow
+                key={item.child.id}
+                unbooked={item}
+                checked={chosen.includes(item)}
+                onChange={(checked) => setChoices({ ...choices, [keyOf(item)]: checked })}
+              />
+            ))}
+          </Section>
+          <PayoutWarning payouts={possiblePayouts(month, books.income)} />
+        </Stack>
       ))}
     </Screen>
   );

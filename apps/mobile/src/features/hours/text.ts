@@ -16,6 +16,7 @@ export const hoursText = defineText({
     noChildrenText: 'Daarna houd je hier de opvanguren bij.',
     addChild: 'Kind toevoegen',
     children: 'Kinderen en roosters',
+    statements: 'Overzichten en facturen',
     unknownChild: 'Verwijderd kind',
     planned: 'Gepland',
     locked: 'Vergrendeld',
@@ -74,6 +75,8 @@ export const hoursText = defineText({
       explanation:
         'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren gaan daarna op slot.',
       running: 'Loopt nog',
+      maybePaid: (amount: string) =>
+        `In deze maand of de volgende staat al ${amount} aan opvang bij je inkomsten. Is dat voor deze uren? Boek ze dan niet, of verwijder eerst dat bedrag. Anders telt het dubbel.`,
       create: (amount: string) => `Boek ${amount}`,
       chooseFirst: 'Kies een maand',
       created: (amount: string) => `${amount} als inkomsten geboekt`,
@@ -98,6 +101,7 @@ export const hoursText = defineText({
     noChildrenText: 'After that you keep the hours of care here.',
     addChild: 'Add a child',
     children: 'Children and schedules',
+    statements: 'Statements and invoices',
     unknownChild: 'Deleted child',
     planned: 'Planned',
     locked: 'Locked',
@@ -153,6 +157,8 @@ export const hoursText = defineText({
       title: 'Create income from hours',
       explanation: 'You get one amount per child and month in your income. The hours are then locked.',
       running: 'Not over yet',
+      maybePaid: (amount) =>
+        `Your income for this month or the next already has ${amount} for childcare. Is that for these hours? Then do not book them, or delete that amount first. Otherwise it counts twice.`,
       create: (amount) => `Book ${amount}`,
       chooseFirst: 'Choose a month',
       created: (amount) => `${amount} booked as income`,

@@ -10,7 +10,7 @@ function joinBooks(one: Books, other: Books): Books {
   return booksOf(new Map(records.map((record) => [record.id, record])).values());
 }
 
-/** For a stretch of less than a year that may run over New Year, as week 53 does. */
+/** The books of both years, for a stretch that may run over one New Year, as week 53 does. */
 export function useBooksFor({ from, to }: DayRange): Books {
   const first = useBooks(yearOf(from));
   const last = useBooks(yearOf(to));
