@@ -2,7 +2,7 @@ import {
   computeAriaDisabled,
   computeAriaLabel,
 } from '@testing-library/react-native/build/helpers/accessibility';
-import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
+import { fireEventAsync, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { CONTROL_ROLES, Driver, plain } from '../driver';
 import { device } from './device';
@@ -29,7 +29,7 @@ export class PhoneDriver extends Driver {
         !computeAriaDisabled(node) &&
         name.test(plain(computeAriaLabel(node) ?? wordsIn(node))),
     );
-    if (control) fireEvent.press(control);
+    if (control) await fireEventAsync.press(control);
     return control !== undefined;
   }
 
@@ -48,7 +48,7 @@ export class PhoneDriver extends Driver {
   }
 
   async fill(label: string, text: string) {
-    fireEvent.changeText(await this.field(label), text);
+    await fireEventAsync.changeText(await this.field(label), text);
   }
 
   async valueOf(label: string) {

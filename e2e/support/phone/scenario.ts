@@ -1,4 +1,4 @@
-import { cleanup, render } from '@testing-library/react-native/pure';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native/pure';
 import { createElement } from 'react';
 import { App } from '@/shell/app';
 import { hideToast } from '@/ui';
@@ -21,8 +21,8 @@ function setClock(now: string) {
   });
 }
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   hideToast();
   globalThis.Date = RealDate;
 });
@@ -34,7 +34,7 @@ export function scenario(name: string, start: Start, play: (app: PhoneDriver) =>
     setClock(start.now ?? DEFAULT_NOW);
     // The app renders in its own time, as on a phone, and the driver waits for what it shows.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    render(createElement(App));
+    await renderAsync(createElement(App));
     await app.begin(start);
     await play(app);
   });
