@@ -1,7 +1,8 @@
+import { sumBy } from '../amounts';
 import type { BankTransaction } from '../bank';
 import type { Side } from '../categories';
 import { payerOf } from '../children';
-import { type Day, yearOf } from '../dates';
+import { type Day, type DayRange, yearOf } from '../dates';
 import { stored } from '../fields';
 import { countedIncomes, incomeFromHours, unbookedMonths } from '../hours';
 import type { Language } from '../language';
@@ -22,6 +23,8 @@ export interface ReviewContext {
 }
 
 export interface Review {
+  /** Of the whole file, for her to hold beside her bank's app. */
+  readonly file: { readonly count: number; readonly sumCents: number; readonly period?: DayRange };
   readonly items: readonly ReviewItem[];
   readonly importedBeforeCount: number;
   readonly closedYearCount: number;
@@ -117,6 +120,13 @@ function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewIt
   };
 }
 
+function summaryOf(transactions: readonly BankTransaction[]): Review['file'] {
+  const days = [...new Set(transactions.map(({ date }) => date))].sort();
+  const [from, to] = [days[0], days.at(-1)];
+  const sumCents = sumBy(transactions, ({ amountCents }) => amountCents);
+  return { count: transactions.length, sumCents, ...(from && to && { period: { from, to } }) };
+}
+
 /** Sorts a bank file's rows by what she has to decide. Everything that is not known starts as private. */
 export function startReview(transactions: readonly BankTransaction[], context: ReviewContext): Review {
   const { income, expense, yearClosing } = context.books;
@@ -142,6 +152,7 @@ export function startReview(transactions: readonly BankTransaction[], context: R
   );
 
   return {
+    file: summaryOf(transactions),
     items: [...payments, ...sortedBy(parties, ({ side, id }) => `${Number(side === 'expense')} ${id}`)],
     importedBeforeCount: imported.size,
     closedYearCount: fresh.length - bookable.length,

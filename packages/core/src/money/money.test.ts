@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { LANGUAGES } from '../language';
-import { expenseForm, expenseFormValues } from './booking-forms';
+import { assetForm, assetFormValues } from './asset-form';
+import { expenseForm, expenseFormValues, USUAL_ASSET } from './booking-forms';
 import { habitsOf, partiesResemble, partyKey } from './party';
 import { dueCosts, repeatExpense, settleDueCosts } from './recurring-costs';
 import { anExpense } from './testing/bookings';
@@ -82,5 +83,25 @@ describe('recurring costs', () => {
       { kind: 'expense', date: '2026-03-31', amountCents: 1250 },
       { id: monthly.id, handledThrough: '2026-03-31' },
     ]);
+  });
+});
+
+describe('the asset form', () => {
+  const form = assetForm({ date: '2026-03-10', amountCents: 90_000 });
+  const values = assetFormValues(USUAL_ASSET, 'nl');
+
+  test('something thrown away fetched nothing', () => {
+    expect(form.parse({ ...values, disposed: true, disposalDate: '1-6-2027' })).toEqual({
+      ...USUAL_ASSET,
+      disposal: { date: '2027-06-01', proceedsCents: 0 },
+    });
+  });
+
+  test.each([
+    [{ residual: '901' }, 'residual-above-cost'],
+    [{ yearsOfUse: '0' }, 'years-invalid'],
+    [{ disposed: true, disposalDate: '9-3-2026' }, 'disposal-before-purchase'],
+  ])('%o is refused', (typed, message) => {
+    expect(form.safeParse({ ...values, ...typed }).error?.issues).toMatchObject([{ message }]);
   });
 });

@@ -13,7 +13,18 @@ import { groupBy } from '@childminder/core/lists';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
-import { Button, confirm, EmptyState, ListScreen, Notice, Text, useText } from '@/ui';
+import {
+  Button,
+  confirm,
+  EmptyState,
+  ListScreen,
+  Notice,
+  Row,
+  Section,
+  Text,
+  useFormat,
+  useText,
+} from '@/ui';
 import { ReviewRow } from './review-row';
 import { ReviewSheet } from './review-sheet';
 import { bankText, importText } from './text';
@@ -48,8 +59,9 @@ export function BankReviewScreen({
 }: BankReviewScreenProps): ReactNode {
   const t = useText(bankText);
   const shared = useText(importText);
+  const format = useFormat();
   const [opened, setOpened] = useState<ReviewItem>();
-  const { items, importedBeforeCount, closedYearCount } = review;
+  const { file, items, importedBeforeCount, closedYearCount } = review;
   const count = sumBy(items, (item) => paymentCount(item, choiceFor(item, choices)));
   useLeaveGuard(choices.size > 0 && count > 0);
 
@@ -70,6 +82,13 @@ export function BankReviewScreen({
         empty={<EmptyState icon={CircleCheck} title={t.nothingNew} />}
         footer={<Button label={t.book(count)} onPress={onBook} />}
       >
+        <Section>
+          <Row
+            title={t.payments(file.count)}
+            subtitle={file.period && t.period(format.day(file.period.from), format.day(file.period.to))}
+            value={format.cents(file.sumCents)}
+          />
+        </Section>
         {items.length > 0 && <Text color="quiet">{t.instruction}</Text>}
         {importedBeforeCount > 0 && <Notice text={shared.present(importedBeforeCount)} />}
         {remarks.length > 0 && <Notice tone="warning" text={remarks.join(' ')} />}

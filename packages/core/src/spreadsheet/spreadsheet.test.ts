@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import { strToU8 } from 'fflate';
+import { expect, test } from 'vitest';
+import { readTables } from '../files';
+import { aWorkbook } from '../files/testing/workbook';
+import { LANGUAGES } from '../language';
+import type { Booking } from '../money';
+import { anExpense, anIncome } from '../money/testing/bookings';
+import { type AnyRecord, booksOf } from '../records';
+import { describeFileProblem, type Table } from '../tables';
+import { transactionsCsv } from '../year-package/transactions-csv';
+import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
+import { reportOf } from '../year-report/testing/reports';
+import { guessLayout, isDayOrderInDoubt } from './guess-layout';
+import { planSheetImport, type SheetPlan } from './plan-import';
+import { type SheetLayout, withColumn } from './sheet-layout';
+
+async function tableIn(file: string | Uint8Array): Promise<Table> {
+  const tables = await readTables(typeof file === 'string' ? strToU8(file) : file);
+  if (!tables.ok || !tables.value[0]) throw new Error('No table');
+  return tables.value[0];
+}
+
+async function planOf(
+  file: string | Uint8Array,
+  answers: Partial<SheetLayout> = {},
+  records: AnyRecord[] = [],
+): Promise<SheetPlan> {
+  const table = await tableIn(file);
+  const plan = planSheetImport(table, { ...guessLayout(table), ...answers }, booksOf(records));
+  if (!plan.ok) throw new Error(describeFileProblem(plan.problem, 'en'));
+  return plan.value;
+}
+
+const figures = ({ bookings }: SheetPlan): string[] =>
+  bookings.map(({ date, kind, amountCents }) => `${date} ${kind} ${amountCents}`);
+
+test.each([
+  ['signed amounts', 'Datum;Omschrijving;Bedrag\n4-3-2026;Verf;-12,50\n25-3-2026;Opvang;1.234,56'],
+  [
+    'two columns, a title and a total',
+    'Kasboek 2026\n\nDatum;Wat;Inkomsten;Uitgaven;Saldo\nMaart\nwo 4 mrt 2026;Verf;€ -;€ 12,50;1\n25-03-26;Opvang;€ 1.234,56;;2\nTotaal;;1234,56;12,50',
+  ],
+  ['a column that says which', 'Date,Kind,Amount\n2026-03-04,cost,12.5\n2026-03-25,income,"1,234.56"'],
+  ['no headings', '1;04-03-2026;Verf;(12,50)\n2;25-03-2026;Opvang;1234,56'],
+  ['headings of her own', 'Wanneer;Waarvoor;Hoeveel\n4.3.2026;Verf;12,50-\n25.3.2026;Opvang;1234,56'],
+  [
+    'amounts without and with VAT',
+    'Datum;Bedrag excl. btw;Btw;Bedrag incl. btw\n4-3-2026;-10,33;-2,17;-12,50\n25-3-2026;1234,56;0;1234,56',
+  ],
+  [
+    'a workbook with dates and formulas',
+    aWorkbook({
+      Blad1: [
+        ['Datum', 'Bedrag'],
+        [{ serialDay: 46085 }, -12.499999999],
+        [46106, 1234.5601],
+      ],
+    }),
+  ],
+])('guesses %s', async (_name, file) => {
+  expect(figures(await planOf(file))).toEqual(['2026-03-04 expense 1250', '2026-03-25 income 123456']);
+});
+
+test('amounts without a sign wait for her answer, unless the sheet is named after them', async () => {
+  const rows = [
+    ['Datum', 'Bedrag'],
+    ['4-3-2026', 5],
+  ];
+  expect(guessLayout(await tableIn(aWorkbook({ Blad1: rows }))).amountsAre).toBeUndefined();
+  expect(guessLayout(await tableIn(aWorkbook({ 'Kosten 2026': rows }))).amountsAre).toBe('expense');
+});
+
+test('a minus in a list of costs is a refund', async () => {
+  const plan = await planOf('Datum;Bedrag\n1-3-2026;5\n2-3-2026;6\n3-3-2026;-5', { amountsAre: 'expense' });
+  expect(plan.bookings[2]).toMatchObject({ kind: 'income', amountCents: 500, categoryId: 'other' });
+});
+
+test('slashes that read two ways are asked about', async () => {
+  const file = 'Datum;Bedrag\n01/02/2026;-5';
+  const table = await tableIn(file);
+  expect(isDayOrderInDoubt(table, guessLayout(table))).toBe(true);
+  expect(figures(await planOf(file, { dayOrder: 'month-first' }))).toEqual(['2026-01-02 expense 500']);
+});
+
+test('her categories become ours where the name fits, and her own otherwise', async () => {
+  const plan = await planOf(
+    'Datum;Soort;Kosten;Zakelijk\n1-3-2026;huur;5;0,25\n2-3-2026;Konijn;6;1\n3-3-2026;konijn;7;',
+  );
+  const [rabbit] = plan.newCategories;
+  expect(plan.newCategories).toMatchObject([{ name: 'Konijn' }]);
+  expect(plan.bookings).toMatchObject([
+    { categoryId: 'housing', businessSharePct: 25 },
+    { categoryId: rabbit?.id, businessSharePct: 100 },
+    { categoryId: rabbit?.id, businessSharePct: 100 },
+  ]);
+});
+
+test('what she already has is left out, once for each booking', async () => {
+  const file = 'Datum;Winkel;Kosten\n10-3-2026;Hema;12,50\n10-3-2026;Hema;12,50\n10-3-2026;Action;12,50';
+  const plan = await planOf(file, {}, [anExpense({ counterparty: 'HEMA EV123' })]);
+  expect(plan).toMatchObject({
+    presentCount: 1,
+    bookings: [{ counterparty: 'Hema' }, { counterparty: 'Action' }],
+  });
+  expect((await planOf(file, {}, (await planOf(file)).bookings)).bookings).toEqual([]);
+});
+
+test('a cell that cannot be read stops the import and is named', async () => {
+  await expect(planOf('Datum;Kosten\n1-3-2026;5\n\n2-3-2026;ca. 5')).rejects.toThrow(
+    'Row 4: “ca. 5” is not an amount',
+  );
+});
+
+test('correcting a column frees it of its other role', async () => {
+  const layout = guessLayout(await tableIn('Datum;Inkomsten;Kosten\n1-3-2026;5;6'));
+  expect(withColumn(layout, 'amount', 2).columns).toEqual({ date: 0, amount: 2 });
+});
+
+function essence(records: AnyRecord[]): string[] {
+  const { incomes, expenses } = reportOf(records);
+  return transactionsCsv({ ...reportOf([]), incomes, expenses }, () => '', 'nl')
+    .split('\r\n')
+    .sort();
+}
+
+test.each(LANGUAGES)('our own CSV in %s keeps every field', async (language) => {
+  const bookings: Booking[] = [
+    anIncome({ description: '=1+1', counterparty: '@juf', expected: true }),
+    anExpense({
+      description: 'Crèchebed; "groot"',
+      amountCents: 121_000,
+      businessSharePct: 1,
+      withoutVat: { amountCents: 100_000, vatPct: 21 },
+      asset: { yearsOfUse: 8, residualCents: 100, disposal: { date: '2026-12-01', proceedsCents: 5000 } },
+    }),
+  ];
+  const plan = await planOf(transactionsCsv(reportOf(bookings), () => '', language));
+  expect(plan.bookings).toEqual(
+    bookings.reverse().map((booking) => ({ ...booking, id: expect.any(String) })),
+  );
+});
+
+test('any year’s CSV reads back to the same CSV', () =>
+  fc.assert(
+    fc.asyncProperty(arbitraryRecords, fc.constantFrom(...LANGUAGES), async (records, language) => {
+      const report = reportOf(records);
+      fc.pre(report.incomes.length + report.expenses.length > 0);
+      const { bookings, newCategories } = await planOf(transactionsCsv(report, () => '', language));
+      expect(essence([...bookings, ...newCategories])).toEqual(essence(records));
+    }),
+    { numRuns: 30 },
+  ));
