@@ -204,8 +204,6 @@ test.each([
 });
 
 test('a small ZIP that would unfold past the limit is refused unopened', async () => {
-  const zip = zipSync({ 'a.csv': strToU8(ing) });
-  const directory = Buffer.from(zip).lastIndexOf('PK\x01\x02');
-  new DataView(zip.buffer).setUint32(directory + 24, MAX_IMPORT_BYTES + 1, true);
+  const zip = zipSync({ 'a.csv': new Uint8Array(MAX_IMPORT_BYTES + 1) }, { level: 1 });
   expect(await readBankFile(zip)).toMatchObject({ problem: { code: 'file-too-large' } });
 });

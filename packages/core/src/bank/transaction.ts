@@ -1,4 +1,5 @@
 import type { Day } from '../dates';
+import { keyword } from '../tables';
 
 export interface BankTransaction {
   /** The booking date. */
@@ -45,5 +46,5 @@ export function accountKey(account: string): string {
 }
 
 export function isEuro(currency: string): boolean {
-  return /^(?:euro?|€)?\.?$/i.test(currency);
+  return ['EUR', '', '€'].includes(currency) || ['eur', 'euro'].includes(keyword(currency));
 }

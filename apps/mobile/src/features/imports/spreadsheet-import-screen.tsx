@@ -1,6 +1,6 @@
 import { type Books, booksOf } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
-import type { SheetPlan } from '@childminder/core/spreadsheet';
+import { guessLayout, hasDateAndAmount, type SheetPlan } from '@childminder/core/spreadsheet';
 import type { FileProblem, Table } from '@childminder/core/tables';
 import TableIcon from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
@@ -38,9 +38,20 @@ export function SpreadsheetImportScreen(): ReactNode {
       : refuse({ code: 'file-empty' });
   };
 
+  const open = (opened: OpenFile): void => {
+    setFile(opened);
+    // A workbook may begin with a cover or with notes.
+    setSheet(
+      Math.max(
+        0,
+        opened.tables.findIndex((one) => hasDateAndAmount(guessLayout(one))),
+      ),
+    );
+  };
+
   if (!file || !table) {
     return (
-      <ChooseFileScreen title={t.title} read={read} onRead={setFile}>
+      <ChooseFileScreen title={t.title} read={read} onRead={open}>
         <EmptyState icon={TableIcon} title={t.introTitle} text={t.intro} />
       </ChooseFileScreen>
     );
