@@ -77,5 +77,7 @@ test('deleting the income unlocks its hours', async ({ open }) => {
   await app.tap('Uren', 'Inkomsten maken van uren', 'Boek € 30,00');
   await app.see('Vergrendeld');
   await app.tap('Emma', 'Bekijk de inkomsten', 'Verwijderen');
+  await app.see('Deze inkomsten verwijderen?');
+  await app.tap('Verwijderen');
   await app.see('Uren wijzigen');
 });

@@ -1,6 +1,6 @@
 import { sumBy } from '../amounts';
 import { groupBy, sortedBy } from '../lists';
-import type { Books, HourEntry, Income } from '../records';
+import type { BilledLine, Books, HourEntry, Income } from '../records';
 import { incomesFromHours, invoicedIncomeIds } from './locks';
 import { childDayKey, timesOverlap } from './time-span';
 
@@ -46,26 +46,40 @@ export function countedEntries(books: HoursBooks): HourEntry[] {
   return books.hourEntry.filter(({ id }) => !extraIds.has(id));
 }
 
-/** Incomes with hours that are booked already: the same entry, or one that overlaps it. */
-export function findDoubleBookings(books: HoursBooks): DoubleBooking[] {
-  const incomes = incomesFromHours(books.income);
-  const incomesById = new Map(incomes.map((income) => [income.id, income]));
-  const bookedIn = invoicedIncomeIds(incomes);
-  const keptEntryIds = new Map(findOverlaps(books).map(({ kept, extra }) => [extra.id, kept.id]));
-  const ownerOf = (entryId: string): string => bookedIn.get(keptEntryIds.get(entryId) ?? entryId) ?? '';
+interface Claim {
+  readonly line: BilledLine;
+  readonly income: Income;
+}
 
-  return incomes.flatMap((extra) => {
-    const doubles = extra.fromHours.entries.filter(
-      ({ id }) => keptEntryIds.has(id) || ownerOf(id) !== extra.id,
+/** Incomes with hours that an earlier one has claimed: the same entry, or the same child at the same time. */
+export function findDoubleBookings(books: Pick<Books, 'income'>): DoubleBooking[] {
+  const claimsById = new Map<string, Claim>();
+  const claimsByChildDay = new Map<string, Claim[]>();
+
+  return incomesFromHours(books.income).flatMap((income) => {
+    const { childId, entries } = income.fromHours;
+    const doubles = entries.flatMap((line: BilledLine): Claim[] => {
+      const { id, span } = line;
+      const key = span && childDayKey({ childId, date: span.date });
+      const sameDay = (key && claimsByChildDay.get(key)) || [];
+      const earlier =
+        claimsById.get(id) ??
+        sameDay.find((claim) => span && claim.line.span && timesOverlap(claim.line.span, span));
+      if (earlier) return [{ line, income: earlier.income }];
+      claimsById.set(id, { line, income });
+      if (key) claimsByChildDay.set(key, [...sameDay, { line, income }]);
+      return [];
+    });
+    const doubleCents = Math.min(
+      income.amountCents,
+      sumBy(doubles, ({ line }) => line.amountCents),
     );
-    const kept = doubles[0] && incomesById.get(ownerOf(doubles[0].id));
-    const listedCents = sumBy(doubles, ({ amountCents }) => amountCents);
-    return kept ? [{ kept, extra, doubleCents: Math.min(extra.amountCents, listedCents) }] : [];
+    return doubles[0] ? [{ kept: doubles[0].income, extra: income, doubleCents }] : [];
   });
 }
 
 /** The incomes with the amounts that count. One that only repeats another is left out. */
-export function countedIncomes(books: HoursBooks): Income[] {
+export function countedIncomes(books: Pick<Books, 'income'>): Income[] {
   const doubleCents = new Map(
     findDoubleBookings(books).map((double) => [double.extra.id, double.doubleCents]),
   );

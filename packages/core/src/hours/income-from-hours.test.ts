@@ -106,6 +106,9 @@ describe('two offline phones', () => {
     );
     expect(findDoubleBookings(books)).toMatchObject([{ doubleCents: 4125 }]);
     expect(countedCents(books)).toBe(4125);
+    expect(countedCents({ ...books, hourEntry: [one] }), 'also after one of the entries is deleted').toBe(
+      4125,
+    );
   });
 
   test('keep the income that was received whole', () => {

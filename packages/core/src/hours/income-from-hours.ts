@@ -5,7 +5,7 @@ import { addMonths, type Day, formatMonth, type Month, monthOf, monthRange, mont
 import { stored } from '../fields';
 import { defineText, type Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
-import { type Child, derivedId, type HourEntry, type Income } from '../records';
+import { type BilledLine, type Child, derivedId, type HourEntry, type Income } from '../records';
 import { countedEntries } from './double-counting';
 import type { CareBooks } from './entries';
 import { invoicedIncomeIds } from './locks';
@@ -29,16 +29,12 @@ export interface UnbookedMonth {
 type Billable = Omit<UnbookedMonth, 'amountCents'>;
 
 /** What an income lists for these hours: the fixed hours first, if any, and then each entry. */
-export function billedLines({
-  child,
-  month,
-  entries,
-  fixedHours,
-}: Billable): { id: string; amountCents: number }[] {
+export function billedLines({ child, month, entries, fixedHours }: Billable): BilledLine[] {
   // An entry from a device that had not yet seen the contract is still priced by the hour.
   const onlySurcharges = hasFixedHours(child, `${month}-01`);
-  const lines = entries.map(({ id, amountCents, surchargeCents = 0 }) => ({
+  const lines = entries.map(({ id, date, start, end, amountCents, surchargeCents = 0 }) => ({
     id,
+    span: { date, start, end },
     amountCents: onlySurcharges ? surchargeCents : amountCents,
   }));
   return fixedHours ? [{ id: fixedHours.id, amountCents: fixedHours.amountCents }, ...lines] : lines;

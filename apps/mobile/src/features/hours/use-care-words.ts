@@ -19,7 +19,7 @@ export function useCareWords(): CareWords {
   return {
     nameOf,
     length: (minutes) =>
-      minutes < 60 ? `${minutes}\u00a0min` : `${format.duration(minutes)} (${minutes}\u00a0min)`,
+      minutes < 60 ? format.duration(minutes) : `${format.duration(minutes)} (${minutes}\u00a0min)`,
     problem: (problem) =>
       problem.code === 'overlap'
         ? t.overlap(

@@ -83,6 +83,15 @@ export const hourEntry = defineKind('hourEntry', {
 });
 export type HourEntry = z.infer<typeof hourEntry>;
 
+/** An entry, or a month's fixed hours, as an income lists it. */
+export const billedLine = z.object({
+  id: stored.id,
+  amountCents: stored.cents,
+  /** As it was booked, since another device may have changed or deleted the entry meanwhile. */
+  span: hourEntry.pick({ date: true, start: true, end: true }).optional(),
+});
+export type BilledLine = z.infer<typeof billedLine>;
+
 export const WORK_ACTIVITIES = [
   'preparation',
   'cleaning',
