@@ -18,7 +18,7 @@ export interface EventFormValues {
   readonly end: string;
 }
 
-export type EventFields = Omit<CalendarEvent, 'id' | 'kind'>;
+export type EventDetails = Omit<CalendarEvent, 'id' | 'kind'>;
 
 /** Care is paid by the hour and a holiday clears whole days, so only the other types leave her the choice. */
 export const mayBeAllDay = (type: EventType): boolean => type === 'appointment' || type === 'deadline';
@@ -40,7 +40,7 @@ function withoutHiddenFields(values: EventFormValues): unknown {
   };
 }
 
-function problemsOf({ type, title, childId, date, endDate, times }: EventFields): [string, string][] {
+function problemsOf({ type, title, childId, date, endDate, times }: EventDetails): [string, string][] {
   const days = daysBetween(date, endDate) + 1;
   const problems: [string, string][] = [];
   if (type === 'care' && !childId) problems.push(['childId', 'required']);
@@ -51,7 +51,7 @@ function problemsOf({ type, title, childId, date, endDate, times }: EventFields)
   return problems;
 }
 
-export const eventForm: z.ZodType<EventFields, EventFormValues> = z
+export const eventForm: z.ZodType<EventDetails, EventFormValues> = z
   .custom<EventFormValues>()
   .transform(withoutHiddenFields)
   .pipe(
@@ -65,7 +65,7 @@ export const eventForm: z.ZodType<EventFields, EventFormValues> = z
       end: typed.time.optional(),
     }),
   )
-  .transform(({ start, end, childId, endDate, ...rest }, context): EventFields => {
+  .transform(({ start, end, childId, endDate, ...rest }, context): EventDetails => {
     const fields = {
       ...rest,
       endDate: endDate ?? rest.date,
@@ -78,7 +78,7 @@ export const eventForm: z.ZodType<EventFields, EventFormValues> = z
     return fields;
   });
 
-export function eventFormValues(event: EventFields): EventFormValues {
+export function eventFormValues(event: EventDetails): EventFormValues {
   return {
     type: event.type,
     title: event.title,

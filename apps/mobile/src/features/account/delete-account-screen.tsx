@@ -11,7 +11,6 @@ import {
   Screen,
   Stack,
   SubmitButton,
-  Text,
   TextField,
   useText,
 } from '@/ui';
@@ -43,7 +42,6 @@ export function DeleteAccountScreen(): ReactNode {
       <Screen title={t.title}>
         <Stack>
           <Heading>{t.keepTitle}</Heading>
-          <Text>{t.keepText}</Text>
           <FullDownload />
         </Stack>
         <Stack>

@@ -31,8 +31,6 @@ export const accountText = defineText({
     deletion: {
       title: 'Account verwijderen',
       keepTitle: '1. Bewaar eerst je administratie',
-      keepText:
-        'Van de Belastingdienst moet je die zeven jaar bewaren. In de download staan al je jaren en bonnen.',
       deleteTitle: '2. Verwijder je account',
       warning:
         'Je uren, boekingen, bonnen en chat verdwijnen van onze server en van al je apparaten. Dit kan niet ongedaan worden gemaakt.',
@@ -70,8 +68,6 @@ export const accountText = defineText({
     deletion: {
       title: 'Delete account',
       keepTitle: '1. Save your records first',
-      keepText:
-        'The Belastingdienst requires you to keep them for seven years. The download holds all your years and receipts.',
       deleteTitle: '2. Delete your account',
       warning:
         'Your hours, bookings, receipts and chat disappear from our server and from all your devices. This cannot be undone.',

@@ -10,6 +10,7 @@ import {
   yearRange,
 } from '@childminder/core/dates';
 import { stored } from '@childminder/core/fields';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks, useYear } from '@/data';
@@ -23,6 +24,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   const t = useText(calendarText);
   const format = useFormat();
   const go = useGo();
+  const navigation = useNavigation();
   const today = useToday();
   const yearInView = useYear();
   // The day lives in the address, so that a reload and the dashboard's links land on it.
@@ -31,7 +33,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   const books = useBooks(yearOf(day));
   const agenda = useMemo(() => agendaByDay(books, monthRange(month)), [books, month]);
 
-  const select = (date: Day): void => go.to('Calendar', { date });
+  const select = (date: Day): void => navigation.dispatch(CommonActions.setParams({ date }));
   const stepMonth = (step: number): void => {
     const next = addMonths(month, step);
     select(next === monthOf(today) ? today : monthRange(next).from);

@@ -6,7 +6,6 @@ import {
   mayHaveChild,
 } from '@childminder/core/calendar';
 import { sortedBy } from '@childminder/core/lists';
-import { EVENT_TYPES } from '@childminder/core/records';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useRecords } from '@/data';
@@ -22,6 +21,7 @@ import {
   useGo,
   useText,
 } from '@/ui';
+import { optionsOf } from '@/ui/options-of';
 import { calendarText } from './text';
 
 function ChildField(): ReactNode {
@@ -63,11 +63,7 @@ export function EventFields(): ReactNode {
 
   return (
     <>
-      <ChoiceField
-        name="type"
-        label={t.type}
-        options={EVENT_TYPES.map((value) => ({ value, label: typeNames[value] }))}
-      />
+      <ChoiceField name="type" label={t.type} options={optionsOf(typeNames)} />
       {aboutChild ? <ChildField /> : <TextField name="title" label={t.title} />}
       <Columns minWidth={156}>
         <DateField name="date" label={values.severalDays ? t.firstDay : t.date} />

@@ -25,7 +25,6 @@ export const calendarText = defineText({
     cannotBook: 'Deze uren zijn niet te boeken. Kijk het kind en de tijden na.',
     exportYear: (year: number): string => `Zet ${year} in een andere agenda`,
     exportHint: 'Een .ics-bestand met je afspraken, de opvang en de belastingdata.',
-    exportFailed: 'Het agendabestand maken is niet gelukt. Probeer het opnieuw.',
     form: {
       newTitle: 'Nieuw in je agenda',
       editTitle: 'Agendapunt',
@@ -73,7 +72,6 @@ export const calendarText = defineText({
     cannotBook: 'These hours cannot be booked. Check the child and the times.',
     exportYear: (year) => `Export ${year} to another calendar`,
     exportHint: 'An .ics file with your events, the care and the tax dates.',
-    exportFailed: 'The calendar file could not be made. Please try again.',
     form: {
       newTitle: 'New event',
       editTitle: 'Event',

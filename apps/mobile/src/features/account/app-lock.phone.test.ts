@@ -1,0 +1,94 @@
+import { cleanup, render } from '@testing-library/react-native/pure';
+import { authenticateAsync } from 'expo-local-authentication';
+import { createElement } from 'react';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
+import { App } from '@/shell/app';
+import { device } from '../../../../../e2e/support/phone/device';
+import { scenario } from '../../../../../e2e/support/phone/scenario';
+
+jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
+
+const LOCKED = 'Je administratie is vergrendeld';
+const NO_SCREEN_LOCK = Platform.OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
+const listeners = new Set<(state: AppStateStatus) => void>();
+
+beforeEach(() => {
+  jest.mocked(authenticateAsync).mockReset();
+  jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+});
+
+function phoneAnswers(error?: 'user_cancel' | typeof NO_SCREEN_LOCK): void {
+  jest.mocked(authenticateAsync).mockResolvedValue(error ? { success: false, error } : { success: true });
+}
+
+function becomes(state: AppStateStatus): void {
+  for (const listener of [...listeners]) listener(state);
+}
+
+/** Moves the time of leaving into the past. */
+function leftAgo(ms: number): void {
+  const RealDate = Date;
+  globalThis.Date = new Proxy(RealDate, {
+    get: (target, key) => (key === 'now' ? () => RealDate.now() - ms : Reflect.get(target, key)),
+  });
+  becomes('background');
+  globalThis.Date = RealDate;
+}
+
+scenario(
+  'the lock covers the app when she leaves, asks after a minute and keeps her form',
+  {},
+  async (app) => {
+    phoneAnswers();
+    await app.tap('Meer', 'Apparaten en beveiliging', 'App vergrendelen');
+    await app.until(() => device.preferences.get('app-lock') === 'on', 'the lock to be on');
+    await app.tap('Terug', 'Agenda', 'Zet iets in je agenda');
+    await app.fill('Omschrijving', 'Half af');
+
+    phoneAnswers('user_cancel');
+    leftAgo(30_000);
+    await app.seeNo('Omschrijving');
+    becomes('active');
+    await app.tap('Terug');
+    await app.see('Stoppen zonder opslaan?');
+    expect(authenticateAsync).toHaveBeenCalledTimes(1);
+
+    leftAgo(61_000);
+    becomes('active');
+    await app.until(() => jest.mocked(authenticateAsync).mock.calls.length === 2, 'the prompt');
+    // The prompt itself takes the app out of the foreground for a moment.
+    becomes(Platform.OS === 'ios' ? 'inactive' : 'background');
+    becomes('active');
+    await app.see(new RegExp(`^${LOCKED} Ontgrendelen$`));
+
+    phoneAnswers();
+    await app.tap('Ontgrendelen', 'Verder invullen');
+    expect(await app.valueOf('Omschrijving')).toBe('Half af');
+  },
+);
+
+scenario(
+  'a locked app starts locked, and opens once the phone has no code left to ask for',
+  {},
+  async (app) => {
+    device.preferences.set('app-lock', 'on');
+    phoneAnswers('user_cancel');
+    cleanup();
+    render(createElement(App));
+    await app.see(new RegExp(`^${LOCKED} Ontgrendelen$`));
+
+    phoneAnswers(NO_SCREEN_LOCK);
+    await app.tap('Ontgrendelen');
+    await app.see('Uren Geld Agenda');
+  },
+);
+
+scenario('the lock stays off on a phone without a code', {}, async (app) => {
+  phoneAnswers(NO_SCREEN_LOCK);
+  await app.tap('Meer', 'Apparaten en beveiliging', 'App vergrendelen');
+  await app.see('Stel eerst een toegangscode in');
+  expect(device.preferences.get('app-lock')).toBeUndefined();
+});

@@ -1,0 +1,19 @@
+import { hand } from '../../../../../e2e/support/phone/camera';
+import { phoneFiles } from '../../../../../e2e/support/phone/files';
+import { scenario } from '../../../../../e2e/support/phone/scenario';
+import { anImage } from '../../../../server/src/uploads/testing/files';
+
+scenario('a photo goes out with her message, and leaves the phone with her account', {}, async (app) => {
+  hand.picks = { name: 'scherm.png', bytes: await anImage(300, 200, 'teal').png().toBuffer() };
+  await app.tap('Meer', 'Stel een vraag', 'Foto toevoegen');
+  await app.see('Foto weghalen');
+  await app.tap('Versturen');
+  await app.see('Verzonden');
+  expect(phoneFiles.paths()).toHaveLength(1);
+
+  await app.tap('Terug', 'Account verwijderen');
+  await app.fill('Typ DELETE om te bevestigen', 'DELETE');
+  await app.tap('Verwijder alles definitief');
+  await app.see('Je account is verwijderd');
+  await app.until(() => phoneFiles.paths().length === 0, 'her files to go');
+});

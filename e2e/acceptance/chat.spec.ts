@@ -1,0 +1,21 @@
+import { expect, scenario } from '../support/scenario';
+
+scenario(
+  'check 11: a message sent offline is pending, and goes out once on reconnecting',
+  {},
+  async (app) => {
+    await app.tap('Meer', 'Stel een vraag');
+    await app.setOnline(false);
+    for (const text of ['Is een box aftrekbaar?', 'En een traphekje?']) {
+      await app.fill('Je bericht', text);
+      await app.tap('Versturen');
+      await app.see(`${text} Wacht op verzenden`);
+    }
+    expect(await app.valueOf('Je bericht')).toBe('');
+
+    await app.setOnline(true);
+    await app.see(/Is een box aftrekbaar\? .*Verzonden En een traphekje\? .*Verzonden/);
+    await app.seeNo('Wacht op verzenden');
+    expect((await app.text()).match(/Verzonden/g)).toHaveLength(2);
+  },
+);
