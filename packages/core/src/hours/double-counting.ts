@@ -51,23 +51,24 @@ interface Claim {
   readonly income: Income;
 }
 
+function sameTime({ span }: BilledLine, { span: other }: BilledLine): boolean {
+  return span !== undefined && other !== undefined && timesOverlap(span, other);
+}
+
 /** Incomes with hours that an earlier one has claimed: the same entry, or the same child at the same time. */
 export function findDoubleBookings(books: Pick<Books, 'income'>): DoubleBooking[] {
   const claimsById = new Map<string, Claim>();
   const claimsByChildDay = new Map<string, Claim[]>();
 
   return incomesFromHours(books.income).flatMap((income) => {
-    const { childId, entries } = income.fromHours;
+    const { childId, month, entries } = income.fromHours;
     const doubles = entries.flatMap((line: BilledLine): Claim[] => {
-      const { id, span } = line;
-      const key = span && childDayKey({ childId, date: span.date });
-      const sameDay = (key && claimsByChildDay.get(key)) || [];
-      const earlier =
-        claimsById.get(id) ??
-        sameDay.find((claim) => span && claim.line.span && timesOverlap(claim.line.span, span));
+      const key = childDayKey({ childId, date: line.span?.date ?? month });
+      const sameDay = claimsByChildDay.get(key) ?? [];
+      const earlier = claimsById.get(line.id) ?? sameDay.find((claim) => sameTime(claim.line, line));
       if (earlier) return [{ line, income: earlier.income }];
-      claimsById.set(id, { line, income });
-      if (key) claimsByChildDay.set(key, [...sameDay, { line, income }]);
+      claimsById.set(line.id, { line, income });
+      claimsByChildDay.set(key, [...sameDay, { line, income }]);
       return [];
     });
     const doubleCents = Math.min(

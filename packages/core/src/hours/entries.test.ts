@@ -159,6 +159,12 @@ describe('the hour form', () => {
     });
   });
 
+  test('leaves nothing behind of an entry that moves into the books of another year', () => {
+    const origin = anEntry('2025-12-31 08:00-12:00');
+    const change = changeOfHourForm(hourForm.parse(typed), { newId: 'new', origin }, booksWith(emma));
+    expect(change).toMatchObject({ value: { remove: [origin.id] } });
+  });
+
   test('keeps the id of an entry, unless it moves to another day', () => {
     const origin = anEntry('2026-03-02 08:00-12:00');
     const change = (date: string): unknown =>

@@ -20,7 +20,7 @@ export type HourForm = z.infer<typeof hourForm>;
 export interface HourFormIds {
   readonly newId: string;
   /** The entry or the planned care that the form was opened for. */
-  readonly origin?: Pick<EntryDraft, 'id' | 'childId' | 'date'> | undefined;
+  readonly origin?: HourEntry | EntryDraft | undefined;
 }
 
 /**
@@ -42,7 +42,7 @@ export function changeOfHourForm(
     .filter((childId) => childId !== form.childId)
     .map((childId) => ({ ...draft, childId, id: derivedId('together', newId, childId) }));
 
-  const remove = !stays && origin && books.hourEntry.some(({ id }) => id === origin.id) ? [origin.id] : [];
+  const remove = !stays && origin && 'kind' in origin ? [origin.id] : [];
   const entries = makeEntries([draft, ...others], books, remove);
   return entries.ok ? accept({ save: entries.value, remove }) : entries;
 }

@@ -113,6 +113,5 @@ export type OtherWork = z.infer<typeof otherWork>;
 
 /** One of her own children, who count for the group limits. */
 export const ownChild = defineKind('ownChild', { birthDate: stored.day });
-export type OwnChild = z.infer<typeof ownChild>;
 
 export const careKinds = { child, hourEntry, otherWork, ownChild };
