@@ -29,7 +29,7 @@ test('a first day: her books, offline too, on a second browser and after a resta
   await app.tap('Kosten toevoegen');
   await app.fill('Bedrag', '50');
   await app.tap('Opslaan');
-  // Other work of €12,000 costs €750 in 2026, nearly all of it the Zvw contribution.
+  // Other work of €12,000 costs €750 in income tax and Zvw in 2026.
   const figures = [
     'Opvanguren 5 u 30',
     'Kosten € 193,75',
