@@ -35,7 +35,8 @@ function newBookings(item: ReviewItem, choice: Choice): Booking[] {
   const [payment] = item.rows;
   const [settled] = choice.matched;
   const surplus = surplusCents(item, choice);
-  if (settled && surplus > 0)
+  // The rest of a payment to a shop may be her own groceries, but the rest of a payout is always income.
+  if (settled?.kind === 'income' && surplus > 0)
     return [{ ...bookingOf(payment, refOf(payment), settled.categoryId, 100), amountCents: surplus }];
 
   const { categoryId, businessSharePct } = choice;

@@ -1,7 +1,7 @@
 import { sumBy } from '../amounts';
 import { type Day, daysBetween, monthOf } from '../dates';
 import { groupBy, sortedBy } from '../lists';
-import { type Booking, partiesResemble, partyKey, signedCentsOf } from '../money';
+import { type Booking, partiesResemble, partyKey, signedCentsOf, tellingWords } from '../money';
 import type { BankRow } from './rows';
 
 /** How many days after the date in her books the bank may show the money. */
@@ -39,6 +39,8 @@ export interface Matcher {
   readonly matches: ReadonlyMap<BankRow, Match>;
   /** The incomes that nothing has settled and that this row could be for, the likeliest first. */
   readonly awaitedAround: (row: BankRow) => Booking[];
+  /** Unsettled costs of that name in those days, for another amount: a price rose, or she booked a part. */
+  readonly costsAround: (row: BankRow) => Booking[];
 }
 
 const isAwaited = (booking: Booking): boolean =>
@@ -65,6 +67,14 @@ function candidatesByAmount(open: readonly Booking[]): Map<number, Candidate[]> 
     isPayout: bookings.every(isAwaited),
   }));
   return groupBy(candidates, ({ bookings }) => sumBy(bookings, signedCentsOf));
+}
+
+function byTellingWord(bookings: readonly Booking[]): Map<string, Booking[]> {
+  const pairs = bookings.flatMap((booking) =>
+    tellingWords(partyKey(booking.counterparty)).map((word) => ({ word, booking })),
+  );
+  const groups = groupBy(pairs, ({ word }) => word);
+  return new Map([...groups].map(([word, group]) => [word, group.map(({ booking }) => booking)]));
 }
 
 /** Asks luxon once for each day, not for each pair of days. */
@@ -122,5 +132,12 @@ export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): M
       awaited.filter(({ date }) => isWithin(delay(date, row.date), PAYOUT)),
       ({ date }) => Math.abs(delay(date, row.date) - PAYOUT.usual),
     );
-  return { matches, awaitedAround };
+  const costsByWord = byTellingWord(
+    open.filter((booking) => booking.kind === 'expense' && !settled.has(booking)),
+  );
+  const costsAround = (row: BankRow): Booking[] => {
+    const named = tellingWords(row.party).flatMap((word) => costsByWord.get(word) ?? []);
+    return [...new Set(named.filter(({ date }) => isWithin(delay(date, row.date), CARD_PAYMENT)))];
+  };
+  return { matches, awaitedAround, costsAround };
 }

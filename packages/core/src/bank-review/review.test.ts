@@ -150,6 +150,14 @@ describe('matching a cost', () => {
     ]);
   });
 
+  test('another amount at that shop in those days is a question, and matching it adds nothing', () => {
+    const ledger = new Ledger(typed);
+    const dearer = { ...sweets, amountCents: -4000 };
+    expect(ledger.review(dearer).items).toMatchObject([{ standing: 'check', candidates: [typed] }]);
+    const outcome = ledger.import([dearer], (item) => ({ ...item.proposal, matched: item.candidates }));
+    expect(outcome).toMatchObject({ added: [], matched: [{ amountCents: 249 }] });
+  });
+
   test('rows in a closed year are left out', () => {
     const ledger = new Ledger({ id: 'closed-2026', kind: 'yearClosing', year: 2026, closedOn: '2027-03-01' });
     expect(ledger.review(sweets)).toMatchObject({ items: [], closedYearCount: 1 });

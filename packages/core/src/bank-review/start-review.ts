@@ -2,7 +2,7 @@ import { sumBy } from '../amounts';
 import type { BankTransaction } from '../bank';
 import type { Side } from '../categories';
 import { payerOf } from '../children';
-import { type Day, type DayRange, yearOf } from '../dates';
+import { type Day, type DayRange, monthOf, yearOf } from '../dates';
 import { stored } from '../fields';
 import { countedIncomes, incomeFromHours, unbookedMonths } from '../hours';
 import type { Language } from '../language';
@@ -40,6 +40,7 @@ function incomesStillToMake(years: ReadonlySet<number>, { books, today, language
       const hourEntry = books.hourEntry.filter(({ date }) => yearOf(date) === year);
       return unbookedMonths({ ...books, hourEntry }, year, today);
     })
+    .filter(({ month, fixedHours }) => fixedHours || month < monthOf(today))
     .map((unbooked) => incomeFromHours(unbooked, language));
 }
 
@@ -97,17 +98,21 @@ function partyItem(id: string, rows: ReviewItem['rows'], learned: Learned): Revi
     : { ...item, standing: 'sometimes', proposal: { ...proposal, privateRows: new Set(rows) } };
 }
 
+/** What the row may be for although the amounts differ. */
+function nearMisses(row: BankRow, matcher: Matcher, learned: Learned): Booking[] {
+  if (row.side === 'expense') return matcher.matches.has(row) ? [] : matcher.costsAround(row);
+  const isPayer =
+    learned.latest.has(partyId(row)) || learned.payers.some((payer) => partiesResemble(payer, row.party));
+  return isPayer || matcher.matches.has(row) ? matcher.awaitedAround(row) : [];
+}
+
 /** Undefined for a row that cannot be in her books yet. */
 function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewItem | undefined {
   const match = matcher.matches.get(row);
-  if (!match && row.side === 'expense') return undefined;
-  const latest = learned.latest.get(partyId(row));
+  const candidates = [...(match?.bookings ?? []), ...nearMisses(row, matcher, learned)];
+  const latest = row.side === 'income' ? learned.latest.get(partyId(row)) : undefined;
   const paysForHours = latest?.kind === 'income' && latest.fromHours !== undefined;
-  const isPayer =
-    row.side === 'income' &&
-    (latest !== undefined || learned.payers.some((payer) => partiesResemble(payer, row.party)));
-  const awaited = isPayer || (match && row.side === 'income') ? matcher.awaitedAround(row) : [];
-  if (!match && awaited.length === 0 && !paysForHours) return undefined;
+  if (candidates.length === 0 && !paysForHours) return undefined;
 
   const matched = match && (match.isSure || paysForHours) ? match.bookings : [];
   return {
@@ -115,7 +120,7 @@ function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewIt
     standing: matched.length > 0 ? 'matched' : 'check',
     side: row.side,
     rows: [row],
-    candidates: [...(match?.bookings ?? []), ...awaited],
+    candidates,
     proposal: { ...PRIVATE, matched },
   };
 }

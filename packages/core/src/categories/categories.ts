@@ -1,3 +1,4 @@
+import { sortedBy } from '../lists';
 import type { CategoryRecord, Expense, Income } from '../records';
 import type { Category, Side } from './category';
 import { OTHER_CATEGORY_ID, SYSTEM_CATEGORIES } from './system-categories';
@@ -33,13 +34,10 @@ const SYSTEM_IDS = new Set(SYSTEM_CATEGORIES.map(({ id }) => id));
 /** The system categories with her changes to them, and her own. Pass `books.category`. */
 export function categoriesOf(records: readonly CategoryRecord[]): Categories {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  const sortKey = ({ name, id }: Category): string => `${name.nl.toLowerCase()} ${id}`;
+  const own = records.filter(({ id }) => !SYSTEM_IDS.has(id)).map(ownCategory);
   const all = [
     ...SYSTEM_CATEGORIES.map((category) => withHerChanges(category, recordsById.get(category.id))),
-    ...records
-      .filter(({ id }) => !SYSTEM_IDS.has(id))
-      .map(ownCategory)
-      .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1)),
+    ...sortedBy(own, ({ name, id }) => `${name.nl.toLowerCase()} ${id}`),
   ];
   const byId = new Map(all.map((category) => [category.id, category]));
 

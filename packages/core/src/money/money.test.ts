@@ -77,6 +77,24 @@ describe('recurring costs', () => {
     expect(dueCosts([monthly], [first, imported], '2026-03-15')).toEqual([]);
   });
 
+  test('nor is it when the price has risen', () => {
+    const dearer = anExpense({
+      date: '2026-03-02',
+      categoryId: 'insurance',
+      counterparty: 'UNIVE SCHADE',
+      amountCents: 1300,
+    });
+    expect(dueCosts([{ ...monthly, counterparty: 'Univé' }], [dearer], '2026-03-15')).toEqual([]);
+  });
+
+  test('a quarterly cost keeps its months across the years', () => {
+    const quarterly = { ...repeatExpense(first, 3), handledThrough: '2027-03-01' };
+    expect(dueCosts([quarterly], [], '2027-08-01').map(({ date }) => date)).toEqual([
+      '2027-04-30',
+      '2027-07-31',
+    ]);
+  });
+
   test('a skipped one is neither booked nor asked again', () => {
     const due = dueCosts([monthly], [first], '2026-04-01');
     expect(settleDueCosts(due, due.slice(1)).save).toMatchObject([

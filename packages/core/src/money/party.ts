@@ -1,4 +1,3 @@
-import type { Day } from '../dates';
 import { groupBy } from '../lists';
 import { type Booking, newestFirst } from './booking';
 
@@ -22,19 +21,19 @@ export function partyKey(name: string | undefined): string {
 }
 
 const TELLS_NOTHING = new Set(
-  'van der den het aan voor the and hr mw mevr dhr fam familie gastouderbureau gob stichting nederland'.split(
-    ' ',
-  ),
+  `van der den het aan voor the and mevr dhr fam familie stichting nederland
+  gastouder gastouders gastouderbureau gastouderopvang gob kinderopvang opvang bureau`.split(/\s+/),
 );
+
+export function tellingWords(key: string): string[] {
+  return key.split(' ').filter((word) => word.length > 2 && !TELLS_NOTHING.has(word));
+}
 
 /** Whether two keys share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
 export function partiesResemble(a: string, b: string): boolean {
   if (!a || !b) return false;
   const words = b.split(' ');
-  return (
-    a.replaceAll(' ', '') === words.join('') ||
-    a.split(' ').some((word) => word.length > 2 && !TELLS_NOTHING.has(word) && words.includes(word))
-  );
+  return a.replaceAll(' ', '') === words.join('') || tellingWords(a).some((word) => words.includes(word));
 }
 
 /** How she last booked a counterparty, which is the best guess for the next time. */
@@ -42,15 +41,13 @@ export interface Habit {
   readonly counterparty: string;
   readonly categoryId: string;
   readonly businessSharePct: number;
-  readonly date: Day;
 }
 
-export function habitOf(booking: Booking): Habit {
-  const { counterparty = '', categoryId, date } = booking;
+function habitOf(booking: Booking): Habit {
+  const { counterparty = '', categoryId } = booking;
   return {
     counterparty,
     categoryId,
-    date,
     businessSharePct: booking.kind === 'expense' ? booking.businessSharePct : 100,
   };
 }

@@ -1,5 +1,15 @@
-import { addMonths, clampDay, type Day, daysBetween, monthOf, monthRange } from '../dates';
-import { groupBy } from '../lists';
+import {
+  addDays,
+  addMonths,
+  clampDay,
+  type Day,
+  isWithin,
+  monthNumberOf,
+  monthOf,
+  monthRange,
+  yearOf,
+} from '../dates';
+import { sortedBy } from '../lists';
 import { type Change, derivedId, type Expense, type RecurringCost } from '../records';
 import { partiesResemble, partyKey } from './party';
 
@@ -30,18 +40,22 @@ export function repeatExpense(expense: Expense, everyMonths: RecurringCost['ever
 
 /** The first day of the series after `day`. */
 export function nextDateOf({ firstDate, everyMonths }: RecurringCost, day: Day): Day {
-  for (let month = monthOf(firstDate); ; month = addMonths(month, everyMonths)) {
-    if (month < monthOf(day)) continue;
+  const monthsPassed = Math.max(
+    0,
+    (yearOf(day) - yearOf(firstDate)) * 12 + monthNumberOf(day) - monthNumberOf(firstDate),
+  );
+  for (let months = monthsPassed - (monthsPassed % everyMonths); ; months += everyMonths) {
+    const month = addMonths(monthOf(firstDate), months);
     const date = clampDay(month + firstDate.slice(7), monthRange(month));
     if (date > day) return date;
   }
 }
 
-function isSameCost({ cost, date }: DueCost, expense: Expense): boolean {
-  const samePurpose =
-    expense.categoryId === cost.categoryId ||
-    partiesResemble(partyKey(expense.counterparty), partyKey(cost.counterparty));
-  return samePurpose && Math.abs(daysBetween(date, expense.date)) <= DEBIT_SLACK_DAYS;
+/** Two of amount, category and counterparty are enough, since prices rise and banks spell names otherwise. */
+export function isCostOf(cost: RecurringCost, expense: Expense): boolean {
+  const isSameAmount = expense.amountCents === cost.amountCents;
+  if (isSameAmount === (expense.categoryId === cost.categoryId)) return isSameAmount;
+  return partiesResemble(partyKey(expense.counterparty), partyKey(cost.counterparty));
 }
 
 /** Oldest first. One that she has since typed in or imported from the bank is not due. */
@@ -50,15 +64,15 @@ export function dueCosts(
   expenses: readonly Expense[],
   today: Day,
 ): DueCost[] {
-  const byAmount = groupBy(expenses, ({ amountCents }) => amountCents);
   const due: DueCost[] = [];
   for (const cost of costs) {
-    const sameAmount = byAmount.get(cost.amountCents) ?? [];
     for (let date = nextDateOf(cost, cost.handledThrough); date <= today; date = nextDateOf(cost, date)) {
-      if (!sameAmount.some((expense) => isSameCost({ cost, date }, expense))) due.push({ cost, date });
+      const around = { from: addDays(date, -DEBIT_SLACK_DAYS), to: addDays(date, DEBIT_SLACK_DAYS) };
+      const isBooked = expenses.some((expense) => isWithin(expense.date, around) && isCostOf(cost, expense));
+      if (!isBooked) due.push({ cost, date });
     }
   }
-  return due.sort((a, b) => (a.date < b.date ? -1 : 1));
+  return sortedBy(due, ({ date }) => date);
 }
 
 function expenseOf({ cost, date }: DueCost): Expense {

@@ -38,7 +38,7 @@ export function BankImportScreen(): ReactNode {
   const [imported, setImported] = useState<Imported>();
 
   const read = async ({ bytes }: PickedFile): Promise<Result<OpenFile, FileProblem>> => {
-    const { describeBankWarning, readBankFile } = await import('@childminder/core/bank');
+    const { describeBankWarning, readBankFile } = await import('@/platform/file-tools');
     const bank = await readBankFile(bytes);
     if (!bank.ok) return bank;
     const books = booksOf(await store.allRecords());

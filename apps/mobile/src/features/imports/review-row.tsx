@@ -6,11 +6,9 @@ import CircleQuestion from 'lucide-react-native/icons/circle-question-mark';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useCategories } from '@/features/categories/use-categories';
-import { useBookingTitle } from '@/features/money/use-booking-title';
+import { MAX_TITLE_LENGTH, useBookingTitle } from '@/features/money/use-booking-title';
 import { Row, type RowProps, useFormat, useText } from '@/ui';
 import { bankText } from './text';
-
-const MAX_TITLE_LENGTH = 60;
 
 export function useItemTitle({ rows: [row] }: ReviewItem): string {
   const { unnamed } = useText(bankText);

@@ -120,8 +120,11 @@ function Candidates({ item, choice, onChange }: PartProps): ReactNode {
           />
         ))}
       </Section>
-      {surplus > 0 && <Notice text={t.surplus(format.cents(surplus))} />}
-      {surplus < 0 && <Notice tone="warning" text={t.shortfall(format.cents(-surplus))} />}
+      {item.side === 'expense' && surplus !== 0 && <Notice text={t.otherAmount} />}
+      {item.side === 'income' && surplus > 0 && <Notice text={t.surplus(format.cents(surplus))} />}
+      {item.side === 'income' && surplus < 0 && (
+        <Notice tone="warning" text={t.shortfall(format.cents(-surplus))} />
+      )}
     </>
   );
 }

@@ -26,7 +26,7 @@ export function SpreadsheetImportScreen(): ReactNode {
   const table = file?.tables[sheet];
 
   const read = async ({ name, bytes }: PickedFile): Promise<Result<OpenFile, FileProblem>> => {
-    const { readTables } = await import('@childminder/core/files');
+    const { readTables } = await import('@/platform/file-tools');
     const read = await readTables(bytes);
     if (!read.ok) return read;
     // A CSV file's name may say what its amounts are, as a sheet's does.

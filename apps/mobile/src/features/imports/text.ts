@@ -61,8 +61,7 @@ export const bankText = defineText({
     introTitle: 'Laat je bank het typewerk doen',
     intro:
       'Download je transacties in de app of op de site van je bank, als CSV, MT940 of CAMT.053. Daarna kies je wat zakelijk is.',
-    privacy:
-      'Het bestand wordt op dit toestel gelezen. Privébetalingen worden niet bewaard en niet verstuurd.',
+    privacy: 'Het bestand wordt op dit toestel gelezen. Wat privé is, wordt nooit verstuurd.',
     instruction: 'Alles is privé, tot jij het zakelijk maakt. Tik op een naam om te kiezen.',
     nothingNew: 'Niets nieuws in dit bestand',
     standings: {
@@ -85,6 +84,7 @@ export const bankText = defineText({
     belongsTo: 'Deze betaling hoort bij',
     bookAs: 'Boeken als',
     orBookAs: 'Of boek als nieuw',
+    otherAmount: 'De bedragen verschillen. Het bedrag dat jij boekte blijft staan.',
     surplus: (amount: string) => `Er is ${amount} meer betaald. Dat verschil wordt erbij geboekt.`,
     shortfall: (amount: string) =>
       `Er is ${amount} minder betaald. Kijk de specificatie na. Houdt het bureau kosten in, boek die dan bij Kosten.`,
@@ -96,7 +96,7 @@ export const bankText = defineText({
     introTitle: 'Let your bank do the typing',
     intro:
       'Download your transactions in your bank’s app or on its site, as CSV, MT940 or CAMT.053. Then you choose what is business.',
-    privacy: 'The file is read on this device. Private payments are neither kept nor sent.',
+    privacy: 'The file is read on this device. What is private is never sent.',
     instruction: 'Everything is private until you make it business. Tap a name to choose.',
     nothingNew: 'Nothing new in this file',
     standings: {
@@ -119,6 +119,7 @@ export const bankText = defineText({
     belongsTo: 'This payment belongs to',
     bookAs: 'Book as',
     orBookAs: 'Or book as new',
+    otherAmount: 'The amounts differ. The amount that you booked stays.',
     surplus: (amount: string) => `${amount} more was paid. That difference will be booked as well.`,
     shortfall: (amount: string) =>
       `${amount} less was paid. Check the specification. If the bureau withholds a fee, add it to your expenses.`,

@@ -1,9 +1,10 @@
-import { dayOf, yearOf } from '@childminder/core/dates';
+import { yearOf } from '@childminder/core/dates';
 import { favouriteTrips, makeTrip } from '@childminder/core/mileage';
 import type { Trip } from '@childminder/core/records';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { type ReactNode, useMemo } from 'react';
-import { useRecords, useStore } from '@/data';
+import { useStore } from '@/data';
+import { useRecentRecords } from '@/features/money/use-recent-records';
 import { newId } from '@/platform/ids';
 import { IconButton, Row, reportWrite, Section, useFormat, useText, useToday } from '@/ui';
 import { mileageText } from './text';
@@ -15,7 +16,7 @@ export function FavouriteTrips(): ReactNode {
   const store = useStore();
   const today = useToday();
   const rateCents = useMileageRate()(yearOf(today));
-  const trips = useRecords('trip', { from: dayOf(yearOf(today) - 1, 1, 1), to: today });
+  const trips = useRecentRecords('trip');
   const favourites = useMemo(() => favouriteTrips(trips), [trips]);
   if (favourites.length === 0) return null;
 

@@ -1,9 +1,8 @@
 import type { Side } from '@childminder/core/categories';
-import { dayOf, parseDay, yearOf } from '@childminder/core/dates';
+import { parseDay } from '@childminder/core/dates';
 import { type Habit, habitsOf, partyKey, suggestedHabits } from '@childminder/core/money';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useMemo, useRef } from 'react';
-import { useRecords } from '@/data';
 import { CategoryField } from '@/features/categories/category-field';
 import {
   Chip,
@@ -17,10 +16,10 @@ import {
   useToday,
 } from '@/ui';
 import { bookingText } from './text';
+import { useRecentRecords } from './use-recent-records';
 
 export function useHabits(side: Side): Map<string, Habit> {
-  const year = yearOf(useToday());
-  const bookings = useRecords(side, { from: dayOf(year - 1, 1, 1), to: dayOf(year, 12, 31) });
+  const bookings = useRecentRecords(side);
   return useMemo(() => habitsOf(bookings), [bookings]);
 }
 

@@ -18,7 +18,7 @@ export function BookingRow({ booking, title, categoryName }: BookingRowProps): R
   const { id, kind, date, amountCents } = booking;
   const facts =
     kind === 'income'
-      ? [booking.expected ? t.expected : t.received, booking.counterparty]
+      ? [booking.expected ? t.expected : t.received]
       : [
           booking.asset ? t.asset : categoryName,
           booking.businessSharePct < 100 && t.share(booking.businessSharePct),
@@ -33,6 +33,7 @@ export function BookingRow({ booking, title, categoryName }: BookingRowProps): R
       title={title}
       subtitle={[format.shortDay(date), ...facts].filter((fact) => fact && fact !== title).join(' · ')}
       value={format.cents(amountCents)}
+      trailing={null}
       onPress={() => go.to(kind === 'income' ? 'IncomeForm' : 'ExpenseForm', { id })}
     />
   );

@@ -1,7 +1,8 @@
 import { OTHER_CATEGORY_ID } from '@childminder/core/categories';
-import { expenseForm, expenseFormValues, expenseRecords, partyKey } from '@childminder/core/money';
+import { expenseForm, expenseFormValues, expenseRecords, isCostOf, partyKey } from '@childminder/core/money';
 import type { Expense } from '@childminder/core/records';
 import type { ReactNode } from 'react';
+import { useRecords } from '@/data';
 import { categoriesText } from '@/features/categories/text';
 import { ReceiptField } from '@/features/receipts';
 import {
@@ -28,6 +29,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
   const language = useLanguage();
   const { record, id, prefill, receipts, save, remove } = useBookingForm('expense', route.params);
   const habit = useHabits('expense').get(partyKey(prefill.counterparty));
+  const repeatsAlready = useRecords('recurringCost').some((cost) => record && isCostOf(cost, record));
   if (route.params?.id && !record) return <GoneScreen title={sides.expense} />;
 
   const start: Partial<Expense> = record ?? {
@@ -60,7 +62,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
         <TextField name="description" label={t.description} />
         <BusinessShareField />
         <VatFields />
-        <RepeatField intervals={[0, 1, 3, 12]} />
+        {!repeatsAlready && <RepeatField intervals={[0, 1, 3, 12]} />}
       </MoreFields>
     </EntryForm>
   );

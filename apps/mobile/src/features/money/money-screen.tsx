@@ -22,6 +22,7 @@ import {
   type ScreenProps,
   Section,
   Segmented,
+  Text,
   useFormat,
   useGo,
   useText,
@@ -129,11 +130,7 @@ function BookingList({ side, year }: { readonly side: Side; readonly year: numbe
       />
       <Shortcuts side={side} />
       {bookings.length > 0 && <MoneyFilters bookings={bookings} filter={filter} onChange={setFilter} />}
-      {sections.length > 1 && (
-        <Section>
-          <Row strong title={t.total} value={totalOf(shown)} />
-        </Section>
-      )}
+      {sections.length > 1 && <Text variant="strong" align="right">{`${t.total} ${totalOf(shown)}`}</Text>}
     </ListScreen>
   );
 }

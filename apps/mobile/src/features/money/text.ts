@@ -14,7 +14,7 @@ export const moneyText = defineText({
       expense: (year: number) => `Nog geen kosten in ${year}`,
     },
     emptyHint: {
-      income: 'Maak ze uit je uren, lees je bankbestand in of voeg ze zelf toe.',
+      income: 'Maak ze van je uren, lees je bankbestand in of voeg ze zelf toe.',
       expense: 'Elke euro aan kosten scheelt belasting. Lees je bankbestand in of voeg ze zelf toe.',
     },
     noMatch: 'Niets gevonden met deze keuze',
@@ -23,7 +23,7 @@ export const moneyText = defineText({
     received: 'Ontvangen',
     share: (pct: number) => `${pct}% zakelijk`,
     asset: 'Investering',
-    fromHours: 'Inkomsten maken uit uren',
+    fromHours: 'Inkomsten maken van uren',
     bankImport: 'Bankbestand inlezen',
     spreadsheetImport: 'Eigen spreadsheet inlezen',
     mileage: 'Kilometers',

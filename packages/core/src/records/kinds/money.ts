@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { stored } from '../../fields';
+import { billedLine } from './care';
 import { defineKind } from './define-kind';
 
 const MAX_ENTRIES_PER_MONTH = 500;
@@ -37,7 +38,7 @@ export const income = defineKind('income', {
     .object({
       childId: stored.id,
       month: stored.month,
-      entries: z.array(z.object({ id: stored.id, amountCents: stored.cents })).max(MAX_ENTRIES_PER_MONTH),
+      entries: z.array(billedLine).max(MAX_ENTRIES_PER_MONTH),
     })
     .optional(),
 });
