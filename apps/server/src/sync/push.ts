@@ -20,27 +20,27 @@ interface Push {
   readonly records: readonly PushedRecord[];
 }
 
-/** Stores what can be stored, in one transaction. Revisions of another epoch mean nothing, so then nothing is. */
-export function pushRecords(db: Database, push: Push): Promise<{ outcome: PushOutcome; head: Head }> {
-  const { userId, epoch, records } = push;
-  return db.transaction().execute(async (transaction) => {
-    const before = await lockHead(transaction, userId);
-    if (epoch !== undefined && epoch !== before.epoch) return { outcome: emptyOutcome(), head: before };
+/** Stores what can be stored. Revisions of another epoch mean nothing, so then nothing is. */
+export async function pushRecords(
+  transaction: Database,
+  { userId, epoch, records }: Push,
+): Promise<{ outcome: PushOutcome; head: Head }> {
+  const before = await lockHead(transaction, userId);
+  if (epoch !== undefined && epoch !== before.epoch) return { outcome: emptyOutcome(), head: before };
 
-    const ids = records.map(({ record }) => record.id);
-    const present = await transaction
-      .selectFrom('records')
-      .select(RECORD_COLUMNS)
-      .where('user_id', '=', userId)
-      .where('id', 'in', ids)
-      .execute();
-    const { outcome, head, rows } = judge(records, present, before);
-    if (rows.length > 0) {
-      await writeRows(transaction, userId, rows);
-      await writeHead(transaction, userId, head);
-    }
-    return { outcome, head };
-  });
+  const ids = records.map(({ record }) => record.id);
+  const present = await transaction
+    .selectFrom('records')
+    .select(RECORD_COLUMNS)
+    .where('user_id', '=', userId)
+    .where('id', 'in', ids)
+    .execute();
+  const { outcome, head, rows } = judge(records, present, before);
+  if (rows.length > 0) {
+    await writeRows(transaction, userId, rows);
+    await writeHead(transaction, userId, head);
+  }
+  return { outcome, head };
 }
 
 export function emptyOutcome(): PushOutcome {

@@ -1,6 +1,7 @@
 import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION, syncReply, syncRequest } from '@childminder/core/sync';
 import compress from '@fastify/compress';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { groupCommits } from '../database/group-commit';
 import type { App } from '../http/app';
 import { defineProblem, ProblemError } from '../http/problem';
 import type { Services } from '../services';
@@ -36,6 +37,7 @@ async function refuseEarly({ body }: FastifyRequest): Promise<void> {
 }
 
 export async function syncRoutes(app: App, { db }: Services): Promise<void> {
+  const transact = groupCommits(db);
   // The fastest level already makes a first sync several times smaller.
   await app.register(compress, {
     encodings: ['gzip'],
@@ -51,7 +53,8 @@ export async function syncRoutes(app: App, { db }: Services): Promise<void> {
       bodyLimit: MAX_SYNC_BODY_BYTES,
       preValidation: refuseEarly,
     },
-    async ({ session, body }, reply) => sendJsonText(reply, await runSyncRound(db, session.userId, body)),
+    async ({ session, body }, reply) =>
+      sendJsonText(reply, await runSyncRound({ db, transact }, session.userId, body)),
   );
 }
 

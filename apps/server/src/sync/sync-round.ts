@@ -1,16 +1,23 @@
 import type { SyncRequest } from '@childminder/core/sync';
 import type { Database } from '../database/database';
+import type { Transact } from '../database/group-commit';
 import { readHead } from './head';
 import { pullChanges } from './pull';
 import { emptyOutcome, pushRecords } from './push';
 import { rowsAsJson } from './record-row';
 
 /** Pushes, then pulls. Returns the protocol's reply as JSON. */
-export async function runSyncRound(db: Database, userId: string, request: SyncRequest): Promise<string> {
+export async function runSyncRound(
+  { db, transact }: { db: Database; transact: Transact },
+  userId: string,
+  request: SyncRequest,
+): Promise<string> {
   const { checkpoint, push, limit } = request;
   const { outcome, head } =
     push.length > 0
-      ? await pushRecords(db, { userId, epoch: checkpoint?.epoch, records: push })
+      ? await transact((transaction) =>
+          pushRecords(transaction, { userId, epoch: checkpoint?.epoch, records: push }),
+        )
       : { outcome: emptyOutcome(), head: await readHead(db, userId) };
 
   const afterRevision = checkpoint?.epoch === head.epoch ? checkpoint.revision : 0;
