@@ -1,3 +1,4 @@
+import { makeTrip } from '@childminder/core/mileage';
 import { tableFor } from '@childminder/core/tax';
 import { anExpense, anIncome } from '../packages/core/src/money/testing/bookings';
 import { aSituation, FULL_TIME } from '../packages/core/src/year-report/testing/reports';
@@ -54,6 +55,15 @@ test('on 6 January the forecast rests on last year until she overrules it', asyn
   await app.fill('Winst over heel 2026', '');
   await app.tap('Opslaan');
   await app.see('Verwachte winst € 40.000');
+});
+
+test('Tax points to trips that were saved before the mileage rate rose', async ({ open }) => {
+  const journey = { date: '2026-02-02', from: 'Thuis', to: 'Bos', purpose: '', km: 100, returnTrip: false };
+  const app = await open({ records: [fullTime, makeTrip('trip', journey, 23)] });
+  await app.tap('Nu opzijzetten');
+  await app.see('Niet al je ritten zijn berekend met € 0,25 per kilometer', 'Kilometers −€ 23,00');
+  await app.tap('Naar je kilometers');
+  await app.see('100,0 km');
 });
 
 test('changing 2027 leaves 2026 alone', async ({ open }) => {

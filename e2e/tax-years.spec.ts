@@ -69,7 +69,7 @@ test('a full-time entrepreneur with a cargo bike', async ({ open }) => {
     'Winst uit onderneming 2026 € 42.740',
     'Netto-omzet € 48.000',
     'Afschrijvingen € 504 Auto- en transportkosten € 500 Verkoopkosten € 80 Andere kosten € 3.000 Totaal kosten € 4.084',
-    'Kleinschaligheidsinvesteringsaftrek −€ 1.176',
+    'Investeringsaftrek (KIA) −€ 1.176',
     'Zelfstandigenaftrek −€ 1.200 MKB-winstvrijstelling −€ 5.276 Belastbare winst € 36.264',
     'Bakfiets',
     'Boekwaarde 31 december € 3.696',

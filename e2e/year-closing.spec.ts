@@ -36,7 +36,7 @@ test('the checklist finds what is open, and leads to each fix', async ({ open })
   await app.tap('Terug');
   await app.see('4 punten', 'Uren zonder inkomsten Geen');
 
-  await app.tap('Mogelijk dubbel geboekt', 'Fruit', 'Verwijderen');
+  await app.tap('Mogelijk dubbel geboekt', 'Albert Heijn', 'Verwijderen');
   await app.see('Deze kosten verwijderen?');
   await app.tap('Verwijderen');
   await app.see('In orde');
@@ -47,7 +47,7 @@ test('the checklist finds what is open, and leads to each fix', async ({ open })
   await app.tap('Opslaan');
   await app.see('In orde');
 
-  await app.tap('Terug', 'Kosten zonder bon', 'Fruit');
+  await app.tap('Terug', 'Kosten zonder bon', 'Albert Heijn');
   await app.see('Bon toevoegen');
   await app.tap('Terug');
   await app.see('Kosten die je aftrekt');

@@ -111,6 +111,11 @@ describe('annual statements', () => {
     });
   });
 
+  test('a bureau is not credited with the income of another that is called alike', () => {
+    const rival = anIncome({ counterparty: 'Kinderopvang De Maan' });
+    expect(checkOf(rival, statement(150_000, { bureau: 'Kinderopvang De Zon' }))?.bookedCents).toBe(150_040);
+  });
+
   test('too little in her books points to unbooked hours and income without a payer', () => {
     expect(
       leadsOf(statement(160_000), anEntry('2026-06-01 08:00-12:00', emma), anIncome({ amountCents: 6960 })),

@@ -37,7 +37,7 @@ export function repeatsBureau(statement: AnnualStatement, others: readonly Annua
   );
 }
 
-export interface StatementMonth {
+interface StatementMonth {
   readonly month: Month;
   readonly bookedCents: number;
   /** Absent unless she entered the statement's months. */

@@ -38,7 +38,7 @@ export const filingText = defineText({
       'total-costs': 'Totaal kosten',
       result: 'Resultaat uit overig werk',
       balance: 'Saldo winst-en-verliesrekening',
-      'investment-allowance': 'Kleinschaligheidsinvesteringsaftrek',
+      'investment-allowance': 'Investeringsaftrek (KIA)',
       profit: 'Winst voor ondernemersaftrek',
       'taxable-profit': 'Belastbare winst',
       'prepaid-income-tax': 'Inkomstenbelasting',

@@ -25,6 +25,8 @@ export const taxText = defineText({
       state: 'Situatie invullen',
       noForecast: 'Er is nog te weinig geboekt om het jaar te voorspellen, dus dit bedrag kan te laag zijn.',
       forecast: 'Verwachte winst invullen',
+      staleTrips: (rate: string): string => `Niet al je ritten zijn berekend met ${rate} per kilometer.`,
+      mileage: 'Naar je kilometers',
       closed: (year: number): string =>
         `${year} is afgesloten. Je kunt nog wel bijhouden wat je opzijzet en betaalt.`,
     },
@@ -134,6 +136,8 @@ export const taxText = defineText({
       state: 'Fill in your situation',
       noForecast: 'Too little is booked to forecast the year, so this amount may be too low.',
       forecast: 'Enter your expected profit',
+      staleTrips: (rate) => `Not all your trips are worked out at ${rate} per kilometre.`,
+      mileage: 'Go to your mileage',
       closed: (year) => `${year} is closed. You can still record what you set aside and pay.`,
     },
     reserve: {

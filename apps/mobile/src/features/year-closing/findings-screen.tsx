@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
 import { EmptyState, ListScreen, Row, type ScreenProps, Text, useFormat, useGo, useText } from '@/ui';
-import { BookingRow } from './booking-row';
+import { SuspectBookingRow } from './suspect-booking-row';
 import { closingText } from './text';
 import { useChecklist } from './use-checklist';
 
@@ -34,7 +34,7 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
     case 'costsWithoutReceipt':
       return checklist.costsWithoutReceipt.map((expense) => ({
         id: expense.id,
-        row: <BookingRow booking={expense} />,
+        row: <SuspectBookingRow booking={expense} />,
       }));
     case 'unlinkedReceipts':
       return checklist.unlinkedReceipts.map(({ id, date, amountCents }) => ({
@@ -51,7 +51,9 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
     case 'duplicates':
       return checklist.duplicates.map(({ booking, original, reason }) => ({
         id: booking.id,
-        row: <BookingRow booking={booking} remark={t.duplicate[reason](format.shortDay(original.date))} />,
+        row: (
+          <SuspectBookingRow booking={booking} remark={t.duplicate[reason](format.shortDay(original.date))} />
+        ),
       }));
     case 'emptyMonths':
       return checklist.emptyMonths.map((month) => ({

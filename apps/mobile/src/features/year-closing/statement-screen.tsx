@@ -15,9 +15,9 @@ import {
   useGo,
   useText,
 } from '@/ui';
-import { BookingRow } from './booking-row';
 import { useVerdict } from './statements-section';
 import { StatusRow } from './status-row';
+import { SuspectBookingRow } from './suspect-booking-row';
 import { closingText } from './text';
 import { useChecklist } from './use-checklist';
 
@@ -39,7 +39,7 @@ function Leads({ leads, year }: { readonly leads: readonly Lead[]; readonly year
             onPress={type === 'unbooked-hours' ? bookHours : undefined}
           />
           {incomes.slice(-MAX_BOOKINGS_PER_LEAD).map((income) => (
-            <BookingRow key={income.id} booking={income} />
+            <SuspectBookingRow key={income.id} booking={income} />
           ))}
         </Fragment>
       ))}
