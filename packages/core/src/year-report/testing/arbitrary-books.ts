@@ -5,7 +5,7 @@ import { makeTrip } from '../../mileage';
 import { type AnyRecord, RESERVE_ENTRY_TYPES, situationId } from '../../records';
 import { chooseDeduction } from '../../tax';
 
-export const BOOKS_YEAR = 2026;
+const BOOKS_YEAR = 2026;
 
 const CHILD_IDS = ['child-a', 'child-b'];
 
@@ -106,7 +106,7 @@ const children = CHILD_IDS.map((id) => ({
   archived: false,
 }));
 
-/** Valid records around `BOOKS_YEAR`, of every kind that the year report reads. Pass them to `booksOf`. */
+/** Valid records in and around 2026, of every kind that the year report reads. Pass them to `booksOf`. */
 export const arbitraryRecords: fc.Arbitrary<AnyRecord[]> = fc
   .tuple(
     fc.array(
