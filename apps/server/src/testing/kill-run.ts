@@ -12,8 +12,6 @@ const RECORDS_PER_PUSH = 20;
 export interface KillReport {
   readonly acknowledgedRecords: number;
   readonly acknowledgedFiles: number;
-  /** Requests that a kill cut off. */
-  readonly interrupted: number;
   readonly faults: string[];
 }
 
@@ -91,11 +89,9 @@ export async function killRepeatedly(env: Environment, kills: number): Promise<K
     }
     const acknowledged = (entries: { isAcknowledged: boolean }[]): number =>
       entries.filter(({ isAcknowledged }) => isAcknowledged).length;
-    const all = [...ledger.pushes, ...ledger.files];
     return {
       acknowledgedRecords: acknowledged(ledger.pushes) * RECORDS_PER_PUSH,
       acknowledgedFiles: acknowledged(ledger.files),
-      interrupted: all.length - acknowledged(all),
       faults: await findFaults(device(), ledger),
     };
   } finally {
