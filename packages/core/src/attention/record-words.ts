@@ -14,7 +14,17 @@ export interface Fact {
 type Fields = Readonly<Record<string, unknown>>;
 
 const CHOICE_FIELDS = ['absence', 'activity', 'deductibility', 'side', 'status', 'type', 'weeks'];
-const NAME_FIELDS = ['name', 'title', 'description', 'counterparty', 'bureau', 'to', 'childId', 'year'];
+const NAME_FIELDS = [
+  'name',
+  'title',
+  'description',
+  'counterparty',
+  'bureau',
+  'shop',
+  'to',
+  'childId',
+  'year',
+];
 const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 function lookUp(names: Readonly<Record<string, string>>, key: string): string | undefined {

@@ -18,7 +18,12 @@ const RULES: { readonly [K in Kind]?: MergeRule<keyof RecordOf<K> & string> } = 
   },
   income: { together: [['amountCents', 'fromHours']] },
   profile: { minor: ['taxYear', 'createdAt'] },
-  receipt: { together: [['mimeType', 'sizeBytes']] },
+  receipt: {
+    together: [
+      ['mimeType', 'sizeBytes'],
+      ['date', 'undated'],
+    ],
+  },
   recurringCost: { together: [['everyMonths', 'firstDate']], minor: ['handledThrough'] },
   trip: { together: [['km', 'returnTrip', 'totalKm', 'rateCents', 'deductibleCents']] },
   yearClosing: { minor: ['closedOn', 'deductibility'] },

@@ -55,9 +55,9 @@ export class Session {
 
   /** After a failed first sync, or a database that would not open. */
   readonly retry = async (): Promise<void> => {
-    if (!this.account) await this.start();
+    await this.start();
     await this.account?.sync.now();
-    await this.transition(() => this.showAccount());
+    await this.settled();
   };
 
   /** Tries to send everything, and tells how much is then left on this device alone. */

@@ -46,7 +46,7 @@ export class SqliteTable<Doc> {
     const columns = `${columnList(this.fields)}, _json TEXT NOT NULL, PRIMARY KEY (${quoted(this.primaryKey)})`;
     const indexes = this.indexes.map(
       (fields) =>
-        `CREATE INDEX IF NOT EXISTS ${this.indexName(fields)} ON ${this.table} (${columnList(fields)})`,
+        `CREATE INDEX IF NOT EXISTS ${this.indexName(fields)} ON ${this.table} (${columnList(this.keyOf(fields))})`,
     );
     return [`CREATE TABLE IF NOT EXISTS ${this.table} (${columns})`, ...indexes].join(';');
   }
@@ -92,6 +92,15 @@ export class SqliteTable<Doc> {
       sql: `DELETE FROM ${this.table} WHERE _deleted = 1 AND "_meta.lwt" < ?`,
       params: [writtenBefore],
     };
+  }
+
+  /**
+   * RxDB ends each index with the primary key, to settle ties. Random ids would double an index and scatter
+   * its writes, so the few ties are sorted when they are read.
+   */
+  private keyOf(fields: readonly string[]): readonly string[] {
+    const hasOwnField = fields.some((field) => field !== '_deleted' && field !== this.primaryKey);
+    return hasOwnField && fields.at(-1) === this.primaryKey ? fields.slice(0, -1) : fields;
   }
 
   private indexName(fields: readonly string[]): string {

@@ -43,7 +43,8 @@ export interface ReplicationParts {
 
 /** Exchanges records with `/sync`. Every step may be cut short or repeated without harm. */
 export class Replication {
-  private mayOfferRefused = true;
+  /** Refused records that have had their offer since the start, or since she last asked. */
+  private readonly offeredIds = new Set<string>();
 
   constructor(private readonly parts: ReplicationParts) {}
 
@@ -57,7 +58,7 @@ export class Replication {
 
   /** A refused record is offered once at each start, and again when she asks. */
   offerRefusedAgain(): void {
-    this.mayOfferRefused = true;
+    this.offeredIds.clear();
   }
 
   /** Before records are removed, so that a removal that stops halfway leaves no gap for good. */
@@ -73,11 +74,11 @@ export class Replication {
     for (;;) {
       const reply = await this.runRound(push);
       if (!reply.ok) return reply;
+      for (const { id } of reply.value.refused) this.offeredIds.add(id);
       hadChanges ||= reply.value.changes.length > 0;
       push = this.nextPush(pushCounts);
       if (push.length === 0 && !reply.value.hasMore) break;
     }
-    this.mayOfferRefused = false;
     return accept({ hadChanges });
   }
 
@@ -87,8 +88,7 @@ export class Replication {
     for (const [id, row] of this.parts.openRows.unsent) {
       if (push.length === MAX_PUSH_RECORDS || characters > MAX_PUSH_CHARACTERS) break;
       const count = pushCounts.get(id) ?? 0;
-      const allowed = row.unsent?.refusal ? Number(this.mayOfferRefused) : MAX_PUSHES_PER_RUN;
-      if (count >= allowed) continue;
+      if (count >= MAX_PUSHES_PER_RUN || (row.unsent?.refusal && this.offeredIds.has(id))) continue;
       const pushed = toPushed(row);
       push.push(pushed);
       pushCounts.set(id, count + 1);

@@ -53,3 +53,21 @@ export function sqliteInMemory(): SqliteInMemory {
   };
   return driver;
 }
+
+/** The statements that make this database again. */
+export function dumpOf(database: BetterSqlite.Database): string {
+  const parts = database
+    .prepare<[], { type: string; name: string; sql: string }>(
+      'SELECT * FROM sqlite_master WHERE sql NOT NULL',
+    )
+    .all();
+  const inserts = parts
+    .filter(({ type }) => type === 'table')
+    .flatMap(({ name }) => {
+      const columns = database.prepare(`SELECT * FROM "${name}"`).columns();
+      const values = columns.map((column) => `quote("${column.name}")`).join(` || ', ' || `);
+      const rows = database.prepare(`SELECT ${values} FROM "${name}"`).pluck().all();
+      return rows.map((row) => `INSERT INTO "${name}" VALUES (${row})`);
+    });
+  return `${[...parts.map(({ sql }) => sql), ...inserts].join(';\n')};\n`;
+}
