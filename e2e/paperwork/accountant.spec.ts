@@ -1,4 +1,5 @@
 import { sumBy } from '@childminder/core/amounts';
+import { makeTrip } from '@childminder/core/mileage';
 import { strFromU8, unzipSync } from 'fflate';
 import { centsIn, csvRows } from '../../packages/core/src/year-package/testing/read-back';
 import { Account } from '../support/account';
@@ -155,4 +156,23 @@ test('an empty year gives PDFs that say "no records", in her language', async ({
     expect.stringMatching(/No records: nothing was booked in 2026\..*Page 1 of 1/),
   ]);
   expect(await pagesOf(book)).toEqual([expect.stringContaining('No records')]);
+});
+
+test('long tables and long texts run on over the pages, and lose no row', async ({ open }) => {
+  const journey = { date: '2026-04-05', from: 'Thuis', km: 1, returnTrip: false };
+  for (const [count, purpose] of [
+    [120, 'Uitje'],
+    [12, 'Woord '.repeat(33)],
+  ] as const) {
+    const places = Array.from({ length: count }, (_, index) => `Plek${index}.`);
+    const app = await open({ records: places.map((to) => makeTrip(to, { ...journey, to, purpose }, 23)) });
+    await app.tap('Meer', 'Jaaroverzicht');
+    const pages = await pagesOf((await downloadBy(app, () => app.tap('Jaaroverzicht (PDF)'))).bytes);
+    expect(
+      pages
+        .join(' ')
+        .match(/Plek\d+\./g)
+        ?.sort(),
+    ).toEqual(places.sort());
+  }
 });

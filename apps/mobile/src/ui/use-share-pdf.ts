@@ -1,5 +1,6 @@
 import { defineText } from '@childminder/core/language';
 import type { Report } from '@childminder/core/reports';
+import { useRef } from 'react';
 import { shareFile } from '@/platform/share';
 import type { OutgoingFile } from '@/platform/share.types';
 import { showToast } from './toast';
@@ -16,20 +17,24 @@ export const shareText = defineText({
   },
 });
 
-/** Makes a file and hands it over, and tells her when that fails or ends in her downloads. */
+/** Makes a file and hands it over, one at a time. Tells her when that fails or ends in her downloads. */
 export function useShareFile(): (make: () => OutgoingFile | Promise<OutgoingFile>) => Promise<void> {
   const t = useText(shareText);
+  const isBusy = useRef(false);
   return async (make) => {
+    if (isBusy.current) return;
+    isBusy.current = true;
     try {
       if ((await shareFile(await make())) === 'downloaded') showToast(t.downloaded);
     } catch (error) {
       console.error(error);
       showToast(t.failed);
+    } finally {
+      isBusy.current = false;
     }
   };
 }
 
-/** Return its promise to a `Button`, which ignores further taps meanwhile. */
 export function useSharePdf(): (report: Report) => Promise<void> {
   const share = useShareFile();
   return (report) =>

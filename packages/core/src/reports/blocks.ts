@@ -37,8 +37,12 @@ export interface Table {
   readonly rows: readonly Row[];
 }
 
-/** A table up to this long is moved to the next page instead of split. */
-const MAX_ROWS_KEPT_TOGETHER = 16;
+/** A table within these limits always fits on one page, so it moves to the next instead of splitting. */
+const KEPT_TOGETHER = { rows: 16, characters: 1200 };
+
+function isShort(rows: readonly Row[]): boolean {
+  return rows.length <= KEPT_TOGETHER.rows && JSON.stringify(rows).length <= KEPT_TOGETHER.characters;
+}
 
 function widthsPct(columns: readonly Column[]): number[] {
   const flexible = columns.filter(({ widthPct }) => widthPct === undefined).length;
@@ -68,7 +72,7 @@ export function table({ heading, columns, rows }: Table): Html {
   if (rows.length === 0) return { markup: '' };
   const titles = columns.map(({ title = '' }) => title);
   const parts = [
-    `<table class="${rows.length <= MAX_ROWS_KEPT_TOGETHER ? 'together' : ''}"><colgroup>`,
+    `<table class="${isShort(rows) ? 'together' : ''}"><colgroup>`,
     ...widthsPct(columns).map((pct) => `<col width="${pct}%">`),
     '</colgroup><thead>',
     heading ? wideRow('th', heading, columns, 'heading') : '',

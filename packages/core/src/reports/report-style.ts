@@ -11,7 +11,6 @@ export interface TextStyle {
   readonly bold?: boolean;
   readonly color?: string;
   readonly alignment?: 'right';
-  readonly marginTop?: number;
   readonly marginBottom?: number;
 }
 
@@ -25,7 +24,7 @@ export const TEXT_STYLES = {
   note: { fontSize: 8, color: INK.quiet, marginBottom: 14 },
   heading: { fontSize: 12, bold: true, color: INK.accent },
   column: { fontSize: 8, color: INK.quiet },
-  group: { bold: true, color: INK.quiet },
+  group: { fontSize: 10, bold: true, color: INK.accent },
   total: { bold: true },
   right: { alignment: 'right' },
 } as const satisfies Record<string, TextStyle>;
@@ -36,7 +35,6 @@ function declarations(style: TextStyle): string {
     style.bold && 'font-weight:600',
     style.color && `color:${style.color}`,
     style.alignment && `text-align:${style.alignment}`,
-    style.marginTop && `margin-top:${style.marginTop}pt`,
     style.marginBottom && `margin-bottom:${style.marginBottom}pt`,
   ]
     .filter(Boolean)

@@ -1,8 +1,9 @@
 import { formatCents } from '../amounts';
 import { formatDuration } from '../dates';
+import { careAmountCents } from '../hours';
 import { defineText, type Language } from '../language';
 import type { BillLine } from '../records';
-import { figureColumn, type Html, table } from '../reports';
+import { figureColumn, type Html, note, table } from '../reports';
 import { totalCentsOf } from './statement';
 
 const text = defineText({
@@ -12,6 +13,7 @@ const text = defineText({
     rate: 'Uurtarief',
     amount: 'Bedrag',
     total: 'Totaal',
+    rounded: 'De bedragen zijn per dag op centen afgerond.',
     types: {
       'fixed-hours': 'Vaste uren volgens contract',
       care: 'Opvang',
@@ -25,6 +27,7 @@ const text = defineText({
     rate: 'Hourly rate',
     amount: 'Amount',
     total: 'Total',
+    rounded: 'The amounts were rounded to cents day by day.',
     types: {
       'fixed-hours': 'Fixed hours by contract',
       care: 'Childcare',
@@ -34,7 +37,7 @@ const text = defineText({
   },
 });
 
-export function billTable(heading: string, lines: readonly BillLine[], language: Language): Html {
+export function billTable(heading: string, lines: readonly BillLine[], language: Language): Html[] {
   const t = text[language];
   const rows = lines.map(({ type, hours, amountCents }) => [
     t.types[type],
@@ -42,9 +45,13 @@ export function billTable(heading: string, lines: readonly BillLine[], language:
     hours ? formatCents(hours.rateCents, language) : '',
     formatCents(amountCents, language),
   ]);
-  return table({
+  const bill = table({
     heading,
     columns: [{ title: t.what }, ...[t.hours, t.rate, t.amount].map((title) => figureColumn(title, 16))],
     rows: [...rows, { total: [t.total, '', '', formatCents(totalCentsOf(lines), language)] }],
   });
+  const looksOff = lines.some(
+    ({ hours, amountCents }) => hours && careAmountCents(hours.minutes, hours.rateCents) !== amountCents,
+  );
+  return looksOff ? [bill, note(t.rounded)] : [bill];
 }

@@ -56,7 +56,7 @@ function invoiceBlocks(invoice: Invoice, all: readonly Invoice[], language: Lang
       [t.replaces, replaced && invoiceNumber(replaced)],
       [t.chamberNumber, from.chamberOfCommerceNumber],
     ]),
-    billTable(t.care(invoice.childName, formatMonth(invoice.month, language)), lines, language),
+    ...billTable(t.care(invoice.childName, formatMonth(invoice.month, language)), lines, language),
     paragraph(t.pay(amount, formatDay(invoice.dueOn, language), unbrokenIban, number)),
     note(t.exempt),
   ];

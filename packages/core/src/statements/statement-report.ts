@@ -89,7 +89,7 @@ export function statementReport(statement: Statement, profile: Profile, language
         [t.bureau, child.bureau],
         [t.placementNo, child.placementNo],
       ]),
-      billTable(t.bill, lines, language),
+      ...billTable(t.bill, lines, language),
       daysTable(statement, language),
     ],
   };

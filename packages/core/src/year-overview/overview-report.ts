@@ -75,7 +75,7 @@ function taxSummary(report: YearReport, language: Language): Html[] {
 }
 
 function filing(report: YearReport, language: Language): Html {
-  const { part, sections, assets, notes } = filingSheet(report, language);
+  const { part, sections, assets, warnings, notes } = filingSheet(report, language);
   const rows = sections.flatMap(({ title, lines }) => [
     { group: title },
     ...rowsOf(lines, formatWholeEuros, language),
@@ -83,7 +83,7 @@ function filing(report: YearReport, language: Language): Html {
   return onNewPage([
     table({ heading: `${filingText[language].title}: ${part}`, columns: LABEL_AND_AMOUNT, rows }),
     assetTable(assets, language),
-    note(notes.join(' ')),
+    note([...warnings, ...notes].join(' ')),
   ]);
 }
 

@@ -32,7 +32,6 @@ export const accountantText = defineText({
     } satisfies Record<Handover, string>,
     writeMail: (address: string): string => `Mail aan ${address}`,
     again: 'Opnieuw delen',
-    done: 'Klaar',
     subject: (year: number, name: string): string => `Administratie ${year} ${name}`.trim(),
     body: (year: number, name: string): string =>
       `Beste,\n\nIn de bijlage vind je de administratie van mijn gastouderopvang over ${year}.\n\nMet vriendelijke groet,\n${name}`,
@@ -76,7 +75,6 @@ export const accountantText = defineText({
     },
     writeMail: (address) => `Mail ${address}`,
     again: 'Share again',
-    done: 'Done',
     subject: (year, name) => `Accounts ${year} ${name}`.trim(),
     body: (year, name) =>
       `Hello,\n\nAttached are the ${year} accounts of my childminding.\n\nKind regards,\n${name}`,

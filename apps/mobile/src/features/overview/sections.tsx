@@ -1,9 +1,11 @@
 import { capitalize, monthName } from '@childminder/core/dates';
+import { sortedBy } from '@childminder/core/lists';
 import { overviewText, taxHeading } from '@childminder/core/year-overview';
 import {
   type CategoryRow,
   deductionSteps,
   estimateCaveat,
+  type MonthRow,
   profitSteps,
   taxSteps,
   type YearReport,
@@ -17,9 +19,17 @@ interface Props {
   readonly report: YearReport;
 }
 
+const outCents = ({ costsCents, mileageCents }: MonthRow): number => costsCents + mileageCents;
+
 /** The profit itself is the screen's answer, so it is not repeated. */
 export function ResultSection({ report }: Props): ReactNode {
+  const t = useText(overviewText);
+  const { costsAndMileage } = useText(overviewScreenText);
   const format = useFormat();
+  const series = [
+    { label: t.income, cents: report.months.map(({ incomeCents }) => incomeCents) },
+    { label: costsAndMileage, cents: report.months.map(outCents) },
+  ] as const;
   return (
     <Section>
       {profitSteps(report, format.language)
@@ -27,34 +37,29 @@ export function ResultSection({ report }: Props): ReactNode {
         .map(({ code, label, cents }) => (
           <Row key={code} title={label} value={format.cents(cents)} />
         ))}
+      <Block>
+        <MonthChart title={t.perMonth} series={series} />
+      </Block>
     </Section>
   );
 }
 
-export function MonthSection({ report: { months } }: Props): ReactNode {
+export function MonthSection({ report }: Props): ReactNode {
   const t = useText(overviewText);
-  const { costsAndMileage, inAndOut } = useText(overviewScreenText);
+  const { inAndOut } = useText(overviewScreenText);
   const format = useFormat();
-  const rows = months.map((row) => ({ ...row, outCents: row.costsCents + row.mileageCents }));
-  const series = [
-    { label: t.income, cents: rows.map(({ incomeCents }) => incomeCents) },
-    { label: costsAndMileage, cents: rows.map(({ outCents }) => outCents) },
-  ] as const;
+  const months = report.months.filter((row) => row.incomeCents + outCents(row) > 0);
+  if (months.length === 0) return null;
   return (
     <Section title={t.perMonth} aside={t.balance}>
-      <Block>
-        <MonthChart title={t.perMonth} series={series} />
-      </Block>
-      {rows
-        .filter(({ incomeCents, outCents }) => incomeCents + outCents > 0)
-        .map(({ month, incomeCents, outCents, profitCents }) => (
-          <Row
-            key={month}
-            title={capitalize(monthName(month, format.language))}
-            subtitle={inAndOut(format.cents(incomeCents), format.cents(outCents))}
-            value={format.cents(profitCents)}
-          />
-        ))}
+      {months.map((row) => (
+        <Row
+          key={row.month}
+          title={capitalize(monthName(row.month, format.language))}
+          subtitle={inAndOut(format.cents(row.incomeCents), format.cents(outCents(row)))}
+          value={format.cents(row.profitCents)}
+        />
+      ))}
     </Section>
   );
 }
@@ -63,15 +68,17 @@ function CategoryRows({ rows }: { readonly rows: readonly CategoryRow[] }): Reac
   const { paid } = useText(overviewScreenText);
   const format = useFormat();
   const largestCents = Math.max(1, ...rows.map(({ countedCents }) => countedCents));
-  return rows.map(({ category, amountCents, countedCents }) => (
-    <ShareRow
-      key={category.id}
-      title={category.name[format.language]}
-      subtitle={amountCents === countedCents ? undefined : paid(format.cents(amountCents))}
-      value={format.cents(countedCents)}
-      share={countedCents / largestCents}
-    />
-  ));
+  return sortedBy(rows, ({ countedCents }) => -countedCents).map(
+    ({ category, amountCents, countedCents }) => (
+      <ShareRow
+        key={category.id}
+        title={category.name[format.language]}
+        subtitle={amountCents === countedCents ? undefined : paid(format.cents(amountCents))}
+        value={format.cents(countedCents)}
+        share={countedCents / largestCents}
+      />
+    ),
+  );
 }
 
 export function CategorySections({ report: { incomeCategories, expenseCategories } }: Props): ReactNode {

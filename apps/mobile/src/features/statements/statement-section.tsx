@@ -1,5 +1,6 @@
 import { payerOf } from '@childminder/core/children';
-import type { Books } from '@childminder/core/records';
+import type { Language } from '@childminder/core/language';
+import type { Books, Invoice } from '@childminder/core/records';
 import {
   hasTakenNumber,
   invoiceNumber,
@@ -10,11 +11,26 @@ import {
   statementReport,
   totalCentsOf,
 } from '@childminder/core/statements';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/data';
-import { Block, Button, Columns, Notice, Row, Section, useFormat, useGo, useText } from '@/ui';
+import { Block, type IconShape, Notice, Row, Section, useFormat, useGo, useText } from '@/ui';
 import { useSharePdf } from '@/ui/use-share-pdf';
 import { statementsText } from './text';
+
+/** Why the month's invoice no longer stands, if it does not. */
+function invoiceWarning(
+  invoice: Invoice,
+  statement: Statement,
+  all: readonly Invoice[],
+  language: Language,
+): string | undefined {
+  const t = statementsText[language];
+  if (totalCentsOf(invoice.lines) !== statement.amountCents) return t.changed(invoiceNumber(invoice));
+  return hasTakenNumber(invoice, all) ? t.numberTaken(invoiceNumber(invoice)) : undefined;
+}
 
 export function StatementSection({
   statement,
@@ -32,17 +48,16 @@ export function StatementSection({
   const invoice = invoicesFor(statement, books.invoice).at(-1);
   const state = amountCents > 0 && t.states[paymentStateOf(statement, books)];
 
-  const button = (label: string, onPress: () => unknown): ReactNode => (
-    <Button look="secondary" label={label} spokenLabel={t.forChild(label, child.name)} onPress={onPress} />
-  );
-  const makeInvoice = (): void => go.to('InvoiceForm', { childId: child.id, month });
-  const outdated = (text: string): ReactNode => (
-    <Notice
-      tone="warning"
-      text={text}
-      action={amountCents > 0 ? { label: t.newInvoice, onPress: makeInvoice } : undefined}
+  const action = (icon: IconShape, title: string, onPress: () => void): ReactNode => (
+    <Row
+      icon={icon}
+      title={title}
+      control={{ 'aria-label': t.forChild(title, child.name) }}
+      onPress={onPress}
     />
   );
+  const makeInvoice = (): void => go.to('InvoiceForm', { childId: child.id, month });
+  const warning = invoice && invoiceWarning(invoice, statement, books.invoice, language);
 
   return (
     <Section>
@@ -52,20 +67,19 @@ export function StatementSection({
         value={cents(amountCents)}
         subtitle={[payerOf(child), state].filter(Boolean).join(' · ')}
       />
-      <Block>
-        {invoice &&
-          totalCentsOf(invoice.lines) !== amountCents &&
-          outdated(t.changed(invoiceNumber(invoice)))}
-        {invoice && hasTakenNumber(invoice, books.invoice) && outdated(t.numberTaken(invoiceNumber(invoice)))}
-        <Columns>
-          {button(t.statement, () => sharePdf(statementReport(statement, profile, language)))}
-          {invoice &&
-            button(t.invoice(invoiceNumber(invoice)), () =>
-              sharePdf(invoiceReport(invoice, books.invoice, language)),
-            )}
-          {!invoice && !child.bureau && amountCents > 0 && button(t.makeInvoice, makeInvoice)}
-        </Columns>
-      </Block>
+      {action(CalendarClock, t.statement, () => sharePdf(statementReport(statement, profile, language)))}
+      {invoice &&
+        action(FileText, t.invoice(invoiceNumber(invoice)), () =>
+          sharePdf(invoiceReport(invoice, books.invoice, language)),
+        )}
+      {warning && (
+        <Block>
+          <Notice tone="warning" text={warning} />
+        </Block>
+      )}
+      {amountCents > 0 &&
+        (warning || (!invoice && !child.bureau)) &&
+        action(FilePlus, invoice ? t.newInvoice : t.makeInvoice, makeInvoice)}
     </Section>
   );
 }

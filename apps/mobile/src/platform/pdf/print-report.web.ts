@@ -1,10 +1,12 @@
 import { reportBody, TABLE_GAP } from '@childminder/core/reports';
 import htmlToPdfmake from 'html-to-pdfmake';
 import type { Content, ContentTable } from 'pdfmake/interfaces';
+import { askWorker } from '../web-worker';
 import type { PrintReport } from './print-report.types';
 
 function withTableLayout(element: HTMLTableElement, node: ContentTable): ContentTable {
   return {
+    ...node,
     layout: element.querySelector('.heading') ? 'headed' : 'ruled',
     unbreakable: element.classList.contains('together'),
     marginBottom: TABLE_GAP,
@@ -35,9 +37,5 @@ export const printReport: PrintReport = (report) => {
   // The published types lack `customTag` and the `null` that removes a default style.
   const content = htmlToPdfmake(reportBody(report), OPTIONS as object);
   const worker = new Worker(new URL('./typeset.worker', window.location.href));
-  return new Promise<Uint8Array>((resolve, reject) => {
-    worker.onmessage = ({ data }: MessageEvent<Uint8Array>) => resolve(data);
-    worker.onerror = ({ message }) => reject(new Error(`The PDF could not be typeset: ${message}`));
-    worker.postMessage(content);
-  }).finally(() => worker.terminate());
+  return askWorker<Uint8Array>(worker, content).finally(() => worker.terminate());
 };

@@ -20,6 +20,9 @@ import { finishPdf, openReport } from './report-pdf';
 /** Decoding runs outside the screen's thread, so a few at once is faster. Each takes some 20 MB. */
 const RECEIPTS_AT_ONCE = 4;
 
+const INDEX_ROWS_PER_PAGE = 41;
+const INDEX_OPENING_ROWS = 5;
+
 export interface ReceiptBookOrder {
   readonly cover: BookCover;
   readonly receipts: readonly NumberedReceipt[];
@@ -87,13 +90,13 @@ async function placeReceipts(book: PDFDocument, order: ReceiptBookOrder): Promis
   const pages = new ReceiptPages(book);
   const budget = photoBudget(receipts.map(({ receipt }) => receipt));
   const placed: PlacedReceipt[] = [];
-  while (placed.length < receipts.length) {
-    const batch = receipts.slice(placed.length, placed.length + RECEIPTS_AT_ONCE);
-    const prepared = await Promise.all(
-      batch.map(async (numbered) => ({ numbered, file: await prepareFile(numbered.receipt, order, budget) })),
-    );
-    for (const { numbered, file } of prepared)
-      placed.push(await placeReceipt(pages, numbered, file, cover.language));
+  const preparing: Promise<Result<Uint8Array, Gap>>[] = [];
+  for (const [index, numbered] of receipts.entries()) {
+    for (const { receipt } of receipts.slice(index + preparing.length, index + RECEIPTS_AT_ONCE)) {
+      preparing.push(prepareFile(receipt, order, budget).catch(() => refuse('unreadable')));
+    }
+    const file = await (preparing.shift() as (typeof preparing)[number]);
+    placed.push(await placeReceipt(pages, numbered, file, cover.language));
     onProgress(placed.length / receipts.length);
   }
   return placed;
@@ -104,10 +107,11 @@ export async function receiptBookPdf(order: ReceiptBookOrder): Promise<ReceiptBo
   const book = await PDFDocument.create({ updateMetadata: false });
   const placed = await placeReceipts(book, order);
 
-  // The index gives page numbers, which depend on how long it turns out to be itself.
-  let report = receiptIndex(order.cover, placed, 1);
+  // The index gives page numbers, which depend on its own length. A wrong guess prints it twice.
+  const guessedPages = Math.ceil((placed.length + INDEX_OPENING_ROWS) / INDEX_ROWS_PER_PAGE);
+  let report = receiptIndex(order.cover, placed, guessedPages);
   let index = await openReport(report);
-  if (index.getPageCount() > 1) {
+  if (index.getPageCount() !== guessedPages) {
     report = receiptIndex(order.cover, placed, index.getPageCount());
     index = await openReport(report);
   }

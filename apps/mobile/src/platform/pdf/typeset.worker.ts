@@ -2,6 +2,7 @@ import { BODY_STYLE, CELL_PADDING, INK, PAGE, TEXT_STYLES } from '@childminder/c
 import pdfmake from 'pdfmake/build/pdfmake';
 import roboto from 'pdfmake/build/vfs_fonts';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
+import { answerWith } from '../web-worker';
 
 const ruled: CustomTableLayout = {
   hLineWidth: (line) => (line === 0 ? 0 : 0.5),
@@ -19,7 +20,7 @@ pdfmake.addTableLayouts({
   headed: { ...ruled, hLineColor: (line) => (line === 1 ? INK.accent : INK.rule) },
 });
 
-async function typeset(content: Content): Promise<void> {
+function typeset(content: Content): Promise<Uint8Array> {
   const pdf = pdfmake.createPdf({
     content,
     pageSize: { width: PAGE.width, height: PAGE.height },
@@ -27,8 +28,7 @@ async function typeset(content: Content): Promise<void> {
     defaultStyle: BODY_STYLE,
     styles: TEXT_STYLES,
   });
-  postMessage(await pdf.getBuffer());
+  return pdf.getBuffer();
 }
 
-// Only a reported error reaches the page; a rejected promise would leave it waiting.
-addEventListener('message', ({ data }: MessageEvent<Content>) => typeset(data).catch(reportError));
+answerWith(typeset);
