@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { SyncCheckpoint } from '@childminder/core/sync';
 import type { Database } from '../database/database';
 
 /** How far an account's records have come. */
@@ -40,4 +41,23 @@ export async function writeHead(db: Database, userId: string, head: Head): Promi
     .set({ revision: head.revision, stored_bytes: head.storedBytes })
     .where('user_id', '=', userId)
     .execute();
+}
+
+/**
+ * A device that has read further than we have written proves that the database was put back by other means than
+ * `restore`, such as a disk snapshot. A new epoch makes her devices send back what is missing.
+ */
+export async function renewIfRolledBack(
+  db: Database,
+  userId: string,
+  { head, checkpoint }: { head: Head; checkpoint: SyncCheckpoint | undefined },
+): Promise<Head> {
+  if (checkpoint?.epoch !== head.epoch || checkpoint.revision <= head.revision) return head;
+  await db
+    .updateTable('sync_heads')
+    .set({ epoch: randomUUID() })
+    .where('user_id', '=', userId)
+    .where('epoch', '=', head.epoch)
+    .execute();
+  return readHead(db, userId);
 }

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { PushedRecord, SyncReply } from '@childminder/core/sync';
+import type { PushedRecord, SyncCheckpoint, SyncReply } from '@childminder/core/sync';
 import type { Database } from '../database/database';
 import { checkRecord, type Refusal } from './check-record';
-import { type Head, lockHead, writeHead } from './head';
+import { type Head, lockHead, renewIfRolledBack, writeHead } from './head';
 import { RECORD_COLUMNS, type RecordRow } from './record-row';
 
 export const MAX_ACCOUNT_RECORD_BYTES = 100 * 1024 * 1024;
@@ -15,18 +15,21 @@ export interface PushOutcome {
 
 interface Push {
   readonly userId: string;
-  /** The epoch that the records' base revisions belong to, if the device has one. */
-  readonly epoch: string | undefined;
+  /** Its epoch is the one that the records' base revisions belong to. */
+  readonly checkpoint?: SyncCheckpoint;
   readonly records: readonly PushedRecord[];
 }
 
 /** Stores what can be stored. Revisions of another epoch mean nothing, so then nothing is. */
 export async function pushRecords(
   transaction: Database,
-  { userId, epoch, records }: Push,
+  { userId, checkpoint, records }: Push,
 ): Promise<{ outcome: PushOutcome; head: Head }> {
-  const before = await lockHead(transaction, userId);
-  if (epoch !== undefined && epoch !== before.epoch) return { outcome: emptyOutcome(), head: before };
+  const before = await renewIfRolledBack(transaction, userId, {
+    head: await lockHead(transaction, userId),
+    checkpoint,
+  });
+  if (checkpoint && checkpoint.epoch !== before.epoch) return { outcome: emptyOutcome(), head: before };
 
   const ids = records.map(({ record }) => record.id);
   const present = await transaction

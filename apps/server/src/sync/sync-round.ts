@@ -1,7 +1,7 @@
 import type { SyncRequest } from '@childminder/core/sync';
 import type { Database } from '../database/database';
 import type { Transact } from '../database/group-commit';
-import { readHead } from './head';
+import { readHead, renewIfRolledBack } from './head';
 import { pullChanges } from './pull';
 import { emptyOutcome, pushRecords } from './push';
 import { rowsAsJson } from './record-row';
@@ -15,10 +15,11 @@ export async function runSyncRound(
   const { checkpoint, push, limit } = request;
   const { outcome, head } =
     push.length > 0
-      ? await transact((transaction) =>
-          pushRecords(transaction, { userId, epoch: checkpoint?.epoch, records: push }),
-        )
-      : { outcome: emptyOutcome(), head: await readHead(db, userId) };
+      ? await transact((transaction) => pushRecords(transaction, { userId, checkpoint, records: push }))
+      : {
+          outcome: emptyOutcome(),
+          head: await renewIfRolledBack(db, userId, { head: await readHead(db, userId), checkpoint }),
+        };
 
   const afterRevision = checkpoint?.epoch === head.epoch ? checkpoint.revision : 0;
   const pulled = await pullChanges(db, { userId, afterRevision, headRevision: head.revision, limit });

@@ -84,6 +84,19 @@ test('with a checkpoint of another epoch, nothing is stored and all comes again'
   expect(reply).toMatchObject({ accepted: [], changes: [{ record: { id: 'a' } }], checkpoint });
 });
 
+test.each([0, 3])(
+  'a device that is ahead of the server starts a new epoch, also with a push of %d',
+  async (length) => {
+    const anna = await server.signIn();
+    const { checkpoint } = await sync(anna, { push: [newExpense({ id: 'a' })] });
+    const push = Array.from({ length }, () => newExpense());
+    const reply = await sync(anna, { checkpoint: { ...checkpoint, revision: 2 }, push });
+    expect(reply).toMatchObject({ accepted: [], changes: [{ record: { id: 'a' } }] });
+    expect(reply.checkpoint.epoch).not.toBe(checkpoint.epoch);
+    expect((await sync(anna, { checkpoint })).checkpoint).toEqual(reply.checkpoint);
+  },
+);
+
 test('a pull beside pushes on two instances never skips a write', async () => {
   const first = await serverForTest();
   const second = await processForTest(first.env);
