@@ -1,6 +1,5 @@
-import { formatCents } from '../amounts';
+import { formatCents, scale } from '../amounts';
 import { formatDuration } from '../dates';
-import { careAmountCents } from '../hours';
 import { defineText, type Language } from '../language';
 import type { BillLine } from '../records';
 import { figureColumn, type Html, note, table } from '../reports';
@@ -51,7 +50,7 @@ export function billTable(heading: string, lines: readonly BillLine[], language:
     rows: [...rows, { total: [t.total, '', '', formatCents(totalCentsOf(lines), language)] }],
   });
   const looksOff = lines.some(
-    ({ hours, amountCents }) => hours && careAmountCents(hours.minutes, hours.rateCents) !== amountCents,
+    ({ hours, amountCents }) => hours && scale(hours.minutes, hours.rateCents, 60) !== amountCents,
   );
   return looksOff ? [bill, note(t.rounded)] : [bill];
 }
