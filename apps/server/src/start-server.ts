@@ -33,8 +33,7 @@ export async function startServer(
     const url = await app.listen({ host: settings.host, port: settings.port });
     const stopTidying = keepTidy(services, (err) => app.log.error({ err }, 'tidying failed'));
     const stop = async (): Promise<void> => {
-      await stopTidying();
-      await closeGracefully(app);
+      await Promise.all([stopTidying(), closeGracefully(app)]);
       files.close();
       await db.destroy();
     };

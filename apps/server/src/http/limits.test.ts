@@ -1,7 +1,8 @@
+import { request } from 'node:http';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { REQUESTS_PER_USER_MINUTE } from '../rate-limits/request-rate';
-import { MAX_SYNC_BODY_BYTES } from '../sync/routes';
+import { MAX_SYNC_BODY_BYTES, MAX_SYNCS_AT_ONCE } from '../sync/routes';
 import { call, newExpense, signIn, sync } from '../testing';
 import { placeForTest, processForTest, serverForTest } from '../testing/test-scope';
 import { findExcess, MAX_JSON_DEPTH, MAX_JSON_VALUES } from './bounded-json';
@@ -75,4 +76,23 @@ test('one user past her request rate is told to wait, and another is not', async
   expect(refused?.problem?.code).toBe('too-many-requests');
   expect(refused?.headers.has('retry-after')).toBe(true);
   expect((await ask(bea)).status).toBe(404);
+});
+
+test('one user gets only so many syncs at once, and broken-off ones no longer count', async () => {
+  const server = await serverForTest();
+  const [anna, bea] = [await server.signIn(), await server.signIn()];
+  const headers = { authorization: `Bearer ${anna.token}`, 'content-type': 'application/json' };
+  const statusFor = async ({ token }: { token: string }): Promise<number> =>
+    (await call(`${server.url}/sync`, { token, body: { protocol: 1 } })).status;
+
+  // One more than fits, since a probe may hold a place just as one of these arrives.
+  const unfinished = Array.from({ length: MAX_SYNCS_AT_ONCE + 1 }, () =>
+    request(`${server.url}/sync`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  for (const each of unfinished) each.write('{');
+  await expect.poll(() => statusFor(anna), { timeout: 20_000 }).toBe(429);
+  expect(await statusFor(bea)).toBe(200);
+
+  for (const each of unfinished) each.destroy();
+  await expect.poll(() => statusFor(anna), { timeout: 20_000 }).toBe(200);
 });

@@ -4,10 +4,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { groupCommits } from '../database/group-commit';
 import type { App } from '../http/app';
 import { defineProblem, ProblemError } from '../http/problem';
+import { limitAtOnce } from '../rate-limits/at-once';
 import type { Services } from '../services';
 import { runSyncRound } from './sync-round';
 
 export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
+export const MAX_SYNCS_AT_ONCE = 10;
 
 const SERVER_OUTDATED = defineProblem(409, 'server-outdated', {
   nl: 'De app is nieuwer dan de server. Je gegevens blijven op je apparaat tot de server is bijgewerkt.',
@@ -51,6 +53,7 @@ export async function syncRoutes(app: App, { db }: Services): Promise<void> {
       config: { access: 'childminder' },
       schema,
       bodyLimit: MAX_SYNC_BODY_BYTES,
+      onRequest: limitAtOnce(MAX_SYNCS_AT_ONCE),
       preValidation: refuseEarly,
     },
     async ({ session, body }, reply) =>
