@@ -101,9 +101,11 @@ function judge(
   if (!isNamed && !candidate.isPayout && !isWithin(days, CARD_PAYMENT)) return undefined;
 
   const distance = Math.abs(days - (candidate.isPayout ? PAYOUT : INVOICE).usual);
+  // A bureau pays under a name that she may not have noted, but a cost under another name may be a private one.
+  const isNameless = candidate.isPayout || !candidate.parties.some(Boolean);
   const isSure = isNamed
     ? candidate.isPayout || days <= MAX_SURE_INVOICE_DAYS
-    : row.amountCents % ROUND_AMOUNT_CENTS !== 0;
+    : isNameless && row.amountCents % ROUND_AMOUNT_CENTS !== 0;
   return { rank: (isNamed ? 0 : 1000) + distance, isSure };
 }
 

@@ -143,11 +143,13 @@ describe('matching a cost', () => {
     expect(outcome).toMatchObject({ added: [], matched: [{ ...typed, bankRow: { party: 'kruidvat' } }] });
   });
 
-  test('a round amount under another name is only a question', () => {
-    const ledger = new Ledger({ ...typed, amountCents: 2000 });
-    expect(ledger.review(aPayment('2026-03-04', -2000, 'Geldmaat')).items).toMatchObject([
-      { standing: 'check', proposal: { matched: [] } },
-    ]);
+  test.each([
+    ['under another name', typed],
+    ['for a round amount, when she noted no name', { ...typed, counterparty: undefined, amountCents: 2000 }],
+  ])('a payment %s is only a question', (_name, cost) => {
+    expect(
+      new Ledger(cost).review(aPayment('2026-03-04', -cost.amountCents, 'Geldmaat')).items,
+    ).toMatchObject([{ standing: 'check', proposal: { matched: [] } }]);
   });
 
   test('another amount at that shop in those days is a question, and matching it adds nothing', () => {

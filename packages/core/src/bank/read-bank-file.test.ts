@@ -122,6 +122,19 @@ test('ASN: a heading row, a comma in a description and a till without a name', a
   ]);
 });
 
+test('CAMT.053: a batch counts once, and closing balances are checked', async () => {
+  const balance = (code: string, euros: number): string =>
+    `<Bal><Tp><CdOrPrtry><Cd>${code}</Cd></CdOrPrtry></Tp><Amt Ccy="EUR">${euros}</Amt><CdtDbtInd>CRDT</CdtDbtInd></Bal>`;
+  const second =
+    '<TxDtls><Amt Ccy="EUR">2.5</Amt><RltdPties><Cdtr><Pty><Nm>Hema</Nm></Pty></Cdtr></RltdPties></TxDtls>';
+  const file = (closing: number): string =>
+    camt053([hema])
+      .replace('</Acct>', `$&${balance('PRCD', 20)}${balance('CLBD', closing)}`)
+      .replace('</NtryDtls>', `${second}$&`);
+  expect(await read(file(7.5))).toEqual({ transactions: [hema], warnings: [] });
+  expect((await read(file(5))).warnings).toEqual([{ code: 'balance-mismatch' }]);
+});
+
 test('Revolut: the fee is taken off, and pending and foreign rows are left out', async () => {
   const { transactions, warnings } =
     await read(`Type,Product,Started Date,Completed Date,Description,Amount,Fee,Currency,State,Balance
@@ -188,7 +201,7 @@ test.each([
   ['a CAMT.053 that is cut short', camt053([hema]).slice(0, -40), { code: 'file-damaged' }],
   [
     'XML entities',
-    camt053([hema]).replace('?>', '?><!DOCTYPE a [<!ENTITY b "c">]>'),
+    camt053([hema]).replace('?>', '?><!DOCTYPE a [<!ENTITY b "c">]>').replace('Hema', '&b;'),
     { code: 'file-damaged' },
   ],
   ['an account in dollars', camt053([hema]).replace('EUR', 'USD'), { code: 'not-in-euros', value: 'USD' }],

@@ -50,6 +50,7 @@ describe('counterparties', () => {
 
   test('a shared surname is a likeness, and a shared "van" or "gastouderbureau" is not', () => {
     expect(partiesResemble('eva jansen', 'hr p jansen')).toBe(true);
+    expect(partiesResemble('ah', 'albert heijn')).toBe(true);
     expect(partiesResemble('van dijk', 'van dam')).toBe(false);
     expect(partiesResemble('gastouderbureau zon', 'gastouderbureau maan')).toBe(false);
   });

@@ -29,11 +29,16 @@ export function tellingWords(key: string): string[] {
   return key.split(' ').filter((word) => word.length > 2 && !TELLS_NOTHING.has(word));
 }
 
+function isShortFor(short: string, key: string): boolean {
+  return short.length > 1 && short.length < 4 && short === key.replace(/(\S)\S* ?/g, '$1');
+}
+
 /** Whether two keys share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
 export function partiesResemble(a: string, b: string): boolean {
   if (!a || !b) return false;
   const words = b.split(' ');
-  return a.replaceAll(' ', '') === words.join('') || tellingWords(a).some((word) => words.includes(word));
+  const isSpelledAlike = a.replaceAll(' ', '') === words.join('') || isShortFor(a, b) || isShortFor(b, a);
+  return isSpelledAlike || tellingWords(a).some((word) => words.includes(word));
 }
 
 /** How she last booked a counterparty, which is the best guess for the next time. */
