@@ -134,7 +134,8 @@ export class Account {
     // On a full disk this write fails, and the removal is what makes room.
     await this.replication.forgetProgress().catch(() => {});
     await this.database.remove();
-    for (const { clear } of this.parts.extensions) await clear?.(this.parts.userId);
+    // One that fails must not keep the others from clearing, or keep her signed in.
+    await Promise.allSettled(this.parts.extensions.map(async ({ clear }) => clear?.(this.parts.userId)));
   }
 
   private async sendAfter(writing: Promise<WriteResult>): Promise<WriteResult> {

@@ -107,8 +107,9 @@ export class RecordWords {
 
   private group(field: string, fields: Fields): string {
     // The entries would fill a screen, and the amount beside them tells the same.
-    if (field === 'fromHours')
-      return `${this.value('month', fields.month)} (${Object(fields.entries).length})`;
+    if (field === 'fromHours') {
+      return `${this.value('month', fields.month)}, ${this.text.timesOfCare(Object(fields.entries).length)}`;
+    }
     return Object.entries(fields)
       .filter(([name]) => name !== 'id')
       .map(([name, value]) =>

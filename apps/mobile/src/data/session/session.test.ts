@@ -52,7 +52,9 @@ test('the cached session opens without waiting for a server that does not answer
 test('signing out with everything sent clears the device and ends the session', async () => {
   const { server, user } = await householdForTest();
   const clear = vi.fn(async () => {});
-  const phone = await deviceForTest(server.url, { extensions: [{ clear }] }).signIn(user);
+  const phone = await deviceForTest(server.url, {
+    extensions: [{ clear: () => Promise.reject(new Error('No permission')) }, { clear }],
+  }).signIn(user);
   await phone.save(anExpense('one'));
   expect(await phone.session.countUnsent()).toBe(0);
   await phone.session.signOut();
@@ -119,4 +121,18 @@ test('a database that will not open is reported, and opens on a retry', async ()
   phone.sqlite.commitsLeft = Infinity;
   await phone.session.retry();
   expect(phone.session.state.status).toBe('ready');
+});
+
+test('unsent work that was kept at sign-out does not go into an account made after a deletion', async () => {
+  const { server, user, addDevice } = await householdForTest();
+  const phone = await addDevice();
+  await phone.save(anExpense('unsent'));
+  phone.network = OFFLINE;
+  await phone.session.signOut();
+  await user.api.POST('/account/delete');
+
+  phone.network = ONLINE;
+  const anew = await server.signIn(user.email);
+  await phone.signIn(anew);
+  expect([await phone.account.store.allRecords(), await pullAll(anew)]).toEqual([[], []]);
 });

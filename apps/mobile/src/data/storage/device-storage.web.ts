@@ -1,4 +1,4 @@
-import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import type { DeviceStorage } from './device-storage.types';
+import { dexieStorage } from './dexie-storage';
 
-export const deviceStorage: DeviceStorage = { rxStorage: getRxStorageDexie(), isShared: true };
+export const deviceStorage: DeviceStorage = dexieStorage();

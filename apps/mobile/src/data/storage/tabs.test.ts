@@ -1,20 +1,17 @@
 import { IDBFactory, IDBKeyRange } from 'fake-indexeddb';
-import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 import { expect, test, vi } from 'vitest';
 import { pullAll } from '../../../../server/src/testing';
-import { anExpense } from '../testing/records';
-import { asOwnDevice, memoryVault } from '../testing/test-device';
+import { anExpense, aProfile } from '../testing/records';
+import { asOwnDevice, memoryVault, OFFLINE } from '../testing/test-device';
 import { deviceForTest, householdForTest } from '../testing/test-scope';
+import { dexieStorage } from './dexie-storage';
 
 async function twoTabs() {
   const { server, user } = await householdForTest();
-  const browser = {
-    rxStorage: getRxStorageDexie({ indexedDB: new IDBFactory(), IDBKeyRange }),
-    isShared: true,
-  };
+  const browser = dexieStorage({ indexedDB: new IDBFactory(), IDBKeyRange });
   const vault = memoryVault();
   const openTab = () => deviceForTest(server.url, { vault, storage: asOwnDevice(browser) }).signIn(user);
-  return { user, one: await openTab(), other: await openTab() };
+  return { server, user, one: await openTab(), other: await openTab() };
 }
 
 test('two tabs on Dexie see each other’s saves, and lose neither when they save at once', async () => {
@@ -34,4 +31,22 @@ test('two tabs on Dexie see each other’s saves, and lose neither when they sav
   await Promise.all([one.sync(), other.sync()]);
   expect(await pullAll(user)).toMatchObject([{ record: both }]);
   await vi.waitFor(() => expect(one.account.unsentCount + other.account.unsentCount).toBe(0), 10_000);
+});
+
+test('Dexie reads a year, a kind and the unsent records as SQLite does', async () => {
+  const { server, user, one } = await twoTabs();
+  const phone = await deviceForTest(server.url).signIn(user);
+  const days = ['2025-12-31', '2026-01-01', '2026-12-31', '2027-01-01'];
+  const [inBrowser, onPhone] = await Promise.all(
+    [one, phone].map(async (device) => {
+      device.network = OFFLINE;
+      await device.save(aProfile(), ...days.map((date) => anExpense(date, { date })), anExpense('gone'));
+      await device.write({ remove: ['gone'] });
+      await device.restart();
+      const { store, unsentCount } = device.account;
+      return { year: await store.books(2026), expenses: await store.recordsOfKind('expense'), unsentCount };
+    }),
+  );
+  expect(inBrowser).toEqual(onPhone);
+  expect(inBrowser?.year.expense.map(({ date }) => date)).toEqual(['2026-01-01', '2026-12-31']);
 });

@@ -3,7 +3,7 @@ import { defineText } from '@childminder/core/language';
 export const attentionText = defineText({
   nl: {
     title: 'Aandacht nodig',
-    quietTitle: 'Opslaan',
+    quietTitle: 'Synchronisatie',
     status: { saved: 'Alles is opgeslagen', waiting: 'Wacht op versturen', attention: 'Aandacht nodig' },
     explanations: {
       saved: 'Je administratie staat op dit toestel en op de server.',
@@ -21,7 +21,7 @@ export const attentionText = defineText({
   },
   en: {
     title: 'Needs attention',
-    quietTitle: 'Saving',
+    quietTitle: 'Sync',
     status: { saved: 'Everything is saved', waiting: 'Waiting to be sent', attention: 'Needs attention' },
     explanations: {
       saved: 'Your books are on this device and on the server.',
