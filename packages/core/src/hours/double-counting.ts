@@ -62,7 +62,7 @@ export function findDoubleBookings(books: Pick<Books, 'income'>): DoubleBooking[
 
   return incomesFromHours(books.income).flatMap((income) => {
     const { childId, month, entries } = income.fromHours;
-    const doubles = entries.flatMap((line: BilledLine): Claim[] => {
+    const doubles = entries.flatMap((line): Claim[] => {
       const key = childDayKey({ childId, date: line.span?.date ?? month });
       const sameDay = claimsByChildDay.get(key) ?? [];
       const earlier = claimsById.get(line.id) ?? sameDay.find((claim) => sameTime(claim.line, line));

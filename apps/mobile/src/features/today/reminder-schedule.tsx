@@ -13,7 +13,8 @@ const DAYS_AHEAD = 28;
 /** Undefined while the reminder is off. */
 export const reminderTime = deviceValue<Time | undefined>('reminder-time', undefined);
 
-export const reminderExtension: DataExtension = { clear: () => reminders.cancelAll() };
+/** A reminder that is left holds none of her data, so failing to cancel it must not stop her signing out. */
+export const reminderExtension: DataExtension = { clear: () => reminders.cancelAll().catch(console.warn) };
 
 function ScheduleAt({ time }: { readonly time: Time }): null {
   const t = useText(todayText).reminder;
