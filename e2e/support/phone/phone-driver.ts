@@ -4,6 +4,7 @@ import {
 } from '@testing-library/react-native/build/helpers/accessibility';
 import { fireEventAsync, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 import type { ReactTestInstance } from 'react-test-renderer';
+import { untilNothingCloses } from '@/platform/presenting';
 import { CONTROL_ROLES, Driver, plain } from '../driver';
 import { device } from './device';
 
@@ -23,6 +24,8 @@ function shown(matches: (node: ReactTestInstance) => boolean) {
 
 export class PhoneDriver extends Driver {
   protected async press(name: RegExp) {
+    // iOS takes no taps while a sheet closes, and the next sheet opens right after.
+    await untilNothingCloses();
     const [control] = shown(
       (node) =>
         CONTROL_ROLES.includes(node.props.role) &&

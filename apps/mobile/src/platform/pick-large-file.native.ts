@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import type { PickLargeFile } from './pick-large-file.types';
+import { presentAlone } from './presenting';
 
 export const pickLargeFile: PickLargeFile = async () => {
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  const asset = (await presentAlone(() => getDocumentAsync({ copyToCacheDirectory: true }))).assets?.[0];
   if (!asset) return undefined;
 
   const copy = new File(asset.uri);

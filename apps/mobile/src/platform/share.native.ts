@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
+import { presentAlone } from './presenting';
 import type { OutgoingFile, Sharing } from './share.types';
 
 const outgoingFolder = (): Directory => new Directory(Paths.cache, 'outgoing');
@@ -26,17 +27,15 @@ function stage(files: readonly OutgoingFile[]): Promise<string[]> {
 
 export const shareFile: Sharing['shareFile'] = async (file) => {
   const [uri = ''] = await stage([file]);
-  await shareAsync(uri, { mimeType: file.mimeType });
+  await presentAlone(() => shareAsync(uri, { mimeType: file.mimeType }));
   return 'sheet-opened';
 };
 
 export const sendParcel: Sharing['sendParcel'] = async ({ files, zipped, mail }) => {
   if (!mail || !(await MailComposer.isAvailableAsync())) return shareFile(zipped());
-  const { status } = await MailComposer.composeAsync({
-    recipients: [mail.to],
-    subject: mail.subject,
-    body: mail.body,
-    attachments: await stage(files),
-  });
+  const attachments = await stage(files);
+  const { status } = await presentAlone(() =>
+    MailComposer.composeAsync({ recipients: [mail.to], subject: mail.subject, body: mail.body, attachments }),
+  );
   return status === MailComposer.MailComposerStatus.CANCELLED ? 'cancelled' : 'mail-opened';
 };

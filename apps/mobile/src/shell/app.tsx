@@ -1,16 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionProvider, useSession } from '@/data';
 import { AppLock } from '@/features/account/app-lock';
+import { splash } from '@/platform/splash';
 import { ConfirmHost, layoutStyles, useColors } from '@/ui';
 import { CrashBoundary } from './crash-boundary';
 import { extensions } from './extensions';
 import { SessionGate } from './session-gate';
 
 function Ground({ children }: { readonly children: ReactNode }): ReactNode {
-  const { noticeActivity } = useSession();
+  const { state, noticeActivity } = useSession();
+  const isStarting = state.status === 'starting';
+  useEffect(() => {
+    if (!isStarting) splash.hide();
+  }, [isStarting]);
   const noticeTouch = (): boolean => {
     noticeActivity();
     return false;

@@ -1,11 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, type ReactNode, use, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
 import { page } from '@/platform/page';
 import { IconButton } from './button';
+import { FieldScroller } from './field-scroller';
 import { layoutStyles } from './layout';
 import { uiText } from './text';
 import { space, TOUCH_SIZE, useColors } from './theme';
@@ -38,6 +39,19 @@ function usePageTitle(title: string): void {
   }, [title, language, navigation]);
 }
 
+/** The navigator answers Android's back button for its own screens. */
+function useBackButtonOutsideNavigator(onBack: (() => void) | undefined): void {
+  const isInNavigator = use(NavigationContext) !== undefined;
+  useEffect(() => {
+    if (Platform.OS !== 'android' || isInNavigator || !onBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isInNavigator, onBack]);
+}
+
 /** For a screen that does its own scrolling. */
 export function ScreenFrame({ title, actions, footer, children }: ScreenFrameProps): ReactNode {
   const colors = useColors();
@@ -45,6 +59,7 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   const insets = useSafeAreaInsets();
   const { aboveTabBar, onBack } = use(ScreenPlace);
   usePageTitle(title);
+  useBackButtonOutsideNavigator(onBack);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -84,14 +99,13 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
 export function Screen({ children, ...frame }: ScreenFrameProps): ReactNode {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
+      <FieldScroller
         tabIndex={0}
         style={styles.scroller}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.readable, styles.content]}
       >
         {children}
-      </ScrollView>
+      </FieldScroller>
     </ScreenFrame>
   );
 }

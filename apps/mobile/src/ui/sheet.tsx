@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Concealed } from './concealed';
+import { FieldScroller } from './field-scroller';
+import { Overlay } from './overlay';
 import { uiText } from './text';
 import { RADIUS, space, useColors, useIsWide } from './theme';
 import { Heading } from './typography';
@@ -23,15 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      visible={!use(Concealed)}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -56,12 +49,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             <Heading style={styles.title}>{title}</Heading>
             <IconButton icon={X} label={t.close} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

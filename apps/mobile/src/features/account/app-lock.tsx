@@ -1,9 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { AppState, Keyboard, StyleSheet, View } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { ownerCheck } from '@/platform/owner-check';
-import { EmptyState, layoutStyles, useColors, useText } from '@/ui';
-import { Concealed } from '@/ui/concealed';
+import { EmptyState, useText } from '@/ui';
+import { Cover, Coverable } from '@/ui/cover';
 import { isLockEnabled } from './lock-preference';
 import { accountText } from './text';
 
@@ -36,38 +36,26 @@ function useGuard(): { guard: Guard; open: () => void } {
   return { guard, open: useCallback(() => setGuard('open'), []) };
 }
 
-function UnlockPrompt({ onUnlocked }: { readonly onUnlocked: () => void }): ReactNode {
+export function AppLock({ children }: { readonly children: ReactNode }): ReactNode {
   const t = useText(accountText).lock;
+  const { guard, open } = useGuard();
   const unlock = useCallback(async (): Promise<void> => {
     // Whoever removed the phone's code had to know it, and without one she could never get in again.
-    if ((await ownerCheck.ask(t)) !== 'refused') onUnlocked();
-  }, [t, onUnlocked]);
+    if ((await ownerCheck.ask(t)) !== 'refused') open();
+  }, [t, open]);
 
   useEffect(() => {
+    if (guard !== 'locked') return;
     Keyboard.dismiss();
     void unlock();
-  }, [unlock]);
+  }, [guard, unlock]);
 
-  return <EmptyState icon={Lock} title={t.locked} action={{ label: t.unlock, onPress: unlock }} />;
-}
-
-/** The app stays mounted under the cover, so that a half-filled form is still there afterwards. */
-export function AppLock({ children }: { readonly children: ReactNode }): ReactNode {
-  const colors = useColors();
-  const { guard, open } = useGuard();
-
+  const content = guard === 'locked' && (
+    <EmptyState icon={Lock} title={t.locked} action={{ label: t.unlock, onPress: unlock }} />
+  );
   return (
-    <View style={layoutStyles.fill}>
-      <View aria-hidden={guard !== 'open' || undefined} collapsable={false} style={layoutStyles.fill}>
-        <Concealed value={guard === 'locked'}>{children}</Concealed>
-      </View>
-      {guard !== 'open' && (
-        <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.ground }]}>
-          {guard === 'locked' && <UnlockPrompt onUnlocked={open} />}
-        </View>
-      )}
-    </View>
+    <Cover value={guard === 'open' ? undefined : { content }}>
+      <Coverable>{children}</Coverable>
+    </Cover>
   );
 }
-
-const styles = StyleSheet.create({ cover: { justifyContent: 'center' } });

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, use } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading, IconButton, layoutStyles, space, useColors, useText } from '@/ui';
-import { Concealed } from '@/ui/concealed';
+import { Overlay } from '@/ui/overlay';
 import { receiptsText } from './text';
 
 interface FullScreenProps {
@@ -20,13 +20,7 @@ export function FullScreen({ title, onClose, footer, children }: FullScreenProps
   const frame = { backgroundColor: useColors().ground, paddingTop: top, paddingBottom: bottom };
 
   return (
-    <Modal
-      visible={!use(Concealed)}
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View style={[layoutStyles.fill, frame]}>
         <View style={styles.header}>
           <Heading style={layoutStyles.fill}>{title}</Heading>
@@ -35,7 +29,7 @@ export function FullScreen({ title, onClose, footer, children }: FullScreenProps
         <View style={layoutStyles.fill}>{children}</View>
         {footer && <View style={[layoutStyles.readable, styles.footer]}>{footer}</View>}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -48,7 +48,7 @@ export function SetupScreen({ userId }: { readonly userId: string }): ReactNode 
         </Form>
       </Shown>
       <Shown when={basics !== undefined}>
-        <ScreenPlace value={{ onBack: () => setBasics(undefined) }}>
+        <ScreenPlace value={{ onBack: basics && (() => setBasics(undefined)) }}>
           <Form initialValues={typedSituation(situation, language)} schema={situationForm} onSave={finish}>
             <Screen title={t.taxTitle} footer={<SubmitButton label={t.begin} />}>
               <Text color="quiet">{t.taxIntro}</Text>

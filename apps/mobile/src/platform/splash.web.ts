@@ -1,0 +1,3 @@
+import type { Splash } from './splash.types';
+
+export const splash: Splash = { hold: () => undefined, hide: () => undefined };
