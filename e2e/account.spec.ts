@@ -41,7 +41,7 @@ test('she downloads her books, and deleting then leaves nothing in either browse
     return traces.filter((trace) => stored.includes(trace));
   };
   for (const device of [app, other]) {
-    await device.tap('Meer', 'Stel een vraag');
+    await device.tap('Meer', 'Chat met de helpdesk');
     await expect(device.page.getByRole('log').locator('img')).toHaveCount(1);
     expect(await tracesIn(device)).toEqual(traces);
   }

@@ -43,7 +43,7 @@ test('an agent answers a question with a photo, and the reply shows in her open 
   await upload(server, account, await anImage(300, 200, 'teal').jpeg().toBuffer(), photoId);
   await ask(account, 'Is <b>dit</b> aftrekbaar?', photoId);
   const app = await open({ account });
-  await app.tap('Meer', 'Stel een vraag');
+  await app.tap('Meer', 'Chat met de helpdesk');
 
   await desk.expectAccessible();
   await signIn(desk, agentEmail);

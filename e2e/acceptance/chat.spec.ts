@@ -4,7 +4,7 @@ scenario(
   'check 11: a message sent offline is pending, and goes out once on reconnecting',
   {},
   async (app) => {
-    await app.tap('Meer', 'Stel een vraag');
+    await app.tap('Meer', 'Chat met de helpdesk');
     await app.setOnline(false);
     for (const text of ['Is een box aftrekbaar?', 'En een traphekje?']) {
       await app.fill('Je bericht', text);

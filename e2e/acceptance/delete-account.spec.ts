@@ -7,7 +7,7 @@ scenario(
   'check 12: after deleting her account and signing in again, the app is empty',
   start,
   async (app) => {
-    await app.tap('Meer', 'Stel een vraag');
+    await app.tap('Meer', 'Chat met de helpdesk');
     await app.fill('Je bericht', 'Een oude vraag');
     await app.tap('Versturen');
     await app.see('Verzonden');
@@ -26,7 +26,7 @@ scenario(
     await app.fill('Je uurtarief', '7,50');
     await app.tap('Verder', 'Aan de slag');
     await app.see('Voeg je eerste kind toe', 'Winst € 0,00');
-    await app.tap('Meer', 'Stel een vraag');
+    await app.tap('Meer', 'Chat met de helpdesk');
     await app.see('Waar kunnen we je mee helpen?');
   },
 );

@@ -4,7 +4,7 @@ import { usePreferences } from './session';
 
 const consoleText = defineText({
   nl: {
-    title: 'Support',
+    title: 'Helpdesk',
     otherLanguage: 'English',
     signOut: 'Uitloggen',
     unreachable: 'De server is niet bereikbaar. Controleer je verbinding.',
@@ -31,7 +31,7 @@ const consoleText = defineText({
     thread: {
       back: 'Alle gesprekken',
       messages: 'Berichten',
-      senders: { user: 'Gastouder', agent: 'Support' },
+      senders: { user: 'Gastouder', agent: 'Helpdesk' },
       photo: 'Foto',
       photoFailed: 'De foto laden is niet gelukt. Probeer opnieuw',
       settle: 'Geen antwoord nodig',

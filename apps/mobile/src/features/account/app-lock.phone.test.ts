@@ -1,10 +1,10 @@
-import { cleanup, render } from '@testing-library/react-native/pure';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native/pure';
 import { authenticateAsync } from 'expo-local-authentication';
 import { createElement } from 'react';
-import { AppState, type AppStateStatus, Platform } from 'react-native';
-import { App } from '@/shell/app';
+import { AppState, type AppStateStatus, Platform, Text } from 'react-native';
 import { device } from '../../../../../e2e/support/phone/device';
 import { scenario } from '../../../../../e2e/support/phone/scenario';
+import { AppLock } from './app-lock';
 
 jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
 
@@ -70,21 +70,16 @@ scenario(
   },
 );
 
-scenario(
-  'a locked app starts locked, and opens once the phone has no code left to ask for',
-  {},
-  async (app) => {
-    device.preferences.set('app-lock', 'on');
-    phoneAnswers('user_cancel');
-    cleanup();
-    render(createElement(App));
-    await app.see(new RegExp(`^${LOCKED} Ontgrendelen$`));
+test('a locked app starts locked, and opens once the phone has no code left to ask for', async () => {
+  device.preferences.set('app-lock', 'on');
+  phoneAnswers('user_cancel');
+  await renderAsync(createElement(AppLock, null, createElement(Text, null, 'Winst')));
+  expect(screen.queryByText('Winst')).toBeNull();
 
-    phoneAnswers(NO_SCREEN_LOCK);
-    await app.tap('Ontgrendelen');
-    await app.see('Uren Geld Agenda');
-  },
-);
+  phoneAnswers(NO_SCREEN_LOCK);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Ontgrendelen' }));
+  expect(await screen.findByText('Winst')).toBeTruthy();
+});
 
 scenario('the lock stays off on a phone without a code', {}, async (app) => {
   phoneAnswers(NO_SCREEN_LOCK);

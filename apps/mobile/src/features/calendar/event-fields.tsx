@@ -7,7 +7,7 @@ import {
 } from '@childminder/core/calendar';
 import { sortedBy } from '@childminder/core/lists';
 import { useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useRecords } from '@/data';
 import {
   ChoiceField,
@@ -58,16 +58,22 @@ function ChildField(): ReactNode {
 export function EventFields(): ReactNode {
   const { form: t, allDay } = useText(calendarText);
   const typeNames = useText(eventTypeNames);
-  const { values } = useFormikContext<EventFormValues>();
+  const { values, setFieldValue } = useFormikContext<EventFormValues>();
   const aboutChild = mayHaveChild(values.type);
+
+  // While hidden, the last day follows the first, so that it never appears with an earlier date.
+  const { severalDays, date, endDate } = values;
+  useEffect(() => {
+    if (!severalDays && endDate !== date) void setFieldValue('endDate', date);
+  }, [severalDays, date, endDate, setFieldValue]);
 
   return (
     <>
       <ChoiceField name="type" label={t.type} options={optionsOf(typeNames)} />
       {aboutChild ? <ChildField /> : <TextField name="title" label={t.title} />}
       <Columns minWidth={156}>
-        <DateField name="date" label={values.severalDays ? t.firstDay : t.date} />
-        {values.severalDays && <DateField name="endDate" label={t.lastDay} />}
+        <DateField name="date" label={severalDays ? t.firstDay : t.date} />
+        {severalDays && <DateField name="endDate" label={t.lastDay} />}
       </Columns>
       {hasTimes(values) && (
         <Columns>

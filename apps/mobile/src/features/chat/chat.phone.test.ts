@@ -5,7 +5,7 @@ import { anImage } from '../../../../server/src/uploads/testing/files';
 
 scenario('a photo goes out with her message, and leaves the phone with her account', {}, async (app) => {
   hand.picks = { name: 'scherm.png', bytes: await anImage(300, 200, 'teal').png().toBuffer() };
-  await app.tap('Meer', 'Stel een vraag', 'Foto toevoegen');
+  await app.tap('Meer', 'Chat met de helpdesk', 'Foto toevoegen');
   await app.see('Foto weghalen');
   await app.tap('Versturen');
   await app.see('Verzonden');

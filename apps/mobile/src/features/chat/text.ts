@@ -3,13 +3,13 @@ import { defineText } from '@childminder/core/language';
 
 export const chatText = defineText({
   nl: {
-    title: 'Stel een vraag',
+    title: 'Chat met de helpdesk',
     emptyTitle: 'Waar kunnen we je mee helpen?',
     emptyText:
       'Een medewerker antwoordt je hier. Die ziet je e-mailadres en wat je hier stuurt, maar niet je administratie.',
     messages: 'Berichten',
     earlier: 'Toon eerdere berichten',
-    agent: 'Medewerker',
+    agent: 'Helpdesk',
     field: 'Je bericht',
     send: 'Versturen',
     addPhoto: 'Foto toevoegen',
@@ -24,13 +24,13 @@ export const chatText = defineText({
     retry: 'Opnieuw proberen',
     discard: 'Weggooien',
     discardTitle: 'Dit bericht weggooien?',
-    offline: 'Geen verbinding. Je bericht gaat vanzelf weg zodra die er weer is.',
+    offline: 'Geen verbinding. Je bericht wordt vanzelf verstuurd zodra die er weer is.',
     unread: (count: number): string => (count === 1 ? '1 nieuw antwoord' : `${count} nieuwe antwoorden`),
     unreadBadge: (count: number): string => `${count} nieuw`,
     notSent: 'Je chatbericht is niet verzonden',
   },
   en: {
-    title: 'Ask a question',
+    title: 'Chat with support',
     emptyTitle: 'How can we help?',
     emptyText:
       'Someone from support answers you here. They see your e-mail address and what you send here, but not your books.',
