@@ -1,9 +1,12 @@
+import { shareAsync } from 'expo-sharing';
 import { hand } from '../../../../../e2e/support/phone/camera';
 import { phoneFiles } from '../../../../../e2e/support/phone/files';
 import { scenario } from '../../../../../e2e/support/phone/scenario';
 import { anImage } from '../../../../server/src/uploads/testing/files';
 
-scenario('a photo goes out with her message, and leaves the phone with her account', {}, async (app) => {
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+scenario('a chat photo and her full download leave the phone with her account', {}, async (app) => {
   hand.picks = { name: 'scherm.png', bytes: await anImage(300, 200, 'teal').png().toBuffer() };
   await app.tap('Meer', 'Chat met de helpdesk', 'Foto toevoegen');
   await app.see('Foto weghalen');
@@ -11,7 +14,9 @@ scenario('a photo goes out with her message, and leaves the phone with her accou
   await app.see('Verzonden');
   expect(phoneFiles.paths()).toHaveLength(1);
 
-  await app.tap('Terug', 'Account verwijderen');
+  await app.tap('Terug', 'Account verwijderen', 'Alles downloaden');
+  await app.until(() => jest.mocked(shareAsync).mock.calls.length === 1, 'the share sheet');
+  expect(phoneFiles.paths()).toHaveLength(2);
   await app.fill('Typ DELETE om te bevestigen', 'DELETE');
   await app.tap('Verwijder alles definitief');
   await app.see('Je account is verwijderd');
