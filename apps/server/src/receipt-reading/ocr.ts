@@ -1,7 +1,17 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { createWorker, OEM, PSM, type Word, type Worker } from 'tesseract.js';
-import { edit, evenOut, type Picture, shrink, straighten, toPicture, turn } from './picture';
+import {
+  cropToPaper,
+  edit,
+  evenOut,
+  type Picture,
+  shrink,
+  straighten,
+  thickenPrint,
+  toPicture,
+  turn,
+} from './picture';
 
 type Model = 'nld' | 'eng';
 
@@ -13,12 +23,12 @@ const ENOUGH_SURE_WORDS = 8;
 
 /** Tesseract's mistakes differ with the model and with the size of the print, so its readings check each other. */
 const CLOSER_LOOKS = [
-  { model: 'eng', wordHeight: 22, stretch: 1 },
-  { model: 'nld', wordHeight: 17, stretch: 1.15 },
-  { model: 'eng', wordHeight: 28, stretch: 1.25 },
-  { model: 'eng', wordHeight: 16, stretch: 1.1 },
-  { model: 'nld', wordHeight: 24, stretch: 1.3 },
-  { model: 'eng', wordHeight: 34, stretch: 1 },
+  { model: 'nld', wordHeight: 19, stretch: 0.9, thicken: true },
+  { model: 'eng', wordHeight: 22, stretch: 1, thicken: false },
+  { model: 'nld', wordHeight: 23, stretch: 0.85, thicken: true },
+  { model: 'eng', wordHeight: 24, stretch: 1.25, thicken: true },
+  { model: 'nld', wordHeight: 15, stretch: 1, thicken: true },
+  { model: 'eng', wordHeight: 28, stretch: 1.25, thicken: false },
 ] as const;
 
 interface Look {
@@ -88,7 +98,7 @@ async function lookUpright(evened: Picture): Promise<UprightLook | undefined> {
 
 /** The text of a picture, read in another way each time. Stop asking once the readings agree. */
 export async function* readingsOf(original: Picture): AsyncIterable<readonly string[]> {
-  const first = await lookUpright(await evenOut(original));
+  const first = await lookUpright(await evenOut(await cropToPaper(original)));
   if (!first) return;
   yield first.texts;
 
@@ -96,12 +106,15 @@ export async function* readingsOf(original: Picture): AsyncIterable<readonly str
   const heights = sureWords.map(({ bbox }) => (bbox.y1 - bbox.y0) * zoom).sort((a, b) => a - b);
   const usualHeight = heights[heights.length >> 1] ?? 1;
   const largestScale = Math.sqrt(MAX_LOOK_PIXELS / (picture.width * picture.height));
-  for (const { model, wordHeight, stretch } of CLOSER_LOOKS) {
+  const thickened = await thickenPrint(picture, usualHeight);
+  for (const { model, wordHeight, stretch, thicken } of CLOSER_LOOKS) {
     const scale = Math.min(wordHeight / usualHeight, largestScale);
     const size = {
       width: Math.ceil(picture.width * scale * stretch),
       height: Math.ceil(picture.height * scale),
     };
-    yield (await look(await toPicture(edit(picture).resize({ ...size, fit: 'fill' })), model)).texts;
+    yield (
+      await look(await toPicture(edit(thicken ? thickened : picture).resize({ ...size, fit: 'fill' })), model)
+    ).texts;
   }
 }

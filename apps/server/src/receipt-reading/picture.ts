@@ -7,6 +7,7 @@ export interface Picture extends PixelSize {
 }
 
 const WHITE = 255;
+const SOFT_STEP = 0.04;
 const INK_BELOW = 150;
 const MAX_SKEW_DEGREES = 15;
 const SKEW_STEP_DEGREES = 0.25;
@@ -29,17 +30,54 @@ export function turn(picture: Picture, degrees: number): Promise<Picture> {
   return toPicture(edit(picture).rotate(degrees, { background: 'white' }));
 }
 
+/** The picture as if nothing were printed on it, and small. */
+async function withoutPrint(picture: Picture): Promise<Picture & { readonly brightest: number }> {
+  const plain = await toPicture(edit(await shrink(picture, 40_000)).median(9));
+  return { ...plain, brightest: plain.pixels.reduce((most, grey) => Math.max(most, grey), 1) };
+}
+
+/** The paper is the brightest part and all that it shades into: a shadow's edge is soft and the paper's is not. */
+export async function cropToPaper(picture: Picture): Promise<Picture> {
+  const { pixels, width, height, brightest } = await withoutPrint(picture);
+  const paper = new Set(pixels.keys());
+  for (const index of paper) if ((pixels[index] ?? 0) < brightest * 0.9) paper.delete(index);
+
+  const box = { left: width, top: height, right: 0, bottom: 0 };
+  for (const index of paper) {
+    const [x, y, grey] = [index % width, Math.floor(index / width), pixels[index] ?? 0];
+    [box.left, box.right] = [Math.min(box.left, x), Math.max(box.right, x + 1)];
+    [box.top, box.bottom] = [Math.min(box.top, y), Math.max(box.bottom, y + 1)];
+    for (const next of [
+      x > 0 ? index - 1 : -1,
+      x + 1 < width ? index + 1 : -1,
+      index - width,
+      index + width,
+    ]) {
+      if (Math.abs((pixels[next] ?? Number.NaN) - grey) <= grey * SOFT_STEP) paper.add(next);
+    }
+  }
+
+  const [scaleX, scaleY] = [picture.width / width, picture.height / height];
+  const [left, top] = [Math.floor(box.left * scaleX), Math.floor(box.top * scaleY)];
+  const size = {
+    width: Math.floor(box.right * scaleX) - left,
+    height: Math.floor(box.bottom * scaleY) - top,
+  };
+  return size.width > 0 && size.height > 0
+    ? toPicture(edit(picture).extract({ left, top, ...size }))
+    : picture;
+}
+
 /** Divides by the paper's own brightness, which removes shadows, the table and print from the back. */
 export async function evenOut(picture: Picture): Promise<Picture> {
   const { width, height } = picture;
-  const withoutPrint = await toPicture(edit(await shrink(picture, 40_000)).median(9));
-  const paper = await toPicture(edit(withoutPrint).resize({ width, height, fit: 'fill' }));
-  const brightest = withoutPrint.pixels.reduce((most, grey) => Math.max(most, grey), 1);
+  const plain = await withoutPrint(picture);
+  const paper = await toPicture(edit(plain).resize({ width, height, fit: 'fill' }));
 
   const pixels = new Uint8Array(width * height);
   for (let index = 0; index < pixels.length; index++) {
     const paperGrey = paper.pixels[index] ?? WHITE;
-    const share = paperGrey < brightest * 0.35 ? 1 : (picture.pixels[index] ?? WHITE) / paperGrey;
+    const share = paperGrey < plain.brightest * 0.35 ? 1 : (picture.pixels[index] ?? WHITE) / paperGrey;
     pixels[index] = WHITE * Math.min(1, Math.max(0, (share - 0.2) / 0.7));
   }
   return { pixels, width, height };
@@ -69,4 +107,10 @@ export async function straighten(picture: Picture): Promise<Picture> {
     if (score > best.score) best = { degrees, score };
   }
   return turn(picture, -best.degrees);
+}
+
+/** Closes the gaps that a worn till printer leaves in its letters. */
+export async function thickenPrint(picture: Picture, letterHeight: number): Promise<Picture> {
+  const blurred = await toPicture(edit(picture).blur(Math.max(0.3, letterHeight * 0.04)));
+  return { ...blurred, pixels: blurred.pixels.map((grey) => (grey * grey) / WHITE) };
 }

@@ -34,7 +34,7 @@ export class Ballot {
     const confirmations = surer.map(({ date, totalCents, shop }) => ({
       date: date === whole.date ? date : null,
       totalCents: totalCents === whole.totalCents ? totalCents : null,
-      shop,
+      shop: shop === whole.shop ? shop : null,
     }));
     this.votes.push(whole, ...confirmations);
   }

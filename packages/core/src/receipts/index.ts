@@ -1,3 +1,4 @@
+export * from './cut-short';
 export * from './file-problem-text';
 export * from './files';
 export * from './links';

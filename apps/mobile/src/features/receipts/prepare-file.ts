@@ -1,5 +1,6 @@
 import {
   type FileProblem,
+  isCutShort,
   MAX_IMAGE_PIXELS,
   MAX_PDF_PAGES,
   type ReceiptMimeType,
@@ -50,6 +51,8 @@ async function redrawImage(bytes: Uint8Array): Promise<Prepared> {
   const header = readImageHeader(bytes);
   if (!header.ok) return header;
   if (header.value.width * header.value.height > MAX_IMAGE_PIXELS) return refuse('image-too-many-pixels');
+
+  if (isCutShort(bytes, header.value.type)) return refuse('file-damaged');
 
   const photo = await preparePhoto(bytes, RECEIPT_PHOTO);
   if (photo.ok) return accept({ bytes: photo.value.bytes, mimeType: 'image/jpeg' });

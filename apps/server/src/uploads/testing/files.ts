@@ -26,3 +26,22 @@ export function upload(
   body.append('file', new Blob([bytes.slice()], { type: 'image/jpeg' }), 'bon.jpg');
   return fetch(`${url}/uploads`, { method: 'POST', headers: { authorization: `Bearer ${token}` }, body });
 }
+
+/** 400×200 with its left half red, EXIF orientation 6 and a location. Upright, the red is on top. */
+export function sidewaysPhoto(): Promise<Buffer> {
+  return anImage(200, 200, 'red')
+    .extend({ right: 200, background: 'white' })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 22/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+}
+
+export async function colourAt(picture: Uint8Array, left: number, top: number): Promise<string> {
+  const [red = 0, green = 0] = await sharp(picture)
+    .extract({ left, top, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  if (red < 128) return 'dark';
+  return green < 128 ? 'red' : 'white';
+}
