@@ -48,7 +48,7 @@ function datesOnLine(line: string): PrintedDate[] {
 
 /** An invoice may put a row of headings above a row of dates. */
 function headingsAbove(above: string, count: number): string[] {
-  const headings = /\d/.test(above) ? [] : (above.match(/(?:\S+ )?\S*dat(?:um|e)\b/g) ?? []);
+  const headings = /\d/.test(above) ? [] : (above.match(/\S+ date\b|\S*datum\b/g) ?? []);
   return headings.length === count ? headings : [];
 }
 

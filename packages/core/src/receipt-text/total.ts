@@ -4,7 +4,7 @@ import { type PrintedAmount, printedAmounts } from './amounts';
 import { tally, type Vote, winner } from './tally';
 
 const VAT = /\b(b\.?t\.?w|vat|tax|mwst|ust|tva)\b|btw-?bedrag|omzetbel/;
-const INCLUDING = /\b[il1]n[ck][l1i]/;
+const INCLUDING = /\b[il1]n[ck][l1i]\S* ?(\d+ ?% ?)?\S*/;
 
 /** Dutch, English and German. The first that fits a label says what its amount is. */
 const MEANINGS = [
@@ -36,8 +36,10 @@ const OTHER_CURRENCY = /[$£]\s?\d+[.,]\d\d|\b(usd|gbp|chf|dkk|sek|nok|pln|czk)\
 type Amount = PrintedAmount & { readonly meaning: Meaning | undefined };
 
 function meaningOf(label: string): Meaning | undefined {
-  const meaning = MEANINGS.find(([, pattern]) => pattern.test(label))?.[0];
-  return VAT.test(label) && !INCLUDING.test(label) && meaning !== 'due' ? 'vat' : meaning;
+  // What a total includes says nothing about what it is.
+  const subject = label.replace(INCLUDING, '');
+  const meaning = MEANINGS.find(([, pattern]) => pattern.test(subject))?.[0];
+  return VAT.test(subject) && meaning !== 'due' ? 'vat' : meaning;
 }
 
 /** A row of a VAT table holds the net amount and the VAT, and often their sum. */

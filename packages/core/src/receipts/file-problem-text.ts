@@ -21,6 +21,7 @@ export const fileProblemText = defineText<Record<FileProblem, string>>({
       'Dit is een HEIC-foto, die hier niet opent. Sla hem op als JPEG of maak een nieuwe foto.',
     'image-too-many-pixels': `Deze afbeelding heeft meer dan ${MAX_MEGAPIXELS} megapixels. Kies een kleinere.`,
     'pdf-too-many-pages': `Deze pdf heeft meer dan ${MAX_PDF_PAGES} pagina’s. Kies alleen de factuur zelf.`,
+    'storage-full': 'Je toestel is vol. Maak ruimte vrij en voeg het bestand opnieuw toe.',
     'account-storage-full': `Je opslag van ${MAX_ACCOUNT_GB} GB is vol. Stuur ons een bericht in de chat.`,
   },
   en: {
@@ -34,6 +35,7 @@ export const fileProblemText = defineText<Record<FileProblem, string>>({
       'This is a HEIC photo, which does not open here. Save it as JPEG or take a new photo.',
     'image-too-many-pixels': `This image has more than ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`,
     'pdf-too-many-pages': `This PDF has more than ${MAX_PDF_PAGES} pages. Choose the invoice alone.`,
+    'storage-full': 'Your device is full. Free some space and add the file again.',
     'account-storage-full': `Your storage of ${MAX_ACCOUNT_GB} GB is full. Send us a message in the chat.`,
   },
 });

@@ -18,7 +18,8 @@ export type FileProblem =
   | 'heic-unsupported'
   | 'image-too-many-pixels'
   | 'pdf-too-many-pages'
-  | 'account-storage-full';
+  | 'account-storage-full'
+  | 'storage-full';
 
 export interface PixelSize {
   readonly width: number;

@@ -8,6 +8,7 @@ import {
 import { MAX_RECEIPT_BYTES } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import { type ImageMeta, imageMeta } from 'image-meta';
+import { storageProblemOf } from '@/data/storage/storage-problem';
 import { preparePhoto } from '@/platform/photo';
 
 /** Small print on an A4 page stays legible, at well under a megabyte. */
@@ -23,7 +24,7 @@ type Prepared = Result<PreparedFile, FileProblem>;
 
 /** Opens it as the receipt book will. A PDF that only forbids editing opens with an empty password. */
 async function checkPdf(bytes: Uint8Array): Promise<Prepared> {
-  const { PDFDocument, ParseSpeeds } = await import('@cantoo/pdf-lib');
+  const { PDFDocument, ParseSpeeds } = await import('@/platform/file-tools');
   try {
     const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast };
     const pageCount = (await PDFDocument.load(bytes, options)).getPageCount();
@@ -62,8 +63,8 @@ async function redrawImage(bytes: Uint8Array): Promise<Prepared> {
 /** Judges a file by its content. A PDF stays as it is; any photo becomes an upright JPEG. */
 export async function prepareReceiptFile(bytes: Uint8Array): Promise<Prepared> {
   const isPdf = String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
-  const prepared = await (isPdf ? checkPdf(bytes) : redrawImage(bytes)).catch(() =>
-    refuse('file-unreadable'),
+  const prepared = await (isPdf ? checkPdf(bytes) : redrawImage(bytes)).catch((error: unknown) =>
+    refuse(storageProblemOf(error) === 'storage-full' ? 'storage-full' : 'file-unreadable'),
   );
   return prepared.ok && prepared.value.bytes.length > MAX_RECEIPT_BYTES ? refuse('file-too-large') : prepared;
 }

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native/pure';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { Linking, Platform } from 'react-native';
+import { Image, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
 import { hand } from '../../../../../e2e/support/phone/camera';
 import { phoneFiles } from '../../../../../e2e/support/phone/files';
 import type { PhoneDriver } from '../../../../../e2e/support/phone/phone-driver';
 import { expect, scenario } from '../../../../../e2e/support/phone/scenario';
 import { aPdf, colourAt, sidewaysPhoto } from '../../../../server/src/uploads/testing/files';
+
+// jest-expo's own stand-in for this predates React Native's present call.
+jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, onSize) => onSize?.(200, 400));
 
 async function onServer({ account }: PhoneDriver): Promise<Buffer> {
   const [{ id }] = await account.records('receipt');

@@ -31,20 +31,22 @@ export class Uploads {
     return kept.ok ? context.store.queue.add(this.job, id, id) : kept;
   }
 
-  /** The file comes first, so that no crash leaves a receipt without one. */
+  /** In this order a crash leaves no receipt without its file, and the next start queues the upload. */
   async addReceipt(
     context: JobContext,
     receipt: Receipt,
     bytes: Uint8Array,
   ): Promise<Result<void, WriteProblem>> {
-    const { store, userId } = context;
-    const added = await this.add(context, receipt.id, bytes);
-    const written = added.ok ? await store.write({ save: [receipt] }) : added;
-    if (written.ok) return accept(undefined);
-
-    await store.queue.remove(receipt.id);
-    await this.filesOf(userId).remove(receipt.id);
-    return written;
+    const kept = await this.keep(context, receipt.id, bytes);
+    if (!kept.ok) return kept;
+    const written = await context.store.write({ save: [receipt] });
+    if (!written.ok) {
+      await this.filesOf(context.userId).remove(receipt.id);
+      return written;
+    }
+    const queued = await context.store.queue.add(this.job, receipt.id, receipt.id);
+    if (!queued.ok) await written.value.undo();
+    return queued;
   }
 
   async send({ userId, uploadApi }: JobContext, id: string): Promise<JobOutcome> {
