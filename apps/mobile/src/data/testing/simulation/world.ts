@@ -50,7 +50,7 @@ export class World {
   readonly model = new Model();
   readonly log: string[] = [];
   /** Requests that are still on their way, or that will arrive once more. */
-  readonly strays: (() => Promise<unknown>)[] = [];
+  readonly strays: (() => Promise<Response>)[] = [];
   /** The hour entries that were saved and that nobody chose to remove. */
   readonly entryIds = new Set<string>();
   readonly daysOfEntries = new Map<string, string>();
