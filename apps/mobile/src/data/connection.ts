@@ -18,7 +18,7 @@ export interface Failure {
   readonly detail?: string;
 }
 
-export const UNREACHABLE: Failure = { code: 'unreachable' };
+const UNREACHABLE: Failure = { code: 'unreachable' };
 
 /** A proxy in front of a server that is down answers with a page of its own, which names no code. */
 function failureOf(error: unknown): Failure {

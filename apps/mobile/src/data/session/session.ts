@@ -135,12 +135,9 @@ export class Session {
     const { email, userId, token } = saved;
     if (!token) return this.setState({ status: 'must-sign-in', email });
     if (!account.replication.hasCaughtUp) {
-      const { failure } = account.sync;
-      return this.setState({
-        status: 'first-sync',
-        email,
-        failure: failure?.code === 'signed-out' ? undefined : failure,
-      });
+      // A 401 is no reason for the retry screen: signing in again deals with it.
+      const failure = account.sync.failure?.code === 'signed-out' ? undefined : account.sync.failure;
+      return this.setState({ status: 'first-sync', email, failure });
     }
     if (account.profile) await account.library.books(account.profile.taxYear);
     this.setState({ status: 'ready', email, userId });

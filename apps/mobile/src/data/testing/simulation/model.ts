@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { Expense } from '@childminder/core/records';
 
 export const FIELDS = ['amountCents', 'description'] as const;
-export type Field = (typeof FIELDS)[number];
+type Field = (typeof FIELDS)[number];
 type Value = Expense[Field];
 
 /** An expense as a device shows it: the version that counts, if any, and those under Needs attention. */
