@@ -117,7 +117,7 @@ function warningsFor({ warnings }: Text, report: YearReport): string[] {
   const switchable = [...report.tax.deductions, report.investmentAllowance];
   return [
     ...(report.elapsedMonths < 12 ? [warnings.underWay] : []),
-    ...(report.isSituationStated ? [] : [warnings.unstated]),
+    ...(report.situationSource === 'guessed' ? [warnings.unstated] : []),
     ...(switchable.some((line) => line?.enabled === false) ? [warnings.switchedOff] : []),
   ];
 }

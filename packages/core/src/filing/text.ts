@@ -9,7 +9,7 @@ export const filingText = defineText({
     balanceNote: 'De aangifte vraagt ook om een balans. Je banksaldo staat niet in deze app.',
     warnings: {
       underWay: 'Dit jaar is nog niet voorbij, dus deze cijfers zijn nog niet compleet.',
-      unstated: 'Je hebt je situatie voor dit jaar niet ingevuld. Dit blad gaat uit van overig werk.',
+      unstated: 'Je hebt je situatie voor dit jaar niet ingevuld. Kijk die eerst na.',
       switchedOff: 'Je hebt bij Belasting een aftrekpost uitgezet. Die ontbreekt hier ook.',
     },
     sections: {
@@ -64,7 +64,7 @@ export const filingText = defineText({
     balanceNote: 'The return also asks for a balance sheet. Your bank balance is not in this app.',
     warnings: {
       underWay: 'This year is not over, so these figures are not complete yet.',
-      unstated: 'You have not filled in your situation for this year. This sheet assumes other work.',
+      unstated: 'You have not filled in your situation for this year. Check it first.',
       switchedOff: 'You switched a deduction off under Tax. It is missing here too.',
     },
     sections: {

@@ -1,6 +1,7 @@
 import { isInCareOn } from '../children';
 import { addDays, type DayRange, isWithin } from '../dates';
-import { derivedId, type HourEntry } from '../records';
+import type { HourEntry } from '../records';
+import { careEntryId, idForCare } from './care-ids';
 import { countedEntries } from './double-counting';
 import { type CareBooks, isWorked, makePossibleEntries } from './entries';
 
@@ -16,17 +17,14 @@ export function copyLastWeek(week: DayRange, books: CareBooks): WeekCopy {
   const originals = countedEntries(books).filter(
     (entry) => isWithin(entry.date, lastWeek) && isWorked(entry),
   );
+  const entriesById = new Map(books.hourEntry.map((entry) => [entry.id, entry]));
   const drafts = originals.flatMap(({ childId, start, end, ...original }) => {
     const date = addDays(original.date, 7);
     const child = books.child.find(({ id }) => id === childId);
     if (!child || child.archived || !isInCareOn(child, date)) return [];
-    return [{ id: careEntryId({ childId, date, start }), childId, date, start, end }];
+    const care = { id: careEntryId({ childId, date, start }), childId, date, start, end };
+    return [{ ...care, id: idForCare(care, entriesById) }];
   });
   const entries = makePossibleEntries(drafts, books);
   return { entries, skippedCount: originals.length - entries.length };
-}
-
-/** For care that she copies or confirms instead of typing: doing so on two devices makes one entry. */
-export function careEntryId({ childId, date, start }: Pick<HourEntry, 'childId' | 'date' | 'start'>): string {
-  return derivedId('care', childId, date, start);
 }

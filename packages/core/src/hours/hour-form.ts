@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { yearOf } from '../dates';
 import { stored, typed } from '../fields';
 import { ABSENCES, type Change, derivedId, type HourEntry } from '../records';
 import { accept, type Result } from '../result';
 import { type CareBooks, type EntryDraft, type EntryProblem, makeEntries } from './entries';
+import { type CareSpan, childDayKey } from './time-span';
 
 export const hourForm = z.object({
   childId: stored.id,
@@ -24,15 +26,21 @@ export interface HourFormIds {
 }
 
 /**
- * An entry that moves to another child or day gets a new id. Its old one may be derived from that child and
- * day, and must be free for the care that is planned there.
+ * An entry keeps its id when it moves, so an income that another device made of it meanwhile still locks it.
+ * Not so into another year, whose books are loaded apart. Planned care lends its id only in its own place.
  */
+function keepsId(origin: HourEntry | EntryDraft, care: CareSpan): boolean {
+  return 'kind' in origin
+    ? yearOf(origin.date) === yearOf(care.date)
+    : childDayKey(origin) === childDayKey(care);
+}
+
 export function changeOfHourForm(
   { alsoChildIds, attendance, ...form }: HourForm,
   { newId, origin }: HourFormIds,
   books: CareBooks,
 ): Result<Change & { readonly save: readonly HourEntry[] }, EntryProblem> {
-  const stays = origin?.childId === form.childId && origin.date === form.date;
+  const stays = origin !== undefined && keepsId(origin, form);
   const draft = {
     ...form,
     id: stays ? origin.id : newId,

@@ -1,3 +1,4 @@
+export * from './care-ids';
 export * from './copy-week';
 export * from './double-counting';
 export * from './entries';

@@ -1,7 +1,7 @@
 import { inForceOn, isInCareOn } from '../children';
 import { type Day, type DayRange, daysIn, weekdayOf, weekNumberOf, yearOf } from '../dates';
 import { publicHolidays } from '../holidays';
-import { type CareSpan, careEntryId, childDayKey, timesOverlap } from '../hours';
+import { type CareSpan, careEntryId, childDayKey, idForCare, timesOverlap } from '../hours';
 import { groupBy, sortedBy } from '../lists';
 import {
   type Absence,
@@ -79,8 +79,9 @@ export function carePlan(books: PlanBooks, range: DayRange): PlannedCare[] {
     .flatMap((date) => careOn(date, books, daysOff.has(date)))
     .map((care) => {
       const sameDay = entriesByChildDay.get(childDayKey(care));
-      const entry = entriesById.get(care.id) ?? sameDay?.find((other) => timesOverlap(other, care));
-      return entry ? { ...care, entry } : care;
+      const id = idForCare(care, entriesById);
+      const entry = entriesById.get(id) ?? sameDay?.find((other) => timesOverlap(other, care));
+      return { ...care, id, ...(entry && { entry }) };
     });
 }
 

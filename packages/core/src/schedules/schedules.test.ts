@@ -43,6 +43,17 @@ describe('a schedule', () => {
     expect(dates).toEqual(['2026-12-14', '2026-12-28', '2027-01-04', '2027-01-18']);
   });
 
+  test('offers a day again once its entry has moved, and confirming leaves that entry alone', () => {
+    const day = { from: '2026-03-02', to: '2026-03-02' };
+    const confirm = (...records: AnyRecord[]) =>
+      makePossibleEntries(openCare(booksWith(emma, ...records), day), booksWith(emma, ...records));
+    const moved = confirm().map((entry) => ({ ...entry, date: '2026-03-03' }));
+    const again = confirm(...moved);
+    expect(again).toMatchObject([{ date: '2026-03-02' }]);
+    expect(again[0]?.id).not.toBe(moved[0]?.id);
+    expect(confirm(...moved, ...again)).toEqual([]);
+  });
+
   test('gives way to a later one', () => {
     const schedules = [
       { from: '2026-01-01', slots: [monday] },

@@ -14,7 +14,9 @@ const RULES: { readonly [K in Kind]?: MergeRule<keyof RecordOf<K> & string> } = 
   expense: { together: [['amountCents', 'withoutVat', 'asset']] },
   exportJob: { minor: ['state', 'files'] },
   hourEntry: {
-    together: [['date', 'start', 'end', 'minutes', 'rateCents', 'amountCents', 'surchargeCents', 'absence']],
+    together: [
+      ['childId', 'date', 'start', 'end', 'minutes', 'rateCents', 'amountCents', 'surchargeCents', 'absence'],
+    ],
   },
   income: { together: [['amountCents', 'fromHours']] },
   profile: { minor: ['taxYear', 'createdAt'] },

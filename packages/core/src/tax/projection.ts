@@ -16,6 +16,7 @@ export interface ProjectionInput {
   /** What the year's assets take off the profit. It does not grow with the months. */
   readonly assetDeductionCents?: number;
   readonly expectedProfitCents?: number | undefined;
+  /** Over twelve months, and before that year's assets. */
   readonly lastYearProfitCents?: number | undefined;
 }
 
@@ -37,7 +38,7 @@ function estimate(input: ProjectionInput): Projection | undefined {
   const start = completedMonths.findIndex(({ hasEarnings }) => hasEarnings);
   if (start === -1) {
     if (lastYearProfitCents === undefined) return undefined;
-    return { profitCents: lastYearProfitCents, source: { type: 'last-year' } };
+    return { profitCents: lastYearProfitCents - assetDeductionCents, source: { type: 'last-year' } };
   }
 
   const worked = completedMonths.slice(start);

@@ -1,8 +1,5 @@
 import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { booksOf } from '../records';
-import { aSituation } from '../year-report/testing/reports';
-import { situationFor } from './situation';
 import { taxTableSchema } from './table';
 import { tableFor, tableStanding } from './table-for';
 import { BUNDLED_TABLES } from './tables';
@@ -36,14 +33,4 @@ test('a fetched table replaces the bundled one, unless that has a higher version
   expect(tableFor(2026, [fetched])).toBe(fetched);
   expect(tableFor(2026, [{ ...fetched, version: '0' }])).toBe(tableFor(2026));
   expect(tableFor(2099, [{ ...fetched, year: 2098 }]).year).toBe(2098);
-});
-
-test('a year starts from the year before, and never from a later one', () => {
-  const books = booksOf([
-    aSituation(2027, { wagesCents: 200 }),
-    aSituation(2025, { status: 'entrepreneur', wagesCents: 100 }),
-  ]);
-  expect(situationFor(books, 2026)).toEqual(aSituation(2026, { status: 'entrepreneur', wagesCents: 100 }));
-  expect(situationFor(books, 2028)).toEqual(aSituation(2028, { wagesCents: 200 }));
-  expect(situationFor(books, 2024)).toEqual(aSituation(2024));
 });

@@ -38,14 +38,37 @@ export function elapsedMonthCount(year: number, today: Day): number {
   return monthNumberOf(today) - (today === monthRange(monthOf(today)).to ? 0 : 1);
 }
 
-/** The month just ended waits while it has hours but no income yet, since it would halve an early forecast. */
+/** The latest months wait while they have hours but no income yet, since they would drag the pace down. */
+function bookedMonths(months: readonly MonthRow[], elapsedCount: number): MonthRow[] {
+  const elapsed = months.slice(0, elapsedCount);
+  const last = elapsed.findLastIndex(({ careMinutes, incomeCents }) => careMinutes === 0 || incomeCents > 0);
+  return elapsed.slice(0, last + 1);
+}
+
+/** All twelve once the year is over, whatever is still to be booked. */
 export function completedMonths(months: readonly MonthRow[], elapsedCount: number): CompletedMonth[] {
-  const last = months[elapsedCount - 1];
-  const awaitsIncome =
-    elapsedCount < 12 && last !== undefined && last.careMinutes > 0 && last.incomeCents === 0;
-  return months
-    .slice(0, awaitsIncome ? elapsedCount - 1 : elapsedCount)
-    .map(({ profitCents, incomeCents }) => ({ profitCents, hasEarnings: incomeCents > 0 }));
+  return (elapsedCount === 12 ? months : bookedMonths(months, elapsedCount)).map(
+    ({ profitCents, incomeCents }) => ({ profitCents, hasEarnings: incomeCents > 0 }),
+  );
+}
+
+interface Months {
+  readonly months: readonly MonthRow[];
+  readonly elapsedMonths: number;
+}
+
+/** What a year says about the next: twelve months at its pace since her first income, without its assets. */
+export function fullYearProfitCents({ months, elapsedMonths }: Months): number | undefined {
+  const booked = bookedMonths(months, elapsedMonths);
+  const [first, second] = booked.filter(({ incomeCents }) => incomeCents > 0);
+  if (!first) return undefined;
+  // Income in one month only, and without hours, is a year's total that she entered afterwards.
+  const worked = second || first.careMinutes > 0 ? booked.slice(booked.indexOf(first)) : months;
+  return scale(
+    sumBy(worked, ({ profitCents }) => profitCents),
+    12,
+    worked.length,
+  );
 }
 
 interface ReserveInput {

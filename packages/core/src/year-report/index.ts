@@ -1,4 +1,4 @@
-export { type Reserve, type ReserveMonth, reserveCourse } from './forecast';
+export { fullYearProfitCents, type Reserve, type ReserveMonth, reserveCourse } from './forecast';
 export type { ExpenseLine, IncomeLine } from './lines';
 export * from './steps';
 export type { CategoryRow, ChildRow, MonthRow } from './tables';

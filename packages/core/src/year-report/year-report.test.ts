@@ -8,6 +8,7 @@ import { anExpense, anIncome } from '../money/testing/bookings';
 import { type AnyRecord, type ReserveEntry, recordSchemas } from '../records';
 import {
   deductionSteps,
+  fullYearProfitCents,
   keptOfNextHundredCents,
   keptPerHourCents,
   profitSteps,
@@ -102,6 +103,43 @@ describe('the forecast', () => {
     expect(reportOf(firstQuarter, { today: '2026-05-02' }).projection.profitCents).toBe(3_000_000);
   });
 
+  test('nor do several such months', () => {
+    const hours = [aChild(), anEntry('2026-04-07 08:00-17:00'), anEntry('2026-05-07 08:00-17:00')];
+    expect(reportOf([...firstQuarter, ...hours], { today: '2026-06-02' }).projection.profitCents).toBe(
+      4_000_000,
+    );
+  });
+
+  const autumn = ['08', '09', '10', '11'].map((month) => earned(month, 200_000));
+  const bike = anExpense({
+    date: '2026-01-10',
+    amountCents: 400_000,
+    asset: { yearsOfUse: 5, residualCents: 0 },
+  });
+
+  test.each<[string, AnyRecord[], number | undefined]>([
+    ['a start in August', [...autumn, earned('12', 200_000)], 2_400_000],
+    ['December’s hours not booked yet', [...autumn, aChild(), anEntry('2026-12-07 08:00-17:00')], 2_400_000],
+    [
+      'start-up costs and an asset',
+      [fullTime, bike, anExpense(), ...autumn, earned('12', 200_000)],
+      2_400_000,
+    ],
+    [
+      'its total entered on one day',
+      [earned('12', 2_000_000), anExpense({ amountCents: 100_000 })],
+      1_900_000,
+    ],
+    ['only costs', [anExpense()], undefined],
+  ])('next January rests on twelve months of a year with %s', (_, records, profitCents) => {
+    expect(fullYearProfitCents(reportOf(records))).toBe(profitCents);
+  });
+
+  test('last year’s pace gets this year’s depreciation, and no second investment allowance', () => {
+    const input = { year: 2027, today: '2027-01-06', lastYearProfitCents: 2_400_000 };
+    expect(reportOf([fullTime, bike], input).projection.profitCents).toBe(2_320_000);
+  });
+
   test('on 6 January it rests on her own figure, else on last year, else on what is booked', () => {
     const records = [fullTime, anIncome({ date: '2026-01-05', amountCents: 40_000 })];
     const input = { today: '2026-01-06', lastYearProfitCents: 4_000_000 };
@@ -122,11 +160,6 @@ describe('the forecast', () => {
   });
 
   test('depreciation and the investment allowance are taken once, after scaling', () => {
-    const bike = anExpense({
-      date: '2026-01-10',
-      amountCents: 400_000,
-      asset: { yearsOfUse: 5, residualCents: 0 },
-    });
     expect(reportOf([...firstQuarter, bike], { today: '2026-03-31' }).projection.profitCents).toBe(
       4_000_000 - 80_000 - 112_000,
     );

@@ -8,8 +8,9 @@ import {
   type DeductionLine,
   type Projection,
   projectProfit,
+  type SituationSource,
   situationFor,
-  statedSituation,
+  situationSource,
   switchedOffCodes,
   type TableStanding,
   type TaxBasis,
@@ -35,7 +36,7 @@ export interface ReportInput {
   readonly year: number;
   readonly table: TaxTable;
   readonly today: Day;
-  /** Stands in for the forecast until a month is complete: see `wantsLastYear`. */
+  /** Stands in for the forecast until a month is complete: see `wantsLastYear` and `fullYearProfitCents`. */
   readonly lastYearProfitCents?: number | undefined;
 }
 
@@ -54,8 +55,7 @@ export interface YearReport extends Lines, TaxBasis {
   readonly year: number;
   readonly today: Day;
   readonly situation: Situation;
-  /** False while neither this year nor an earlier one has her answers, so that safe ones are used. */
-  readonly isSituationStated: boolean;
+  readonly situationSource: SituationSource;
   readonly tableStanding: TableStanding;
   readonly isClosed: boolean;
   /** 12 for a year that is past or closed. */
@@ -132,7 +132,7 @@ export function yearReport(input: ReportInput): YearReport {
     year,
     today,
     ...basis,
-    isSituationStated: statedSituation(books, year) !== undefined,
+    situationSource: situationSource(books, year),
     tableStanding: tableStanding(table, year),
     isClosed,
     isEmpty: [...Object.values(lines), entries].every((list) => list.length === 0),

@@ -8,7 +8,7 @@ import {
 } from '@childminder/core/profile';
 import { PROFILE_ID, type WriteResult } from '@childminder/core/records';
 import { accept } from '@childminder/core/result';
-import { situationFor } from '@childminder/core/tax';
+import { firstSituations, situationFor } from '@childminder/core/tax';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '@/data';
 import { BasicFields } from '@/features/settings/basic-fields';
@@ -29,7 +29,7 @@ export function SetupScreen({ userId }: { readonly userId: string }): ReactNode 
     store.write({
       save: basics && [
         { ...basics, id: PROFILE_ID, kind: 'profile', userId, createdAt: new Date().toISOString() },
-        { ...situation, ...answers },
+        ...firstSituations(year, answers),
       ],
     });
 

@@ -14,7 +14,7 @@ export function TaxNotices({ report }: { readonly report: YearReport }): ReactNo
   if (report.isClosed) return <Notice text={t.closed(report.year)} />;
   return (
     <>
-      {!report.isSituationStated && (
+      {report.situationSource === 'guessed' && (
         <Notice
           tone="warning"
           text={t.unstated(report.year)}

@@ -21,7 +21,7 @@ export const taxText = defineText({
     },
     notices: {
       unstated: (year: number): string =>
-        `Je situatie in ${year} is nog niet ingevuld. We rekenen daarom zonder aftrek en zonder ander inkomen.`,
+        `Je situatie in ${year} is nog niet ingevuld. Klopt wat je bij de start opgaf ook voor dat jaar?`,
       state: 'Situatie invullen',
       noForecast: 'Er is nog te weinig geboekt om het jaar te voorspellen, dus dit bedrag kan te laag zijn.',
       forecast: 'Verwachte winst invullen',
@@ -50,7 +50,7 @@ export const taxText = defineText({
       source: {
         booked: 'Wat je tot nu toe hebt geboekt.',
         'own-figure': 'Je eigen schatting.',
-        'last-year': 'Je winst van vorig jaar, tot de eerste maand rond is.',
+        'last-year': 'Je winst van vorig jaar over twaalf maanden, tot de eerste maand rond is.',
       },
       fromMonths: (first: string, last: string): string =>
         first === last
@@ -132,7 +132,7 @@ export const taxText = defineText({
     },
     notices: {
       unstated: (year) =>
-        `Your situation in ${year} is not filled in yet, so we count no deductions and no other income.`,
+        `Your situation in ${year} is not filled in yet. Do the answers that you gave at the start hold for that year too?`,
       state: 'Fill in your situation',
       noForecast: 'Too little is booked to forecast the year, so this amount may be too low.',
       forecast: 'Enter your expected profit',
@@ -159,7 +159,7 @@ export const taxText = defineText({
       source: {
         booked: 'What you have booked so far.',
         'own-figure': 'Your own estimate.',
-        'last-year': 'Last year’s profit, until the first month is complete.',
+        'last-year': 'Last year’s profit over twelve months, until the first month is complete.',
       },
       fromMonths: (first, last) =>
         first === last ? `If it goes on as in ${first}.` : `If it goes on as from ${first} to ${last}.`,

@@ -1,5 +1,11 @@
 import type { Books } from '@childminder/core/records';
-import { type ReportInput, wantsLastYear, type YearReport, yearReport } from '@childminder/core/year-report';
+import {
+  fullYearProfitCents,
+  type ReportInput,
+  wantsLastYear,
+  type YearReport,
+  yearReport,
+} from '@childminder/core/year-report';
 import { useBooks } from '@/data';
 import { useToday } from '@/ui/use-today';
 import { useTaxTable } from './use-tax-table';
@@ -27,6 +33,6 @@ export function useYearReport(year: number): YearReport {
   const input = useReportInput(year);
   const report = sharedReport(input);
   const lastYear = sharedReport(useReportInput(wantsLastYear(report) ? year - 1 : year));
-  if (lastYear.year === year || lastYear.isEmpty) return report;
-  return sharedReport({ ...input, lastYearProfitCents: lastYear.projection.profitCents });
+  if (lastYear.year === year) return report;
+  return sharedReport({ ...input, lastYearProfitCents: fullYearProfitCents(lastYear) });
 }
