@@ -191,3 +191,14 @@ test('search finds a cost of an earlier year, and shows her change when she come
   await app.fill('Zoek in al je jaren', 'wieg');
   await app.see('Niets gevonden');
 });
+
+test('deleting a receipt can be undone, with its file', async ({ open }) => {
+  const app = await open();
+  await app.setOnline(false);
+  await app.tap('Bon');
+  await chooseFile(app, await aPdf());
+  await app.see('Wacht op uploaden');
+  await app.tap('Verwijderen', 'Ongedaan maken', '1 bon is nog niet geboekt');
+  await app.setOnline(true);
+  await app.see('Bon bekijken Geüpload');
+});

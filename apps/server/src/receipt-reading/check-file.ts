@@ -1,4 +1,4 @@
-import type { FileProblem, ReceiptMimeType } from '@childminder/core/receipts';
+import { type FileProblem, isCutShort, type ReceiptMimeType } from '@childminder/core/receipts';
 import { receipt } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import { fileTypeFromBuffer } from 'file-type';
@@ -11,6 +11,7 @@ export async function checkFile(bytes: Uint8Array): Promise<Result<ReceiptMimeTy
   const found = await fileTypeFromBuffer(bytes).catch(() => undefined);
   const mimeType = receipt.shape.mimeType.safeParse(found?.mime).data;
   if (!mimeType) return refuse('file-type-unsupported');
+  if (isCutShort(bytes, found?.ext)) return refuse('file-damaged');
 
   const opened =
     mimeType === 'application/pdf'

@@ -124,6 +124,12 @@ describe('files', () => {
     for (const length of jpeg.keys()) expect(isCutShort(jpeg.subarray(0, length), 'jpg')).toBe(true);
   });
 
+  test('a PDF is cut short within its second part, but not with a web page after its end', () => {
+    const isCut = (text: string): boolean =>
+      isCutShort(new TextEncoder().encode(`%PDF-1.7 1 0 obj ${text}`), 'pdf');
+    expect([isCut(''), isCut('%%EOF 2 0 obj'), isCut('%%EOF <html>')]).toEqual([true, true, false]);
+  });
+
   test('bytes without an end marker are cut short, and never make it throw', () => {
     fc.assert(
       fc.property(fc.uint8Array({ maxLength: 200 }), fc.constantFrom('jpg', 'png'), (bytes, type) =>

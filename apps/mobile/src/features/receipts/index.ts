@@ -2,7 +2,6 @@ export { fileProblemText } from '@childminder/core/receipts';
 export { prepareReceiptFile } from './prepare-file';
 export { ReceiptField, type ReceiptFieldState, useReceiptField } from './receipt-field';
 export {
-  type AccountUploads,
   receiptsExtension,
   sendUpload,
   useUploadAddress,

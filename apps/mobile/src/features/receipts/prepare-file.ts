@@ -24,6 +24,7 @@ type Prepared = Result<PreparedFile, FileProblem>;
 
 /** Opens it as the receipt book will. A PDF that only forbids editing opens with an empty password. */
 async function checkPdf(bytes: Uint8Array): Promise<Prepared> {
+  if (isCutShort(bytes, 'pdf')) return refuse('file-damaged');
   const { PDFDocument, ParseSpeeds } = await import('@/platform/file-tools');
   try {
     const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast };

@@ -157,10 +157,13 @@ function useSave(
 interface ReceiptFormProps {
   readonly receipt: Receipt;
   readonly onDelete: () => Promise<boolean>;
+  /** Just before it saves or deletes. */
+  readonly onWrite: () => void;
 }
 
 /** An unlinked receipt: one confirmation books it as a cost, or links it to the cost that is there already. */
-export function ReceiptForm({ receipt, onDelete }: ReceiptFormProps): ReactNode {
+export function ReceiptForm({ receipt: live, onDelete, onWrite }: ReceiptFormProps): ReactNode {
+  const [receipt] = useState(live);
   const t = useText(receiptsText);
   const { language } = useFormat();
   const [purchase, setPurchase] = useState<Purchase>(receipt);
@@ -169,6 +172,7 @@ export function ReceiptForm({ receipt, onDelete }: ReceiptFormProps): ReactNode 
   const habit = useMemo(() => habitsOf(books.expense), [books]).get(partyKey(purchase.shop));
   const samePurchase = useMemo(() => findSamePurchase(books, purchase), [books, purchase]);
   const target = choice ?? samePurchase ?? 'new-expense';
+  const save = useSave(receipt, target, habit);
   const isNewExpense = target === 'new-expense';
   const linkOrKeep = target === 'nothing' ? t.form.save : t.form.link;
 
@@ -178,8 +182,14 @@ export function ReceiptForm({ receipt, onDelete }: ReceiptFormProps): ReactNode 
       submitLabel={isNewExpense ? t.form.book : linkOrKeep}
       initialValues={receiptFormValues(receipt, language)}
       schema={receiptForm}
-      onSave={useSave(receipt, target, habit)}
-      onDelete={onDelete}
+      onSave={(details) => {
+        onWrite();
+        return save(details);
+      }}
+      onDelete={() => {
+        onWrite();
+        return onDelete();
+      }}
     >
       <FollowTyping habit={habit} onPurchase={setPurchase} />
       <ReceiptCard receipt={receipt} />

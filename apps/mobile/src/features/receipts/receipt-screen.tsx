@@ -84,11 +84,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const booking = useBooking(receipt?.linkedId);
   const remove = useRemoveReceipt(id);
 
-  // Once open, the form stays until it leaves by itself, also when saving links the receipt or deletes it.
-  const [inForm, setInForm] = useState<Receipt>();
-  if (receipt && !booking && inForm?.id !== id) setInForm(receipt);
+  // When the form itself links or deletes the receipt, it has to stay until it has left the screen.
+  const [leaving, setLeaving] = useState<Receipt>();
+  const inForm = leaving?.id === id ? leaving : !booking && receipt;
 
-  if (inForm?.id === id) return <ReceiptForm key={id} receipt={inForm} onDelete={remove} />;
+  if (inForm)
+    return <ReceiptForm key={id} receipt={inForm} onDelete={remove} onWrite={() => setLeaving(inForm)} />;
   if (receipt && booking) return <LinkedReceipt receipt={receipt} booking={booking} />;
   return (
     <Screen title={t.receipt}>

@@ -14,7 +14,7 @@ export function sendUpload(id: string, context: JobContext): Promise<JobOutcome>
   return uploads.send(context, id);
 }
 
-export interface AccountUploads {
+interface AccountUploads {
   read(id: string): Promise<Result<Uint8Array, FetchProblem>>;
   /** Without asking the server. */
   readKept(id: string): Promise<Uint8Array | undefined>;
