@@ -5,7 +5,7 @@ import {
   type ReviewContext,
   startReview,
 } from '@childminder/core/bank-review';
-import { booksOf } from '@childminder/core/records';
+import type { Books } from '@childminder/core/records';
 import { accept, type Result } from '@childminder/core/result';
 import type { FileProblem } from '@childminder/core/tables';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -37,11 +37,11 @@ export function BankImportScreen(): ReactNode {
   const [choices, setChoices] = useState<Choices>(new Map());
   const [imported, setImported] = useState<Imported>();
 
-  const read = async ({ bytes }: PickedFile): Promise<Result<OpenFile, FileProblem>> => {
+  const read = async ({ bytes }: PickedFile, books: Books): Promise<Result<OpenFile, FileProblem>> => {
     const { describeBankWarning, readBankFile } = await import('@/platform/file-tools');
     const bank = await readBankFile(bytes);
     if (!bank.ok) return bank;
-    const books = booksOf(await store.allRecords());
+
     const context = { books, privateParties: store.device.get(privateParties), today, language };
     const warnings = bank.value.warnings.map((warning) => describeBankWarning(warning, language));
     return accept({ review: startReview(bank.value.transactions, context), context, warnings });

@@ -1,6 +1,8 @@
+import { type Books, booksOf } from '@childminder/core/records';
 import type { Result } from '@childminder/core/result';
 import { describeFileProblem, type FileProblem, MAX_IMPORT_BYTES } from '@childminder/core/tables';
 import { type ReactNode, useState } from 'react';
+import { useStore } from '@/data';
 import { pickFile } from '@/platform/pick-file';
 import type { PickedFile } from '@/platform/pick-file.types';
 import { Button, Notice, Screen, useLanguage, useText } from '@/ui';
@@ -8,7 +10,8 @@ import { importText } from './text';
 
 interface ChooseFileScreenProps<Value> {
   readonly title: string;
-  readonly read: (file: PickedFile) => Promise<Result<Value, FileProblem>>;
+  /** Gets her books of all years. */
+  readonly read: (file: PickedFile, books: Books) => Promise<Result<Value, FileProblem>>;
   readonly onRead: (value: Value) => void;
   readonly children: ReactNode;
 }
@@ -20,6 +23,7 @@ export function ChooseFileScreen<Value>({
   children,
 }: ChooseFileScreenProps<Value>): ReactNode {
   const t = useText(importText);
+  const store = useStore();
   const language = useLanguage();
   const [isReading, setReading] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -28,13 +32,17 @@ export function ChooseFileScreen<Value>({
 
   const choose = async (): Promise<void> => {
     // Banks give their files all sorts of types, so the picker offers everything.
-    const picked = await pickFile({ maxBytes: MAX_IMPORT_BYTES });
+    // Her books load while she looks for the file.
+    const [picked, records] = await Promise.all([
+      pickFile({ maxBytes: MAX_IMPORT_BYTES }),
+      store.allRecords(),
+    ]);
     if (!picked.ok) return picked.problem === 'cancelled' ? undefined : refuse({ code: picked.problem });
 
     setProblem(undefined);
     setReading(true);
     // The reader is fetched on first use, which fails offline if the web app was not yet stored whole.
-    const outcome = await read(picked.value).catch(() => undefined);
+    const outcome = await read(picked.value, booksOf(records)).catch(() => undefined);
     setReading(false);
     if (!outcome) setProblem(t.readerMissing);
     else if (outcome.ok) onRead(outcome.value);

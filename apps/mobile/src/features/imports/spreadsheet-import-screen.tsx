@@ -25,7 +25,7 @@ export function SpreadsheetImportScreen(): ReactNode {
   const [imported, setImported] = useState<Imported>();
   const table = file?.tables[sheet];
 
-  const read = async ({ name, bytes }: PickedFile): Promise<Result<OpenFile, FileProblem>> => {
+  const read = async ({ name, bytes }: PickedFile, books: Books): Promise<Result<OpenFile, FileProblem>> => {
     const { readTables } = await import('@/platform/file-tools');
     const read = await readTables(bytes);
     if (!read.ok) return read;
@@ -33,9 +33,7 @@ export function SpreadsheetImportScreen(): ReactNode {
     const tables = read.value
       .filter(({ rows }) => rows.length > 0)
       .map((one) => ({ ...one, name: one.name ?? name }));
-    return tables.length > 0
-      ? accept({ tables, books: booksOf(await store.allRecords()) })
-      : refuse({ code: 'file-empty' });
+    return tables.length > 0 ? accept({ tables, books }) : refuse({ code: 'file-empty' });
   };
 
   const open = (opened: OpenFile): void => {
