@@ -11,5 +11,5 @@ test(`after ${KILLS} kills, all that was acknowledged is there and nothing is ha
   const report = await killRepeatedly((await placeForTest()).env, KILLS);
   if (process.env.KILLS) console.log(report);
   expect(report.faults).toEqual([]);
-  expect(report.acknowledgedFiles).toBeGreaterThanOrEqual(KILLS);
+  expect(report.acknowledgedFiles).toBeGreaterThanOrEqual(3 * KILLS);
 });

@@ -1,7 +1,7 @@
 import { isKnownKind, recordSchemas } from '@childminder/core/records';
 import type { PushedRecord, SyncReply } from '@childminder/core/sync';
 
-export const MAX_RECORD_BYTES = 64 * 1024;
+const MAX_RECORD_BYTES = 64 * 1024;
 
 export type Refusal = SyncReply['refused'][number];
 

@@ -1,7 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient } from '@childminder/api';
-import type { Environment } from '../settings/settings';
+import { openFileStore, readWhole, USERS_PREFIX } from '../files';
+import { type Environment, readSettings } from '../settings/settings';
 import { download, newPhoto, upload } from './receipt-files';
 import { newExpense, pullAll, sync } from './records';
 import { spawnServer } from './server-process';
@@ -39,12 +40,22 @@ async function uploadOnce(device: Device, ledger: Ledger): Promise<void> {
   entry.isAcknowledged = true;
 }
 
-/** Writes from four sides, and kills the server some time after each has been answered once. */
-async function writeUntilKilled(device: Device, ledger: Ledger, kill: () => Promise<unknown>): Promise<void> {
+/**
+ * Writes from four sides until `kill` has ended the server. `kill` is told how long an upload takes just now,
+ * so that it can strike at every stage of one, on a fast machine and on a slow one.
+ */
+async function writeUntilKilled(
+  device: Device,
+  ledger: Ledger,
+  kill: (uploadMs: number) => Promise<unknown>,
+): Promise<void> {
   const writers = [pushOnce, pushOnce, uploadOnce, uploadOnce];
+  // The first upload also starts the process that checks files.
+  await uploadOnce(device, ledger);
+  const startMs = performance.now();
   await Promise.all(writers.map((write) => write(device, ledger)));
   await Promise.all([
-    kill(),
+    kill(performance.now() - startMs),
     ...writers.map(async (write) => {
       try {
         for (;;) await write(device, ledger);
@@ -71,6 +82,18 @@ async function findFaults(device: Device, { pushes, files }: Ledger): Promise<st
   return faults;
 }
 
+/** Looks in the store itself, where a file may lie that the API does not know yet. */
+async function findHalfFiles(env: Environment, { files }: Ledger): Promise<string[]> {
+  const digests = new Set(files.map(({ digest }) => digest));
+  const store = await openFileStore(readSettings(env));
+  const faults: string[] = [];
+  for await (const { key } of store.list(USERS_PREFIX)) {
+    if (!digests.has(hash('sha256', await readWhole(store, key)))) faults.push(`${key} is not a whole file`);
+  }
+  store.close();
+  return faults;
+}
+
 /** Kills a real server during writes, again and again, and then compares what it holds with what it promised. */
 export async function killRepeatedly(env: Environment, kills: number): Promise<KillReport> {
   let server = await spawnServer(env);
@@ -83,8 +106,10 @@ export async function killRepeatedly(env: Environment, kills: number): Promise<K
     });
     const ledger: Ledger = { pushes: [], files: [] };
     for (let round = 0; round < kills; round++) {
-      const delayMs = 5 + ((round * 37) % 120);
-      await writeUntilKilled(device(), ledger, () => sleep(delayMs).then(() => server.kill('SIGKILL')));
+      const uploadsFirst = 0.2 + ((round * 37) % 100) / 40;
+      await writeUntilKilled(device(), ledger, (uploadMs) =>
+        sleep(uploadsFirst * uploadMs).then(() => server.kill('SIGKILL')),
+      );
       server = await spawnServer(env);
     }
     const acknowledged = (entries: { isAcknowledged: boolean }[]): number =>
@@ -92,7 +117,7 @@ export async function killRepeatedly(env: Environment, kills: number): Promise<K
     return {
       acknowledgedRecords: acknowledged(ledger.pushes) * RECORDS_PER_PUSH,
       acknowledgedFiles: acknowledged(ledger.files),
-      faults: await findFaults(device(), ledger),
+      faults: [...(await findFaults(device(), ledger)), ...(await findHalfFiles(env, ledger))],
     };
   } finally {
     await server.kill('SIGKILL');
