@@ -51,6 +51,11 @@ describe('merging', () => {
     }
   });
 
+  test('a record that two devices put back differently keeps both versions', () => {
+    const merged = merge(deleted(), living({ amountCents: 200 }), living());
+    expect(merged).toMatchObject({ record: { amountCents: 200 }, rivals: [{ record: EXPENSE }] });
+  });
+
   const value = fc.constantFrom(undefined, 1, 2, 3);
   const version = fc
     .record({ amountCents: value, description: value, later: value })

@@ -53,9 +53,7 @@ function mergeRivals(base: Content, standing: Content, other: Content): Rival[] 
 
 /** The deletion counts for now, and the edit waits beside it. */
 function mergeWithDeletion(base: Content, deletion: Content, edit: Content): Content {
-  const fields = changedGroups(base.record, edit.record)
-    .filter((group) => differsIn(group, deletion.record, edit.record))
-    .flat();
+  const fields = changedGroups(base.record, edit.record).flat();
   const { record } = mergeFields(base.record, edit.record, deletion.record);
   const rivals = mergeRivals(base, deletion, edit);
   return contentOf(deletion.record, true, fields.length > 0 ? [...rivals, { record, fields }] : rivals);
@@ -78,7 +76,9 @@ export function merge(base: Content, standing: Content, other: Content): Content
     if (!base.deleted) return mergeWithDeletion(base, deletion, living);
     return contentOf(living.record, false, mergeRivals(base, standing, other));
   }
-  const { record, disputed } = mergeFields(base.record, standing.record, other.record);
+  // Whoever makes a record or puts it back vouches for all of it, also for what the deleted one said.
+  const common = base.deleted ? unknownBase(standing, other, { didExist: false }) : base;
+  const { record, disputed } = mergeFields(common.record, standing.record, other.record);
   const rivals = mergeRivals(base, standing, other);
   if (disputed.length > 0 && !standing.deleted) {
     rivals.push({ record: withFields(record, disputed, other.record), fields: disputed });
