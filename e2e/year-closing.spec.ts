@@ -1,6 +1,7 @@
 import type { AnyRecord } from '@childminder/core/records';
 import { aChild, anEntry } from '../packages/core/src/hours/testing/care-records';
 import { anExpense, anIncome } from '../packages/core/src/money/testing/bookings';
+import { aSituation } from '../packages/core/src/year-report/testing/reports';
 import { profileFor } from './support/account';
 import { expect, test } from './support/browser';
 
@@ -10,6 +11,7 @@ const fruit = { counterparty: 'Albert Heijn', description: 'Fruit', date: '2026-
 
 const records: AnyRecord[] = [
   profileFor(2026),
+  aSituation(2026),
   emma,
   anIncome({ date: '2026-10-31', amountCents: 60_000, counterparty: 'De Zon' }),
   anEntry('2026-12-07 08:00-12:00', emma),
@@ -74,4 +76,52 @@ test('a closed year is locked until she reopens it', async ({ open }) => {
   await app.goto('/tax');
   await app.tap('Je situatie', 'Ik ben ondernemer', 'Opslaan');
   await app.see('MKB-winstvrijstelling');
+});
+
+test('what is fine can be ticked off, and brought back', async ({ open }) => {
+  const app = await open({ now: NOW, records });
+  await app.tap('Sluit 2026 af', 'Mogelijk dubbel geboekt');
+  await app.expectAccessible();
+  await app.tap('Klopt');
+  await app.see('In orde');
+  await app.tap('Terug', 'Maanden zonder inkomsten', 'Klopt');
+  await app.see('In orde');
+  await app.tap('Terug');
+  await app.see('4 punten');
+  await app.tap('Toon afgevinkte punten weer');
+  await app.see('6 punten');
+});
+
+test('a closed year that another device changed says so on the dashboard', async ({ open }) => {
+  const figures = { profitCents: 60_000, taxCents: 2910 };
+  const closing = {
+    id: 'closed-2026',
+    kind: 'yearClosing',
+    year: 2026,
+    closedOn: '2027-03-01',
+    figures,
+  } as const;
+  const app = await open({ now: NOW, records: [...records, closing] });
+  await app.tap('2026 is na het afsluiten veranderd');
+  await app.see('De winst was € 600,00 en is nu € 575,00');
+  await app.tap('De nieuwe cijfers kloppen');
+  await app.seeNo('na het afsluiten veranderd');
+  await app.see('2026 Afgesloten');
+});
+
+test('last year, entered after Setup, takes her answers and asks her to check them', async ({ open }) => {
+  const app = await open({
+    now: '2027-01-06T10:00:00+01:00',
+    isNew: true,
+    records: [anIncome({ amountCents: 1_000_000 })],
+  });
+  await app.fill('Je uurtarief', '7,50');
+  await app.tap('Verder');
+  await app.fill('Loon uit een baan', '35000');
+  await app.tap('Aan de slag', 'Belastingjaar', '2026');
+  await app.see('Geschatte belasting: € 4.616', 'Kijk je situatie in dit jaar nog na');
+  await app.goto('/closing');
+  await app.tap('Je situatie in 2026', 'Opslaan');
+  await app.see('Na te kijken voor 2026');
+  await app.seeNo('Je situatie in 2026');
 });

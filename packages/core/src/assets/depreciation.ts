@@ -1,5 +1,5 @@
 import { scale } from '../amounts';
-import { type Day, monthNumberOf, yearOf } from '../dates';
+import { type Day, monthsBetween, yearOf } from '../dates';
 import { stored } from '../fields';
 import type { Expense } from '../records';
 import type { TaxTable } from '../tax';
@@ -44,7 +44,7 @@ export function deductiblePart(cents: number, businessSharePct: number, deductib
 function monthsOfUse({ date, asset }: AssetExpense, throughYear: number): number {
   const end =
     asset.disposal && yearOf(asset.disposal.date) <= throughYear ? asset.disposal.date : `${throughYear}-12`;
-  return Math.max(0, (yearOf(end) - yearOf(date)) * 12 + monthNumberOf(end) - monthNumberOf(date) + 1);
+  return Math.max(0, monthsBetween(date, end) + 1);
 }
 
 /** Undefined for a year in which she does not own it. */

@@ -142,7 +142,7 @@ test.each(LANGUAGES)(
   'every kind of record has a name in %s, and so has each field that she can edit',
   (language) => {
     const { kinds, fields } = recordText[language];
-    const neverEdited = ['invoice', 'exportJob', 'yearClosing'];
+    const neverEdited = ['invoice', 'exportJob', 'yearClosing', 'acceptedFinding'];
     const internal = [
       'id',
       'kind',

@@ -4,6 +4,7 @@ import { defineText } from '../language';
 export const recordText = defineText({
   nl: {
     kinds: {
+      acceptedFinding: 'Nagekeken punt',
       annualStatement: 'Jaaropgave',
       calendarEvent: 'Agenda',
       category: 'Categorie',
@@ -148,6 +149,7 @@ export const recordText = defineText({
   },
   en: {
     kinds: {
+      acceptedFinding: 'Checked point',
       annualStatement: 'Annual statement',
       calendarEvent: 'Calendar',
       category: 'Category',

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { aChild, anEntry } from '../hours/testing/care-records';
 import { anExpense, anIncome } from '../money/testing/bookings';
-import { type AnnualStatement, type AnyRecord, booksOf, type Income } from '../records';
-import { reportOf } from '../year-report/testing/reports';
-import { closingChecklist } from './checklist';
+import { type AnnualStatement, type AnyRecord, acceptFinding, booksOf, type Income } from '../records';
+import { aSituation, reportOf } from '../year-report/testing/reports';
+import { closingChecklist, findingKey } from './checklist';
 import { annualStatementForm } from './statements';
 
 const checklistOf = (records: AnyRecord[], today = '2027-01-06') =>
@@ -28,6 +28,7 @@ test('empty books have nothing open', () => {
 test('it finds deducted costs without a receipt, and receipts without a booking', () => {
   const [proven, unproven] = [anExpense({ amountCents: 1 }), anExpense({ amountCents: 2 })];
   const found = checklistOf([
+    aSituation(2026),
     proven,
     unproven,
     anExpense({ categoryId: 'personal' }),
@@ -51,6 +52,33 @@ test('a month looks empty while she was at work, and not when its hours only wai
   expect(
     checklistOf([anIncome({ date: '2026-10-01' }), anIncome({ date: '2026-12-01' })]).emptyMonths,
   ).toEqual(['2026-11']);
+});
+
+test('it asks about a large purchase that is deducted at once, but not about a service or an asset', () => {
+  const climbingFrame = anExpense({ amountCents: 45_000 });
+  const others = [
+    anExpense({ amountCents: 44_999 }),
+    anExpense({ amountCents: 60_000, categoryId: 'training' }),
+    anExpense({ amountCents: 70_000, asset: { yearsOfUse: 5, residualCents: 0 } }),
+  ];
+  expect(checklistOf([climbingFrame, ...others]).possibleAssets).toEqual([climbingFrame]);
+});
+
+test('it asks for the year’s own situation', () => {
+  const isOpen = (year: number) => checklistOf([anIncome(), aSituation(year)]).isSituationOpen;
+  expect([2025, 2026, 2027].map(isOpen)).toEqual([true, false, true]);
+});
+
+test('what she marks as fine is no longer open, and nothing else goes with it', () => {
+  const incomes = ['10-01', '10-01', '12-01'].map((day, index) =>
+    anIncome({ id: `i${index}`, date: `2026-${day}` }),
+  );
+  const records = [aSituation(2026), ...incomes];
+  const month = acceptFinding(2026, findingKey('emptyMonths', '2026-11'));
+  const duplicate = acceptFinding(2026, findingKey('duplicates', 'i1'));
+  expect(checklistOf(records).openCount).toBe(2);
+  expect(checklistOf([...records, month])).toMatchObject({ emptyMonths: [], openCount: 1 });
+  expect(checklistOf([...records, month, duplicate]).openCount).toBe(0);
 });
 
 describe('probable duplicates', () => {

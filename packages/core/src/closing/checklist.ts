@@ -1,8 +1,10 @@
+import type { SystemCategoryId } from '../categories';
 import { type Month, monthOf } from '../dates';
 import { type UnbookedMonth, unbookedMonths } from '../hours';
 import { sortedBy } from '../lists';
-import { receiptLinks } from '../receipts';
-import type { Books, Child, Expense, Receipt } from '../records';
+import { couldBeAsset } from '../money';
+import { type ReceiptLinks, receiptLinks } from '../receipts';
+import type { AcceptedFinding, Books, Child, Expense, Receipt } from '../records';
 import type { YearReport } from '../year-report';
 import { type Duplicate, probableDuplicates } from './duplicates';
 import { checkStatements, type StatementChecks } from './statements';
@@ -13,6 +15,7 @@ export const CHECKS = [
   'unlinkedReceipts',
   'duplicates',
   'emptyMonths',
+  'possibleAssets',
 ] as const;
 export type Check = (typeof CHECKS)[number];
 
@@ -24,9 +27,38 @@ export interface Checklist {
   readonly unlinkedReceipts: readonly Receipt[];
   readonly duplicates: readonly Duplicate[];
   readonly emptyMonths: readonly Month[];
+  /** Large purchases that she deducts at once. A bank file or a spreadsheet never asked her about them. */
+  readonly possibleAssets: readonly Expense[];
   readonly statements: StatementChecks;
+  /** The year runs on another year's answers, while wages and hours differ from year to year. */
+  readonly isSituationOpen: boolean;
+  /** What she has said is fine, and is left out above. */
+  readonly accepted: readonly AcceptedFinding[];
   /** How many of the checks above found something. */
   readonly openCount: number;
+}
+
+/** What is bought under these is used up or is a service, however much it costs. */
+const NEVER_LASTING: readonly string[] = [
+  'meals',
+  'snacks',
+  'nappies',
+  'reimbursed',
+  'cleaning',
+  'training',
+  'insurance',
+  'administration',
+  'bureau-fees',
+  'advertising',
+  'public-transport',
+  'entertaining',
+  'housing',
+  'fuel-parking',
+] satisfies SystemCategoryId[];
+
+/** What `acceptFinding` takes. Hours have `unbookedKey`, since accepting those reaches beyond the checklist. */
+export function findingKey(check: Check, subject: string): string {
+  return `${check} ${subject}`;
 }
 
 function isInCareDuring({ startDate, endDate, archived }: Child, month: Month): boolean {
@@ -51,26 +83,51 @@ function emptyMonths(books: Books, report: YearReport, unbooked: readonly Unbook
     );
 }
 
-export function closingChecklist(books: Books, report: YearReport): Checklist {
-  const links = receiptLinks(books);
-  const unbookedHours = unbookedMonths(books, report.year, report.today);
-  const unproven = report.expenses
+function costsWithoutReceipt({ expenses }: YearReport, links: ReceiptLinks): Expense[] {
+  const unproven = expenses
     .filter(({ businessCents, deductiblePct }) => businessCents > 0 && deductiblePct > 0)
     .map(({ expense }) => expense)
     .filter(({ id }) => links.receiptsOf(id).length === 0);
+  return sortedBy(unproven, ({ amountCents }) => -amountCents);
+}
+
+function possibleAssets({ expenses, table }: YearReport): Expense[] {
+  return expenses
+    .filter(({ deductibleCents, category }) => deductibleCents > 0 && !NEVER_LASTING.includes(category.id))
+    .filter(({ expense, category }) => couldBeAsset(expense.amountCents, category, table))
+    .map(({ expense }) => expense);
+}
+
+export function closingChecklist(books: Books, report: YearReport): Checklist {
+  const links = receiptLinks(books);
+  const unbookedHours = unbookedMonths(books, report.year, report.today);
+  const duplicates = probableDuplicates({
+    child: books.child,
+    income: report.incomes.map(({ income }) => income),
+    expense: report.expenses.map(({ expense }) => expense),
+  });
+
+  const accepted = books.acceptedFinding.filter(({ year }) => year === report.year);
+  const acceptedKeys = new Set(accepted.map(({ key }) => key));
+  const isOpen = (check: Check, subject: string): boolean => !acceptedKeys.has(findingKey(check, subject));
   const findings = {
     unbookedHours,
-    costsWithoutReceipt: sortedBy(unproven, ({ amountCents }) => -amountCents),
-    unlinkedReceipts: sortedBy(links.unlinked, ({ date, id }) => `${date} ${id}`),
-    duplicates: probableDuplicates(
-      report.incomes.map(({ income }) => income),
-      report.expenses.map(({ expense }) => expense),
+    costsWithoutReceipt: costsWithoutReceipt(report, links).filter(({ id }) =>
+      isOpen('costsWithoutReceipt', id),
     ),
-    emptyMonths: emptyMonths(books, report, unbookedHours),
+    unlinkedReceipts: sortedBy(links.unlinked, ({ date, id }) => `${date} ${id}`).filter(({ id }) =>
+      isOpen('unlinkedReceipts', id),
+    ),
+    duplicates: duplicates.filter(({ booking }) => isOpen('duplicates', booking.id)),
+    emptyMonths: emptyMonths(books, report, unbookedHours).filter((month) => isOpen('emptyMonths', month)),
+    possibleAssets: possibleAssets(report).filter(({ id }) => isOpen('possibleAssets', id)),
   };
   const statements = checkStatements(books, report, unbookedHours);
-  const statementsOpen =
-    statements.missingBureaus.length > 0 || statements.checks.some(({ agrees }) => !agrees);
-  const openCount = CHECKS.filter((check) => findings[check].length > 0).length + Number(statementsOpen);
-  return { ...findings, statements, openCount };
+  const isSituationOpen = report.situationSource !== 'own' && !report.isEmpty;
+  const open = [
+    ...CHECKS.map((check) => findings[check].length > 0),
+    statements.missingBureaus.length > 0 || statements.checks.some(({ agrees }) => !agrees),
+    isSituationOpen,
+  ];
+  return { ...findings, statements, isSituationOpen, accepted, openCount: open.filter(Boolean).length };
 }

@@ -1,14 +1,11 @@
-import { sumBy } from '../amounts';
-import { CARE_CATEGORY_ID } from '../categories';
 import { daysBetween } from '../dates';
+import { exactlyPaidBy, possiblyPaidBy } from '../hours';
 import { groupBy } from '../lists';
 import { type Booking, partiesResemble, partyKey } from '../money';
-import type { Expense, Income } from '../records';
+import type { Books, Income } from '../records';
 
 /** A card payment can reach the bank a long weekend after the till receipt. */
 const MAX_DAYS_APART = 3;
-/** A bureau pays in the month after the care. */
-const MAX_DAYS_TO_PAYOUT = 45;
 /** How many earlier bookings of the same amount each is compared with, which keeps the search linear. */
 const NEIGHBOURS = 4;
 
@@ -44,39 +41,15 @@ function enteredTwice(bookings: readonly Booking[]): Duplicate[] {
   );
 }
 
-/** A payout is the same money as the income made from its hours: one child's, or all of a payer's month. */
-function payoutsOfHours(fromHours: readonly Income[], typed: readonly Income[]): Duplicate[] {
-  const payerMonths = groupBy(
-    fromHours,
-    (income) => `${income.fromHours?.month} ${partyKey(income.counterparty)}`,
-  );
-  const candidates = [...fromHours.map((income) => [income]), ...payerMonths.values()];
-  const byAmount = groupBy(candidates, (incomes) => sumBy(incomes, ({ amountCents }) => amountCents));
-
-  return typed.flatMap((booking) => {
-    if (booking.categoryId !== CARE_CATEGORY_ID) return [];
-    const original = byAmount
-      .get(booking.amountCents)
-      ?.flat()
-      .find((income) => {
-        const days = daysBetween(income.date, booking.date);
-        return days >= -MAX_DAYS_APART && days <= MAX_DAYS_TO_PAYOUT && couldBeOneParty(income, booking);
-      });
-    return original ? [{ booking, original, reason: 'payout-of-hours' as const }] : [];
-  });
-}
-
-/** Pass both lists in order of date. */
-export function probableDuplicates(incomes: readonly Income[], expenses: readonly Expense[]): Duplicate[] {
-  const typed = incomes.filter(({ fromHours }) => !fromHours);
-  const payouts = payoutsOfHours(
-    incomes.filter(({ fromHours }) => fromHours),
-    typed,
-  );
-  const payoutIds = new Set(payouts.map(({ booking }) => booking.id));
-  return [
-    ...payouts,
-    ...enteredTwice(typed.filter(({ id }) => !payoutIds.has(id))),
-    ...enteredTwice(expenses),
-  ];
+/** Pass the incomes and expenses in order of date. */
+export function probableDuplicates(books: Pick<Books, 'child' | 'income' | 'expense'>): Duplicate[] {
+  const payouts: Duplicate[] = [];
+  const others: Income[] = [];
+  const fromHours = { ...books, income: books.income.filter((income) => income.fromHours) };
+  for (const booking of books.income.filter((income) => !income.fromHours)) {
+    const [original] = exactlyPaidBy(booking, possiblyPaidBy(booking, fromHours));
+    if (original) payouts.push({ booking, original, reason: 'payout-of-hours' });
+    else others.push(booking);
+  }
+  return [...payouts, ...enteredTwice(others), ...enteredTwice(books.expense)];
 }

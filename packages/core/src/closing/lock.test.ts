@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { filingSheet, filingText } from '../filing';
 import { anEntry } from '../hours/testing/care-records';
 import { anExpense, anIncome } from '../money/testing/bookings';
 import { type AnyRecord, booksOf, type Change } from '../records';
 import { chooseDeduction } from '../tax';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { aSituation, FULL_TIME, reportOf } from '../year-report/testing/reports';
-import { closeYear, reopenYear } from './close-year';
+import { acceptChangedFigures, closeYear, reopenYear } from './close-year';
 import { closedYearAlteredBy } from './lock';
 
 function applied(records: readonly AnyRecord[], { save = [], remove = [] }: Change): AnyRecord[] {
@@ -14,7 +15,7 @@ function applied(records: readonly AnyRecord[], { save = [], remove = [] }: Chan
   return [...records.filter(({ id }) => !gone.has(id)), ...save];
 }
 
-const closed = (records: AnyRecord[]) => applied(records, closeYear(booksOf(records), 2026, '2027-02-01'));
+const closed = (records: AnyRecord[]) => applied(records, closeYear(booksOf(records), reportOf(records)));
 
 const refusal = (records: AnyRecord[], change: Change) =>
   closedYearAlteredBy(change, booksOf(records).yearClosing, (id) =>
@@ -97,6 +98,21 @@ test('an earlier year’s situation and a category’s rule no longer reach a cl
   expect(reportOf(applied(changed, reopenYear(2026))).totals.costsCents).toBe(0);
 });
 
+test('a change from a device that had not heard of the closing shows until she accepts it', () => {
+  const synced = [...closed([anIncome({ amountCents: 1_200_000 })]), anExpense({ amountCents: 5000 })];
+  const report = reportOf(synced);
+  // €4,290.00 − 3,115.00 − 1,006.85 of income tax, and €582.00 of Zvw.
+  expect(report.changedSinceClosing).toEqual({ profitCents: 1_200_000, taxCents: 75_015 });
+  expect(filingSheet(report, 'nl').warnings).toEqual([filingText.nl.warnings.changed]);
+
+  const accepting = booksOf(synced).yearClosing.map((closing) => acceptChangedFigures(closing, report));
+  expect(accepting.map((change) => refusal(synced, change))).toEqual([undefined]);
+  expect(reportOf(accepting.reduce(applied, synced))).toMatchObject({
+    isClosed: true,
+    changedSinceClosing: undefined,
+  });
+});
+
 test('no change that is allowed alters the closed year’s tax', () => {
   fc.assert(
     fc.property(arbitraryRecords, arbitraryRecords, (own, others) => {
@@ -107,6 +123,7 @@ test('no change that is allowed alters the closed year’s tax', () => {
       ];
       for (const change of changes) if (refusal(books, change) === undefined) books = applied(books, change);
       expect(reportOf(books).tax).toEqual(reportOf(own).tax);
+      expect(reportOf(books).changedSinceClosing).toBeUndefined();
     }),
   );
 });

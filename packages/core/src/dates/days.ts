@@ -49,6 +49,11 @@ export function addMonths(month: Month, months: number): Month {
   return monthOf(toDay(startOfDay(`${month}-01`).plus({ months })));
 }
 
+/** In calendar months, whatever the days: from 31 January to 1 February is one. */
+export function monthsBetween(from: Day | Month, to: Day | Month): number {
+  return (yearOf(to) - yearOf(from)) * 12 + monthNumberOf(to) - monthNumberOf(from);
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return Math.round((startOfDay(to).toMillis() - startOfDay(from).toMillis()) / 86_400_000);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { aChild, anEntry, bookAll, booksWith } from '../hours/testing/care-records';
 import { makeTrip } from '../mileage';
 import { anExpense, anIncome } from '../money/testing/bookings';
 import { chooseDeduction } from '../tax';
@@ -63,6 +64,13 @@ test('it warns against filing an unfinished year, a guessed situation or a what-
   expect(filingSheet(reportOf([...stated, chooseDeduction(2026, 'SME', false)]), 'nl').warnings).toEqual([
     switchedOff,
   ]);
+});
+
+test('it warns that December’s hours are missing until they are income', () => {
+  const records = [aSituation(2026), aChild(), anEntry('2026-12-07 08:00-12:00')];
+  expect(filingSheet(reportOf(records), 'nl').warnings).toEqual([filingText.nl.warnings.unbooked]);
+  const booked = reportOf([...records, ...bookAll(booksWith(...records))]);
+  expect([booked.totals.incomeCents, filingSheet(booked, 'nl').warnings]).toEqual([3000, []]);
 });
 
 test('for any books it holds whole euros, and stays within a euro a line of the report', () => {

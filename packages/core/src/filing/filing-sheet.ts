@@ -118,6 +118,8 @@ function warningsFor({ warnings }: Text, report: YearReport): string[] {
   return [
     ...(report.elapsedMonths < 12 ? [warnings.underWay] : []),
     ...(report.situationSource === 'guessed' ? [warnings.unstated] : []),
+    ...(report.unbookedCents > 0 ? [warnings.unbooked] : []),
+    ...(report.changedSinceClosing ? [warnings.changed] : []),
     ...(switchable.some((line) => line?.enabled === false) ? [warnings.switchedOff] : []),
   ];
 }

@@ -10,6 +10,8 @@ export const filingText = defineText({
     warnings: {
       underWay: 'Dit jaar is nog niet voorbij, dus deze cijfers zijn nog niet compleet.',
       unstated: 'Je hebt je situatie voor dit jaar niet ingevuld. Kijk die eerst na.',
+      unbooked: 'Er zijn uren die nog niet als inkomsten zijn geboekt. Die ontbreken hier.',
+      changed: 'Deze cijfers zijn veranderd nadat je het jaar afsloot.',
       switchedOff: 'Je hebt bij Belasting een aftrekpost uitgezet. Die ontbreekt hier ook.',
     },
     sections: {
@@ -65,6 +67,8 @@ export const filingText = defineText({
     warnings: {
       underWay: 'This year is not over, so these figures are not complete yet.',
       unstated: 'You have not filled in your situation for this year. Check it first.',
+      unbooked: 'Some hours are not booked as income yet. They are missing here.',
+      changed: 'These figures changed after you closed the year.',
       switchedOff: 'You switched a deduction off under Tax. It is missing here too.',
     },
     sections: {

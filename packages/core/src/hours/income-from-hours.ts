@@ -1,11 +1,11 @@
 import { sumBy } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
 import { byName, hasFixedHours, payerOf } from '../children';
-import { addMonths, type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
+import { type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
 import { stored } from '../fields';
 import { defineText, type Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
-import { type BilledLine, type Child, derivedId, type HourEntry, type Income } from '../records';
+import { type BilledLine, type Books, type Child, derivedId, type HourEntry, type Income } from '../records';
 import { countedEntries } from './double-counting';
 import type { CareBooks } from './entries';
 import { invoicedIncomeIds } from './locks';
@@ -40,12 +40,22 @@ export function billedLines({ child, month, entries, fixedHours }: Billable): Bi
   return fixedHours ? [{ id: fixedHours.id, amountCents: fixedHours.amountCents }, ...lines] : lines;
 }
 
+/** What she accepts when she says that these hours are paid already. Hours added later bring them back. */
+export function unbookedKey({ month, child, amountCents }: UnbookedMonth): string {
+  return `hours ${month} ${child.id} ${amountCents}`;
+}
+
 /** The year's hours that are in no income yet, by month and name. Fixed hours are due once a month begins. */
-export function unbookedMonths(books: CareBooks, year: number, today: Day): UnbookedMonth[] {
+export function unbookedMonths(
+  books: CareBooks & Pick<Books, 'acceptedFinding'>,
+  year: number,
+  today: Day,
+): UnbookedMonth[] {
   const locks = invoicedIncomeIds(books.income);
   const unlocked = countedEntries(books).filter(({ id }) => !locks.has(id));
   const byChildMonth = groupBy(unlocked, ({ childId, date }) => `${monthOf(date)} ${childId}`);
   const children = byName(books.child);
+  const accepted = new Set(books.acceptedFinding.map(({ key }) => key));
 
   return monthsOf(year).flatMap((month) =>
     children.flatMap((child) => {
@@ -53,7 +63,8 @@ export function unbookedMonths(books: CareBooks, year: number, today: Day): Unbo
       const due = month <= monthOf(today) ? fixedHoursOf(child, month) : undefined;
       const billable = { child, month, entries, fixedHours: due && !locks.has(due.id) ? due : undefined };
       const amountCents = sumBy(billedLines(billable), (line) => line.amountCents);
-      return amountCents > 0 ? [{ ...billable, amountCents }] : [];
+      const unbooked = { ...billable, amountCents };
+      return amountCents > 0 && !accepted.has(unbookedKey(unbooked)) ? [unbooked] : [];
     }),
   );
 }
@@ -75,13 +86,4 @@ export function incomeFromHours(unbooked: UnbookedMonth, language: Language): In
     expected: true,
     fromHours: { childId: child.id, month, entries },
   };
-}
-
-/** Care money that she typed or imported in that month or the next, which may be for the month's hours. */
-export function possiblePayouts(month: Month, incomes: readonly Income[]): Income[] {
-  const months = [month, addMonths(month, 1)];
-  return incomes.filter(
-    ({ categoryId, fromHours, date }) =>
-      categoryId === CARE_CATEGORY_ID && !fromHours && months.includes(monthOf(date)),
-  );
 }

@@ -5,5 +5,6 @@ export * from './entries';
 export * from './hour-form';
 export * from './income-from-hours';
 export { invoicedIncomeIds } from './locks';
+export * from './payouts';
 export * from './price';
 export * from './time-span';

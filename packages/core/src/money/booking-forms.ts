@@ -24,7 +24,7 @@ const bookingFields = {
 };
 
 export const incomeForm = z
-  .object({ ...bookingFields, received: z.boolean() })
+  .object({ ...bookingFields, received: z.boolean(), paysForHours: z.boolean() })
   .transform(({ amount, received, ...fields }) => ({
     ...fields,
     amountCents: amount,
@@ -94,7 +94,7 @@ function bookingValues(
 }
 
 export function incomeFormValues(income: Partial<Income>, language: Language): IncomeFormValues {
-  return { ...bookingValues(income, language), received: !income.expected };
+  return { ...bookingValues(income, language), received: !income.expected, paysForHours: true };
 }
 
 export function expenseFormValues(expense: Partial<Expense>, language: Language): ExpenseFormValues {

@@ -4,10 +4,9 @@ import {
   clampDay,
   type Day,
   isWithin,
-  monthNumberOf,
   monthOf,
   monthRange,
-  yearOf,
+  monthsBetween,
 } from '../dates';
 import { sortedBy } from '../lists';
 import { type Change, derivedId, type Expense, type RecurringCost } from '../records';
@@ -40,10 +39,7 @@ export function repeatExpense(expense: Expense, everyMonths: RecurringCost['ever
 
 /** The first day of the series after `day`. */
 export function nextDateOf({ firstDate, everyMonths }: RecurringCost, day: Day): Day {
-  const monthsPassed = Math.max(
-    0,
-    (yearOf(day) - yearOf(firstDate)) * 12 + monthNumberOf(day) - monthNumberOf(firstDate),
-  );
+  const monthsPassed = Math.max(0, monthsBetween(firstDate, day));
   for (let months = monthsPassed - (monthsPassed % everyMonths); ; months += everyMonths) {
     const month = addMonths(monthOf(firstDate), months);
     const date = clampDay(month + firstDate.slice(7), monthRange(month));

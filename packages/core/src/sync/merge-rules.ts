@@ -28,7 +28,7 @@ const RULES: { readonly [K in Kind]?: MergeRule<keyof RecordOf<K> & string> } = 
   },
   recurringCost: { together: [['everyMonths', 'firstDate']], minor: ['handledThrough'] },
   trip: { together: [['km', 'returnTrip', 'totalKm', 'rateCents', 'deductibleCents']] },
-  yearClosing: { minor: ['closedOn', 'deductibility'] },
+  yearClosing: { minor: ['closedOn', 'deductibility', 'figures'] },
 };
 
 const ruleFor = (kind: string): MergeRule | undefined => RULES[kind as Kind];

@@ -1,8 +1,9 @@
+import { dequal } from 'dequal';
 import { sumBy } from '../amounts';
 import { investmentAllowance } from '../assets';
 import { type Day, isWithin, yearRange } from '../dates';
-import { countedEntries } from '../hours';
-import type { Books, Situation } from '../records';
+import { countedEntries, looksPaid, unbookedMonths } from '../hours';
+import type { Books, ClosingFigures, Situation } from '../records';
 import {
   calculateTax,
   type DeductionLine,
@@ -58,6 +59,10 @@ export interface YearReport extends Lines, TaxBasis {
   readonly situationSource: SituationSource;
   readonly tableStanding: TableStanding;
   readonly isClosed: boolean;
+  /** The figures with which she closed the year, if they are no longer the present ones. */
+  readonly changedSinceClosing: ClosingFigures | undefined;
+  /** Once the year is over: what its hours would still add to the income. */
+  readonly unbookedCents: number;
   /** 12 for a year that is past or closed. */
   readonly elapsedMonths: number;
   /** No income, expense, trip, hours or asset. */
@@ -114,6 +119,16 @@ function forecastOf(
   };
 }
 
+function unbookedCentsOf({ books, year, today }: ReportInput): number {
+  return sumBy(unbookedMonths(books, year, today), (month) =>
+    looksPaid(month, books) ? 0 : month.amountCents,
+  );
+}
+
+export function closingFiguresOf({ profitCents, extraCents }: TaxCalculation): ClosingFigures {
+  return { profitCents, taxCents: extraCents };
+}
+
 export function yearReport(input: ReportInput): YearReport {
   const { books, year, table, today } = input;
   const range = yearRange(year);
@@ -121,12 +136,13 @@ export function yearReport(input: ReportInput): YearReport {
   const lines = linesOf(books, year, table);
   const entries = countedEntries(books).filter(({ date }) => isWithin(date, range));
   const allowance = investmentAllowance(lines.assets, basis);
-  const isClosed = books.yearClosing.some((closing) => closing.year === year);
+  const closing = books.yearClosing.find((each) => each.year === year);
   const booked = {
-    elapsedMonths: isClosed ? 12 : elapsedMonthCount(year, today),
+    elapsedMonths: closing ? 12 : elapsedMonthCount(year, today),
     totals: totalsOf(figuresOf(lines, entries), lines, allowance),
     months: monthRows(year, lines, entries),
   };
+  const forecast = forecastOf(input, booked, basis);
   const receivedCents = ({ income }: Lines['incomes'][number]): number => income.amountCents;
   return {
     year,
@@ -134,7 +150,11 @@ export function yearReport(input: ReportInput): YearReport {
     ...basis,
     situationSource: situationSource(books, year),
     tableStanding: tableStanding(table, year),
-    isClosed,
+    isClosed: closing !== undefined,
+    changedSinceClosing: dequal(closing?.figures, closingFiguresOf(forecast.tax))
+      ? undefined
+      : closing?.figures,
+    unbookedCents: booked.elapsedMonths === 12 ? unbookedCentsOf(input) : 0,
     isEmpty: [...Object.values(lines), entries].every((list) => list.length === 0),
     ...lines,
     ...booked,
@@ -146,7 +166,7 @@ export function yearReport(input: ReportInput): YearReport {
     ),
     children: childRows(books.child, entries),
     investmentAllowance: allowance,
-    ...forecastOf(input, booked, basis),
+    ...forecast,
   };
 }
 

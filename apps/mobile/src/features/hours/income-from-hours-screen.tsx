@@ -4,12 +4,14 @@ import { stored } from '@childminder/core/fields';
 import {
   careMinutes,
   incomeFromHours,
+  looksPaid,
   possiblePayouts,
   type UnbookedMonth,
+  unbookedKey,
   unbookedMonths,
 } from '@childminder/core/hours';
 import { groupBy } from '@childminder/core/lists';
-import type { Income } from '@childminder/core/records';
+import { acceptFinding, type Books } from '@childminder/core/records';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useStore, useYear } from '@/data';
@@ -52,10 +54,29 @@ function MonthRow({
   return <CheckRow title={child.name} subtitle={subtitle} value={format.cents(amountCents)} {...choice} />;
 }
 
-function PayoutWarning({ payouts }: { readonly payouts: readonly Income[] }): ReactNode {
+interface PayoutWarningProps {
+  readonly unbooked: readonly UnbookedMonth[];
+  readonly books: Books;
+}
+
+function PayoutWarning({ unbooked, books }: PayoutWarningProps): ReactNode {
   const t = useText(hoursText).income;
-  const amount = useFormat().cents(sumBy(payouts, ({ amountCents }) => amountCents));
-  return payouts.length > 0 && <Notice tone="warning" text={t.maybePaid(amount)} />;
+  const format = useFormat();
+  const store = useStore();
+  const payouts = new Set(unbooked.flatMap((item) => possiblePayouts(item, books)));
+  if (payouts.size === 0) return null;
+
+  const save = unbooked
+    .filter((item) => looksPaid(item, books))
+    .map((item) => acceptFinding(yearOf(item.month), unbookedKey(item)));
+  const markPaid = async (): Promise<boolean> => reportWrite(await store.write({ save }), t.markedPaid);
+  return (
+    <Notice
+      tone="warning"
+      text={t.maybePaid(format.cents(sumBy(payouts, ({ amountCents }) => amountCents)))}
+      action={save.length > 0 ? { label: t.markPaid, onPress: markPaid } : undefined}
+    />
+  );
 }
 
 export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>): ReactNode {
@@ -76,7 +97,8 @@ export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>)
 
   // A month that is not over is left for later, unless it is all that there is.
   const isOver = (month: string): boolean => month < monthOf(today);
-  const isProposed = ({ month }: UnbookedMonth): boolean => isOver(month) || month === unbooked[0]?.month;
+  const isProposed = (item: UnbookedMonth): boolean =>
+    (isOver(item.month) || item.month === unbooked[0]?.month) && !looksPaid(item, books);
   const chosen = unbooked.filter((item) => choices[keyOf(item)] ?? isProposed(item));
   const total = format.cents(sumBy(chosen, ({ amountCents }) => amountCents));
   const create = async (): Promise<void> => {
@@ -115,7 +137,7 @@ export function IncomeFromHoursScreen({ route }: ScreenProps<'IncomeFromHours'>)
               />
             ))}
           </Section>
-          <PayoutWarning payouts={possiblePayouts(month, books.income)} />
+          <PayoutWarning unbooked={items} books={books} />
         </Stack>
       ))}
     </Screen>

@@ -76,7 +76,9 @@ export const hoursText = defineText({
         'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren gaan daarna op slot.',
       running: 'Loopt nog',
       maybePaid: (amount: string) =>
-        `In deze maand of de volgende staat al ${amount} aan opvang bij je inkomsten. Is dat voor deze uren? Boek ze dan niet, of verwijder eerst dat bedrag. Anders telt het dubbel.`,
+        `In deze maand of de volgende staat al ${amount} aan opvang bij je inkomsten. Vink alleen uren aan waar dat niet de betaling van is, anders telt het dubbel.`,
+      markPaid: 'Dat is de betaling van deze uren',
+      markedPaid: 'Deze uren hoef je niet meer te boeken',
       create: (amount: string) => `Boek ${amount}`,
       chooseFirst: 'Kies een maand',
       created: (amount: string) => `${amount} als inkomsten geboekt`,
@@ -158,7 +160,9 @@ export const hoursText = defineText({
       explanation: 'You get one amount per child and month in your income. The hours are then locked.',
       running: 'Not over yet',
       maybePaid: (amount) =>
-        `Your income for this month or the next already has ${amount} for childcare. Is that for these hours? Then do not book them, or delete that amount first. Otherwise it counts twice.`,
+        `Your income for this month or the next already has ${amount} for childcare. Tick only hours that this does not pay for, or it counts twice.`,
+      markPaid: 'That is the payment for these hours',
+      markedPaid: 'These hours no longer need booking',
       create: (amount) => `Book ${amount}`,
       chooseFirst: 'Choose a month',
       created: (amount) => `${amount} booked as income`,

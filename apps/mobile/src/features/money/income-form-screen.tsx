@@ -1,6 +1,9 @@
 import { CARE_CATEGORY_ID } from '@childminder/core/categories';
+import { settledBy } from '@childminder/core/hours';
 import { incomeForm, incomeFormValues } from '@childminder/core/money';
+import type { WriteResult } from '@childminder/core/records';
 import type { ReactNode } from 'react';
+import type * as z from 'zod';
 import { categoriesText } from '@/features/categories/text';
 import { ReceiptField } from '@/features/receipts';
 import {
@@ -19,6 +22,7 @@ import {
 } from '@/ui';
 import { FutureDateNotice, PartyFields } from './booking-fields';
 import { GoneScreen } from './gone-screen';
+import { PayoutField, usePayoutBooks } from './payout-field';
 import { bookingText, moneyText } from './text';
 import { useBookingForm } from './use-booking-form';
 
@@ -28,17 +32,24 @@ export function IncomeFormScreen({ route }: ScreenProps<'IncomeForm'>): ReactNod
   const { sides } = useText(categoriesText);
   const language = useLanguage();
   const { record, id, prefill, receipts, save, remove } = useBookingForm('income', route.params);
+  const books = usePayoutBooks();
   if (route.params?.id && !record) return <GoneScreen title={sides.income} />;
 
   const isFromHours = record?.fromHours !== undefined;
   const start = record ?? { ...prefill, categoryId: prefill.categoryId ?? CARE_CATEGORY_ID };
+
+  const saveIncome = ({ paysForHours, ...fields }: z.output<typeof incomeForm>): Promise<WriteResult> => {
+    const settled = paysForHours && !record ? settledBy(fields, books) : [];
+    const [first, ...others] = settled.map((income) => ({ ...income, expected: fields.expected }));
+    return save(first ?? { ...record, ...fields, id, kind: 'income' }, ...others);
+  };
 
   return (
     <EntryForm
       title={record ? sides.income : add.income}
       initialValues={incomeFormValues(start, language)}
       schema={incomeForm}
-      onSave={(fields) => save({ ...record, ...fields, id, kind: 'income' })}
+      onSave={saveIncome}
       onDelete={remove}
     >
       {isFromHours && <Notice text={t.madeFromHours} />}
@@ -47,6 +58,7 @@ export function IncomeFormScreen({ route }: ScreenProps<'IncomeForm'>): ReactNod
         <DateField name="date" label={t.date} readOnly={isFromHours} />
       </Columns>
       {!isFromHours && <FutureDateNotice />}
+      {!record && <PayoutField books={books} />}
       <Section>
         <SwitchField name="received" label={received} hint={t.receivedHint} />
       </Section>

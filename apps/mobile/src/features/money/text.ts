@@ -68,6 +68,12 @@ export const bookingText = defineText({
     usedBefore: 'Eerder gebruikt',
     description: 'Omschrijving',
     receivedHint: 'Ook wat je nog verwacht telt mee voor de belasting.',
+    payout: {
+      label: 'Dit is de betaling van geboekte uren',
+      hint: (names: string) => `${names}. Dat staat al bij je inkomsten en telt zo maar één keer.`,
+      maybe:
+        'Je maakte voor deze of vorige maand al inkomsten van je uren. Is dit de betaling daarvan? Zet die inkomsten dan op ontvangen, anders telt het dubbel.',
+    },
     madeFromHours: 'Dit bedrag komt uit je uren. Verwijder het om die uren weer te kunnen wijzigen.',
     vatIncluded: 'Bedrag is inclusief btw',
     vatHint: 'Opvang is vrijgesteld van btw, dus de btw hoort bij je kosten.',
@@ -96,6 +102,12 @@ export const bookingText = defineText({
     usedBefore: 'Used before',
     description: 'Description',
     receivedHint: 'What you still expect counts for the tax too.',
+    payout: {
+      label: 'This pays for hours that are booked',
+      hint: (names) => `${names}. That is in your income already, and this way it counts only once.`,
+      maybe:
+        'You already created income from your hours for this month or the last. Is this its payment? Then mark that income as received, or it counts twice.',
+    },
     madeFromHours: 'This amount comes from your hours. Delete it to be able to change those hours again.',
     vatIncluded: 'Amount includes VAT',
     vatHint: 'Childcare is exempt from VAT, so the VAT is part of your cost.',

@@ -50,6 +50,8 @@ export function ReserveAnswer({ report, onPress }: ReserveAnswerProps): ReactNod
       lines={[
         advice(report, t, format),
         `${estimate(report, t, format)} ${estimateCaveat(report, format.language)}`,
+        // The Tax screen has a notice that says more.
+        ...(onPress && report.situationSource === 'guessed' && !report.isEmpty ? [t.guessed] : []),
       ]}
       onPress={onPress}
     />

@@ -7,6 +7,7 @@ export const taxText = defineText({
       label: (year: number): string => `Nu opzijzetten voor ${year}`,
       nothingBooked: 'Zodra je inkomsten boekt, zie je hier wat je opzijzet.',
       nothingDue: 'Je hoeft nu niets opzij te zetten.',
+      guessed: 'Kijk je situatie in dit jaar nog na.',
       covered: 'Je hebt genoeg opzijgezet.',
       coveredThen: (monthly: string): string =>
         `Je bent bij. Zet hierna ongeveer ${monthly} per maand opzij.`,
@@ -23,6 +24,9 @@ export const taxText = defineText({
       unstated: (year: number): string =>
         `Je situatie in ${year} is nog niet ingevuld. Klopt wat je bij de start opgaf ook voor dat jaar?`,
       state: 'Situatie invullen',
+      unbooked: (amount: string): string =>
+        `${amount} aan uren is nog niet als inkomsten geboekt en telt hier niet mee.`,
+      book: 'Uren boeken',
       noForecast: 'Er is nog te weinig geboekt om het jaar te voorspellen, dus dit bedrag kan te laag zijn.',
       forecast: 'Verwachte winst invullen',
       staleTrips: (rate: string): string => `Niet al je ritten zijn berekend met ${rate} per kilometer.`,
@@ -122,6 +126,7 @@ export const taxText = defineText({
       label: (year) => `Set aside now for ${year}`,
       nothingBooked: 'Once you book income, you will see here what to set aside.',
       nothingDue: 'There is nothing to set aside now.',
+      guessed: 'Do check your situation in this year.',
       covered: 'You have set enough aside.',
       coveredThen: (monthly) => `You are up to date. After this, set aside about ${monthly} a month.`,
       now: (amount) => `Set aside ${amount} now.`,
@@ -134,6 +139,8 @@ export const taxText = defineText({
       unstated: (year) =>
         `Your situation in ${year} is not filled in yet. Do the answers that you gave at the start hold for that year too?`,
       state: 'Fill in your situation',
+      unbooked: (amount) => `${amount} of hours is not booked as income yet, and does not count here.`,
+      book: 'Book the hours',
       noForecast: 'Too little is booked to forecast the year, so this amount may be too low.',
       forecast: 'Enter your expected profit',
       staleTrips: (rate) => `Not all your trips are worked out at ${rate} per kilometre.`,

@@ -1,9 +1,21 @@
-import { CHECKS, type Check, type Checklist } from '@childminder/core/closing';
+import { CHECKS, type Check, type Checklist, findingKey } from '@childminder/core/closing';
 import { capitalize, monthRange } from '@childminder/core/dates';
+import { acceptFinding } from '@childminder/core/records';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useYear } from '@/data';
-import { EmptyState, ListScreen, Row, type ScreenProps, Text, useFormat, useGo, useText } from '@/ui';
+import { useStore, useYear } from '@/data';
+import {
+  Button,
+  EmptyState,
+  ListScreen,
+  Row,
+  reportWrite,
+  type ScreenProps,
+  Text,
+  useFormat,
+  useGo,
+  useText,
+} from '@/ui';
 import { SuspectBookingRow } from './suspect-booking-row';
 import { closingText } from './text';
 import { useChecklist } from './use-checklist';
@@ -13,11 +25,21 @@ interface Finding {
   readonly row: ReactNode;
 }
 
+function AcceptButton({ check, subject }: { readonly check: Check; readonly subject: string }): ReactNode {
+  const t = useText(closingText);
+  const store = useStore();
+  const year = useYear();
+  const accept = async (): Promise<boolean> =>
+    reportWrite(await store.write({ save: [acceptFinding(year, findingKey(check, subject))] }), t.accepted);
+  return <Button look="plain" label={t.accept} onPress={accept} />;
+}
+
 /** Each row leads to the screen that puts it right. */
 function useFindings(checklist: Checklist, check: Check, year: number): Finding[] {
   const t = useText(closingText);
   const format = useFormat();
   const go = useGo();
+  const accept = (subject: string): ReactNode => <AcceptButton check={check} subject={subject} />;
   switch (check) {
     case 'unbookedHours':
       return checklist.unbookedHours.map(({ child, month, amountCents }) => ({
@@ -32,9 +54,10 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
         ),
       }));
     case 'costsWithoutReceipt':
-      return checklist.costsWithoutReceipt.map((expense) => ({
+    case 'possibleAssets':
+      return checklist[check].map((expense) => ({
         id: expense.id,
-        row: <SuspectBookingRow booking={expense} />,
+        row: <SuspectBookingRow booking={expense} action={accept(expense.id)} />,
       }));
     case 'unlinkedReceipts':
       return checklist.unlinkedReceipts.map(({ id, date, amountCents }) => ({
@@ -44,6 +67,7 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
             title={t.receipt}
             subtitle={format.shortDay(date)}
             value={amountCents ? format.cents(amountCents) : undefined}
+            action={accept(id)}
             onPress={() => go.to('Receipt', { id })}
           />
         ),
@@ -52,7 +76,11 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
       return checklist.duplicates.map(({ booking, original, reason }) => ({
         id: booking.id,
         row: (
-          <SuspectBookingRow booking={booking} remark={t.duplicate[reason](format.shortDay(original.date))} />
+          <SuspectBookingRow
+            booking={booking}
+            action={accept(booking.id)}
+            remark={t.duplicate[reason](format.shortDay(original.date))}
+          />
         ),
       }));
     case 'emptyMonths':
@@ -61,6 +89,7 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
         row: (
           <Row
             title={capitalize(format.month(month))}
+            action={accept(month)}
             onPress={() => go.to('IncomeForm', { date: monthRange(month).to })}
           />
         ),

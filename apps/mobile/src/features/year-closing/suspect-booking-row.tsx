@@ -6,10 +6,11 @@ import { Row, useFormat, useGo } from '@/ui';
 interface SuspectBookingRowProps {
   readonly booking: Booking;
   readonly remark?: string;
+  readonly action?: ReactNode;
 }
 
 /** Opens the booking's form, where she can put it right. */
-export function SuspectBookingRow({ booking, remark }: SuspectBookingRowProps): ReactNode {
+export function SuspectBookingRow({ booking, remark, action }: SuspectBookingRowProps): ReactNode {
   const format = useFormat();
   const go = useGo();
   const titleOf = useBookingTitle();
@@ -19,6 +20,7 @@ export function SuspectBookingRow({ booking, remark }: SuspectBookingRowProps): 
       title={titleOf(booking)}
       subtitle={[format.shortDay(date), remark].filter(Boolean).join(' · ')}
       value={format.cents(amountCents)}
+      action={action}
       onPress={() => go.to(kind === 'income' ? 'IncomeForm' : 'ExpenseForm', { id })}
     />
   );

@@ -23,7 +23,22 @@ export const closingText = defineText({
     reopenText: 'Heb je al aangifte gedaan? Dan moet je die misschien aanpassen als je iets verandert.',
     confirmClose: 'Afsluiten',
     confirmReopen: 'Heropenen',
+    changed: {
+      waiting: (year: number): string => `${year} is na het afsluiten veranderd`,
+      cause: (year: number): string =>
+        `${year} is na het afsluiten veranderd, door een ander toestel of door verbeterde tarieven.`,
+      profit: (then: string, now: string): string => `De winst was ${then} en is nu ${now}.`,
+      tax: (then: string, now: string): string => `De belasting was ${then} en is nu ${now}.`,
+      advice: 'Heropen het jaar als dat niet klopt. Pas anders je aangifte aan, als je die al deed.',
+      accept: 'De nieuwe cijfers kloppen',
+    },
     checklist: 'Controle',
+    situation: (year: number): string => `Je situatie in ${year}`,
+    situationHint: 'Kijk je loon en je status na, en sla ze op.',
+    accept: 'Klopt',
+    accepted: 'Dit punt is afgevinkt.',
+    showAgain: 'Toon afgevinkte punten weer',
+    shownAgain: 'Alle punten staan er weer.',
     fine: 'In orde',
     none: 'Geen',
     checks: {
@@ -46,6 +61,10 @@ export const closingText = defineText({
       emptyMonths: {
         title: 'Maanden zonder inkomsten',
         hint: 'Was je vrij, dan klopt het. Tik anders op de maand om je inkomsten toe te voegen.',
+      },
+      possibleAssets: {
+        title: 'Grote aankopen',
+        hint: 'Gaat het langer dan een jaar mee? Dan mag je het niet in één keer aftrekken. Tik erop om het af te schrijven.',
       },
     },
     receipt: 'Bon',
@@ -112,7 +131,21 @@ export const closingText = defineText({
     reopenText: 'Have you filed already? Then you may have to amend your return if you change anything.',
     confirmClose: 'Close the year',
     confirmReopen: 'Reopen',
+    changed: {
+      waiting: (year) => `${year} changed after closing`,
+      cause: (year) => `${year} changed after closing, through another device or corrected tax rates.`,
+      profit: (then, now) => `The profit was ${then} and is now ${now}.`,
+      tax: (then, now) => `The tax was ${then} and is now ${now}.`,
+      advice: 'Reopen the year if that is wrong. Otherwise amend your return, if you have filed it.',
+      accept: 'The new figures are right',
+    },
     checklist: 'Checklist',
+    situation: (year) => `Your situation in ${year}`,
+    situationHint: 'Check your wages and your status, and save them.',
+    accept: 'Fine',
+    accepted: 'This point is ticked off.',
+    showAgain: 'Show ticked-off points again',
+    shownAgain: 'All points are back.',
     fine: 'All fine',
     none: 'None',
     checks: {
@@ -135,6 +168,10 @@ export const closingText = defineText({
       emptyMonths: {
         title: 'Months without income',
         hint: 'If you were off, this is right. Otherwise tap the month to add your income.',
+      },
+      possibleAssets: {
+        title: 'Large purchases',
+        hint: 'Does it last more than a year? Then you may not deduct it at once. Tap it to depreciate it.',
       },
     },
     receipt: 'Receipt',

@@ -1,4 +1,4 @@
-import { CHECKS, closeYear, reopenYear } from '@childminder/core/closing';
+import { CHECKS, type Checklist, closeYear, reopenYear } from '@childminder/core/closing';
 import { filingText } from '@childminder/core/filing';
 import { yearClosingId } from '@childminder/core/records';
 import type { YearReport } from '@childminder/core/year-report';
@@ -19,6 +19,7 @@ import {
   useGo,
   useText,
 } from '@/ui';
+import { ChangedSinceClosingNotice } from './changed-notice';
 import { StatementsSection } from './statements-section';
 import { StatusRow } from './status-row';
 import { closingText } from './text';
@@ -28,7 +29,8 @@ interface ReportProps {
   readonly report: YearReport;
 }
 
-function CloseButton({ report: { year, today, isClosed, elapsedMonths } }: ReportProps): ReactNode {
+function CloseButton({ report }: ReportProps): ReactNode {
+  const { year, isClosed, elapsedMonths } = report;
   const t = useText(closingText);
   const store = useStore();
   const isOver = elapsedMonths === 12;
@@ -36,7 +38,7 @@ function CloseButton({ report: { year, today, isClosed, elapsedMonths } }: Repor
   const close = async (): Promise<void> => {
     const text = isOver ? t.closeText : `${t.underWay(year)} ${t.closeText}`;
     if (!(await confirm({ title: t.closeQuestion(year), text, confirmLabel: t.confirmClose }))) return;
-    reportWrite(await store.write(closeYear(await store.books(year), year, today)));
+    reportWrite(await store.write(closeYear(await store.books(year), report)));
   };
   const reopen = async (): Promise<void> => {
     if (
@@ -68,6 +70,49 @@ function Standing({
   return <Answer label={t.openLabel(year)} value={value} lines={elapsedMonths === 12 ? [hint] : []} />;
 }
 
+function ChecklistSection({
+  checklist,
+  year,
+}: {
+  readonly checklist: Checklist;
+  readonly year: number;
+}): ReactNode {
+  const t = useText(closingText);
+  const go = useGo();
+  const store = useStore();
+  const { isSituationOpen, accepted } = checklist;
+  const showAgain = async (): Promise<boolean> =>
+    reportWrite(await store.write({ remove: accepted.map(({ id }) => id) }), t.shownAgain);
+
+  return (
+    <Section title={t.checklist}>
+      {isSituationOpen && (
+        <StatusRow
+          isFine={false}
+          title={t.situation(year)}
+          subtitle={t.situationHint}
+          onPress={() => go.to('TaxSettings')}
+        />
+      )}
+      {CHECKS.map((check) => {
+        const count = checklist[check].length;
+        return (
+          <StatusRow
+            key={check}
+            isFine={count === 0}
+            title={t.checks[check].title}
+            value={count === 0 ? t.none : String(count)}
+            onPress={count === 0 ? undefined : () => go.to('ClosingFindings', { check })}
+          />
+        );
+      })}
+      {accepted.length > 0 && (
+        <Row title={t.showAgain} value={String(accepted.length)} trailing={null} onPress={showAgain} />
+      )}
+    </Section>
+  );
+}
+
 export function YearClosingScreen(): ReactNode {
   const t = useText(closingText);
   const filingTitle = useText(filingText).title;
@@ -80,28 +125,14 @@ export function YearClosingScreen(): ReactNode {
   return (
     <Screen title={t.title} actions={<YearSwitch />} footer={<CloseButton report={report} />}>
       <Standing report={report} openCount={checklist.openCount} />
+      <ChangedSinceClosingNotice report={report} />
       {elapsedMonths < 12 && (
         <Notice
           text={t.underWay(year)}
           action={{ label: t.viewYear(year - 1), onPress: () => viewYear(year - 1) }}
         />
       )}
-      {!isClosed && (
-        <Section title={t.checklist}>
-          {CHECKS.map((check) => {
-            const count = checklist[check].length;
-            return (
-              <StatusRow
-                key={check}
-                isFine={count === 0}
-                title={t.checks[check].title}
-                value={count === 0 ? t.none : String(count)}
-                onPress={count === 0 ? undefined : () => go.to('ClosingFindings', { check })}
-              />
-            );
-          })}
-        </Section>
-      )}
+      {!isClosed && <ChecklistSection checklist={checklist} year={year} />}
       <StatementsSection {...checklist.statements} isClosed={isClosed} />
       <Section title={t.next}>
         <Row title={filingTitle} onPress={() => go.to('FilingSheet')} />

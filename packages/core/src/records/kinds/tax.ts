@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { stored } from '../../fields';
+import { derivedId } from '../derived-id';
 import { defineKind } from './define-kind';
 import { category } from './money';
 
@@ -58,6 +59,17 @@ export const annualStatement = defineKind('annualStatement', {
 });
 export type AnnualStatement = z.infer<typeof annualStatement>;
 
+/** Something that the app would keep pointing out, and that she has said is fine. */
+export const acceptedFinding = defineKind('acceptedFinding', { year: stored.year, key: stored.line });
+export type AcceptedFinding = z.infer<typeof acceptedFinding>;
+
+export function acceptFinding(year: number, key: string): AcceptedFinding {
+  return { id: derivedId('acceptedFinding', year, key), kind: 'acceptedFinding', year, key };
+}
+
+const closingFigures = z.object({ profitCents: z.int(), taxCents: z.int() });
+export type ClosingFigures = z.infer<typeof closingFigures>;
+
 export const yearClosingId = (year: number): string => `closed-${year}`;
 
 /** The year is locked for as long as this record exists. */
@@ -66,6 +78,8 @@ export const yearClosing = defineKind('yearClosing', {
   closedOn: stored.day,
   /** How each category in use counted then, so that changing a category later leaves this year alone. */
   deductibility: z.record(stored.id, category.shape.deductibility).optional(),
+  /** As she saw them, since a device that has not heard of the closing can still change the year. */
+  figures: closingFigures.optional(),
 });
 export type YearClosing = z.infer<typeof yearClosing>;
 
@@ -75,5 +89,6 @@ export const taxKinds = {
   expectedProfit,
   reserveEntry,
   annualStatement,
+  acceptedFinding,
   yearClosing,
 };
