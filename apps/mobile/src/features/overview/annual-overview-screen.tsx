@@ -17,6 +17,7 @@ import {
   TaxSection,
 } from './sections';
 import { overviewScreenText } from './text';
+import { UnbookedNotice } from './unbooked-notice';
 
 export function AnnualOverviewScreen(): ReactNode {
   const t = useText(overviewScreenText);
@@ -36,6 +37,7 @@ export function AnnualOverviewScreen(): ReactNode {
       ) : (
         <>
           <Answer label={t.profit(year)} value={format.cents(report.totals.profitCents)} />
+          <UnbookedNotice report={report} />
           <ResultSection report={report} />
         </>
       )}

@@ -10,6 +10,9 @@ export const overviewScreenText = defineText({
     inAndOut: (income: string, costs: string): string => `${income} in, ${costs} uit`,
     paid: (amount: string): string => `van ${amount} betaald`,
     trips: (count: number): string => (count === 1 ? '1 rit' : `${count} ritten`),
+    unbooked: (amount: string): string =>
+      `Voor ${amount} aan uren is nog niet als inkomsten geboekt. Dat telt hier nog niet mee.`,
+    book: 'Uren boeken',
     workings: 'Bekijk de berekening',
   },
   en: {
@@ -21,6 +24,8 @@ export const overviewScreenText = defineText({
     inAndOut: (income, costs) => `${income} in, ${costs} out`,
     paid: (amount) => `of ${amount} paid`,
     trips: (count) => (count === 1 ? '1 trip' : `${count} trips`),
+    unbooked: (amount) => `Hours worth ${amount} are not booked as income yet, so they do not count here.`,
+    book: 'Book the hours',
     workings: 'See the calculation',
   },
 });
