@@ -52,8 +52,7 @@ scenario(
     leftAgo(30_000);
     await app.seeNo('Omschrijving');
     becomes('active');
-    await app.tap('Terug');
-    await app.see('Stoppen zonder opslaan?');
+    await app.see('Omschrijving');
     expect(authenticateAsync).toHaveBeenCalledTimes(1);
 
     leftAgo(61_000);
@@ -65,8 +64,22 @@ scenario(
     await app.see(new RegExp(`^${LOCKED} Ontgrendelen$`));
 
     phoneAnswers();
-    await app.tap('Ontgrendelen', 'Verder invullen');
+    await app.tap('Ontgrendelen');
     expect(await app.valueOf('Omschrijving')).toBe('Half af');
+
+    // A sheet floats above the app, so it needs a cover of its own.
+    await app.tap('Terug');
+    await app.see('Stoppen zonder opslaan?');
+    phoneAnswers('user_cancel');
+    leftAgo(61_000);
+    becomes('active');
+    await app.until(
+      () => screen.queryAllByText(LOCKED, { includeHiddenElements: true }).length === 2,
+      'both covers',
+    );
+    phoneAnswers();
+    await fireEventAsync.press(screen.getAllByText('Ontgrendelen', { includeHiddenElements: true })[0]);
+    await app.tap('Verder invullen');
   },
 );
 

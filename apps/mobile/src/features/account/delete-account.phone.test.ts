@@ -6,7 +6,7 @@ import { anImage } from '../../../../server/src/uploads/testing/files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
-scenario('a chat photo and her full download leave the phone with her account', {}, async (app) => {
+scenario('a chat photo and the last shared file leave the phone with her account', {}, async (app) => {
   hand.picks = { name: 'scherm.png', bytes: await anImage(300, 200, 'teal').png().toBuffer() };
   await app.tap('Meer', 'Chat met de helpdesk', 'Foto toevoegen');
   await app.see('Foto weghalen');
@@ -14,9 +14,11 @@ scenario('a chat photo and her full download leave the phone with her account', 
   await app.see('Verzonden');
   expect(phoneFiles.paths()).toHaveLength(1);
 
-  await app.tap('Terug', 'Account verwijderen', 'Alles downloaden');
+  await app.tap('Terug', 'Agenda', 'Zet 2026 in een andere agenda');
   await app.until(() => jest.mocked(shareAsync).mock.calls.length === 1, 'the share sheet');
   expect(phoneFiles.paths()).toHaveLength(2);
+
+  await app.tap('Meer', 'Account verwijderen');
   await app.fill('Typ DELETE om te bevestigen', 'DELETE');
   await app.tap('Verwijder alles definitief');
   await app.see('Je account is verwijderd');
