@@ -35,7 +35,7 @@ export function generateIncomes(
 ): Income[] {
   const lastMonth = addMonths(monthOf(period.to), -1);
   return period.years
-    .flatMap((year) => unbookedMonths({ child, hourEntry, income: [] }, year, period.to))
+    .flatMap((year) => unbookedMonths({ child, hourEntry, income: [], acceptedFinding: [] }, year, period.to))
     .filter(({ month }) => month <= lastMonth)
     .map((unbooked) => ({ ...incomeFromHours(unbooked, 'nl'), expected: unbooked.month === lastMonth }));
 }
