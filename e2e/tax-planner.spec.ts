@@ -103,3 +103,8 @@ test('a year without a table is assumed, until the server has one, which is then
   await app.see('Geschatte belasting € 4.000');
   expect(await app.text()).not.toContain('aangenomen');
 });
+
+test('a loss is called a loss', async ({ open }) => {
+  const app = await open({ records: [fullTime, anExpense({ amountCents: 30_000 })] });
+  await app.see('Over € 300 verlies betaal je geen belasting');
+});

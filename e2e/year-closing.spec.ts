@@ -82,9 +82,9 @@ test('what is fine can be ticked off, and brought back', async ({ open }) => {
   const app = await open({ now: NOW, records });
   await app.tap('Sluit 2026 af', 'Mogelijk dubbel geboekt');
   await app.expectAccessible();
-  await app.tap('Klopt');
+  await app.tap('Is goed');
   await app.see('In orde');
-  await app.tap('Terug', 'Maanden zonder inkomsten', 'Klopt');
+  await app.tap('Terug', 'Maanden zonder inkomsten', 'Is goed');
   await app.see('In orde');
   await app.tap('Terug');
   await app.see('4 punten');

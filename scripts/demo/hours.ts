@@ -14,7 +14,7 @@ export function generateEntries(
   books: { child: readonly Child[]; calendarEvent: readonly CalendarEvent[] },
   chance: Chance,
 ): HourEntry[] {
-  const childrenOnly = { child: books.child, hourEntry: [], income: [], acceptedFinding: [] };
+  const childrenOnly = { child: books.child, hourEntry: [], income: [] };
   const untilYesterday = { from: period.from, to: addDays(period.to, -1) };
   return plannedCare({ ...books, hourEntry: [] }, untilYesterday).flatMap((care) => {
     const absence = chance.happens(3) ? 'sick' : undefined;

@@ -28,6 +28,7 @@ function estimate(
 ): string {
   const { extraCents, profitCents } = projectedTax;
   if (roundToEuros(extraCents) < 0 && !isEmpty) return t.refund(wholeEuros(-extraCents));
+  if (roundToEuros(profitCents) < 0) return t.loss(wholeEuros(-profitCents));
   const isForecast = projection.source.type !== 'actual' && projection.source.type !== 'booked';
   return (isForecast ? t.yearEstimate : t.estimate)(
     wholeEuros(Math.max(0, extraCents)),

@@ -15,6 +15,7 @@ export const taxText = defineText({
       nowThen: (amount: string, monthly: string): string =>
         `Zet nu ${amount} opzij; daarna ongeveer ${monthly} per maand.`,
       estimate: (tax: string, profit: string): string => `Geschatte belasting: ${tax} over ${profit} winst.`,
+      loss: (amount: string): string => `Over ${amount} verlies betaal je geen belasting.`,
       yearEstimate: (tax: string, profit: string): string =>
         `Geschatte belasting dit jaar: ${tax}, bij ${profit} winst.`,
       refund: (amount: string): string =>
@@ -132,6 +133,7 @@ export const taxText = defineText({
       now: (amount) => `Set aside ${amount} now.`,
       nowThen: (amount, monthly) => `Set aside ${amount} now; after that about ${monthly} a month.`,
       estimate: (tax, profit) => `Estimated tax: ${tax} on a profit of ${profit}.`,
+      loss: (amount) => `You pay no tax on a loss of ${amount}.`,
       yearEstimate: (tax, profit) => `Estimated tax this year: ${tax}, at a profit of ${profit}.`,
       refund: (amount) => `Your childminding lowers your tax by an estimated ${amount}.`,
     },

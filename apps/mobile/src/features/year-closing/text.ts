@@ -35,7 +35,7 @@ export const closingText = defineText({
     checklist: 'Controle',
     situation: (year: number): string => `Je situatie in ${year}`,
     situationHint: 'Kijk je loon en je status na, en sla ze op.',
-    accept: 'Klopt',
+    accept: 'Is goed',
     accepted: 'Dit punt is afgevinkt.',
     showAgain: 'Toon afgevinkte punten weer',
     shownAgain: 'Alle punten staan er weer.',
