@@ -44,6 +44,9 @@ function createSession(extensions: readonly DataExtension[]): Session {
   });
 }
 
+/** Android mounts the app anew when she changes the text size, and RxDB opens a database only once. */
+let previousSessionClosed = Promise.resolve();
+
 interface SessionProviderProps {
   readonly extensions: readonly DataExtension[];
   readonly children: ReactNode;
@@ -55,13 +58,13 @@ export function SessionProvider({ extensions, children }: SessionProviderProps):
   const account = useSyncExternalStore(session.changed.subscribe, () => session.account);
 
   useEffect(() => {
-    void session.start();
+    const started = previousSessionClosed.then(session.start);
     const stopWatchingVault = sessionVault.watch(session.start);
     const stopWatchingPresence = watchPresence((event) => session.noticePresence(event));
     return () => {
       stopWatchingVault();
       stopWatchingPresence();
-      void session.close();
+      previousSessionClosed = started.then(() => session.close());
     };
   }, [session]);
 
