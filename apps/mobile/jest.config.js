@@ -7,6 +7,7 @@ const NEEDS_BABEL = [
   '@react-navigation',
   'standard-navigation',
   '@shopify',
+  '@exodus',
   'gifted-charts-core',
   'lucide-react-native',
   'mingo',

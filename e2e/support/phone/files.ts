@@ -32,9 +32,8 @@ class Entry {
 }
 
 class File extends Entry {
-  readonly type = '';
-  // With this and `stream`, Node's FormData takes it, as Expo's does on a phone.
-  readonly [Symbol.toStringTag] = 'File';
+  // What the module gives for a file without an extension.
+  readonly type = null;
 
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
@@ -55,9 +54,6 @@ class File extends Entry {
   }
   async bytes() {
     return this.bytesSync();
-  }
-  stream() {
-    return new Blob([this.bytesSync()]).stream();
   }
   open() {
     const descriptor = fs.openSync(this.path, 'r');

@@ -2,9 +2,19 @@ import {
   computeAriaDisabled,
   computeAriaLabel,
 } from '@testing-library/react-native/build/helpers/accessibility';
-import { fireEventAsync, isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
+import {
+  act,
+  cleanupAsync,
+  fireEventAsync,
+  isHiddenFromAccessibility,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native/pure';
+import { createElement } from 'react';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { untilNothingCloses } from '@/platform/presenting';
+import { App } from '@/shell/app';
 import { CONTROL_ROLES, Driver, plain } from '../driver';
 import { device } from './device';
 
@@ -14,9 +24,14 @@ function wordsIn(node: ReactTestInstance | string): string {
   return node.type === 'Text' ? ` ${words} ` : words;
 }
 
+const frontModal = () => screen.UNSAFE_root.findAll((node) => node.type === 'Modal').at(-1);
+
 function shown(matches: (node: ReactTestInstance) => boolean) {
-  const front = screen.UNSAFE_root.findAll((node) => node.type === 'Modal').at(-1) ?? screen.UNSAFE_root;
+  const front = frontModal() ?? screen.UNSAFE_root;
   const cache = new WeakMap();
+  // A Modal has a window of its own, so hiding the screen behind it from a screen reader leaves it be.
+  for (let behind = front.parent; behind; behind = behind.parent)
+    if (behind.props['aria-hidden']) cache.set(behind, false);
   return front.findAll(
     (node) => typeof node.type === 'string' && matches(node) && !isHiddenFromAccessibility(node, { cache }),
   );
@@ -56,6 +71,26 @@ export class PhoneDriver extends Driver {
 
   async valueOf(label: string) {
     return (await this.field(label)).props.value;
+  }
+
+  /** Starts the app, or starts it again on what the device holds. */
+  async launch() {
+    await cleanupAsync();
+    await renderAsync(createElement(App));
+  }
+
+  /** As when she taps a `childminder://` link. */
+  async openLink(path: string) {
+    const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
+    await act(async () => onLink({ url: `childminder://${path}` }));
+  }
+
+  /** Android's back button. It goes to an open Modal, and else to the newest listener that takes it. */
+  async pressBack() {
+    const modal = frontModal();
+    await act(async () =>
+      modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),
+    );
   }
 
   async setOnline(online: boolean) {

@@ -1,6 +1,4 @@
-import { cleanupAsync, renderAsync } from '@testing-library/react-native/pure';
-import { createElement } from 'react';
-import { App } from '@/shell/app';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { hideToast } from '@/ui';
 import { Account } from '../account';
 import { DEFAULT_NOW, type Start } from '../driver';
@@ -34,7 +32,7 @@ export function scenario(name: string, start: Start, play: (app: PhoneDriver) =>
     setClock(start.now ?? DEFAULT_NOW);
     // The app renders in its own time, as on a phone, and the driver waits for what it shows.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    await renderAsync(createElement(App));
+    await app.launch();
     await app.begin(start);
     await play(app);
   });

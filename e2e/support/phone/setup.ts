@@ -1,5 +1,6 @@
 import { device } from './device';
 import { becomeLikeHermes } from './hermes';
+import { installPhoneNetwork } from './network';
 
 // Only device modules are replaced. A feature's own tests add the camera, files and the share sheet.
 
@@ -34,6 +35,12 @@ jest.mock('expo-network', () => {
   };
 });
 
+jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => require('./network').fetchModule);
+jest.mock('@exodus/bytes/encoding-lite.js', () =>
+  require('./hermes').loadAsOnHermes('@exodus/bytes/encoding-lite.js'),
+);
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock('expo-notifications', () => ({ cancelAllScheduledNotificationsAsync: async () => {} }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'nl-NL' }] }));
 jest.mock(
@@ -58,11 +65,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-globalThis.fetch = (...request) =>
-  device.isOnline
-    ? globalThis.testHost.fetch(...request)
-    : Promise.reject(new TypeError('Network request failed'));
-
+installPhoneNetwork();
 becomeLikeHermes();
 beforeEach(() => device.wipe());
 
