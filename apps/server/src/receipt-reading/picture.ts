@@ -32,7 +32,8 @@ export function turn(picture: Picture, degrees: number): Promise<Picture> {
 
 /** The picture as if nothing were printed on it, and small. */
 async function withoutPrint(picture: Picture): Promise<Picture & { readonly brightest: number }> {
-  const plain = await toPicture(edit(await shrink(picture, 40_000)).median(9));
+  const small = await shrink(picture, 40_000);
+  const plain = await toPicture(edit(small).median(Math.min(9, small.width, small.height)));
   return { ...plain, brightest: plain.pixels.reduce((most, grey) => Math.max(most, grey), 1) };
 }
 

@@ -57,6 +57,7 @@ test.each([
   ['BAKKERIJ JANSEN | Markt 3 | Actie plus korting 1,00', 'Bakkerij Jansen'],
   ['FACTUUR\tDe Speelzolder B.V.', 'De Speelzolder'],
   ['#~ | 12 | 34 | www.knutselpret.nl', 'Knutselpret'],
+  ['/ | \\ Speelgoedhuis De Tol ] i', 'Speelgoedhuis De Tol'],
   ['Kassabon | 12 | Totaal 3,00', null],
 ])('the shop of "%s" is %s', (text, shop) => {
   expect(read(text).shop).toBe(shop);

@@ -13,6 +13,8 @@ const HEADING_LINES = 3;
 const GREETING = /bedankt|welkom|thank|welcome|wishes|wenst|dank|www/i;
 const COMPANY = /^(\p{L}[\p{L}&'’. -]{1,40}?),? (?:B\.?V|N\.?V|V\.?O\.?F|GmbH|AG|Ltd)\b/u;
 const WEB_ADDRESS = /(?:w{2,3}\. ?|@)([a-z][a-z-]{2,30})\. ?[a-z]{2}/i;
+/** What OCR makes of the paper's edge, at either end of a line. */
+const SPECKS = /^(?:[^\p{L}\d]|\p{Ll} ){1,8}|(?: (?:[^\p{L}\d\s]{1,3}|\p{Ll}))+$/gu;
 const NAME = /^\p{Lu}[\p{L}&'’. -]{2,40}$/u;
 const NOT_A_NAME =
   /factuur|invoice|rechnung|bon\b|receipt|welkom|welcome|bedankt|kopie|order|number|nummer|klant|pagina|datum|tafel|straat|www|gmail|hotmail|outlook/i;
@@ -61,7 +63,10 @@ function initialsVotes(cells: readonly string[]): Vote<string>[] {
 }
 
 export function findShop(lines: readonly string[]): Vote<string> | undefined {
-  const cells = lines.flatMap((line) => line.split('\t'));
+  const cells = lines
+    .flatMap((line) => line.split('\t'))
+    .map((cell) => cell.replace(SPECKS, ''))
+    .filter((cell) => /\w{2}/.test(cell));
   const votes = cells.flatMap((cell, index) => votesOnLine(cell, index < HEAD_LINES));
   return winner([...votes, ...initialsVotes(cells), ...headingVotes(cells.slice(0, HEADING_LINES))], 0.5);
 }

@@ -1,3 +1,4 @@
+import { webcrypto } from 'node:crypto';
 import { screen } from '@testing-library/react-native/pure';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Image, Linking, Platform } from 'react-native';
@@ -10,6 +11,12 @@ import { aPdf, colourAt, sidewaysPhoto } from '../../../../server/src/uploads/te
 
 // jest-expo's own stand-in for this predates React Native's present call.
 jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, onSize) => onSize?.(200, 400));
+
+/** Making one takes the Web Crypto that a phone lacks. Opening it must not. */
+async function anEncryptedPdf(lines: string[], userPassword: string): Promise<Uint8Array> {
+  Reflect.set(globalThis, 'crypto', webcrypto);
+  return aPdf([lines], userPassword).finally(() => Reflect.deleteProperty(globalThis, 'crypto'));
+}
 
 async function onServer({ account }: PhoneDriver): Promise<Buffer> {
   const [{ id }] = await account.records('receipt');
@@ -57,11 +64,11 @@ scenario('check 7: without the camera she gets a link to Settings and the file p
   await app.tap('Instellingen openen');
   expect(openSettings).toHaveBeenCalledTimes(1);
 
-  hand.picks = { name: 'bon.pdf', bytes: await aPdf(undefined, 'geheim') };
+  hand.picks = { name: 'bon.pdf', bytes: await anEncryptedPdf(['Factuur'], 'geheim') };
   await app.tap('Bestand kiezen');
   await app.see('Deze pdf heeft een wachtwoord');
 
-  const invoice = await aPdf([['Lobbes B.V.', 'Factuurdatum 2 juni 2026', 'Te betalen 31,90']]);
+  const invoice = await anEncryptedPdf(['Lobbes B.V.', 'Factuurdatum 2 juni 2026', 'Te betalen 31,90'], '');
   hand.picks = { name: 'factuur.pdf', bytes: invoice };
   await app.tap('Bestand kiezen');
   await app.see('Van de bon gelezen');
