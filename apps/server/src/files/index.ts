@@ -5,7 +5,6 @@ import type { FileStore } from './file-store';
 import type { S3Settings } from './s3-file-store';
 
 export * from './file-store';
-export { openDiskFileStore, type S3Settings };
 
 export async function openFileStore(settings: {
   readonly dataDir: string;

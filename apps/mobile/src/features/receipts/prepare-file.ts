@@ -15,7 +15,7 @@ import { preparePhoto } from '@/platform/photo';
 const RECEIPT_PHOTO = { maxPixels: 5_000_000, quality: 0.8 };
 const PHOTO_TYPES = ['jpg', 'png', 'heic', 'webp'];
 
-export interface PreparedFile {
+interface PreparedFile {
   readonly bytes: Uint8Array;
   readonly mimeType: ReceiptMimeType;
 }
