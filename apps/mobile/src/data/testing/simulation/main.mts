@@ -26,6 +26,7 @@ for (let done = 0; done < count; done += batchSize) {
   const servers = await (values['two-instances'] ? twoInstances() : oneServer());
   for (let index = done; index < Math.min(count, done + batchSize); index++) {
     const seed = firstSeed + index;
+    if (index > 0 && index % 100 === 0) console.error(`${index} of ${count} seeds done…`);
     try {
       outcomes.push(await simulate(servers, seed));
     } catch (error) {
