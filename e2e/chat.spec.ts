@@ -39,13 +39,13 @@ test('a photo sent offline survives a reload, and shows on her other device', as
   await attach(app, await anImage(300, 200, 'teal').png().toBuffer());
   await app.see('Foto weghalen');
   await app.tap('Versturen');
-  await app.see('Is dit aftrekbaar? Wacht op verzenden');
+  await app.see('Is dit aftrekbaar? Wacht op versturen');
 
   await app.page.reload();
-  await app.see('Is dit aftrekbaar? Wacht op verzenden', 'Geen verbinding');
+  await app.see('Is dit aftrekbaar? Wacht op versturen', 'Geen verbinding');
   await app.expectAccessible();
   await app.setOnline(true);
-  await app.see('Verzonden');
+  await app.see('Verstuurd');
 
   const tablet = await open({ ...start(), account: app.account });
   await tablet.tap('Meer', 'Chat met de helpdesk');
@@ -69,7 +69,7 @@ test('a reply shows as unread until she opens it, and an idle app hardly asks', 
   await app.tap('Meer', 'Chat met de helpdesk');
   await app.fill('Je bericht', 'Vraag');
   await app.tap('Versturen');
-  await app.see('Verzonden');
+  await app.see('Verstuurd');
   await app.tap('Terug');
   await answer(app.account, 'Het antwoord');
 

@@ -67,6 +67,6 @@ test('fixed monthly hours are paid as one amount, with the surcharge on top', as
 
   await app.goto('/hours');
   await app.see('Maandag 15 juni Emma € 5,00', 'Dinsdag 16 juni Emma Vaste uren');
-  await app.tap('Inkomsten maken van uren');
+  await app.tap('Uren als inkomsten boeken');
   await app.see('Emma € 755,00 100 u vaste uren');
 });

@@ -15,6 +15,7 @@ test('a night over the clock change is two entries of real time, for two childre
   await app.see('Het einde moet na het begin liggen.');
 
   await app.tap('Eindigt de volgende dag');
+  await app.tap('Ook voor andere kinderen');
   await app.page.getByRole('checkbox', { name: 'Noor' }).click();
   await app.see('5 u (300 min) € 37,50', '5 u (300 min) € 30,00', 'gaat de klok een uur vooruit');
   await app.expectAccessible();
@@ -74,7 +75,7 @@ test('an entry is moved, deleted and brought back', async ({ open }) => {
 
 test('deleting the income unlocks its hours', async ({ open }) => {
   const app = await open({ records: [emma, anEntry('2026-06-15 08:00-12:00')] });
-  await app.tap('Uren', 'Inkomsten maken van uren', 'Boek € 30,00');
+  await app.tap('Uren', 'Uren als inkomsten boeken', 'Boek € 30,00');
   await app.see('Vergrendeld');
   await app.tap('Emma', 'Bekijk de inkomsten', 'Verwijderen');
   await app.see('Deze inkomsten verwijderen?');

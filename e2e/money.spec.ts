@@ -54,10 +54,10 @@ test('the list filters by month and by category, also by one of her own', async 
   await app.see('Totaal € 20,50');
   await app.expectAccessible();
 
-  await app.tap('Categorie', 'Konijn');
+  await app.tap('Filter', 'Konijn');
   await app.see('April € 8,00 Welkoop');
   await app.seeNo('Hema');
-  await app.tap('Maand', 'Maart');
+  await app.tap('Filter', 'Maart');
   await app.see('Niets gevonden');
   await app.tap('Toon alles');
   await app.see('Hema');

@@ -41,7 +41,7 @@ test('a transparent PNG becomes a JPEG on white', async ({ open }) => {
 test('a file that cannot be a receipt gets its reason, and nothing is stored', async ({ open }) => {
   const [photo, pdf] = [await anImage(2000, 2000).jpeg().toBuffer(), await aPdf()];
   const app = await open();
-  await app.tap('Bon');
+  await app.visit('/receipts/new');
   for (const [bytes, reason] of [
     [Buffer.concat([photo], MAX_RECEIPT_BYTES + 1), 'groter dan 15 MB'],
     [photo.subarray(0, photo.length / 2), 'beschadigd'],

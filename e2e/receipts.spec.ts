@@ -51,8 +51,8 @@ test('check 6: a receipt taken offline is pending, survives a restart and is upl
 }) => {
   const app = await open(WITH_CAMERA);
   await app.setOnline(false);
-  await app.tap('Bon', 'Foto maken', 'Maak de foto');
-  await app.see('Wacht op uploaden', 'De bon staat op dit toestel');
+  await app.tap('Bon', 'Maak de foto');
+  await app.see('Wacht op uploaden', 'De bon staat op dit apparaat');
   await app.page.reload();
   await app.see('Wacht op uploaden');
   await app.fill('Bedrag', '9,99');
@@ -72,22 +72,22 @@ test('check 7: without the camera she is offered the file picker and told about 
   open,
 }) => {
   const app = await open();
-  await app.tap('Bon', 'Foto maken');
+  await app.tap('Bon');
   await app.see('De app mag je camera niet gebruiken. Sta dat toe bij de Instellingen');
   await app.expectAccessible();
   await chooseFile(app, await aPdf());
   await app.see('Geüpload');
 });
 
-test('a photographed receipt is a booked cost in at most five taps', async ({ open }) => {
+test('a photographed receipt is a booked cost in three taps', async ({ open }) => {
   const earlier = anExpense({ counterparty: 'KRUIDVAT 7731', categoryId: 'toys', businessSharePct: 50 });
   const app = await open({ ...WITH_CAMERA, records: [earlier] });
-  await app.tap('Bon', 'Foto maken', 'Maak de foto');
+  await app.tap('Bon', 'Maak de foto');
   await app.see('Van de bon gelezen', '50% als zakelijk');
   await app.expectAccessible();
   await app.tap('Boek als kosten');
   await app.see('€ 14,48 geboekt als kosten');
-  expect(app.taps).toBeLessThanOrEqual(5);
+  expect(app.taps).toBe(3);
 
   await expect.poll(() => app.account.records('expense')).toHaveLength(2);
   const booked = (await app.account.records('expense')).find(({ id }) => id !== earlier.id);
@@ -104,7 +104,7 @@ test('a photographed receipt is a booked cost in at most five taps', async ({ op
 test('the receipt of a cost that is booked already is linked to it, not booked twice', async ({ open }) => {
   const fromBank = anExpense({ counterparty: 'Kruidvat', amountCents: 1448, date: '2026-06-15' });
   const app = await open({ records: [fromBank] });
-  await app.tap('Bon');
+  await app.visit('/receipts/new');
   await chooseFile(app, await aPdf([RECEIPT]));
   await app.see('Dit bedrag staat al bij je kosten');
   await app.tap('Koppelen');
@@ -122,7 +122,7 @@ test('a cost takes a receipt in its form; deleting the cost asks, and leaves the
   await app.fill('Winkel of leverancier', 'HEMA');
   await app.tap('Bon toevoegen');
   await chooseFile(app, await aPdf([RECEIPT], 'geheim'));
-  await app.see('Deze pdf heeft een wachtwoord');
+  await app.see('Deze PDF heeft een wachtwoord');
   await chooseFile(app, await aPdf());
   await app.see('Bon bekijken');
   await app.tap('Opslaan', 'Meer', 'Bonnen');
@@ -152,7 +152,7 @@ test('a second device fetches a PDF when she opens it, and then shows all pages 
   open,
 }) => {
   const phone = await open();
-  await phone.tap('Bon');
+  await phone.visit('/receipts/new');
   await chooseFile(phone, await aPdf([RECEIPT, ['Achterkant']]));
   await phone.see('Geüpload');
   await expect.poll(() => phone.account.records('receipt')).toHaveLength(1);
@@ -160,7 +160,7 @@ test('a second device fetches a PDF when she opens it, and then shows all pages 
   const laptop = await open({ account: phone.account });
   await laptop.setOnline(false);
   await laptop.tap('Meer', 'Bonnen', /^Bon 15 juni/);
-  await laptop.see('Deze bon staat nog niet op dit toestel');
+  await laptop.see('Deze bon staat nog niet op dit apparaat');
   await laptop.setOnline(true);
   await laptop.tap('Opnieuw proberen');
   await laptop.see('Bon bekijken');
@@ -195,7 +195,7 @@ test('search finds a cost of an earlier year, and shows her change when she come
 test('deleting a receipt can be undone, with its file', async ({ open }) => {
   const app = await open();
   await app.setOnline(false);
-  await app.tap('Bon');
+  await app.visit('/receipts/new');
   await chooseFile(app, await aPdf());
   await app.see('Wacht op uploaden');
   await app.tap('Verwijderen', 'Ongedaan maken', '1 bon is nog niet geboekt');

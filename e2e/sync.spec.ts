@@ -72,7 +72,7 @@ test('a browser that is out of space says so, and goes on once there is room', a
   // Chromium looks at the quota only now and then, so it is lowered before the database opens.
   await devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
   await app.signIn();
-  await app.see('Je toestel is vol');
+  await app.see('Je apparaat is vol');
 
   await devTools.send('Storage.overrideQuotaForOrigin', { origin });
   await app.tap('Opnieuw proberen', 'Geld', 'Kosten');

@@ -15,10 +15,7 @@ test('an even €40,000 advises €1,464.60 at the end of March, less what she r
     earned('2026-03-31', 333_334),
   ];
   const app = await open({ now: '2026-03-31T19:00:00+02:00', records: [fullTime, ...quarter] });
-  await app.see(
-    'Zet nu € 1.465 opzij; daarna ongeveer € 488 per maand',
-    'Geschatte belasting dit jaar: € 5.326',
-  );
+  await app.see('€ 1.465 Daarna ongeveer € 488 per maand', 'Geschatte belasting dit jaar: € 5.326');
   await app.tap('Nu opzijzetten');
   await app.see('Aanbevolen reservering € 1.464,60', 'Winst € 10.000,00', 'Van de volgende € 100 € 61');
   await app.tap('Heel het jaar');

@@ -131,7 +131,7 @@ test('a starter who leaves her job and begins in August', async ({ open }) => {
   await app.see(
     'Verwachte winst € 16.500 Als het doorgaat zoals in augustus t/m september', // 5 × 3,420 − 600
     'Aanbevolen reservering € 377,18', // 906.69 × 6,240/16,500 × 1.10
-    'Zet nu € 377 opzij; daarna ongeveer € 207 per maand', // (997.36 − 377.18) ÷ 3
+    '€ 377 Daarna ongeveer € 207 per maand', // (997.36 − 377.18) ÷ 3
   );
 
   await finishYear(app, 'situation', MONTHS.slice(9).flatMap(month));

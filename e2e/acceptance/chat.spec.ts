@@ -9,13 +9,13 @@ scenario(
     for (const text of ['Is een box aftrekbaar?', 'En een traphekje?']) {
       await app.fill('Je bericht', text);
       await app.tap('Versturen');
-      await app.see(`${text} Wacht op verzenden`);
+      await app.see(`${text} Wacht op versturen`);
     }
     expect(await app.valueOf('Je bericht')).toBe('');
 
     await app.setOnline(true);
-    await app.see(/Is een box aftrekbaar\? .*Verzonden En een traphekje\? .*Verzonden/);
-    await app.seeNo('Wacht op verzenden');
-    expect((await app.text()).match(/Verzonden/g)).toHaveLength(2);
+    await app.see(/Is een box aftrekbaar\? .*Verstuurd En een traphekje\? .*Verstuurd/);
+    await app.seeNo('Wacht op versturen');
+    expect((await app.text()).match(/Verstuurd/g)).toHaveLength(2);
   },
 );

@@ -10,7 +10,7 @@ scenario(
     await app.tap('Meer', 'Chat met de helpdesk');
     await app.fill('Je bericht', 'Een oude vraag');
     await app.tap('Versturen');
-    await app.see('Verzonden');
+    await app.see('Verstuurd');
 
     await app.tap('Terug', 'Account verwijderen');
     await app.see(/Bewaar eerst je administratie .*Alles downloaden 2. Verwijder je account/);

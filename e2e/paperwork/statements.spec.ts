@@ -4,7 +4,7 @@ import { herYear } from './her-year';
 
 test('a month gives a statement and a numbered invoice, which books the hours', async ({ open }) => {
   const app = await open({ records: herYear() });
-  await app.tap('Meer', 'Overzichten en facturen');
+  await app.tap('Meer', 'Urenoverzichten en facturen');
   await app.see('Mei 2026', 'Łucja Şahin € 41,25 Familie Şahin · Nog niet geboekt');
   await app.expectAccessible();
   const [statement] = await pagesOf((await downloadBy(app, () => app.tap('Urenoverzicht'))).bytes);

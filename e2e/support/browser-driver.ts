@@ -61,6 +61,16 @@ export class BrowserDriver extends Driver {
     await this.page.goto(this.account.server.url + path);
   }
 
+  /** Goes to an address as the browser's back button does, without loading the app again. */
+  async visit(path: string) {
+    await this.page.evaluate(async (address) => {
+      history.pushState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+      await new Promise(requestAnimationFrame);
+    }, path);
+    await this.page.getByRole('heading', { level: 1 }).waitFor();
+  }
+
   /** Everything that this browser keeps in IndexedDB. */
   async storedRowCount() {
     const { origins } = await this.page.context().storageState({ indexedDB: true });
@@ -70,10 +80,17 @@ export class BrowserDriver extends Driver {
       .flatMap(({ records }) => records).length;
   }
 
+  /** What axe finds, by all its rules or only these. */
+  async accessibilityFaults(rules?: readonly string[]) {
+    // Legacy mode saves opening a second page, which only frames need.
+    const axe = new AxeBuilder({ page: this.page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const { violations } = await (rules ? axe.withRules([...rules]) : axe).analyze();
+    return violations.map(
+      ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`,
+    );
+  }
+
   async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
-    expect(
-      violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`),
-    ).toEqual([]);
+    expect(await this.accessibilityFaults()).toEqual([]);
   }
 }

@@ -1,9 +1,23 @@
 import type { Page } from './page.types';
 
+const lastFocused = new WeakMap<Element, HTMLElement>();
+
+document.addEventListener('focusin', ({ target }) => {
+  if (!(target instanceof HTMLElement)) return;
+  const screen = target.closest('main');
+  // Going back to a text box would raise a phone's keyboard unasked.
+  if (screen && !target.matches('input, textarea')) lastFocused.set(screen, target);
+});
+
 export const page: Page = {
   describe(title, language) {
     document.title = `${title} · Childminder Admin`;
     document.documentElement.lang = language;
+  },
+  focusWithin(screen) {
+    if (!(screen instanceof HTMLElement) || screen.contains(document.activeElement)) return;
+    const last = lastFocused.get(screen);
+    (last?.isConnected ? last : screen.querySelector('h1'))?.focus({ preventScroll: true });
   },
   forgetAddress: () => history.replaceState(null, '', '/'),
   guardUnload() {

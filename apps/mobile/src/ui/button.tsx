@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './icon';
@@ -65,6 +66,11 @@ export function Button({
       </Text>
     </Tappable>
   );
+}
+
+/** The main button of a screen that lists things. */
+export function AddButton(props: Pick<ButtonProps, 'label' | 'spokenLabel' | 'onPress'>): ReactNode {
+  return <Button icon={Plus} {...props} />;
 }
 
 interface IconButtonProps {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CheckRow } from './row';
 import { Section } from './section';
 import { Tappable } from './tappable';
@@ -70,6 +70,34 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
   );
 }
 
+/** Ready answers for the text field above it, on one line that scrolls sideways. */
+export function Suggestions({ label, options, value, onChange }: ChoiceProps<string>): ReactNode {
+  const colors = useColors();
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+      <View role="radiogroup" aria-label={label} style={styles.suggestions}>
+        {options.map((option) => (
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={styles.suggestion}
+          >
+            <Text
+              variant="small"
+              color="accent"
+              style={[styles.pill, { backgroundColor: colors.accentSoft }]}
+            >
+              {option.label}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
 /** One of several options that are long or need a hint. */
 export function RadioList<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   return (
@@ -130,6 +158,9 @@ const styles = StyleSheet.create({
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: { maxWidth: '100%' },
+  suggestions: { flexDirection: 'row', gap: space.sm },
+  suggestion: { justifyContent: 'center', outlineOffset: -3 },
+  pill: { paddingHorizontal: space.md, paddingVertical: 6, borderRadius: RADIUS, overflow: 'hidden' },
   segments: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS },
   segment: { flexGrow: 1, borderColor: 'transparent' },
 });

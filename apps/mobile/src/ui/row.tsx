@@ -13,6 +13,7 @@ import { Text } from './typography';
 export interface RowProps {
   readonly title: string;
   readonly subtitle?: string;
+  readonly subtitleColor?: ColorName;
   /** An amount or other short text, right-aligned. */
   readonly value?: string;
   readonly icon?: IconShape;
@@ -35,6 +36,7 @@ export interface RowProps {
 export function Row({
   title,
   subtitle,
+  subtitleColor = 'quiet',
   value,
   icon,
   iconColor,
@@ -48,7 +50,8 @@ export function Row({
   const colors = useColors();
   useCountAsRow();
   const variant = strong ? 'strong' : 'body';
-  const leadsOn = onPress && !action && trailing === undefined;
+  const hasGutter = !action && trailing === undefined;
+  const contentStyle = [styles.content, hasGutter && styles.gutter];
   const content = (
     <>
       {icon && <Icon shape={icon} color={iconColor} />}
@@ -64,24 +67,29 @@ export function Row({
           )}
         </View>
         {subtitle ? (
-          <Text variant="small" color="quiet">
+          <Text variant="small" color={subtitleColor}>
             {subtitle}
           </Text>
         ) : null}
       </View>
       {badge}
-      {leadsOn ? <Icon shape={ChevronRight} color="outline" size={18} /> : trailing}
+      {trailing}
+      {onPress && hasGutter && (
+        <View style={styles.chevron}>
+          <Icon shape={ChevronRight} color="outline" size={18} />
+        </View>
+      )}
     </>
   );
 
   return (
     <View style={[styles.row, { borderColor: colors.hairline }]}>
       {onPress ? (
-        <Tappable {...control} onPress={onPress} style={styles.content}>
+        <Tappable {...control} onPress={onPress} style={contentStyle}>
           {content}
         </Tappable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
@@ -178,6 +186,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     outlineOffset: -3,
   },
+  // The chevron hangs in this margin, so that amounts line up with and without one.
+  gutter: { paddingRight: space.xl + space.xs },
+  chevron: { position: 'absolute', top: 0, bottom: 0, right: 6, justifyContent: 'center' },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, type ReactNode, use, useEffect } from 'react';
+import { createContext, type ReactNode, type RefObject, use, useCallback, useEffect, useRef } from 'react';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
@@ -28,15 +28,23 @@ export interface ScreenFrameProps {
   readonly children?: ReactNode;
 }
 
-function usePageTitle(title: string): void {
-  const language = useLanguage();
+/** Runs when the screen comes to the front, and again when `action` changes while it is there. */
+function useInFront(action: () => void): void {
   // Sign-in and Setup stand outside the navigator.
   const navigation = use(NavigationContext);
   useEffect(() => {
-    const describe = (): void => page.describe(title, language);
-    if (navigation?.isFocused() ?? true) describe();
-    return navigation?.addListener('focus', describe);
-  }, [title, language, navigation]);
+    if (navigation?.isFocused() ?? true) action();
+    return navigation?.addListener('focus', action);
+  }, [action, navigation]);
+}
+
+/** Does what a browser does for a new page: it names the tab and moves the focus. */
+function useAsPage(title: string): RefObject<View | null> {
+  const language = useLanguage();
+  const screen = useRef<View>(null);
+  useInFront(useCallback(() => page.describe(title, language), [title, language]));
+  useInFront(useCallback(() => page.focusWithin(screen.current), []));
+  return screen;
 }
 
 /** The navigator answers Android's back button for its own screens. */
@@ -58,7 +66,7 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   const t = useText(uiText);
   const insets = useSafeAreaInsets();
   const { aboveTabBar, onBack } = use(ScreenPlace);
-  usePageTitle(title);
+  const screen = useAsPage(title);
   useBackButtonOutsideNavigator(onBack);
   const safeArea = {
     paddingTop: insets.top,
@@ -68,15 +76,16 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   };
 
   return (
-    <View role="main" style={[layoutStyles.fill, safeArea, { backgroundColor: colors.ground }]}>
+    <View ref={screen} role="main" style={[layoutStyles.fill, safeArea, { backgroundColor: colors.ground }]}>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <View style={[layoutStyles.readable, styles.header]}>
           {onBack && <IconButton icon={ArrowLeft} label={t.back} onPress={onBack} />}
           <Heading
             level={1}
+            {...(Platform.OS === 'web' && { tabIndex: -1 })}
             variant={onBack ? 'heading' : 'title'}
             maxFontSizeMultiplier={1.5}
-            style={[layoutStyles.fill, !onBack && styles.largeTitle]}
+            style={[styles.title, !onBack && styles.largeTitle]}
           >
             {title}
           </Heading>
@@ -117,6 +126,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE + space.lg,
     paddingHorizontal: space.xs,
   },
+  title: { flex: 1, paddingRight: space.sm, outlineStyle: 'solid', outlineWidth: 0 },
   largeTitle: { paddingLeft: space.md },
   scroller: { outlineOffset: -3 },
   content: { gap: space.lg + space.xs, paddingTop: space.xs, paddingBottom: space.xl },

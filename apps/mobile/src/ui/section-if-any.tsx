@@ -17,7 +17,7 @@ export function SectionIfAny({
   title,
   children,
 }: {
-  readonly title: string;
+  readonly title?: string;
   readonly children: ReactNode;
 }): ReactNode {
   const [count, setCount] = useState(0);

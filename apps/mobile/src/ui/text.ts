@@ -21,7 +21,7 @@ export const uiText = defineText({
     writeProblems: {
       'year-closed': 'Dit jaar is afgesloten. Heropen het eerst bij Meer, Jaar afsluiten.',
       'record-invalid': 'Dit kon niet worden opgeslagen, omdat een waarde niet klopt.',
-      'storage-full': 'Je toestel is vol. Maak ruimte vrij en probeer het opnieuw.',
+      'storage-full': 'Je apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',
       'storage-failed': 'Opslaan is niet gelukt. Probeer het opnieuw.',
     },
   },

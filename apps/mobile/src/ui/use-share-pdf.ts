@@ -9,7 +9,7 @@ import { useText } from './use-text';
 export const shareText = defineText({
   nl: {
     downloaded: 'Het bestand staat bij je downloads.',
-    failed: 'Het bestand kon niet worden gemaakt. Kijk of je toestel ruimte heeft en probeer het opnieuw.',
+    failed: 'Het bestand kon niet worden gemaakt. Kijk of je apparaat ruimte heeft en probeer het opnieuw.',
   },
   en: {
     downloaded: 'The file is in your downloads.',

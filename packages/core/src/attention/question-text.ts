@@ -10,7 +10,7 @@ export const questionText = defineText({
         'Dezelfde uren zijn twee keer als inkomsten geboekt. Ze tellen maar één keer mee. Uren die na je keuze overblijven, kun je opnieuw boeken.',
       'child-deleted':
         'Er staan uren voor een kind dat op een andere plek is verwijderd. Zo kun je ze niet als inkomsten boeken.',
-      refused: 'De server kon dit niet opslaan, dus het staat alleen op dit toestel.',
+      refused: 'De server kon dit niet opslaan, dus het staat alleen op dit apparaat.',
     },
     refusals: {
       'account-full': 'Je account is vol.',
@@ -21,7 +21,7 @@ export const questionText = defineText({
     other: 'Andere versie',
     deleted: 'Verwijderd',
     changed: 'Gewijzigd',
-    onDevice: 'Op dit toestel',
+    onDevice: 'Op dit apparaat',
     onServer: 'Op de server',
     notThere: 'Staat er niet',
     withoutIt: 'Zonder deze inkomsten',

@@ -10,18 +10,18 @@ const MAX_ACCOUNT_GB = MAX_ACCOUNT_FILE_BYTES / 1024 ** 3;
 export const fileProblemText = defineText<Record<FileProblem, string>>({
   nl: {
     'file-too-large': `Dit bestand is groter dan ${MAX_MB} MB. Kies een kleiner bestand of maak een foto.`,
-    'file-type-unsupported': 'Dit soort bestand kan niet. Kies een foto (JPEG of PNG) of een pdf.',
+    'file-type-unsupported': 'Dit soort bestand kan niet. Kies een foto (JPEG of PNG) of een PDF.',
     'file-damaged':
       'Dit bestand is beschadigd en kan niet worden geopend. Download of fotografeer het opnieuw.',
     'file-password-locked':
-      'Deze pdf heeft een wachtwoord. Open hem, druk hem af als pdf en kies dat bestand.',
+      'Deze PDF heeft een wachtwoord. Open hem, druk hem af als PDF en kies dat bestand.',
     'file-too-complex': 'Dit bestand is te zwaar om te openen. Maak er een foto of schermafbeelding van.',
     'file-unreadable': 'Het bestand kon niet worden opgehaald. Probeer het opnieuw.',
     'heic-unsupported':
       'Dit is een HEIC-foto, die hier niet opent. Sla hem op als JPEG of maak een nieuwe foto.',
     'image-too-many-pixels': `Deze afbeelding heeft meer dan ${MAX_MEGAPIXELS} megapixels. Kies een kleinere.`,
-    'pdf-too-many-pages': `Deze pdf heeft meer dan ${MAX_PDF_PAGES} pagina’s. Kies alleen de factuur zelf.`,
-    'storage-full': 'Je toestel is vol. Maak ruimte vrij en voeg het bestand opnieuw toe.',
+    'pdf-too-many-pages': `Deze PDF heeft meer dan ${MAX_PDF_PAGES} pagina’s. Kies alleen de factuur zelf.`,
+    'storage-full': 'Je apparaat is vol. Maak ruimte vrij en voeg het bestand opnieuw toe.',
     'account-storage-full': `Je opslag van ${MAX_ACCOUNT_GB} GB is vol. Stuur ons een bericht in de chat.`,
   },
   en: {

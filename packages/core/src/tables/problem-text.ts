@@ -14,7 +14,7 @@ const text = defineText<Words>({
     'file-too-large': () => `Het bestand is groter dan ${MAX_IMPORT_MB} MB. Kies een kortere periode.`,
     'file-unreadable': () => 'Het bestand is niet te openen. Het is beschadigd of heeft een wachtwoord.',
     'file-damaged': () => 'Het bestand is beschadigd of afgebroken. Download het opnieuw.',
-    'file-is-pdf': () => 'Dit is een pdf. Download je transacties als CSV.',
+    'file-is-pdf': () => 'Dit is een PDF. Download je transacties als CSV.',
     'file-is-old-excel': () =>
       'Dit is een oud Excel-bestand (.xls), of het heeft een wachtwoord. Sla het op als .xlsx of CSV, zonder wachtwoord.',
     'too-many-rows': () =>

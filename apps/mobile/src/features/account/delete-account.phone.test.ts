@@ -11,7 +11,7 @@ scenario('a chat photo and the last shared file leave the phone with her account
   await app.tap('Meer', 'Chat met de helpdesk', 'Foto toevoegen');
   await app.see('Foto weghalen');
   await app.tap('Versturen');
-  await app.see('Verzonden');
+  await app.see('Verstuurd');
   expect(phoneFiles.paths()).toHaveLength(1);
 
   await app.tap('Terug', 'Agenda', 'Zet 2026 in een andere agenda');

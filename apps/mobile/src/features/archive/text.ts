@@ -29,7 +29,7 @@ export const archiveText = defineText({
       'download-damaged': 'Deze download is beschadigd. Er is niets teruggezet.',
       'download-too-new':
         'Deze download is gemaakt met een nieuwere versie van de app. Werk de app bij en probeer het opnieuw. Er is niets teruggezet.',
-      'storage-full': 'Je toestel is vol. Maak ruimte vrij en probeer het opnieuw.',
+      'storage-full': 'Je apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',
       failed: 'Terugzetten is niet gelukt. Probeer het opnieuw.',
     } satisfies Record<RestoreProblem, string>,
   },

@@ -6,13 +6,13 @@ export const attentionText = defineText({
     quietTitle: 'Synchronisatie',
     status: { saved: 'Alles is opgeslagen', waiting: 'Wacht op versturen', attention: 'Aandacht nodig' },
     explanations: {
-      saved: 'Je administratie staat op dit toestel en op de server.',
-      waiting: 'Je werk staat op dit toestel. Het gaat vanzelf naar de server zodra die bereikbaar is.',
+      saved: 'Je administratie staat op dit apparaat en op de server.',
+      waiting: 'Je werk staat op dit apparaat. Het gaat vanzelf naar de server zodra die bereikbaar is.',
     },
     waitingRow: (count: number) =>
       count === 1 ? '1 ding om na te kijken' : `${count} dingen om na te kijken`,
-    deviceFull: 'Je toestel is vol, dus bijwerken lukt niet. Maak ruimte vrij. Er gaat niets verloren.',
-    deviceFailed: 'Bijwerken op dit toestel is niet gelukt. Sluit de app en open hem opnieuw.',
+    deviceFull: 'Je apparaat is vol, dus bijwerken lukt niet. Maak ruimte vrij. Er gaat niets verloren.',
+    deviceFailed: 'Bijwerken op dit apparaat is niet gelukt. Sluit de app en open hem opnieuw.',
     refusedJobs: 'Een bon of bericht kon niet worden verstuurd. Bij Bonnen of in de chat zie je waarom.',
     retry: 'Nu proberen',
     stillUnsent: 'Nog niet alles is verstuurd. De app blijft het proberen.',

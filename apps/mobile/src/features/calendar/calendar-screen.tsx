@@ -11,10 +11,20 @@ import {
 } from '@childminder/core/dates';
 import { stored } from '@childminder/core/fields';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks, useYear } from '@/data';
-import { Button, Pager, Screen, type ScreenProps, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import {
+  AddButton,
+  Button,
+  Pager,
+  Screen,
+  type ScreenProps,
+  Section,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
 import { DayList } from './day-list';
 import { ExportRow } from './export-row';
 import { MonthGrid } from './month-grid';
@@ -43,7 +53,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
     <Screen
       title={t.title}
       actions={day !== today && <Button look="plain" label={t.today} onPress={() => select(today)} />}
-      footer={<Button icon={Plus} label={t.add} onPress={() => go.to('EventForm', { date: day })} />}
+      footer={<AddButton label={t.add} onPress={() => go.to('EventForm', { date: day })} />}
     >
       <Section>
         <Pager

@@ -5,6 +5,7 @@ import type { Books } from '@childminder/core/records';
 import type { PlannedCare } from '@childminder/core/schedules';
 import type { ReactNode } from 'react';
 import { useStore } from '@/data';
+import { useCareWords } from '@/features/hours/use-care-words';
 import {
   Block,
   Button,
@@ -90,9 +91,11 @@ interface DayListProps {
 
 export function DayList({ day, items, books }: DayListProps): ReactNode {
   const t = useText(calendarText);
+  const care = useCareWords().inOrder(items.flatMap((item) => (item.care ? [{ ...item.care, item }] : [])));
+  const appointmentsFirst = [...items.filter((item) => !item.care), ...care.map(({ item }) => item)];
   return (
     <Section title={useFormat().dayHeading(day)}>
-      {items.map((item) => (
+      {appointmentsFirst.map((item) => (
         <ItemRow key={item.key} item={item} books={books} />
       ))}
       {items.length === 0 && (

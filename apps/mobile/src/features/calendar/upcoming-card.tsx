@@ -3,7 +3,7 @@ import { addDays, yearOf } from '@childminder/core/dates';
 import { formatTimeSpan } from '@childminder/core/hours';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks } from '@/data';
-import { Block, Button, Row, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import { AddRow, Row, Section, useFormat, useGo, useText, useToday } from '@/ui';
 import { lookOf } from './item-look';
 import { calendarText } from './text';
 
@@ -37,9 +37,7 @@ export function UpcomingCard(): ReactNode {
         />
       ))}
       {thisYear.length + nextYear.length === 0 && (
-        <Block>
-          <Button look="secondary" label={t.addFirst} onPress={() => go.to('EventForm')} />
-        </Block>
+        <AddRow label={t.addFirst} onPress={() => go.to('EventForm')} />
       )}
     </Section>
   );

@@ -1,8 +1,7 @@
 import type { Category } from '@childminder/core/categories';
 import { groupBy } from '@childminder/core/lists';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Button, ListScreen, Row, useGo, useLanguage, useText } from '@/ui';
+import { AddButton, ListScreen, Row, useGo, useLanguage, useText } from '@/ui';
 import { categoriesText } from './text';
 import { useCategories } from './use-categories';
 
@@ -33,7 +32,7 @@ export function CategoriesScreen(): ReactNode {
           onPress={() => go.to('CategoryForm', { id })}
         />
       )}
-      footer={<Button icon={Plus} label={t.add} onPress={() => go.to('CategoryForm')} />}
+      footer={<AddButton label={t.add} onPress={() => go.to('CategoryForm')} />}
     />
   );
 }

@@ -3,7 +3,18 @@ import Baby from 'lucide-react-native/icons/baby';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useRecords } from '@/data';
-import { Badge, Button, EmptyState, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import {
+  AddButton,
+  Badge,
+  EmptyState,
+  Row,
+  Screen,
+  Section,
+  useFormat,
+  useGo,
+  useText,
+  useToday,
+} from '@/ui';
 import { scheduleSummary } from './schedule-summary';
 import { childrenText } from './text';
 
@@ -17,7 +28,7 @@ export function ChildrenScreen(): ReactNode {
   const archived = byName(children.filter((child) => child.archived));
 
   return (
-    <Screen title={t.title} footer={<Button label={t.add} onPress={() => go.to('ChildForm')} />}>
+    <Screen title={t.title} footer={<AddButton label={t.add} onPress={() => go.to('ChildForm')} />}>
       {children.length === 0 && <EmptyState icon={Baby} title={t.empty} text={t.emptyText} />}
       {active.length > 0 && (
         <>

@@ -1,11 +1,14 @@
 import { type ReactNode, Suspense } from 'react';
+import { useRecords, useYear } from '@/data';
 import { SyncIndicator } from '@/features/attention/sync-indicator';
 import { UpcomingCard } from '@/features/calendar/upcoming-card';
 import { YearSwitch } from '@/features/settings/year-switch';
 import { ReserveCard } from '@/features/tax/reserve-card';
+import { useYearReport } from '@/features/tax/use-year-report';
 import { TodayCard } from '@/features/today/today-card';
 import { useConfirmToday } from '@/features/today/use-care-today';
-import { Button, Screen, useText } from '@/ui';
+import { AddButton, Button, Screen, useGo, useText } from '@/ui';
+import { FirstSteps } from './first-steps';
 import { QuickAdd } from './quick-add';
 import { dashboardText } from './text';
 import { WaitingCard } from './waiting-card';
@@ -13,11 +16,17 @@ import { YearCard } from './year-card';
 
 /** Answers, in this order: what to set aside, what is waiting, and how the year is going. */
 export function DashboardScreen(): ReactNode {
+  const t = useText(dashboardText);
+  const go = useGo();
   const confirmToday = useConfirmToday();
+  const { isEmpty } = useYearReport(useYear());
+  const isNew = useRecords('child').length === 0 && isEmpty;
+  const begin = isNew && <AddButton label={t.firstSteps.begin} onPress={() => go.to('ChildForm')} />;
+
   return (
     <Screen
-      title={useText(dashboardText).title}
-      footer={confirmToday && <Button {...confirmToday} />}
+      title={t.title}
+      footer={confirmToday ? <Button {...confirmToday} /> : begin}
       actions={
         <>
           <SyncIndicator />
@@ -25,6 +34,7 @@ export function DashboardScreen(): ReactNode {
         </>
       }
     >
+      {isNew && <FirstSteps />}
       <ReserveCard />
       <QuickAdd />
       <TodayCard />

@@ -4,14 +4,14 @@ import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Columns, Icon, RADIUS, space, Tappable, Text, useColors, useGo, useText } from '@/ui';
+import { Columns, type Go, Icon, RADIUS, space, Tappable, Text, useColors, useGo, useText } from '@/ui';
 import { dashboardText } from './text';
 
 const SHORTCUTS = [
-  { route: 'HourForm', label: 'quickHours', icon: ClockPlus },
-  { route: 'ReceiptCapture', label: 'quickReceipt', icon: Camera },
-  { route: 'ExpenseForm', label: 'quickExpense', icon: ShoppingBasket },
-  { route: 'TripForm', label: 'quickTrip', icon: Car },
+  { label: 'quickHours', icon: ClockPlus, open: (go: Go) => go.to('HourForm') },
+  { label: 'quickReceipt', icon: Camera, open: (go: Go) => go.to('ReceiptCapture', { start: 'camera' }) },
+  { label: 'quickExpense', icon: ShoppingBasket, open: (go: Go) => go.to('ExpenseForm') },
+  { label: 'quickTrip', icon: Car, open: (go: Go) => go.to('TripForm') },
 ] as const;
 
 export function QuickAdd(): ReactNode {
@@ -21,11 +21,11 @@ export function QuickAdd(): ReactNode {
 
   return (
     <Columns gap="sm" minWidth={64}>
-      {SHORTCUTS.map(({ route, label, icon }) => (
+      {SHORTCUTS.map(({ label, icon, open }) => (
         <Tappable
-          key={route}
+          key={label}
           aria-label={t.add(t[label])}
-          onPress={() => go.to(route)}
+          onPress={() => open(go)}
           style={[styles.shortcut, { backgroundColor: colors.surface }]}
         >
           <Icon shape={icon} size={24} />

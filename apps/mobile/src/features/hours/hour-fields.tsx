@@ -8,12 +8,11 @@ import { useFormikContext } from 'formik';
 import { type ReactNode, useRef } from 'react';
 import type * as z from 'zod';
 import {
-  Chip,
-  ChipGroup,
+  CheckRow,
   ChoiceField,
   Columns,
   DateField,
-  FieldFrame,
+  Disclosure,
   MoreFields,
   Section,
   SwitchField,
@@ -33,21 +32,14 @@ function TogetherWith({ others }: { readonly others: readonly Child[] }): ReactN
   const { value: ids, setValue } = useFormField<string[]>('alsoChildIds');
   const toggle = (id: string): void =>
     setValue(ids.includes(id) ? ids.filter((it) => it !== id) : [...ids, id]);
+  const names = others.filter(({ id }) => ids.includes(id)).map(({ name }) => name);
   return (
     others.length > 0 && (
-      <FieldFrame name="alsoChildIds" label={label}>
-        <ChipGroup label={label}>
-          {others.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="checkbox"
-              label={name}
-              checked={ids.includes(id)}
-              onPress={() => toggle(id)}
-            />
-          ))}
-        </ChipGroup>
-      </FieldFrame>
+      <Disclosure title={label} subtitle={names.join(', ')}>
+        {others.map(({ id, name }) => (
+          <CheckRow key={id} title={name} checked={ids.includes(id)} onChange={() => toggle(id)} />
+        ))}
+      </Disclosure>
     )
   );
 }
@@ -98,9 +90,9 @@ export function HourFields({ books, isNew }: { readonly books: Books; readonly i
       </Columns>
       <HourPreview books={books} />
       <Section>
+        {isNew && <TogetherWith others={siblingsFirst.filter((child) => child !== chosen)} />}
         <SwitchField name="endsNextDay" label={t.endsNextDay} />
       </Section>
-      {isNew && <TogetherWith others={siblingsFirst.filter((child) => child !== chosen)} />}
       <MoreFields
         names={['note']}
         title={t.more}

@@ -8,7 +8,7 @@ import { type ReactNode, useMemo } from 'react';
 import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
 import { OtherWorkButton } from '@/features/hours-criterion/other-work-button';
 import { ReminderRow } from '@/features/today/reminder-row';
-import { Button, Pager, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import { AddButton, Button, Pager, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
 import { CopyWeekRow } from './copy-week-row';
 import { NoChildrenScreen } from './no-children';
 import { hoursText } from './text';
@@ -39,7 +39,10 @@ export function HoursScreen(): ReactNode {
         )
       }
       footer={
-        <Button label={t.add} onPress={() => go.to('HourForm', { date: isThisWeek ? today : week.from })} />
+        <AddButton
+          label={t.add}
+          onPress={() => go.to('HourForm', { date: isThisWeek ? today : week.from })}
+        />
       }
     >
       <Pager

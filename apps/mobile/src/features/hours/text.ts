@@ -16,7 +16,7 @@ export const hoursText = defineText({
     noChildrenText: 'Daarna houd je hier de opvanguren bij.',
     addChild: 'Kind toevoegen',
     children: 'Kinderen en roosters',
-    statements: 'Overzichten en facturen',
+    statements: 'Urenoverzichten en facturen',
     unknownChild: 'Verwijderd kind',
     planned: 'Gepland',
     locked: 'Vergrendeld',
@@ -40,7 +40,7 @@ export const hoursText = defineText({
     form: {
       editTitle: 'Uren wijzigen',
       child: 'Kind',
-      togetherWith: 'Zelfde tijden voor',
+      togetherWith: 'Ook voor andere kinderen',
       date: 'Datum',
       start: 'Van',
       end: 'Tot',
@@ -71,7 +71,7 @@ export const hoursText = defineText({
       'entry-locked': 'Deze uren zijn al als inkomsten geboekt en daarom vergrendeld.',
     },
     income: {
-      title: 'Inkomsten maken van uren',
+      title: 'Uren als inkomsten boeken',
       explanation:
         'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren gaan daarna op slot.',
       running: 'Loopt nog',
@@ -85,7 +85,6 @@ export const hoursText = defineText({
       fixed: (duration: string) => `${duration} vaste uren`,
       allBooked: (year: number) => `Geen uren meer te boeken in ${year}`,
       allBookedText: 'Zodra je nieuwe uren invult, staan ze hier klaar.',
-      waiting: 'Uren als inkomsten boeken',
     },
   },
   en: {
@@ -128,7 +127,7 @@ export const hoursText = defineText({
     form: {
       editTitle: 'Edit hours',
       child: 'Child',
-      togetherWith: 'Same times for',
+      togetherWith: 'For other children too',
       date: 'Date',
       start: 'From',
       end: 'Until',
@@ -169,7 +168,6 @@ export const hoursText = defineText({
       fixed: (duration) => `${duration} of fixed hours`,
       allBooked: (year) => `No hours left to book in ${year}`,
       allBookedText: 'New hours will be waiting here as soon as you enter them.',
-      waiting: 'Book hours as income',
     },
   },
 });

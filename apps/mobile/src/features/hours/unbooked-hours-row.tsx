@@ -25,7 +25,7 @@ export function UnbookedHoursRow(): ReactNode {
   return (
     <Row
       icon={Euro}
-      title={t.waiting}
+      title={t.title}
       subtitle={`${capitalize(months)} ${year} · ${format.cents(sumBy(due, ({ amountCents }) => amountCents))}`}
       onPress={() => go.to('IncomeFromHours', { year: String(year) })}
     />

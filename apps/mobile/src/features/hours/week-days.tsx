@@ -8,6 +8,7 @@ import { Button, EmptyState, Row, Section, Stack, useFormat, useGo, useText, use
 import { EntryRow, formParamsOf, PlannedRow } from './care-rows';
 import { GroupWarning } from './group-warning';
 import { hoursText } from './text';
+import { useCareWords } from './use-care-words';
 import { useConfirmCare } from './use-confirm-care';
 
 function DaySection({
@@ -18,20 +19,22 @@ function DaySection({
   readonly locks: ReadonlyMap<string, string>;
 }): ReactNode {
   const go = useGo();
+  const { inOrder } = useCareWords();
   return (
     <Stack gap="sm">
       <Section title={useFormat().dayHeading(day.date)}>
-        {day.entries.map((entry) => (
-          <EntryRow
-            key={entry.id}
-            entry={entry}
-            locked={locks.has(entry.id)}
-            onPress={() => go.to('HourForm', { id: entry.id })}
-          />
-        ))}
-        {day.open.map((care) => (
-          <PlannedRow key={care.id} care={care} onPress={() => go.to('HourForm', formParamsOf(care))} />
-        ))}
+        {inOrder([...day.entries, ...day.open]).map((care) =>
+          'kind' in care ? (
+            <EntryRow
+              key={care.id}
+              entry={care}
+              locked={locks.has(care.id)}
+              onPress={() => go.to('HourForm', { id: care.id })}
+            />
+          ) : (
+            <PlannedRow key={care.id} care={care} onPress={() => go.to('HourForm', formParamsOf(care))} />
+          ),
+        )}
       </Section>
       <GroupWarning excess={day.excess} />
     </Stack>

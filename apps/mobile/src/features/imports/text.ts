@@ -61,7 +61,7 @@ export const bankText = defineText({
     introTitle: 'Laat je bank het typewerk doen',
     intro:
       'Download je transacties in de app of op de site van je bank, als CSV, MT940 of CAMT.053. Daarna kies je wat zakelijk is.',
-    privacy: 'Het bestand wordt op dit toestel gelezen. Wat privé is, wordt nooit verstuurd.',
+    privacy: 'Het bestand wordt op dit apparaat gelezen. Wat privé is, wordt nooit verstuurd.',
     instruction: 'Alles is privé, tot jij het zakelijk maakt. Tik op een naam om te kiezen.',
     nothingNew: 'Niets nieuws in dit bestand',
     standings: {

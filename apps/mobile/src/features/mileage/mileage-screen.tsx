@@ -2,11 +2,10 @@ import { capitalize, monthName, yearOf } from '@childminder/core/dates';
 import { mileageTotals } from '@childminder/core/mileage';
 import { groupByMonth } from '@childminder/core/money';
 import Car from 'lucide-react-native/icons/car';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useRecords, useYear } from '@/data';
 import { YearSwitch } from '@/features/settings/year-switch';
-import { Answer, Button, EmptyState, ListScreen, Row, useFormat, useGo, useText, useToday } from '@/ui';
+import { AddButton, Answer, EmptyState, ListScreen, Row, useFormat, useGo, useText, useToday } from '@/ui';
 import { FavouriteTrips } from './favourite-trips';
 import { RateNotice } from './rate-notice';
 import { mileageText } from './text';
@@ -44,7 +43,7 @@ export function MileageScreen(): ReactNode {
         />
       )}
       empty={<EmptyState icon={Car} title={t.empty(year)} text={t.emptyHint(format.cents(rateCents))} />}
-      footer={<Button icon={Plus} label={t.add} onPress={() => go.to('TripForm')} />}
+      footer={<AddButton label={t.add} onPress={() => go.to('TripForm')} />}
     >
       {trips.length > 0 && (
         <Answer

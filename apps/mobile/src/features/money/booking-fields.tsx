@@ -4,17 +4,7 @@ import { type Habit, habitsOf, partyKey, suggestedHabits } from '@childminder/co
 import { useFormikContext } from 'formik';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { CategoryField } from '@/features/categories/category-field';
-import {
-  Chip,
-  ChipGroup,
-  Notice,
-  NumberField,
-  Stack,
-  TextField,
-  useFormField,
-  useText,
-  useToday,
-} from '@/ui';
+import { Notice, NumberField, Stack, Suggestions, TextField, useFormField, useText, useToday } from '@/ui';
 import { bookingText } from './text';
 import { useRecentRecords } from './use-recent-records';
 
@@ -74,7 +64,7 @@ export function PartyFields({ side, isNew }: PartyFieldsProps): ReactNode {
 
   return (
     <>
-      <Stack gap="sm">
+      <Stack gap="xs">
         <TextField
           name="counterparty"
           label={t.counterparty[side]}
@@ -82,16 +72,12 @@ export function PartyFields({ side, isNew }: PartyFieldsProps): ReactNode {
           onChangeText={name}
         />
         {suggestions.length > 0 && (
-          <ChipGroup role="radiogroup" label={t.usedBefore}>
-            {suggestions.map(({ counterparty }) => (
-              <Chip
-                key={counterparty}
-                label={counterparty}
-                checked={counterparty === values.counterparty}
-                onPress={() => name(counterparty)}
-              />
-            ))}
-          </ChipGroup>
+          <Suggestions
+            label={t.usedBefore}
+            options={suggestions.map(({ counterparty }) => ({ value: counterparty, label: counterparty }))}
+            value={values.counterparty}
+            onChange={name}
+          />
         )}
       </Stack>
       <CategoryField

@@ -1,6 +1,4 @@
 import type { Booking } from '@childminder/core/money';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Row, useFormat, useGo, useText } from '@/ui';
 import { moneyText } from './text';
@@ -23,15 +21,12 @@ export function BookingRow({ booking, title, categoryName }: BookingRowProps): R
           booking.asset ? t.asset : categoryName,
           booking.businessSharePct < 100 && t.share(booking.businessSharePct),
         ];
-  const status =
-    kind === 'income' &&
-    (booking.expected ? ({ icon: Clock, iconColor: 'warning' } as const) : { icon: CircleCheck });
 
   return (
     <Row
-      {...status}
       title={title}
       subtitle={[format.shortDay(date), ...facts].filter((fact) => fact && fact !== title).join(' · ')}
+      subtitleColor={kind === 'income' && booking.expected ? 'warning' : 'quiet'}
       value={format.cents(amountCents)}
       trailing={null}
       onPress={() => go.to(kind === 'income' ? 'IncomeForm' : 'ExpenseForm', { id })}

@@ -1,10 +1,12 @@
 import { capitalize, type Month, monthName, monthOf, monthsOf } from '@childminder/core/dates';
 import type { Booking } from '@childminder/core/money';
-import type { ReactNode } from 'react';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useYear } from '@/data';
 import { categoriesText } from '@/features/categories/text';
 import { useCategories } from '@/features/categories/use-categories';
-import { Columns, Select, useLanguage, useText } from '@/ui';
+import { Button, Chips, Heading, RadioList, Sheet, space, Text, useLanguage, useText } from '@/ui';
 import { moneyText } from './text';
 
 /** An empty value leaves everything in. */
@@ -15,15 +17,21 @@ export interface Filter {
 
 export const NO_FILTER: Filter = { month: '', categoryId: '' };
 
-interface MoneyFiltersProps {
+interface FilterProps {
   readonly bookings: readonly Booking[];
   readonly filter: Filter;
   readonly onChange: (filter: Filter) => void;
 }
 
 /** Offers only the months and categories that have something in them. */
-export function MoneyFilters({ bookings, filter, onChange }: MoneyFiltersProps): ReactNode {
+function FilterSheet({
+  bookings,
+  filter,
+  onChange,
+  onClose,
+}: FilterProps & { readonly onClose: () => void }): ReactNode {
   const t = useText(moneyText);
+  const { category } = useText(categoriesText);
   const language = useLanguage();
   const categories = useCategories();
   const usedMonths = new Set([filter.month, ...bookings.map(({ date }) => monthOf(date))]);
@@ -35,20 +43,68 @@ export function MoneyFilters({ bookings, filter, onChange }: MoneyFiltersProps):
     .filter(({ id }) => usedIds.has(id))
     .map(({ id, name }) => ({ value: id, label: name[language] }));
 
+  const choose = (change: Partial<Filter>): void => {
+    onClose();
+    onChange({ ...filter, ...change });
+  };
+
   return (
-    <Columns gap="sm">
-      <Select
+    <Sheet title={t.filter} onClose={onClose}>
+      <Heading variant="strong">{t.month}</Heading>
+      <Chips
         label={t.month}
         options={[{ value: '', label: t.wholeYear }, ...monthOptions]}
         value={filter.month}
-        onChange={(month) => onChange({ ...filter, month })}
+        onChange={(month) => choose({ month })}
       />
-      <Select
-        label={useText(categoriesText).category}
+      <Heading variant="strong">{category}</Heading>
+      <RadioList
+        label={category}
         options={[{ value: '', label: t.allCategories }, ...categoryOptions]}
         value={filter.categoryId}
-        onChange={(categoryId) => onChange({ ...filter, categoryId })}
+        onChange={(categoryId) => choose({ categoryId })}
       />
-    </Columns>
+    </Sheet>
   );
 }
+
+/** One line: the total of what is shown, and the button that narrows it down. */
+export function MoneyFilters({ total, ...props }: FilterProps & { readonly total: string }): ReactNode {
+  const t = useText(moneyText);
+  const language = useLanguage();
+  const { month, categoryId } = props.filter;
+  const category = useCategories().all.find(({ id }) => id === categoryId);
+  const [open, setOpen] = useState(false);
+  const chosen = [month && capitalize(monthName(month, language)), category?.name[language]]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <View style={styles.line}>
+      <Text variant="strong">{`${t.total} ${total}`}</Text>
+      <View style={styles.button}>
+        <Button
+          look={chosen ? 'secondary' : 'plain'}
+          icon={ListFilter}
+          label={chosen || t.filter}
+          spokenLabel={chosen ? `${t.filter}: ${chosen}` : undefined}
+          onPress={() => setOpen(true)}
+        />
+      </View>
+      {open && <FilterSheet {...props} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingLeft: space.xs,
+    marginBottom: -space.md,
+  },
+  button: { flexShrink: 1 },
+});

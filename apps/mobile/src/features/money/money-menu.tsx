@@ -1,4 +1,5 @@
 import Car from 'lucide-react-native/icons/car';
+import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Package from 'lucide-react-native/icons/package';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -9,12 +10,13 @@ import { categoriesText } from '@/features/categories/text';
 import { IconButton, Row, Section, Sheet, useGo, useText } from '@/ui';
 import { assetText, moneyText, recurringText } from './text';
 
-/** What she needs a few times a year. */
+/** What she needs once a month or less. */
 export function MoneyMenu(): ReactNode {
   const t = useText(moneyText);
   const go = useGo();
   const [open, setOpen] = useState(false);
   const entries = [
+    { route: 'IncomeFromHours', icon: Clock, title: t.fromHours },
     { route: 'Mileage', icon: Car, title: t.mileage },
     { route: 'RecurringCosts', icon: Repeat, title: useText(recurringText).title },
     { route: 'Assets', icon: Package, title: useText(assetText).title },

@@ -4,25 +4,23 @@ import { capitalize, monthName, yearOf } from '@childminder/core/dates';
 import { countedIncomes } from '@childminder/core/hours';
 import { type Booking, groupByMonth } from '@childminder/core/money';
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, Suspense, useMemo, useState } from 'react';
 import { useBooks, useYear } from '@/data';
 import { categoriesText } from '@/features/categories/text';
 import { useCategories } from '@/features/categories/use-categories';
+import { UnbookedHoursRow } from '@/features/hours/unbooked-hours-row';
 import { YearSwitch } from '@/features/settings/year-switch';
 import {
+  AddButton,
   Button,
+  Columns,
   EmptyState,
   ListScreen,
-  Row,
   type ScreenProps,
-  Section,
+  SectionIfAny,
   Segmented,
-  Text,
   useFormat,
   useGo,
   useText,
@@ -44,18 +42,23 @@ function useBookings(side: Side, year: number): Booking[] {
   );
 }
 
-function Shortcuts({ side }: { readonly side: Side }): ReactNode {
+function AddButtons({ side }: { readonly side: Side }): ReactNode {
   const t = useText(moneyText);
   const go = useGo();
   return (
-    <Section>
-      {side === 'income' ? (
-        <Row icon={Clock} title={t.fromHours} onPress={() => go.to('IncomeFromHours')} />
-      ) : (
-        <MoneyWaitingRows />
-      )}
-      <Row icon={Landmark} title={t.bankImport} onPress={() => go.to('BankImport')} />
-    </Section>
+    <Columns gap="sm" minWidth={150}>
+      <Button
+        look="secondary"
+        label={t.bankFile}
+        spokenLabel={t.bankImport}
+        onPress={() => go.to('BankImport')}
+      />
+      <AddButton
+        label={useText(categoriesText).sides[side]}
+        spokenLabel={t.add[side]}
+        onPress={() => go.to(side === 'income' ? 'IncomeForm' : 'ExpenseForm')}
+      />
+    </Columns>
   );
 }
 
@@ -105,7 +108,14 @@ function BookingList({ side, year }: { readonly side: Side; readonly year: numbe
       )}
       empty={
         bookings.length === 0 ? (
-          <EmptyState icon={Wallet} title={t.empty[side](year)} text={t.emptyHint[side]} />
+          <EmptyState
+            icon={Wallet}
+            title={t.empty[side](year)}
+            text={t.emptyHint[side]}
+            action={
+              side === 'income' ? { label: t.fromHours, onPress: () => go.to('IncomeFromHours') } : undefined
+            }
+          />
         ) : (
           <EmptyState
             icon={SearchX}
@@ -114,13 +124,7 @@ function BookingList({ side, year }: { readonly side: Side; readonly year: numbe
           />
         )
       }
-      footer={
-        <Button
-          icon={Plus}
-          label={t.add[side]}
-          onPress={() => go.to(side === 'income' ? 'IncomeForm' : 'ExpenseForm')}
-        />
-      }
+      footer={<AddButtons side={side} />}
     >
       <Segmented
         label={t.show}
@@ -128,9 +132,12 @@ function BookingList({ side, year }: { readonly side: Side; readonly year: numbe
         value={side}
         onChange={(chosen) => navigation.setParams({ side: chosen } as never)}
       />
-      <Shortcuts side={side} />
-      {bookings.length > 0 && <MoneyFilters bookings={bookings} filter={filter} onChange={setFilter} />}
-      {sections.length > 1 && <Text variant="strong" align="right">{`${t.total} ${totalOf(shown)}`}</Text>}
+      <SectionIfAny>
+        <Suspense>{side === 'income' ? <UnbookedHoursRow /> : <MoneyWaitingRows />}</Suspense>
+      </SectionIfAny>
+      {bookings.length > 0 && (
+        <MoneyFilters bookings={bookings} total={totalOf(shown)} filter={filter} onChange={setFilter} />
+      )}
     </ListScreen>
   );
 }

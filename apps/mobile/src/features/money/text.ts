@@ -4,9 +4,10 @@ export const moneyText = defineText({
   nl: {
     title: 'Geld',
     show: 'Toon',
+    filter: 'Filter',
     month: 'Maand',
     wholeYear: 'Heel het jaar',
-    allCategories: 'Alle soorten',
+    allCategories: 'Alle categorieën',
     total: 'Totaal',
     add: { income: 'Inkomsten toevoegen', expense: 'Kosten toevoegen' },
     empty: {
@@ -14,7 +15,7 @@ export const moneyText = defineText({
       expense: (year: number) => `Nog geen kosten in ${year}`,
     },
     emptyHint: {
-      income: 'Maak ze van je uren, lees je bankbestand in of voeg ze zelf toe.',
+      income: 'Boek je uren, lees je bankbestand in of voeg ze zelf toe.',
       expense: 'Elke euro aan kosten scheelt belasting. Lees je bankbestand in of voeg ze zelf toe.',
     },
     noMatch: 'Niets gevonden met deze keuze',
@@ -23,7 +24,8 @@ export const moneyText = defineText({
     received: 'Ontvangen',
     share: (pct: number) => `${pct}% zakelijk`,
     asset: 'Investering',
-    fromHours: 'Inkomsten maken van uren',
+    fromHours: 'Uren als inkomsten boeken',
+    bankFile: 'Bankbestand',
     bankImport: 'Bankbestand inlezen',
     spreadsheetImport: 'Eigen spreadsheet inlezen',
     mileage: 'Kilometers',
@@ -32,9 +34,10 @@ export const moneyText = defineText({
   en: {
     title: 'Money',
     show: 'Show',
+    filter: 'Filter',
     month: 'Month',
     wholeYear: 'Whole year',
-    allCategories: 'All kinds',
+    allCategories: 'All categories',
     total: 'Total',
     add: { income: 'Add income', expense: 'Add expense' },
     empty: {
@@ -52,6 +55,7 @@ export const moneyText = defineText({
     share: (pct: number) => `${pct}% business`,
     asset: 'Asset',
     fromHours: 'Create income from hours',
+    bankFile: 'Bank file',
     bankImport: 'Import bank file',
     spreadsheetImport: 'Import your own spreadsheet',
     mileage: 'Mileage',

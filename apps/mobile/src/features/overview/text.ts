@@ -12,7 +12,7 @@ export const overviewScreenText = defineText({
     trips: (count: number): string => (count === 1 ? '1 rit' : `${count} ritten`),
     unbooked: (amount: string): string =>
       `Voor ${amount} aan uren is nog niet als inkomsten geboekt. Dat telt hier nog niet mee.`,
-    book: 'Uren boeken',
+    book: 'Uren als inkomsten boeken',
     workings: 'Bekijk de berekening',
   },
   en: {
@@ -25,7 +25,7 @@ export const overviewScreenText = defineText({
     paid: (amount) => `of ${amount} paid`,
     trips: (count) => (count === 1 ? '1 trip' : `${count} trips`),
     unbooked: (amount) => `Hours worth ${amount} are not booked as income yet, so they do not count here.`,
-    book: 'Book the hours',
+    book: 'Create income from hours',
     workings: 'See the calculation',
   },
 });

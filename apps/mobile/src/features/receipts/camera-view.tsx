@@ -1,9 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Viewfinder } from '@/platform/viewfinder';
 import type { CameraState } from '@/platform/viewfinder.types';
-import { Button, useText } from '@/ui';
+import { Button, Stack, Text, useText } from '@/ui';
 import { FullScreen } from './full-screen';
 import { receiptsText } from './text';
 
@@ -12,10 +13,11 @@ export type CameraProblem = Exclude<CameraState['status'], 'ready'>;
 interface CameraViewProps {
   readonly onPhoto: (bytes: Uint8Array) => void;
   readonly onProblem: (problem: CameraProblem) => void;
+  readonly onChooseFile: () => unknown;
   readonly onClose: () => void;
 }
 
-export function CameraView({ onPhoto, onProblem, onClose }: CameraViewProps): ReactNode {
+export function CameraView({ onPhoto, onProblem, onChooseFile, onClose }: CameraViewProps): ReactNode {
   const t = useText(receiptsText).capture;
   const [camera, setCamera] = useState<CameraState>();
   const takePhoto = camera?.status === 'ready' ? camera.takePhoto : undefined;
@@ -24,16 +26,22 @@ export function CameraView({ onPhoto, onProblem, onClose }: CameraViewProps): Re
     if (camera && camera.status !== 'ready') onProblem(camera.status);
   }, [camera, onProblem]);
 
-  const shutter = (
-    <Button
-      icon={Camera}
-      label={t.shutter}
-      disabled={!takePhoto}
-      onPress={() => takePhoto?.().then(onPhoto, () => onProblem('unavailable'))}
-    />
+  const footer = (
+    <Stack gap="sm">
+      <Text variant="small" color="quiet" align="center">
+        {t.cameraHint}
+      </Text>
+      <Button look="plain" icon={FolderOpen} label={t.file} onPress={onChooseFile} />
+      <Button
+        icon={Camera}
+        label={t.shutter}
+        disabled={!takePhoto}
+        onPress={() => takePhoto?.().then(onPhoto, () => onProblem('unavailable'))}
+      />
+    </Stack>
   );
   return (
-    <FullScreen title={t.camera} onClose={onClose} footer={shutter}>
+    <FullScreen title={t.camera} onClose={onClose} footer={footer}>
       <View style={styles.view}>
         <Viewfinder onState={setCamera} />
       </View>

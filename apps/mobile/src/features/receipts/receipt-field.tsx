@@ -7,11 +7,11 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, Suspense, useState } from 'react';
 import { useRecord, useRecords, useYear } from '@/data';
 import { Button, IconButton, Section, Sheet, Stack, useText } from '@/ui';
-import { CaptureOptions } from './capture-options';
 import { ReceiptCard } from './receipt-card';
 import { ReceiptRow } from './receipt-row';
 import { receiptsText } from './text';
 import { useBooking } from './use-booking';
+import { useCapture } from './use-capture';
 import { useUnlinkedReceipts } from './use-unlinked-receipts';
 
 const MAX_OFFERED = 30;
@@ -61,6 +61,22 @@ function UnlinkedChoices({ except, onChoose }: UnlinkedChoicesProps): ReactNode 
   );
 }
 
+function AddSheet({
+  onClose,
+  ...choices
+}: UnlinkedChoicesProps & { readonly onClose: () => void }): ReactNode {
+  const { status, buttons } = useCapture(choices.onChoose);
+  return (
+    <Sheet title={useText(receiptsText).add} onClose={onClose}>
+      {status}
+      {buttons}
+      <Suspense>
+        <UnlinkedChoices {...choices} />
+      </Suspense>
+    </Sheet>
+  );
+}
+
 export function ReceiptField({
   field: { chosen, choose },
 }: {
@@ -95,14 +111,7 @@ export function ReceiptField({
         label={chosen.length > 0 ? t.addAnother : t.add}
         onPress={() => setAdding(true)}
       />
-      {isAdding && (
-        <Sheet title={t.add} onClose={() => setAdding(false)}>
-          <CaptureOptions onAdded={add} />
-          <Suspense>
-            <UnlinkedChoices except={chosen} onChoose={add} />
-          </Suspense>
-        </Sheet>
-      )}
+      {isAdding && <AddSheet except={chosen} onChoose={add} onClose={() => setAdding(false)} />}
     </Stack>
   );
 }

@@ -1,11 +1,10 @@
 import { capitalize } from '@childminder/core/dates';
 import { groupByMonth } from '@childminder/core/money';
-import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useMemo } from 'react';
 import { useRecords } from '@/data';
 import { YearSwitch } from '@/features/settings/year-switch';
-import { Button, EmptyState, ListScreen, useFormat, useGo, useText } from '@/ui';
+import { AddButton, EmptyState, ListScreen, useFormat, useGo, useText } from '@/ui';
 import { ReceiptRow } from './receipt-row';
 import { receiptsText } from './text';
 import { useUnlinkedReceipts } from './use-unlinked-receipts';
@@ -35,7 +34,7 @@ export function ReceiptsScreen(): ReactNode {
         <ReceiptRow receipt={receipt} onPress={() => go.to('Receipt', { id: receipt.id })} />
       )}
       empty={<EmptyState icon={ReceiptText} title={t.emptyTitle} text={t.emptyText} />}
-      footer={<Button icon={Plus} label={t.add} onPress={() => go.to('ReceiptCapture')} />}
+      footer={<AddButton label={t.add} onPress={() => go.to('ReceiptCapture')} />}
     />
   );
 }

@@ -32,8 +32,8 @@ scenario(
   async (app) => {
     hand.photographs = await sidewaysPhoto();
     await app.setOnline(false);
-    await app.tap('Bon', 'Foto maken', 'Maak de foto');
-    await app.see('Wacht op uploaden', 'De bon staat op dit toestel');
+    await app.tap('Bon', 'Maak de foto');
+    await app.see('Wacht op uploaden', 'De bon staat op dit apparaat');
     await app.fill('Bedrag', '4,50');
     await app.tap('Boek als kosten');
     await app.see('€ 4,50 geboekt als kosten');
@@ -59,14 +59,14 @@ scenario(
 scenario('check 7: without the camera she gets a link to Settings and the file picker', {}, async (app) => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   hand.allowsCamera = false;
-  await app.tap('Bon', 'Foto maken');
+  await app.tap('Bon');
   await app.see('De app mag je camera niet gebruiken');
   await app.tap('Instellingen openen');
   expect(openSettings).toHaveBeenCalledTimes(1);
 
   hand.picks = { name: 'bon.pdf', bytes: await anEncryptedPdf(['Factuur'], 'geheim') };
   await app.tap('Bestand kiezen');
-  await app.see('Deze pdf heeft een wachtwoord');
+  await app.see('Deze PDF heeft een wachtwoord');
 
   const invoice = await anEncryptedPdf(['Lobbes B.V.', 'Factuurdatum 2 juni 2026', 'Te betalen 31,90'], '');
   hand.picks = { name: 'factuur.pdf', bytes: invoice };
@@ -89,8 +89,8 @@ scenario('check 7: without the camera she gets a link to Settings and the file p
 scenario('a full phone says so, and takes the photo once there is room', {}, async (app) => {
   hand.photographs = await sidewaysPhoto();
   phoneFiles.isFull = true;
-  await app.tap('Bon', 'Foto maken', 'Maak de foto');
-  await app.see('Je toestel is vol');
+  await app.tap('Bon', 'Maak de foto');
+  await app.see('Je apparaat is vol');
   expect(phoneFiles.paths()).toEqual([]);
 
   phoneFiles.isFull = false;

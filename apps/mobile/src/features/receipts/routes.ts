@@ -7,7 +7,7 @@ import { ReceiptsScreen } from './receipts-screen';
 declare module '@/ui/navigation' {
   interface Routes {
     Receipts: undefined;
-    ReceiptCapture: undefined;
+    ReceiptCapture: { start?: 'camera' } | undefined;
     Receipt: { id: string };
   }
 }

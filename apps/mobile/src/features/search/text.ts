@@ -20,7 +20,7 @@ export const searchText = defineText({
       calendarEvent: 'Agenda',
       invoice: 'Factuur',
       recurringCost: 'Vaste kosten',
-      reserveEntry: 'Belastingreserve',
+      reserveEntry: 'Reservering',
       annualStatement: 'Jaaropgave',
     },
   },

@@ -15,8 +15,8 @@ export const signInText = defineText({
     signIn: 'Inloggen',
     resend: 'Stuur een nieuwe code',
     resent: 'Er is een nieuwe code onderweg.',
-    signInAgain: 'Log opnieuw in. Alles wat je hebt ingevuld staat nog op dit toestel.',
-    accountDeleted: 'Je account is verwijderd. Er staat niets meer van je op dit toestel.',
+    signInAgain: 'Log opnieuw in. Alles wat je hebt ingevuld staat nog op dit apparaat.',
+    accountDeleted: 'Je account is verwijderd. Er staat niets meer van je op dit apparaat.',
     problems: {
       'code-incomplete': 'Vul de zes cijfers uit de e-mail in.',
       'code-invalid': 'Code ongeldig of verlopen.',
@@ -26,17 +26,17 @@ export const signInText = defineText({
     checkInternet: 'Kijk of je internet hebt en probeer het opnieuw.',
     tryAgain: 'Opnieuw proberen',
     fetching: 'Je administratie wordt opgehaald',
-    fetchingHint: 'Dit hoeft maar één keer op dit toestel.',
+    fetchingHint: 'Dit hoeft maar één keer op dit apparaat.',
     cannotOpen: 'Je administratie kan niet worden geopend',
     tooNew:
       'Je gegevens komen uit een nieuwere versie van de app. Werk de app bij; er is niets aan veranderd.',
-    storageFull: 'Je toestel is vol. Maak ruimte vrij en probeer het opnieuw.',
-    storageFailed: 'De opslag van dit toestel werkt nu niet. Sluit de app en open hem opnieuw.',
+    storageFull: 'Je apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',
+    storageFailed: 'De opslag van dit apparaat werkt nu niet. Sluit de app en open hem opnieuw.',
     signOut: 'Uitloggen',
     signOutTitle: 'Uitloggen?',
-    allSent: 'Alles is veilig bewaard in je account en wordt van dit toestel gehaald.',
+    allSent: 'Alles is veilig bewaard in je account en wordt van dit apparaat gehaald.',
     unsent: (count: number) =>
-      `${count === 1 ? '1 wijziging is' : `${count} wijzigingen zijn`} nog niet verstuurd. We bewaren dat op dit toestel, alleen voor jou, tot je hier weer inlogt.`,
+      `${count === 1 ? '1 wijziging is' : `${count} wijzigingen zijn`} nog niet verstuurd. We bewaren dat op dit apparaat, alleen voor jou, tot je hier weer inlogt.`,
   },
   en: {
     promise: 'Your books in a minute a day',

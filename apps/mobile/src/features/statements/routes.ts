@@ -17,7 +17,7 @@ export const statementsRoutes: FeatureRoutes = {
     menu: {
       section: 'records',
       icon: FileText,
-      label: { nl: 'Overzichten en facturen', en: 'Statements and invoices' },
+      label: { nl: 'Urenoverzichten en facturen', en: 'Statements and invoices' },
     },
   },
   InvoiceForm: { path: 'statements/invoice', screen: () => InvoiceFormScreen },

@@ -3,7 +3,7 @@ import type { PaymentState } from '@childminder/core/statements';
 
 export const statementsText = defineText({
   nl: {
-    title: 'Overzichten en facturen',
+    title: 'Urenoverzichten en facturen',
     previousMonth: 'Vorige maand',
     nextMonth: 'Volgende maand',
     emptyTitle: 'Geen uren in deze maand',
@@ -21,7 +21,7 @@ export const statementsText = defineText({
     makeInvoice: 'Factuur maken',
     newInvoice: 'Nieuwe factuur maken',
     changed: (number: string): string => `De uren zijn veranderd sinds factuur ${number}.`,
-    numberTaken: (number: string): string => `Nummer ${number} is op een ander toestel ook gebruikt.`,
+    numberTaken: (number: string): string => `Nummer ${number} is op een ander apparaat ook gebruikt.`,
     formNote: 'De factuur krijgt het volgende nummer, en de uren worden geboekt als verwachte inkomsten.',
     parentName: 'Naam van de ouders',
     parentAddress: 'Adres van de ouders',

@@ -8,14 +8,10 @@ import { useYearReport } from './use-year-report';
 
 type AnswerText = (typeof taxText)['nl']['answer'];
 
-function advice({ reserve, isEmpty }: YearReport, t: AnswerText, { wholeEuros }: Format): string {
+function advice({ reserve, isEmpty }: YearReport, t: AnswerText, { wholeEuros }: Format): string | undefined {
   const nowCents = roundToEuros(reserve.recommendedCents);
   const monthlyCents = roundToEuros(reserve.monthlyCents);
-  if (nowCents > 0) {
-    return monthlyCents > 0
-      ? t.nowThen(wholeEuros(nowCents), wholeEuros(monthlyCents))
-      : t.now(wholeEuros(nowCents));
-  }
+  if (nowCents > 0) return monthlyCents > 0 ? t.monthly(wholeEuros(monthlyCents)) : undefined;
   if (monthlyCents > 0) return t.coveredThen(wholeEuros(monthlyCents));
   if (isEmpty) return t.nothingBooked;
   return reserve.coveredCents > 0 ? t.covered : t.nothingDue;
@@ -30,10 +26,7 @@ function estimate(
   if (roundToEuros(extraCents) < 0 && !isEmpty) return t.refund(wholeEuros(-extraCents));
   if (roundToEuros(profitCents) < 0) return t.loss(wholeEuros(-profitCents));
   const isForecast = projection.source.type !== 'actual' && projection.source.type !== 'booked';
-  return (isForecast ? t.yearEstimate : t.estimate)(
-    wholeEuros(Math.max(0, extraCents)),
-    wholeEuros(profitCents),
-  );
+  return (isForecast ? t.yearEstimate : t.estimate)(wholeEuros(Math.max(0, extraCents)));
 }
 
 interface ReserveAnswerProps {
@@ -52,8 +45,8 @@ export function ReserveAnswer({ report, onPress }: ReserveAnswerProps): ReactNod
         advice(report, t, format),
         `${estimate(report, t, format)} ${estimateCaveat(report, format.language)}`,
         // The Tax screen has a notice that says more.
-        ...(onPress && report.situationSource === 'guessed' && !report.isEmpty ? [t.guessed] : []),
-      ]}
+        onPress && report.situationSource === 'guessed' && !report.isEmpty ? t.guessed : undefined,
+      ].filter((line) => line !== undefined)}
       onPress={onPress}
     />
   );

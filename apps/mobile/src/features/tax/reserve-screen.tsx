@@ -1,7 +1,7 @@
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
-import { Button, EmptyState, ListScreen, Row, Text, useFormat, useGo, useText } from '@/ui';
+import { AddButton, EmptyState, ListScreen, Row, Text, useFormat, useGo, useText } from '@/ui';
 import { taxText } from './text';
 import { useYearReport } from './use-year-report';
 
@@ -31,7 +31,7 @@ export function ReserveScreen(): ReactNode {
         />
       )}
       empty={<EmptyState icon={PiggyBank} title={t.empty} text={t.emptyText} />}
-      footer={<Button label={reserveText.record} onPress={() => go.to('ReserveForm')} />}
+      footer={<AddButton label={reserveText.record} onPress={() => go.to('ReserveForm')} />}
     >
       <Text variant="small" color="quiet">
         {t.note}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useYear } from '@/data';
 import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
 import { YearSwitch } from '@/features/settings/year-switch';
-import { Block, Button, Disclosure, Row, Screen, Section, Text, useGo, useText } from '@/ui';
+import { AddButton, Block, Disclosure, Row, Screen, Section, Text, useGo, useText } from '@/ui';
 import { Calculation } from './calculation';
 import { ForecastSection, TakeHomeSection } from './forecast-section';
 import { ReserveAnswer } from './reserve-card';
@@ -23,7 +23,7 @@ export function TaxScreen(): ReactNode {
     <Screen
       title={t.title}
       actions={<YearSwitch />}
-      footer={<Button label={t.reserve.record} onPress={() => go.to('ReserveForm')} />}
+      footer={<AddButton label={t.reserve.record} onPress={() => go.to('ReserveForm')} />}
     >
       <ReserveAnswer report={report} />
       <TaxNotices report={report} />

@@ -11,13 +11,10 @@ export const taxText = defineText({
       covered: 'Je hebt genoeg opzijgezet.',
       coveredThen: (monthly: string): string =>
         `Je bent bij. Zet hierna ongeveer ${monthly} per maand opzij.`,
-      now: (amount: string): string => `Zet nu ${amount} opzij.`,
-      nowThen: (amount: string, monthly: string): string =>
-        `Zet nu ${amount} opzij; daarna ongeveer ${monthly} per maand.`,
-      estimate: (tax: string, profit: string): string => `Geschatte belasting: ${tax} over ${profit} winst.`,
+      monthly: (amount: string): string => `Daarna ongeveer ${amount} per maand.`,
+      estimate: (tax: string): string => `Geschatte belasting: ${tax}.`,
       loss: (amount: string): string => `Over ${amount} verlies betaal je geen belasting.`,
-      yearEstimate: (tax: string, profit: string): string =>
-        `Geschatte belasting dit jaar: ${tax}, bij ${profit} winst.`,
+      yearEstimate: (tax: string): string => `Geschatte belasting dit jaar: ${tax}.`,
       refund: (amount: string): string =>
         `Door de opvang betaal je naar schatting ${amount} minder belasting.`,
     },
@@ -27,7 +24,7 @@ export const taxText = defineText({
       state: 'Situatie invullen',
       unbooked: (amount: string): string =>
         `${amount} aan uren is nog niet als inkomsten geboekt en telt hier niet mee.`,
-      book: 'Uren boeken',
+      book: 'Uren als inkomsten boeken',
       noForecast: 'Er is nog te weinig geboekt om het jaar te voorspellen, dus dit bedrag kan te laag zijn.',
       forecast: 'Verwachte winst invullen',
       staleTrips: (rate: string): string => `Niet al je ritten zijn berekend met ${rate} per kilometer.`,
@@ -130,11 +127,10 @@ export const taxText = defineText({
       guessed: 'Do check your situation in this year.',
       covered: 'You have set enough aside.',
       coveredThen: (monthly) => `You are up to date. After this, set aside about ${monthly} a month.`,
-      now: (amount) => `Set aside ${amount} now.`,
-      nowThen: (amount, monthly) => `Set aside ${amount} now; after that about ${monthly} a month.`,
-      estimate: (tax, profit) => `Estimated tax: ${tax} on a profit of ${profit}.`,
+      monthly: (amount) => `After that, about ${amount} a month.`,
+      estimate: (tax) => `Estimated tax: ${tax}.`,
       loss: (amount) => `You pay no tax on a loss of ${amount}.`,
-      yearEstimate: (tax, profit) => `Estimated tax this year: ${tax}, at a profit of ${profit}.`,
+      yearEstimate: (tax) => `Estimated tax this year: ${tax}.`,
       refund: (amount) => `Your childminding lowers your tax by an estimated ${amount}.`,
     },
     notices: {
@@ -142,7 +138,7 @@ export const taxText = defineText({
         `Your situation in ${year} is not filled in yet. Do the answers that you gave at the start hold for that year too?`,
       state: 'Fill in your situation',
       unbooked: (amount) => `${amount} of hours is not booked as income yet, and does not count here.`,
-      book: 'Book the hours',
+      book: 'Create income from hours',
       noForecast: 'Too little is booked to forecast the year, so this amount may be too low.',
       forecast: 'Enter your expected profit',
       staleTrips: (rate) => `Not all your trips are worked out at ${rate} per kilometre.`,

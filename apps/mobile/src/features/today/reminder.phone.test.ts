@@ -21,7 +21,7 @@ scenario(
   async (app) => {
     mockPhone.allowed = false;
     await app.tap('Uren', 'Herinnering', 'Herinner mij aan mijn uren', 'Opslaan');
-    await app.see('Open de instellingen', 'De app mag geen meldingen sturen');
+    await app.see('Instellingen openen', 'De app mag geen meldingen sturen');
     expect(mockPhone.scheduled).toEqual([]);
 
     mockPhone.allowed = true;

@@ -23,7 +23,7 @@ export const todayText = defineText({
       explanation: 'Alleen op dagen met opvang in het rooster die je nog niet hebt bevestigd.',
       time: 'Tijd',
       phoneOnly: 'Herinneringen werken in de app op je telefoon, niet in de browser.',
-      openSettings: 'Open de instellingen',
+      openSettings: 'Instellingen openen',
       denied: 'De app mag geen meldingen sturen. Sta dat toe in de instellingen van je telefoon.',
       messageTitle: 'Kloppen de uren van vandaag?',
       messageBody: 'Bevestig je dag met één tik.',

@@ -1,6 +1,5 @@
 import { activeChildren } from '@childminder/core/children';
 import { type EntryDraft, formatTimeSpan } from '@childminder/core/hours';
-import { sortedBy } from '@childminder/core/lists';
 import type { Books } from '@childminder/core/records';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -36,16 +35,12 @@ export function TodayCard(): ReactNode {
   const t = useText(todayText);
   const { attendance } = useText(hoursText);
   const format = useFormat();
-  const { nameOf } = useCareWords();
+  const { nameOf, inOrder } = useCareWords();
   const { books, day } = useCareToday();
   const [chosenId, setChosenId] = useState<string>();
   if (!day || day.entries.length + day.open.length === 0) return <ScheduleInvitation books={books} />;
 
-  // By name, so that a row stays under her thumb when its times change.
-  const allCare = sortedBy<EntryDraft>(
-    [...day.entries, ...day.open],
-    (it) => `${nameOf(it.childId)} ${it.start}`,
-  );
+  const allCare = inOrder<EntryDraft>([...day.entries, ...day.open]);
   const chosen = allCare.find(({ id }) => id === chosenId);
   const isBooked = (care: EntryDraft): boolean => day.entries.some(({ id }) => id === care.id);
 

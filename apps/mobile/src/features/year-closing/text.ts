@@ -26,7 +26,7 @@ export const closingText = defineText({
     changed: {
       waiting: (year: number): string => `${year} is na het afsluiten veranderd`,
       cause: (year: number): string =>
-        `${year} is na het afsluiten veranderd, door een ander toestel of door verbeterde tarieven.`,
+        `${year} is na het afsluiten veranderd, door een ander apparaat of door verbeterde tarieven.`,
       profit: (then: string, now: string): string => `De winst was ${then} en is nu ${now}.`,
       tax: (then: string, now: string): string => `De belasting was ${then} en is nu ${now}.`,
       advice: 'Heropen het jaar als dat niet klopt. Pas anders je aangifte aan, als je die al deed.',

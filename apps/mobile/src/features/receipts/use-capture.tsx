@@ -8,7 +8,7 @@ import { useJobContext } from '@/data';
 import { newId } from '@/platform/ids';
 import { pickFile } from '@/platform/pick-file';
 import { openSettings } from '@/platform/viewfinder';
-import { Notice, Row, Section, useProblemText, useText, useToday } from '@/ui';
+import { Button, Notice, useProblemText, useText, useToday } from '@/ui';
 import { type CameraProblem, CameraView } from './camera-view';
 import { prepareReceiptFile } from './prepare-file';
 import { receiptsText } from './text';
@@ -52,18 +52,21 @@ function ProblemNotice({ problem }: { readonly problem: Problem }): ReactNode {
   return <Notice tone="warning" text={action ? t.denied : t.deniedInBrowser} action={action} />;
 }
 
-interface CaptureOptionsProps {
-  readonly note?: string;
-  /** The receipt is saved by then, unlinked, so that nothing she does next can lose it. */
-  readonly onAdded: (receipt: Receipt) => void;
+interface Capture {
+  /** The open camera, or what went wrong. */
+  readonly status: ReactNode;
+  readonly buttons: ReactNode;
 }
 
-/** Every way of attaching a receipt goes through here. */
-export function CaptureOptions({ note, onAdded }: CaptureOptionsProps): ReactNode {
+/**
+ * Every way of attaching a receipt goes through here. By `onAdded` the receipt is saved, unlinked, so that
+ * nothing she does next can lose it.
+ */
+export function useCapture(onAdded: (receipt: Receipt) => void, startWithCamera = false): Capture {
   const t = useText(receiptsText).capture;
   const addReceipt = useAddReceipt();
-  const [step, setStep] = useState<Step>('choosing');
-  const control = { disabled: step === 'saving' };
+  const [step, setStep] = useState<Step>(startWithCamera ? 'camera' : 'choosing');
+  const disabled = step === 'saving';
 
   async function add(bytes: Uint8Array): Promise<void> {
     setStep('saving');
@@ -81,24 +84,24 @@ export function CaptureOptions({ note, onAdded }: CaptureOptionsProps): ReactNod
   function showStep(): ReactNode {
     if (step === 'choosing') return null;
     if (step === 'saving') return <Notice text={t.busy} />;
-    if (step === 'camera')
-      return <CameraView onPhoto={add} onProblem={setStep} onClose={() => setStep('choosing')} />;
-    return <ProblemNotice problem={step} />;
+    if (step !== 'camera') return <ProblemNotice problem={step} />;
+    return (
+      <CameraView
+        onPhoto={add}
+        onProblem={setStep}
+        onChooseFile={chooseFile}
+        onClose={() => setStep('choosing')}
+      />
+    );
   }
 
-  return (
-    <>
-      <Section note={note}>
-        <Row
-          icon={Camera}
-          title={t.camera}
-          subtitle={t.cameraHint}
-          control={control}
-          onPress={() => setStep('camera')}
-        />
-        <Row icon={FolderOpen} title={t.file} subtitle={t.fileHint} control={control} onPress={chooseFile} />
-      </Section>
-      {showStep()}
-    </>
-  );
+  return {
+    status: showStep(),
+    buttons: (
+      <>
+        <Button look="secondary" icon={FolderOpen} label={t.file} disabled={disabled} onPress={chooseFile} />
+        <Button icon={Camera} label={t.camera} disabled={disabled} onPress={() => setStep('camera')} />
+      </>
+    ),
+  };
 }
