@@ -40,7 +40,8 @@ function StepRows({ steps, report, format }: StepRowsProps): ReactNode {
 
 /** The working, from income to estimated tax: on what is booked, or on the forecast where that differs. */
 export function Calculation({ report }: { readonly report: YearReport }): ReactNode {
-  const { calculation: t, forecast } = useText(taxText);
+  const t = useText(taxText).calculation;
+  const { forecast } = useText(taxText);
   const { cents, wholeEuros, language } = useFormat();
   const [wantsWholeYear, setWantsWholeYear] = useState(false);
   const hasForecast = report.projectedTax.profitCents !== report.tax.profitCents;
