@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { makeTrip } from '@childminder/core/mileage';
 import type { AnyRecord, Receipt } from '@childminder/core/records';
-import { anImage, aPdf, upload } from '../../apps/server/src/uploads/testing/files';
+import { anImage, aPdf } from '../../apps/server/src/uploads/testing/files';
 import { aChild, anEntry } from '../../packages/core/src/hours/testing/care-records';
 import { anExpense, anIncome } from '../../packages/core/src/money/testing/bookings';
 import { type Account, profileFor } from '../support/account';
@@ -37,6 +37,18 @@ export function herYear(
   ];
 }
 
+/** The form is written out, because in a phone test `FormData` is React Native's. */
+function upload({ server, token }: Account, id: string, bytes: Uint8Array): Promise<Response> {
+  const part = `--${id}\r\nContent-Disposition: form-data; name=`;
+  const opening = `${part}"receiptId"\r\n\r\n${id}\r\n${part}"file"; filename="bon"\r\n\r\n`;
+  const { fetch } = globalThis.testHost ?? globalThis;
+  return fetch(`${server.url}/uploads`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': `multipart/form-data; boundary=${id}` },
+    body: Buffer.concat([Buffer.from(opening), bytes, Buffer.from(`\r\n--${id}--\r\n`)]),
+  });
+}
+
 /** As another device of hers would. Without bytes, the file never reaches the server. */
 export async function addReceipt(
   account: Account,
@@ -46,7 +58,7 @@ export async function addReceipt(
   const id = randomUUID();
   await account.add([{ id, kind: 'receipt', sizeBytes: bytes?.length ?? 1, ...fields }]);
   if (!bytes) return;
-  const response = await upload(account.server, account, new Uint8Array(bytes), id);
+  const response = await upload(account, id, bytes);
   if (!response.ok) throw new Error(`The upload was refused: ${await response.text()}`);
 }
 

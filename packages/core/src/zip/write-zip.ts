@@ -6,6 +6,9 @@ export interface ZipEntry {
   readonly content: string | Uint8Array;
 }
 
+/** A larger entry is worked through in slices, with a pause after each in which the screen can draw. */
+const SLICE_BYTES = 1024 * 1024;
+
 /** The ZIP file in pieces, so that only one entry is in memory at a time. */
 export async function* writeZip(
   entries: Iterable<ZipEntry> | AsyncIterable<ZipEntry>,
@@ -19,7 +22,13 @@ export async function* writeZip(
     const isText = typeof content === 'string';
     const entry = isText ? new ZipDeflate(path) : new ZipPassThrough(path);
     zip.add(entry);
-    entry.push(isText ? strToU8(content) : content, true);
+    let rest = isText ? strToU8(content) : content;
+    for (; rest.length > SLICE_BYTES; rest = rest.subarray(SLICE_BYTES)) {
+      entry.push(rest.subarray(0, SLICE_BYTES));
+      yield* pieces.splice(0);
+      await new Promise((resume) => setTimeout(resume));
+    }
+    entry.push(rest, true);
     yield* pieces.splice(0);
   }
   zip.end();

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { readZip } from '.';
 import { fileOf, zipOf } from './testing/in-memory';
@@ -21,6 +21,17 @@ test('what is written reads back, here and in another reader', async () => {
       expect(Object.values(unzipSync(zip))).toEqual(expected);
     }),
   );
+});
+
+test('an entry of several slices stays whole', async () => {
+  const text = 'Albert Heijn;12,50\n'.repeat(150_000);
+  const files = unzipSync(
+    await zipOf([
+      { path: 'text', content: text },
+      { path: 'bytes', content: strToU8(text) },
+    ]),
+  );
+  expect(Object.values(files).map((bytes) => strFromU8(bytes) === text)).toEqual([true, true]);
 });
 
 test('a file whose bytes look like ZIP headers stays whole', async () => {

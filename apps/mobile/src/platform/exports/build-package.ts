@@ -56,7 +56,9 @@ export function buildReceiptBook(order: PackageOrder): Promise<BuiltPdf> {
 
 export async function buildPackage(order: PackageOrder): Promise<BuiltPackage> {
   const planned = yearFiles(order);
-  const [overview, { file, gaps }] = await Promise.all([overviewOf(planned), receiptBookOf(planned, order)]);
+  // One after the other, since the typesetter and the photos each take much memory.
+  const overview = await overviewOf(planned);
+  const { file, gaps } = await receiptBookOf(planned, order);
   const textFiles = planned.textFiles.map((text) => ({
     ...text,
     content: new TextEncoder().encode(text.content),
