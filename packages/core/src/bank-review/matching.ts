@@ -29,7 +29,7 @@ interface Candidate {
   readonly isPayout: boolean;
 }
 
-export interface Match {
+interface Match {
   readonly bookings: readonly Booking[];
   /** False when it could be chance: she is asked, and nothing is ticked. */
   readonly isSure: boolean;
