@@ -1,15 +1,17 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { outgoingFolder } from './outgoing-folder';
 import type { PdfDisplay } from './pdf-display.types';
 
 const GRANT_READ_URI_PERMISSION = 1;
 
 /** Viewers go by the extension, which a kept file lacks. */
 function copyAsPdf(uri: string): File {
-  const copy = new File(Paths.cache, 'bon.pdf');
+  outgoingFolder().create({ idempotent: true });
+  const copy = new File(outgoingFolder(), 'bon.pdf');
   new File(uri).copySync(copy, { overwrite: true });
   return copy;
 }
@@ -20,7 +22,9 @@ function WebKitPdf({ uri }: { readonly uri: string }): ReactNode {
   useEffect(() => {
     const copy = copyAsPdf(uri);
     setCopyUri(copy.uri);
-    return () => copy.delete();
+    return () => {
+      if (copy.exists) copy.delete();
+    };
   }, [uri]);
 
   return (

@@ -1,10 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
+import { outgoingFolder } from './outgoing-folder';
 import { presentAlone } from './presenting';
 import type { OutgoingFile, Sharing } from './share.types';
-
-const outgoingFolder = (): Directory => new Directory(Paths.cache, 'outgoing');
 
 export const clearSharedFiles: Sharing['clearSharedFiles'] = () => {
   const folder = outgoingFolder();
