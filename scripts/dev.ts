@@ -17,6 +17,13 @@ const front = await createServer({
   root: 'apps/console',
   base: '/console/',
   logLevel: 'warn',
+  plugins: [
+    {
+      // Hot reload puts styles inline, which the console's content security policy forbids.
+      name: 'allow-inline-styles',
+      transformIndexHtml: (html) => html.replace("style-src 'self'", "style-src 'unsafe-inline'"),
+    },
+  ],
   server: {
     host: HOST,
     port,
