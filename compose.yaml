@@ -6,7 +6,7 @@ services:
     restart: unless-stopped
     stop_grace_period: 30s
     # Only for the TLS proxy on this machine, which Docker shows as coming from a private address.
-    ports: ['127.0.0.1:3000:3000']
+    ports: ["127.0.0.1:3000:3000"]
     environment:
       TRUST_PROXY: uniquelocal
       SMTP_URL: ${SMTP_URL:-}
@@ -16,7 +16,7 @@ services:
       S3_BUCKET: childminder
       S3_ACCESS_KEY_ID: childminder
       S3_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?set it in .env}
-    volumes: ['server:/data']
+    volumes: ["server:/data"]
     depends_on:
       postgres: { condition: service_healthy }
       s3: { condition: service_healthy }
@@ -27,9 +27,9 @@ services:
     environment:
       POSTGRES_USER: childminder
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
-    volumes: ['postgres:/var/lib/postgresql/data']
+    volumes: ["postgres:/var/lib/postgresql/data"]
     healthcheck:
-      test: ['CMD', 'pg_isready', '--host=127.0.0.1', '--username=childminder']
+      test: ["CMD", "pg_isready", "--host=127.0.0.1", "--username=childminder"]
       interval: 5s
       retries: 12
 
@@ -40,9 +40,9 @@ services:
     environment:
       AWS_ACCESS_KEY_ID: childminder
       AWS_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?set it in .env}
-    volumes: ['s3:/data']
+    volumes: ["s3:/data"]
     healthcheck:
-      test: ['CMD', 'wget', '-q', '-O', '/dev/null', 'http://s3:8333/healthz']
+      test: ["CMD", "wget", "-q", "-O", "/dev/null", "http://s3:8333/healthz"]
       interval: 5s
       retries: 12
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { AnyRecord } from '@childminder/core/records';
 import type { Account } from './account';
 
-export const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 20_000;
 export const DEFAULT_NOW = '2026-06-15T10:00:00+02:00';
 export const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox', 'link'] as const;
 
@@ -20,7 +20,7 @@ export function plain(text: string): string {
 }
 
 /** The whole name first; else a name that starts with these words, as a row's starts with its title. */
-export function namePatterns(name: string | RegExp): RegExp[] {
+function namePatterns(name: string | RegExp): RegExp[] {
   if (typeof name !== 'string') return [name];
   const words = plain(name)
     .replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')

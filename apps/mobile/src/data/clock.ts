@@ -5,7 +5,7 @@ export interface Clock {
 }
 
 export const systemClock: Clock = {
-  after(delayMs, callback) {
+  after(delayMs, callback): () => void {
     const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);
   },

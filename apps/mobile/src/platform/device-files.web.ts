@@ -1,5 +1,5 @@
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
-import type { DeviceFiles } from './device-files.types';
+import type { DeviceFiles, FileAddress } from './device-files.types';
 
 const store = createStore('childminder-files', 'files');
 
@@ -19,7 +19,7 @@ export function deviceFiles(userId: string): DeviceFiles {
     // A view would be stored with the whole buffer behind it.
     put: (name, bytes) => set(prefix + name, bytes.slice(), store),
     get: read,
-    async address(name, mimeType) {
+    async address(name, mimeType): Promise<FileAddress | undefined> {
       const blob = await blobOf(name, mimeType);
       if (!blob) return undefined;
       const uri = URL.createObjectURL(blob);

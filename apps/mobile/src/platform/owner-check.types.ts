@@ -1,5 +1,5 @@
 /** `no-screen-lock`: the device has no fingerprint, face or code to ask for. */
-type OwnerCheckOutcome = 'confirmed' | 'refused' | 'no-screen-lock';
+export type OwnerCheckOutcome = 'confirmed' | 'refused' | 'no-screen-lock';
 
 export interface OwnerCheck {
   readonly isSupported: boolean;

@@ -10,17 +10,17 @@ document.addEventListener('focusin', ({ target }) => {
 });
 
 export const page: Page = {
-  describe(title, language) {
+  describe(title, language): void {
     document.title = `${title} · Childminder Admin`;
     document.documentElement.lang = language;
   },
-  focusWithin(screen) {
+  focusWithin(screen): void {
     if (!(screen instanceof HTMLElement) || screen.contains(document.activeElement)) return;
     const last = lastFocused.get(screen);
     (last?.isConnected ? last : screen.querySelector('h1'))?.focus({ preventScroll: true });
   },
   forgetAddress: () => history.replaceState(null, '', '/'),
-  guardUnload() {
+  guardUnload(): () => void {
     const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);

@@ -1,7 +1,7 @@
 import type { PixelSize } from '@childminder/core/receipts';
 import type { Result } from '@childminder/core/result';
 
-export interface Photo extends PixelSize {
+interface Photo extends PixelSize {
   readonly bytes: Uint8Array;
 }
 

@@ -11,11 +11,11 @@ export const pickLargeFile: PickLargeFile = async () => {
   const handle = copy.open(FileMode.ReadOnly);
   return {
     sizeBytes: copy.size,
-    async read(offset, length) {
+    async read(offset, length): Promise<Uint8Array> {
       handle.offset = offset;
       return handle.readBytes(length);
     },
-    close() {
+    close(): void {
       handle.close();
       copy.delete();
     },

@@ -1,6 +1,6 @@
 import type { LargeFile } from '@childminder/core/zip';
 
-export interface PickedLargeFile extends LargeFile {
+interface PickedLargeFile extends LargeFile {
   close(): void;
 }
 

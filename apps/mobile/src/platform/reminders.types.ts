@@ -1,4 +1,4 @@
-export interface ReminderWords {
+interface ReminderWords {
   /** What Android's settings call these notifications. */
   readonly channel: string;
   readonly title: string;

@@ -12,7 +12,7 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const sessionVault: SessionVault = {
   read: async () =>
     preferences.get(WRITTEN_BY_THIS_INSTALLATION) ? SecureStore.getItemAsync(KEY, OPTIONS) : null,
-  async write(text) {
+  async write(text): Promise<void> {
     await SecureStore.setItemAsync(KEY, text, OPTIONS);
     preferences.set(WRITTEN_BY_THIS_INSTALLATION, 'yes');
   },

@@ -6,7 +6,7 @@ export const sessionVault: SessionVault = {
   read: async () => localStorage.getItem(KEY),
   write: async (text) => localStorage.setItem(KEY, text),
   clear: async () => localStorage.removeItem(KEY),
-  watch(onChange) {
+  watch(onChange): () => void {
     const listener = ({ key }: StorageEvent): void => {
       if (key === KEY) onChange();
     };

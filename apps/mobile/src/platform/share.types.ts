@@ -12,7 +12,7 @@ export interface MailDraft {
   readonly body: string;
 }
 
-export interface Parcel {
+interface Parcel {
   readonly files: readonly OutgoingFile[];
   /** The same files as one ZIP, for where only one file can go. */
   readonly zipped: () => OutgoingFile;

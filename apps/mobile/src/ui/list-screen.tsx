@@ -6,7 +6,7 @@ import { ScreenFrame, type ScreenFrameProps } from './screen';
 import { SectionHeading } from './section';
 import { RADIUS, space, useColors } from './theme';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   readonly key: string;
   readonly title?: string;
   readonly aside?: string;

@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { checkedKey, checkedPrefix, type FileStore, type ListedFile } from './file-store';
+import { checkedKey, checkedPrefix, type FileStore, type ListedFile, type StoredFile } from './file-store';
 
 const PARTIAL_FOLDER = '.partial/';
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
@@ -45,7 +45,7 @@ export async function openDiskFileStore(folder: string): Promise<FileStore> {
   }
 
   return {
-    async put(key, content) {
+    async put(key, content): Promise<void> {
       const path = pathOf(key);
       const partial = join(root, PARTIAL_FOLDER, randomUUID());
       const output = createWriteStream(partial, { flags: 'wx', mode: 0o600, flush: true });
@@ -60,7 +60,7 @@ export async function openDiskFileStore(folder: string): Promise<FileStore> {
         throw error;
       }
     },
-    async get(key) {
+    async get(key): Promise<StoredFile | undefined> {
       const handle = await open(pathOf(key), 'r').catch(unlessAbsent);
       return handle && { sizeBytes: (await handle.stat()).size, content: handle.createReadStream() };
     },

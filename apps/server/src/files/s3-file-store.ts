@@ -11,7 +11,7 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
-import { checkedKey, checkedPrefix, type FileStore, type ListedFile } from './file-store';
+import { checkedKey, checkedPrefix, type FileStore, type ListedFile, type StoredFile } from './file-store';
 
 export interface S3Settings {
   readonly endpoint: string;
@@ -67,10 +67,10 @@ export async function openS3FileStore(settings: S3Settings): Promise<FileStore> 
   }
 
   return {
-    async put(key, content) {
+    async put(key, content): Promise<void> {
       await new Upload({ client, params: { ...objectAt(key), Body: content }, queueSize: 1 }).done();
     },
-    async get(key) {
+    async get(key): Promise<StoredFile | undefined> {
       try {
         const { Body, ContentLength = 0 } = await client.send(new GetObjectCommand(objectAt(key)));
         return { content: Body as Readable, sizeBytes: ContentLength };
@@ -79,14 +79,14 @@ export async function openS3FileStore(settings: S3Settings): Promise<FileStore> 
         throw error;
       }
     },
-    async move(fromKey, toKey) {
+    async move(fromKey, toKey): Promise<void> {
       const CopySource = `${Bucket}/${checkedKey(fromKey)}`;
       await client.send(new CopyObjectCommand({ ...objectAt(toKey), CopySource }));
       await remove(fromKey);
     },
     list,
     remove,
-    async removeAll(prefix) {
+    async removeAll(prefix): Promise<void> {
       for await (const { key } of list(prefix)) await remove(key);
     },
     close: () => client.destroy(),

@@ -72,11 +72,11 @@ export function openSandbox(limits = SANDBOX_LIMITS): Sandbox {
   };
 
   return {
-    async inTurn(work) {
+    async inTurn<Value>(work: (run: Run) => Promise<Value>): Promise<Value> {
       if (queue.size >= limits.waitingTasks) throw new ProblemError(BUSY, { retryAfterMs: 5000 });
       return queue.add(() => work(run), { throwOnTimeout: true });
     },
-    async close() {
+    async close(): Promise<void> {
       await queue.onIdle();
       clearTimeout(timer);
       child?.kill('SIGKILL');

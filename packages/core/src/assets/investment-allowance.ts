@@ -2,7 +2,7 @@ import { percentOf, sumBy } from '../amounts';
 import type { DeductionLine, TaxBasis, TaxTable } from '../tax';
 import type { AssetYear } from './depreciation';
 
-export const INVESTMENT_ALLOWANCE_CODE = 'KIA';
+const INVESTMENT_ALLOWANCE_CODE = 'KIA';
 
 function allowanceOn(assets: readonly AssetYear[], { investmentAllowance: rule }: TaxTable): number {
   if (!rule) return 0;

@@ -5,7 +5,7 @@ import type { BankRow } from './rows';
 
 /** In the order of the screen: what needs her first. */
 export const STANDINGS = ['check', 'new', 'sometimes', 'business', 'matched', 'private'] as const;
-export type Standing = (typeof STANDINGS)[number];
+type Standing = (typeof STANDINGS)[number];
 
 export interface Choice {
   /** Without a category, and without a match, the rows are private. */

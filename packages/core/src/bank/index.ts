@@ -1,3 +1,3 @@
 export * from './read-bank-file';
-export type { BankFile, BankTransaction, BankWarning } from './transaction';
+export type { BankTransaction } from './transaction';
 export * from './warning-text';

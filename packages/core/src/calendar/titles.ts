@@ -29,7 +29,7 @@ export interface Naming {
 }
 
 /** "Opvang Noor", or "Zwemles (Noor)" when she gave a title. */
-export function eventTitle(
+function eventTitle(
   { type, title, childId }: Pick<CalendarEvent, 'type' | 'title' | 'childId'>,
   { language, children }: Naming,
 ): string {

@@ -43,7 +43,7 @@ export function categoriesOf(records: readonly CategoryRecord[]): Categories {
 
   return {
     all,
-    of({ kind, categoryId }) {
+    of({ kind, categoryId }): Category {
       const category = byId.get(categoryId);
       return category?.side === kind ? category : (byId.get(OTHER_CATEGORY_ID[kind]) as Category);
     },

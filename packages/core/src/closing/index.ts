@@ -1,6 +1,6 @@
 export * from './checklist';
 export * from './close-year';
-export type { Duplicate } from './duplicates';
+
 export * from './lock';
 export {
   annualStatementForm,

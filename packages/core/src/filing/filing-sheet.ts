@@ -11,7 +11,7 @@ type Text = (typeof filingText)['nl'];
 type LineCode = keyof Text['lines'];
 type SectionCode = keyof Text['sections'];
 
-export interface FilingLine {
+interface FilingLine {
   readonly code: string;
   readonly label: string;
   /** Whole euros, in cents. */
@@ -19,7 +19,7 @@ export interface FilingLine {
   readonly isTotal: boolean;
 }
 
-export interface FilingSection {
+interface FilingSection {
   readonly title: string;
   readonly lines: readonly FilingLine[];
 }

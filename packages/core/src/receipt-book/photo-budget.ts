@@ -28,13 +28,13 @@ export function photoBudget(receipts: readonly Receipt[]): PhotoBudget {
   const roomBytes = RECEIPTS_BYTES - sumBy(pdfs, ({ sizeBytes }) => sizeBytes);
   const spent = { bytes: 0, pixels: 0, photos: 0 };
   return {
-    next() {
+    next(): { maxPixels: number; quality: number } {
       const bytesPerPixel = (spent.bytes + FIRST_GUESS.bytes) / (spent.pixels + FIRST_GUESS.pixels);
       const shareBytes = (roomBytes - spent.bytes) / (receipts.length - pdfs.length - spent.photos);
       const pixels = Math.round(shareBytes / bytesPerPixel);
       return { maxPixels: Math.min(MAX_PIXELS, Math.max(MIN_PIXELS, pixels)), quality: QUALITY };
     },
-    spend({ bytes, width, height }) {
+    spend({ bytes, width, height }): void {
       spent.bytes += bytes.length;
       spent.pixels += width * height;
       spent.photos += 1;

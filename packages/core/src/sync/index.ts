@@ -2,4 +2,4 @@ export * from './local-edit';
 export * from './protocol';
 export * from './replica';
 export * from './reply';
-export { type Content, contentOf, type Rival, type Version } from './version';
+export { type Content, contentOf } from './version';

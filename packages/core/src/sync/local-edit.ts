@@ -59,7 +59,7 @@ export function planChange({ save = [], remove = [], basedOn = [] }: Change): Pl
   const removedIds = [...new Set(remove)].filter((id) => !savedById.has(id));
   return {
     ids: [...savedById.keys(), ...removedIds],
-    stepsFrom(stored) {
+    stepsFrom(stored): Steps {
       const steps: Step[] = [];
       for (const [id, record] of savedById) {
         const planned = planSave(record, stored.get(id), openedById.get(id));
@@ -93,7 +93,7 @@ export function planUndo(steps: readonly Step[]): Plan {
 export function planPuttingBack(id: string): Plan {
   return {
     ids: [id],
-    stepsFrom(stored) {
+    stepsFrom(stored): Steps {
       const from = stored.get(id);
       return accept(from ? stepsBetween(from, contentOf(from.record, false, from.rivals)) : []);
     },
@@ -109,7 +109,7 @@ export function recordWithRival({ record, deleted }: Content, rival: Rival): Wir
 export function planChoice(rival: Rival, choice: 'standing' | 'rival'): Plan {
   return {
     ids: [rival.record.id],
-    stepsFrom(stored) {
+    stepsFrom(stored): Steps {
       const from = stored.get(rival.record.id);
       if (!from?.rivals?.some((open) => dequal(open, rival))) return accept([]);
       const rest = from.rivals.filter((open) => !dequal(open, rival));

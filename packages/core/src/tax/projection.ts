@@ -21,7 +21,7 @@ export interface ProjectionInput {
 }
 
 /** What a projection rests on. */
-export type ProjectionSource =
+type ProjectionSource =
   | { readonly type: 'actual' | 'own-figure' | 'last-year' | 'booked' }
   | { readonly type: 'months'; readonly firstMonthNumber: number; readonly monthCount: number };
 

@@ -15,7 +15,7 @@ export interface YearFilesInput {
   readonly appVersion: string;
 }
 
-export interface TextFile {
+interface TextFile {
   readonly name: string;
   readonly mimeType: string;
   readonly content: string;

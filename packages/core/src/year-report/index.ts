@@ -1,6 +1,6 @@
-export { fullYearProfitCents, type Reserve, type ReserveMonth, reserveCourse } from './forecast';
+export { fullYearProfitCents, reserveCourse } from './forecast';
 export type { ExpenseLine, IncomeLine } from './lines';
 export * from './steps';
-export type { CategoryRow, ChildRow, MonthRow } from './tables';
+export type { CategoryRow, MonthRow } from './tables';
 export * from './take-home';
 export * from './year-report';

@@ -42,7 +42,7 @@ export interface ReportInput {
 }
 
 /** profit = income − costs − mileage − depreciation + disposal result − investment allowance */
-export interface Totals extends Figures {
+interface Totals extends Figures {
   /** For the whole year, also while it is under way. */
   readonly depreciationCents: number;
   /** Gains less losses on assets that she sold or threw away. */

@@ -88,7 +88,7 @@ export function useEditing<K extends Kind>(kind: K, id: string | undefined): Edi
 
   return {
     record: opened.current,
-    async write(change) {
+    async write(change): Promise<WriteResult> {
       const basedOn = [...(change.basedOn ?? []), ...(opened.current ? [opened.current] : [])];
       const written = await store.write({ ...change, basedOn });
       const saved = change.save?.find((record) => record.id === id);

@@ -39,7 +39,7 @@ export function dexieStorage(settings: DexieSettings = {}): DeviceStorage {
     rxStorage: {
       name: dexie.name,
       rxdbVersion: dexie.rxdbVersion,
-      async createStorageInstance(params) {
+      createStorageInstance: async (params) => {
         const instance = await dexie.createStorageInstance({ ...params, options: settings });
         readRangesAtOnce(instance, settings.IDBKeyRange);
         return instance;

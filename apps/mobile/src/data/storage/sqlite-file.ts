@@ -56,7 +56,7 @@ export function sqliteFiles(driver: SqliteDriver): (fileName: string) => SqliteF
     countUsers(1);
     return {
       use: (work) => inTurn(async () => work(connections.get(fileName) ?? (await connect(fileName)))),
-      release() {
+      release(): Promise<void> {
         countUsers(-1);
         return inTurn(() => closeIfUnused(fileName));
       },

@@ -160,7 +160,7 @@ export function sqliteStorage(driver: SqliteDriver): DeviceStorage {
     rxStorage: {
       name: 'expo-sqlite',
       rxdbVersion: RXDB_VERSION,
-      async createStorageInstance(params) {
+      createStorageInstance: async (params) => {
         ensureRxStorageInstanceParamsAreCorrect(params);
         const collection = new SqliteCollection(openFile(`${params.databaseName}.db`), params);
         await collection.create().catch(async (error: unknown) => {

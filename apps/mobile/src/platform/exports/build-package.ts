@@ -7,7 +7,7 @@ import type { OutgoingFile } from '../share.types';
 
 export type PackageOrder = YearFilesInput & Pick<ReceiptBookOrder, 'readFile' | 'onProgress'>;
 
-export interface BuiltFile extends OutgoingFile {
+interface BuiltFile extends OutgoingFile {
   readonly content: Uint8Array;
 }
 

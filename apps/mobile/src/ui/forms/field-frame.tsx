@@ -29,7 +29,7 @@ export function useFormField<Value>(name: string): FormField<Value> {
   };
 }
 
-export function FieldProblem({ name }: { readonly name: string }): ReactNode {
+function FieldProblem({ name }: { readonly name: string }): ReactNode {
   const { problem } = useFormField(name);
   return (
     problem && (

@@ -10,7 +10,7 @@ import { uiText } from '../text';
 import { useText } from '../use-text';
 
 /** A problem code for each field that is wrong. */
-export type FieldProblems = Readonly<Partial<Record<string, string>>>;
+type FieldProblems = Readonly<Partial<Record<string, string>>>;
 
 /** A code that is not tied to a field shows above the main button. */
 export type SaveOutcome = Result<unknown, WriteProblem | FieldProblems | string>;

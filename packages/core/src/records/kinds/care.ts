@@ -66,7 +66,7 @@ export type Child = z.infer<typeof child>;
 export const ABSENCES = ['sick', 'absent', 'own-holiday'] as const;
 export type Absence = (typeof ABSENCES)[number];
 
-export const hourEntry = defineKind('hourEntry', {
+const hourEntry = defineKind('hourEntry', {
   childId: stored.id,
   date: stored.day,
   start: stored.time,
@@ -112,6 +112,6 @@ export const otherWork = defineKind('otherWork', {
 export type OtherWork = z.infer<typeof otherWork>;
 
 /** One of her own children, who count for the group limits. */
-export const ownChild = defineKind('ownChild', { birthDate: stored.day });
+const ownChild = defineKind('ownChild', { birthDate: stored.day });
 
 export const careKinds = { child, hourEntry, otherWork, ownChild };

@@ -28,7 +28,7 @@ export type BankRowRef = z.infer<typeof bankRow>;
 
 const booking = { date: stored.day, ...purpose, bankRow: bankRow.optional() };
 
-export const income = defineKind('income', {
+const income = defineKind('income', {
   ...booking,
   amountCents: stored.positiveCents,
   /** True until the money has come in. It counts for the tax either way. */
@@ -44,7 +44,7 @@ export const income = defineKind('income', {
 });
 export type Income = z.infer<typeof income>;
 
-export const expense = defineKind('expense', {
+const expense = defineKind('expense', {
   ...booking,
   /** Always including VAT: childcare is exempt, so she reclaims none. */
   amountCents: stored.positiveCents,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { stored } from '../../fields';
 import { defineKind } from './define-kind';
 
-export const exportJob = defineKind('exportJob', {
+const exportJob = defineKind('exportJob', {
   year: stored.year,
   createdAt: stored.instant,
   files: z.array(stored.line).max(20),
@@ -20,7 +20,7 @@ const billLine = z.object({
 export type BillLine = z.infer<typeof billLine>;
 
 /** Holds all that it prints, so that it reads the same after her address or the hours have changed. */
-export const invoice = defineKind('invoice', {
+const invoice = defineKind('invoice', {
   issuedOn: stored.day,
   dueOn: stored.day,
   /** Counts from 1 in each year of issue. */

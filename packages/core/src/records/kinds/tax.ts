@@ -7,7 +7,7 @@ import { category } from './money';
 export const situationId = (year: number): string => `situation-${year}`;
 
 /** What the tax depends on besides her books. A year without one starts from the year before. */
-export const situation = defineKind('situation', {
+const situation = defineKind('situation', {
   year: stored.year,
   status: z.enum(['entrepreneur', 'other-work']),
   meetsHoursCriterion: z.boolean(),
@@ -21,7 +21,7 @@ export const situation = defineKind('situation', {
 });
 export type Situation = z.infer<typeof situation>;
 
-export const deductionChoice = defineKind('deductionChoice', {
+const deductionChoice = defineKind('deductionChoice', {
   year: stored.year,
   code: stored.id,
   enabled: z.boolean(),
@@ -31,16 +31,15 @@ export type DeductionChoice = z.infer<typeof deductionChoice>;
 export const expectedProfitId = (year: number): string => `expected-profit-${year}`;
 
 /** Her own figure for the full year, which overrules the projection. */
-export const expectedProfit = defineKind('expectedProfit', {
+const expectedProfit = defineKind('expectedProfit', {
   year: stored.year,
   profitCents: stored.signedCents,
 });
-export type ExpectedProfit = z.infer<typeof expectedProfit>;
 
 export const RESERVE_ENTRY_TYPES = ['set-aside', 'taken-out', 'prepaid-income-tax', 'prepaid-zvw'] as const;
 
 /** Counts for the tax `year`, which need not be the year in which she moved the money. */
-export const reserveEntry = defineKind('reserveEntry', {
+const reserveEntry = defineKind('reserveEntry', {
   year: stored.year,
   movedOn: stored.day,
   type: z.enum(RESERVE_ENTRY_TYPES),
@@ -50,7 +49,7 @@ export const reserveEntry = defineKind('reserveEntry', {
 export type ReserveEntry = z.infer<typeof reserveEntry>;
 
 /** A bureau's jaaropgave. */
-export const annualStatement = defineKind('annualStatement', {
+const annualStatement = defineKind('annualStatement', {
   year: stored.year,
   bureau: stored.requiredLine,
   amountCents: stored.cents,
@@ -60,7 +59,7 @@ export const annualStatement = defineKind('annualStatement', {
 export type AnnualStatement = z.infer<typeof annualStatement>;
 
 /** Something that the app would keep pointing out, and that she has said is fine. */
-export const acceptedFinding = defineKind('acceptedFinding', { year: stored.year, key: stored.line });
+const acceptedFinding = defineKind('acceptedFinding', { year: stored.year, key: stored.line });
 export type AcceptedFinding = z.infer<typeof acceptedFinding>;
 
 export function acceptFinding(year: number, key: string): AcceptedFinding {
@@ -73,7 +72,7 @@ export type ClosingFigures = z.infer<typeof closingFigures>;
 export const yearClosingId = (year: number): string => `closed-${year}`;
 
 /** The year is locked for as long as this record exists. */
-export const yearClosing = defineKind('yearClosing', {
+const yearClosing = defineKind('yearClosing', {
   year: stored.year,
   closedOn: stored.day,
   /** How each category in use counted then, so that changing a category later leaves this year alone. */
