@@ -1,5 +1,5 @@
 import { defineText } from '@childminder/core/language';
-import type { Report } from '@childminder/core/reports';
+import type { Report } from '@childminder/core/report-layout';
 import { useRef } from 'react';
 import { shareFile } from '@/platform/share';
 import type { OutgoingFile } from '@/platform/share.types';

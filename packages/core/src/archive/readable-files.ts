@@ -1,11 +1,11 @@
-import { csvAmount, writeCsv } from '../csv';
+import { csvAmount, writeCsv } from '../csv-export';
 import { type Day, formatDay, yearOf } from '../dates';
 import { defineText, type Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
+import { statementText } from '../parent-statements';
 import type { NumberedReceipt } from '../receipt-book';
 import { type AnyRecord, type Books, booksOf, filingDay, type Receipt } from '../records';
-import { fileNameOf } from '../reports';
-import { statementText } from '../statements';
+import { fileNameOf } from '../report-layout';
 import type { ZipEntry } from '../zip';
 
 const text = defineText({

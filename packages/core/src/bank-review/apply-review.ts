@@ -1,7 +1,7 @@
-import { closedYearAlteredBy } from '../closing';
 import { stored } from '../fields';
 import type { Booking } from '../money';
 import type { BankRowRef } from '../records';
+import { closedYearAlteredBy } from '../year-closing';
 import { businessRows, type Choice, type Choices, choiceFor, type ReviewItem, surplusCents } from './choice';
 import { type BankRow, refOf } from './rows';
 import type { ReviewContext } from './start-review';

@@ -12,7 +12,7 @@ import { formatTimeSpan } from '../hours';
 import { defineText, type Language } from '../language';
 import { groupBy } from '../lists';
 import type { WorkActivity } from '../records';
-import { facts, fileNameOf, note, type Report, table } from '../reports';
+import { facts, fileNameOf, note, type Report, table } from '../report-layout';
 import { CRITERION_MINUTES, type HoursCriterion } from './progress';
 import type { WorkDay } from './work-log';
 

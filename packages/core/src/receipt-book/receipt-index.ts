@@ -1,7 +1,7 @@
 import { formatCents } from '../amounts';
 import { formatDay, formatTypedDay } from '../dates';
 import { defineText, type Language } from '../language';
-import { figureColumn, fileNameOf, note, paragraph, type Report, table } from '../reports';
+import { figureColumn, fileNameOf, note, paragraph, type Report, table } from '../report-layout';
 import type { NumberedReceipt } from './numbering';
 
 /** Why a receipt's pages are not in the book. */

@@ -3,8 +3,8 @@ import { categoriesOf } from '../categories';
 import type { Day, Month } from '../dates';
 import { formatTimeSpan } from '../hours';
 import type { Language } from '../language';
+import { invoiceNumber } from '../parent-statements';
 import type { Books, RecordOf } from '../records';
-import { invoiceNumber } from '../statements';
 
 type Words = readonly (string | undefined)[];
 

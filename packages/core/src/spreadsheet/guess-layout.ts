@@ -1,4 +1,4 @@
-import { transactionCsvText } from '../csv';
+import { transactionCsvText } from '../csv-export';
 import { LANGUAGES } from '../language';
 import { sortedBy } from '../lists';
 import {

@@ -1,6 +1,6 @@
 import { parseDecimal } from '../amounts';
 import type { Side } from '../categories';
-import { originalCsvText, transactionCsvText } from '../csv';
+import { originalCsvText, transactionCsvText } from '../csv-export';
 import { stored } from '../fields';
 import { LANGUAGES } from '../language';
 import type { Expense, Income } from '../records';

@@ -1,5 +1,5 @@
 import type { Side } from '../categories';
-import type { TransactionColumn } from '../csv';
+import type { TransactionColumn } from '../csv-export';
 import type { DayOrder, Table, TableRow } from '../tables';
 
 /** `income` and `expense` are columns of amounts that stand side by side. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
+import { transactionsCsv } from '../accountant-package/transactions-csv';
 import { readTables } from '../files';
 import { aWorkbook } from '../files/testing/workbook';
 import { LANGUAGES } from '../language';
@@ -8,7 +9,6 @@ import type { Booking } from '../money';
 import { anExpense, anIncome } from '../money/testing/bookings';
 import { type AnyRecord, booksOf } from '../records';
 import { describeFileProblem, type Table } from '../tables';
-import { transactionsCsv } from '../year-package/transactions-csv';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { reportOf } from '../year-report/testing/reports';
 import { guessLayout, isDayOrderInDoubt } from './guess-layout';

@@ -1,4 +1,3 @@
-import { closedYearAlteredBy } from '@childminder/core/closing';
 import type { AnyRecord, Change, WriteProblem, WriteResult } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import {
@@ -11,6 +10,7 @@ import {
   type Step,
   type Steps,
 } from '@childminder/core/sync';
+import { closedYearAlteredBy } from '@childminder/core/year-closing';
 import { type RecordRow, rowOf } from '../storage/record-row';
 import { refuseForStorage } from '../storage/storage-problem';
 import type { Table } from '../storage/table';

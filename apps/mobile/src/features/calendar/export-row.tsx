@@ -1,7 +1,7 @@
 import { agendaByDay } from '@childminder/core/calendar';
 import { yearRange } from '@childminder/core/dates';
 import type { Books } from '@childminder/core/records';
-import { fileNameOf } from '@childminder/core/reports';
+import { fileNameOf } from '@childminder/core/report-layout';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import type { OutgoingFile } from '@/platform/share.types';
@@ -15,7 +15,7 @@ export function ExportRow({ year, books }: { readonly year: number; readonly boo
   const share = useShareFile();
 
   const makeFile = async (): Promise<OutgoingFile> => {
-    const { toICalendar } = await import('@childminder/core/calendar-file');
+    const { toICalendar } = await import('@childminder/core/icalendar');
     const items = [...agendaByDay(books, yearRange(year)).values()].flat();
     const content = toICalendar(items, { language, children: books.child }, Date.now());
     return { name: fileNameOf([t.title, year], 'ics'), mimeType: 'text/calendar', content };

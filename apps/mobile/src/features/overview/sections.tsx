@@ -1,6 +1,6 @@
 import { capitalize, monthName } from '@childminder/core/dates';
 import { sortedBy } from '@childminder/core/lists';
-import { overviewText, taxHeading } from '@childminder/core/year-overview';
+import { overviewText, taxHeading } from '@childminder/core/overview-report';
 import {
   type CategoryRow,
   deductionSteps,

@@ -1,6 +1,5 @@
 import { businessProblemText } from '@childminder/core/business-details';
 import { yearOf } from '@childminder/core/dates';
-import type { WriteResult } from '@childminder/core/records';
 import {
   type InvoiceDetails,
   invoiceForm,
@@ -9,7 +8,8 @@ import {
   invoiceReport,
   issueInvoice,
   statementsOf,
-} from '@childminder/core/statements';
+} from '@childminder/core/parent-statements';
+import type { WriteResult } from '@childminder/core/records';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useBooks, useProfile, useStore } from '@/data';

@@ -1,6 +1,5 @@
 import { payerOf } from '@childminder/core/children';
 import type { Language } from '@childminder/core/language';
-import type { Books, Invoice } from '@childminder/core/records';
 import {
   hasTakenNumber,
   invoiceNumber,
@@ -10,7 +9,8 @@ import {
   type Statement,
   statementReport,
   totalCentsOf,
-} from '@childminder/core/statements';
+} from '@childminder/core/parent-statements';
+import type { Books, Invoice } from '@childminder/core/records';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';

@@ -1,5 +1,5 @@
 import { addMonths, capitalize, yearOf } from '@childminder/core/dates';
-import { statementsOf } from '@childminder/core/statements';
+import { statementsOf } from '@childminder/core/parent-statements';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, startTransition, useState } from 'react';
 import { useBooks } from '@/data';

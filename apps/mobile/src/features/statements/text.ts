@@ -1,5 +1,5 @@
 import { defineText } from '@childminder/core/language';
-import type { PaymentState } from '@childminder/core/statements';
+import type { PaymentState } from '@childminder/core/parent-statements';
 
 export const statementsText = defineText({
   nl: {

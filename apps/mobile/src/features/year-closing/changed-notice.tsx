@@ -1,5 +1,5 @@
-import { acceptChangedFigures } from '@childminder/core/closing';
 import { yearClosingId } from '@childminder/core/records';
+import { acceptChangedFigures } from '@childminder/core/year-closing';
 import type { YearReport } from '@childminder/core/year-report';
 import type { ReactNode } from 'react';
 import { useRecord, useStore } from '@/data';

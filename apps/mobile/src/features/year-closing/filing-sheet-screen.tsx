@@ -1,5 +1,5 @@
 import type { AssetYear } from '@childminder/core/assets';
-import { filingSheet, filingText } from '@childminder/core/filing';
+import { filingSheet, filingText } from '@childminder/core/filing-sheet';
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
 import { YearSwitch } from '@/features/settings/year-switch';

@@ -1,6 +1,6 @@
-import { CHECKS, type Check, type Checklist, findingKey } from '@childminder/core/closing';
 import { capitalize, monthRange } from '@childminder/core/dates';
 import { acceptFinding } from '@childminder/core/records';
+import { CHECKS, type Check, type Checklist, findingKey } from '@childminder/core/year-closing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useStore, useYear } from '@/data';

@@ -1,6 +1,6 @@
-import { annualStatementForm, repeatsBureau } from '@childminder/core/closing';
 import { capitalize, monthName, monthsOf } from '@childminder/core/dates';
 import { refuse } from '@childminder/core/result';
+import { annualStatementForm, repeatsBureau } from '@childminder/core/year-closing';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useRecords, useYear } from '@/data';
 import { newId } from '@/platform/ids';

@@ -1,5 +1,5 @@
-import type { Lead, StatementCheck } from '@childminder/core/closing';
 import { capitalize, monthName } from '@childminder/core/dates';
+import type { Lead, StatementCheck } from '@childminder/core/year-closing';
 import FileX from 'lucide-react-native/icons/file-x';
 import { Fragment, type ReactNode } from 'react';
 import { useYear } from '@/data';

@@ -1,4 +1,4 @@
-import type { StatementCheck, StatementChecks } from '@childminder/core/closing';
+import type { StatementCheck, StatementChecks } from '@childminder/core/year-closing';
 import type { ReactNode } from 'react';
 import { AddRow, Section, useFormat, useGo, useText } from '@/ui';
 import { StatusRow } from './status-row';

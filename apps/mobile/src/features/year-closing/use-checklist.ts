@@ -1,4 +1,4 @@
-import { type Checklist, closingChecklist } from '@childminder/core/closing';
+import { type Checklist, closingChecklist } from '@childminder/core/year-closing';
 import { useMemo } from 'react';
 import { useBooks } from '@/data';
 import { useYearReport } from '@/features/tax/use-year-report';

@@ -1,6 +1,6 @@
-import { CHECKS, type Checklist, closeYear, reopenYear } from '@childminder/core/closing';
-import { filingText } from '@childminder/core/filing';
+import { filingText } from '@childminder/core/filing-sheet';
 import { yearClosingId } from '@childminder/core/records';
+import { CHECKS, type Checklist, closeYear, reopenYear } from '@childminder/core/year-closing';
 import type { YearReport } from '@childminder/core/year-report';
 import type { ReactNode } from 'react';
 import { useRecord, useStore, useYear } from '@/data';

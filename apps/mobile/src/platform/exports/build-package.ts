@@ -1,5 +1,5 @@
+import { type YearFiles, type YearFilesInput, yearFiles } from '@childminder/core/accountant-package';
 import type { NumberedReceipt } from '@childminder/core/receipt-book';
-import { type YearFiles, type YearFilesInput, yearFiles } from '@childminder/core/year-package';
 import { writeZip } from '@childminder/core/zip';
 import { type ReceiptBookOrder, receiptBookPdf } from '../pdf/receipt-book-pdf';
 import { reportPdf } from '../pdf/report-pdf';

@@ -1,3 +1,4 @@
+import { type YearFiles, yearFiles } from '@childminder/core/accountant-package';
 import { sumBy } from '@childminder/core/amounts';
 import {
   archivedYears,
@@ -10,11 +11,10 @@ import {
 } from '@childminder/core/archive';
 import type { Day } from '@childminder/core/dates';
 import type { Language } from '@childminder/core/language';
+import { yearInvoicesReport } from '@childminder/core/parent-statements';
 import type { AnyRecord, Books, Profile } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
-import { yearInvoicesReport } from '@childminder/core/statements';
 import { type TaxTable, tableFor } from '@childminder/core/tax';
-import { type YearFiles, yearFiles } from '@childminder/core/year-package';
 import { yearReport } from '@childminder/core/year-report';
 import { writeZip, type ZipEntry } from '@childminder/core/zip';
 import { APP_VERSION } from '../app-version';

@@ -1,4 +1,4 @@
-import { PAGE, reportPage } from '@childminder/core/reports';
+import { PAGE, reportPage } from '@childminder/core/report-layout';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';

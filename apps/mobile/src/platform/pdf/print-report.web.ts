@@ -1,4 +1,4 @@
-import { reportBody, TABLE_GAP } from '@childminder/core/reports';
+import { reportBody, TABLE_GAP } from '@childminder/core/report-layout';
 import htmlToPdfmake from 'html-to-pdfmake';
 import type { Content, ContentTable } from 'pdfmake/interfaces';
 import { askWorker } from '../web-worker';

@@ -1,5 +1,5 @@
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
-import { type Report, reportBody } from '@childminder/core/reports';
+import { type Report, reportBody } from '@childminder/core/report-layout';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test, vi } from 'vitest';
 import { type ReceiptBook, receiptBookPdf } from './receipt-book-pdf';

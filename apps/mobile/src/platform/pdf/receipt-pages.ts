@@ -1,6 +1,6 @@
 import { degrees, PDFDocument, type PDFFont, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 import type { PixelSize } from '@childminder/core/receipts';
-import { PAGE } from '@childminder/core/reports';
+import { PAGE } from '@childminder/core/report-layout';
 
 const PAGE_SIZE: [number, number] = [PAGE.width, PAGE.height];
 const CAPTION_Y = PAGE.height - PAGE.margin;

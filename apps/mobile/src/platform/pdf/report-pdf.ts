@@ -1,5 +1,5 @@
 import { PDFDocument, type PDFFont, rgb, StandardFonts } from '@cantoo/pdf-lib';
-import { PAGE, pageLabel, type Report } from '@childminder/core/reports';
+import { PAGE, pageLabel, type Report } from '@childminder/core/report-layout';
 import { printReport } from './print-report';
 
 const FOOTER = { y: PAGE.margin / 2, size: 8, color: rgb(0.34, 0.38, 0.39) };

@@ -1,4 +1,4 @@
-import { BODY_STYLE, CELL_PADDING, INK, PAGE, TEXT_STYLES } from '@childminder/core/reports';
+import { BODY_STYLE, CELL_PADDING, INK, PAGE, TEXT_STYLES } from '@childminder/core/report-layout';
 import pdfmake from 'pdfmake/build/pdfmake';
 import roboto from 'pdfmake/build/vfs_fonts';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
