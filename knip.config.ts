@@ -38,7 +38,11 @@ const config: KnipConfig = ({ production }) => ({
       ignoreBinaries: ['xmllint'],
     },
     'apps/server': {
-      entry: ['src/receipt-reading/sandbox-process.ts!', 'src/receipt-reading/testing/measure.ts'],
+      entry: [
+        'src/cli/main.ts!',
+        'src/receipt-reading/sandbox-process.ts!',
+        'src/receipt-reading/testing/measure.ts',
+      ],
       project: ['src/**/*.ts!', '!src/**/testing/**!'],
     },
     'apps/mobile': {

@@ -14,3 +14,23 @@ export function pickLanguage(preferredTags: readonly string[]): Language {
   const codes = preferredTags.map((tag) => tag.trim().slice(0, 2).toLowerCase());
   return codes.find((code): code is Language => LANGUAGES.some((known) => known === code)) ?? 'nl';
 }
+
+// Unicode does not split these into a letter and an accent.
+const PLAIN_LETTERS: Readonly<Record<string, string>> = {
+  ı: 'i',
+  ł: 'l',
+  Ł: 'L',
+  ø: 'o',
+  Ø: 'O',
+  đ: 'd',
+  Đ: 'D',
+  ß: 'ss',
+};
+
+/** A name as a bank or a plain keyboard spells it: `Crèche` is `Creche`, and `Yıldız` is `Yildiz`. */
+export function withoutAccents(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[ıłŁøØđĐß]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}

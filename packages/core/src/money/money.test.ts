@@ -55,6 +55,14 @@ describe('counterparties', () => {
     expect(partiesResemble('gastouderbureau zon', 'gastouderbureau maan')).toBe(false);
   });
 
+  test.each([
+    ['Yıldız', 'MW E YILDIZ'],
+    ['Małecka', 'A MALECKA'],
+    ['Sørensen', 'HR SORENSEN'],
+  ])('her %s is the bank’s %s', (typed, atTheBank) => {
+    expect(partiesResemble(partyKey(typed), partyKey(atTheBank))).toBe(true);
+  });
+
   test('a shop gets the category that she last gave it', () => {
     const habits = habitsOf([
       anExpense({ counterparty: 'HEMA', date: '2026-01-05', categoryId: 'toys' }),

@@ -1,3 +1,4 @@
+import { withoutAccents } from '../language';
 import { groupBy } from '../lists';
 import { type Booking, newestFirst } from './booking';
 
@@ -8,9 +9,7 @@ const BRANCH_NUMBER_ONWARDS = /(\p{L}.*?) [a-z]{0,2}\d{2,}.*$/u;
 
 /** One spelling for a counterparty: `CCV*Albert Heijn 1403 ZAANDAM` and `Albert Heijn B.V.` give `albert heijn`. */
 export function partyKey(name: string | undefined): string {
-  return (name ?? '')
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
+  return withoutAccents(name ?? '')
     .toLowerCase()
     .replace(PAYMENT_PROVIDER, '')
     .replace(LEGAL_FORM, '')

@@ -47,4 +47,5 @@ test('a table without rows prints nothing, not even its heading', () => {
 
 test('a file name holds no path, accent or space', () => {
   expect(fileNameOf(['Bonnenboek', 2026, '../Ayşe Doğan?'], 'pdf')).toBe('Bonnenboek-2026-Ayse-Dogan.pdf');
+  expect(fileNameOf(['Łucja Yıldız'], 'pdf')).toBe('Lucja-Yildiz.pdf');
 });

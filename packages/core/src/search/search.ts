@@ -1,6 +1,6 @@
 import { parseCents } from '../amounts';
 import { formatMonth, monthOf, parseDay } from '../dates';
-import type { Language } from '../language';
+import { type Language, withoutAccents } from '../language';
 import { sortedBy } from '../lists';
 import type { Books } from '../records';
 import { type Findable, type FindableKind, findablesOf } from './findables';
@@ -20,15 +20,8 @@ export type SearchIndex = readonly IndexEntry[];
 
 type Test = (entry: IndexEntry) => boolean;
 
-/** `Crèche` and `creche` are one word, as are `Yıldız` and `yildiz`. */
 function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replace(/ı/g, 'i')
-    .replace(/ł/g, 'l')
-    .replace(/’/g, "'");
+  return withoutAccents(text).toLowerCase().replace(/’/g, "'");
 }
 
 export function buildSearchIndex(
