@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadReplies } from '@/features/chat/use-thread';
 import {
@@ -17,6 +17,9 @@ import {
 import { TABS } from './tabs';
 import { shellText } from './text';
 
+/** A zoomed browser is narrower than this, and has room for the icons only. */
+const WIDTH_FOR_LABELS = 300;
+
 interface TabBarProps {
   readonly active: string | undefined;
   /** A column at the side of a wide screen, instead of a bar at the bottom. */
@@ -30,6 +33,7 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
   const t = useText(shellText);
   const unread = useUnreadReplies() > 0;
   const insets = useSafeAreaInsets();
+  const hasLabels = useWindowDimensions().width >= WIDTH_FOR_LABELS;
   const edge = {
     backgroundColor: colors.surface,
     borderColor: colors.hairline,
@@ -50,7 +54,7 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
             <Tappable
               key={name}
               role="tab"
-              aria-label={unread && name === 'More' ? `${label}, ${t.unread}` : undefined}
+              aria-label={unread && name === 'More' ? `${label}, ${t.unread}` : label}
               aria-selected={selected}
               onPress={() => onSelect(name)}
               style={rail ? [styles.railTab, highlight] : styles.barTab}
@@ -63,9 +67,11 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
                   />
                 )}
               </View>
-              <Text variant={rail ? 'strong' : 'caption'} color={color} maxFontSizeMultiplier={1.15}>
-                {label}
-              </Text>
+              {hasLabels && (
+                <Text variant={rail ? 'strong' : 'caption'} color={color} maxFontSizeMultiplier={1.15}>
+                  {label}
+                </Text>
+              )}
             </Tappable>
           );
         })}
@@ -77,8 +83,22 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
 const styles = StyleSheet.create({
   barEdge: { borderTopWidth: 1 },
   bar: { flexDirection: 'row' },
-  barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, outlineOffset: -3 },
-  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg },
+  barTab: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    outlineOffset: -3,
+  },
+  pill: {
+    width: 56,
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: space.lg,
+  },
   dot: { position: 'absolute', top: 0, right: '15%', width: 14, height: 14, borderRadius: 7, borderWidth: 2 },
   railEdge: { borderRightWidth: 1 },
   rail: { width: 216, gap: space.xs, padding: space.md },

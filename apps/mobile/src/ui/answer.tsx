@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { RADIUS, space, useColors } from './theme';
+import { RADIUS, space, typeScale, useColors } from './theme';
 import { Text } from './typography';
 
 interface AnswerProps {
@@ -14,9 +14,23 @@ interface AnswerProps {
   readonly onPress?: () => void;
 }
 
+const MAX_SCALE = 1.3;
+const DIGIT_WIDTH_EM = 0.56;
+
+/** A figure must never break across lines. */
+function useSizeThatFits(value: string): keyof typeof typeScale {
+  const { width, fontScale } = useWindowDimensions();
+  const widthEm = value.length * DIGIT_WIDTH_EM * Math.min(fontScale, MAX_SCALE);
+  const room = width - 4 * space.lg;
+  return (
+    (['answer', 'title'] as const).find((size) => typeScale[size].fontSize * widthEm <= room) ?? 'heading'
+  );
+}
+
 /** The one filled block of a screen: the figure that she came for. */
 export function Answer({ label, value, lines = [], onPress }: AnswerProps): ReactNode {
   const style = [styles.answer, { backgroundColor: useColors().answer }];
+  const variant = useSizeThatFits(value);
   const content = (
     <>
       <View style={styles.top}>
@@ -25,14 +39,14 @@ export function Answer({ label, value, lines = [], onPress }: AnswerProps): Reac
         </Text>
         {onPress && <Icon shape={ChevronRight} color="onAnswer" />}
       </View>
-      <Text variant="answer" color="onAnswer" maxFontSizeMultiplier={1.3}>
+      <Text variant={variant} color="onAnswer" maxFontSizeMultiplier={MAX_SCALE}>
         {value}
       </Text>
-      {lines.map((line) => (
-        <Text key={line} variant="small" color="onAnswer">
-          {line}
+      {lines.length > 0 && (
+        <Text variant="small" color="onAnswer">
+          {lines.join('\n')}
         </Text>
-      ))}
+      )}
     </>
   );
 

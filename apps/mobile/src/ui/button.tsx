@@ -92,6 +92,7 @@ export function IconButton({ icon, label, onPress, color, disabled }: IconButton
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: RADIUS,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   busy: { opacity: 0.8 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
 });

@@ -20,9 +20,11 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
       <View style={[styles.disc, { backgroundColor: useColors().accentSoft }]}>
         <Icon shape={icon} size={30} />
       </View>
-      <Heading align="center">{title}</Heading>
+      <Heading align="center" style={styles.words}>
+        {title}
+      </Heading>
       {text !== undefined && (
-        <Text color="quiet" align="center">
+        <Text color="quiet" align="center" style={styles.words}>
           {text}
         </Text>
       )}
@@ -33,5 +35,6 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: space.md, paddingVertical: space.xl, paddingHorizontal: space.lg },
+  words: { maxWidth: '100%' },
   disc: { padding: space.lg, borderRadius: 32 },
 });

@@ -93,7 +93,7 @@ export function ListScreen<Item extends { readonly id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.xl },
-  header: { gap: space.md, paddingTop: space.xs },
+  header: { gap: space.lg, paddingTop: space.xs },
   heading: { paddingTop: space.lg },
   item: { overflow: 'hidden' },
   first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },

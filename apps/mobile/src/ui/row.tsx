@@ -191,7 +191,7 @@ const styles = StyleSheet.create({
   chevron: { position: 'absolute', top: 0, bottom: 0, right: 6, justifyContent: 'center' },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', maxWidth: '100%' },
   value: { marginLeft: 'auto', maxWidth: '100%' },
   action: { flexDirection: 'row', paddingRight: space.sm },
   track: { width: 48, padding: 3, borderRadius: 15 },

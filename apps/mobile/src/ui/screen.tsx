@@ -1,7 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, type ReactNode, type RefObject, use, useCallback, useEffect, useRef } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
 import { page } from '@/platform/page';
@@ -13,6 +20,10 @@ import { space, TOUCH_SIZE, useColors } from './theme';
 import { Toast } from './toast';
 import { Heading } from './typography';
 import { useText } from './use-text';
+
+/** With less room than this beside them, the actions go under the title. */
+const MIN_TITLE_WIDTH = 120;
+const MAX_TITLE_SCALE = 1.5;
 
 /** Where the navigator has put a screen. */
 export const ScreenPlace = createContext<{ readonly aboveTabBar?: boolean; readonly onBack?: () => void }>(
@@ -68,6 +79,7 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   const { aboveTabBar, onBack } = use(ScreenPlace);
   const screen = useAsPage(title);
   useBackButtonOutsideNavigator(onBack);
+  const titleWidth = MIN_TITLE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TITLE_SCALE);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -80,16 +92,18 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <View style={[layoutStyles.readable, styles.header]}>
           {onBack && <IconButton icon={ArrowLeft} label={t.back} onPress={onBack} />}
-          <Heading
-            level={1}
-            {...(Platform.OS === 'web' && { tabIndex: -1 })}
-            variant={onBack ? 'heading' : 'title'}
-            maxFontSizeMultiplier={1.5}
-            style={[styles.title, !onBack && styles.largeTitle]}
-          >
-            {title}
-          </Heading>
-          {actions}
+          <View style={styles.titleLine}>
+            <Heading
+              level={1}
+              {...(Platform.OS === 'web' && { tabIndex: -1 })}
+              variant={onBack ? 'heading' : 'title'}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={[styles.title, { flexBasis: titleWidth }, !onBack && styles.largeTitle]}
+            >
+              {title}
+            </Heading>
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </View>
         </View>
         <View style={layoutStyles.fill}>
           {children}
@@ -126,7 +140,16 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE + space.lg,
     paddingHorizontal: space.xs,
   },
-  title: { flex: 1, paddingRight: space.sm, outlineStyle: 'solid', outlineWidth: 0 },
+  titleLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    paddingRight: space.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   largeTitle: { paddingLeft: space.md },
   scroller: { outlineOffset: -3 },
   content: { gap: space.lg + space.xs, paddingTop: space.xs, paddingBottom: space.xl },

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingBottom: space.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   group: { borderRadius: RADIUS, overflow: 'hidden' },
   hideFirstHairline: { marginTop: -1 },
   note: { paddingHorizontal: space.xs, paddingTop: space.sm },

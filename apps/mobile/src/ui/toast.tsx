@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.md },
-  action: { justifyContent: 'center' },
+  action: { justifyContent: 'center', maxWidth: '100%' },
 });

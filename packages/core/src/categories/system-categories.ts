@@ -9,7 +9,7 @@ const INCOME = [
     name: { nl: 'Opvang', en: 'Childcare' },
     hint: {
       nl: 'Wat het gastouderbureau of de ouders je voor de opvang betalen.',
-      en: 'What the bureau or the parents pay you for childcare.',
+      en: 'What the agency or the parents pay you for childcare.',
     },
   },
   {
@@ -126,7 +126,7 @@ const EXPENSE = [
     name: { nl: 'Gastouderbureau', en: 'Bureau fees' },
     hint: {
       nl: 'Alleen de bureaukosten die je zelf betaalt.',
-      en: 'Only the bureau fees that you pay yourself.',
+      en: 'Only the agency fees that you pay yourself.',
     },
   },
   {

@@ -11,9 +11,9 @@ export const dashboardText = defineText({
     firstSteps: {
       title: 'Zo begin je',
       child: 'Voeg een kind toe',
-      childHint: 'Naam en geboortedatum is genoeg.',
+      childHint: 'Met naam en geboortedatum.',
       hours: 'Houd de uren bij',
-      hoursHint: 'Met een rooster is dat één tik per dag.',
+      hoursHint: 'Met een rooster: één tik per dag.',
       reserve: 'Zie wat je opzijzet',
       reserveHint: 'De app rekent je belasting uit.',
       begin: 'Kind toevoegen',

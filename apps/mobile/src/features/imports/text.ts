@@ -122,7 +122,7 @@ export const bankText = defineText({
     otherAmount: 'The amounts differ. The amount that you booked stays.',
     surplus: (amount: string) => `${amount} more was paid. That difference will be booked as well.`,
     shortfall: (amount: string) =>
-      `${amount} less was paid. Check the specification. If the bureau withholds a fee, add it to your expenses.`,
+      `${amount} less was paid. Check the specification. If the agency withholds a fee, add it to your expenses.`,
     book: (count: number) =>
       count === 0 ? 'Done, book nothing' : `Book ${counted(count, 'payment', 'payments')}`,
   },

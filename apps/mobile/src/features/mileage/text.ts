@@ -45,7 +45,7 @@ export const mileageText = defineText({
       `${count === 1 ? '1 trip was' : `${count} trips were`} saved at another rate than ${rate} per km.`,
     recalculate: 'Recalculate',
     recalculated: 'Trips recalculated',
-    favourites: 'Made again today?',
+    favourites: 'Same trip today?',
     driveAgain: (route: string) => `Add for today: ${route}`,
     route: (from: string, to: string) => `${from} – ${to}`,
     date: 'Date',

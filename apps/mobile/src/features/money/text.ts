@@ -46,7 +46,7 @@ export const moneyText = defineText({
     },
     emptyHint: {
       income: 'Create it from your hours, import your bank file or add it yourself.',
-      expense: 'Every euro of costs lowers your tax. Import your bank file or add them yourself.',
+      expense: 'Every euro of expenses lowers your tax. Import your bank file or add them yourself.',
     },
     noMatch: 'Nothing matches this choice',
     showAll: 'Show everything',
@@ -76,7 +76,7 @@ export const bookingText = defineText({
       label: 'Dit is de betaling van geboekte uren',
       hint: (names: string) => `${names}. Dat staat al bij je inkomsten en telt zo maar één keer.`,
       maybe:
-        'Je maakte voor deze of vorige maand al inkomsten van je uren. Is dit de betaling daarvan? Zet die inkomsten dan op ontvangen, anders telt het dubbel.',
+        'Je uren van deze of vorige maand zijn al als inkomsten geboekt. Is dit de betaling daarvan? Zet die inkomsten dan op ontvangen, anders telt het dubbel.',
     },
     madeFromHours: 'Dit bedrag komt uit je uren. Verwijder het om die uren weer te kunnen wijzigen.',
     vatIncluded: 'Bedrag is inclusief btw',
@@ -215,19 +215,19 @@ export const recurringText = defineText({
     stopped: 'Gestopt. Wat je al boekte blijft staan.',
   },
   en: {
-    title: 'Recurring costs',
+    title: 'Recurring expenses',
     every: { 0: 'No', 1: 'Every month', 3: 'Every quarter', 12: 'Every year' },
     next: (day: string) => `next on ${day}`,
     due: 'To book',
     dueNote: 'Remove the tick to skip one.',
     book: (count: number) => (count === 0 ? 'Skip' : `Book ${count}`),
-    booked: 'Recurring costs brought up to date',
+    booked: 'Recurring expenses brought up to date',
     waiting: (count: number) =>
-      count === 1 ? '1 recurring cost to book' : `${count} recurring costs to book`,
-    empty: 'No recurring costs yet',
+      count === 1 ? '1 recurring expense to book' : `${count} recurring expenses to book`,
+    empty: 'No recurring expenses yet',
     emptyHint:
       'Add an expense and choose under More details how often it comes back. After that you only confirm it.',
-    saved: 'Recurring cost saved',
+    saved: 'Recurring expense saved',
     stopped: 'Stopped. What you already booked stays.',
   },
 });

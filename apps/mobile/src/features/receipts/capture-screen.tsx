@@ -19,7 +19,7 @@ export function ReceiptCaptureScreen({ route }: ScreenProps<'ReceiptCapture'>): 
   return (
     <Screen title={t.add} footer={buttons}>
       {status}
-      <EmptyState icon={ReceiptText} title={t.capture.fileHint} text={t.capture.note} />
+      <EmptyState icon={ReceiptText} title={t.capture.heading} text={t.capture.note} />
     </Screen>
   );
 }

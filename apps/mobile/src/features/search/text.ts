@@ -42,7 +42,7 @@ export const searchText = defineText({
       child: 'Child',
       calendarEvent: 'Calendar',
       invoice: 'Invoice',
-      recurringCost: 'Recurring cost',
+      recurringCost: 'Recurring expense',
       reserveEntry: 'Tax reserve',
       annualStatement: 'Annual statement',
     },

@@ -41,7 +41,7 @@ export const signInText = defineText({
   en: {
     promise: 'Your books in a minute a day',
     intro:
-      'For home childminders. Keep track of your hours, costs and receipts, and see what to set aside for tax.',
+      'For home childminders. Keep track of your hours, expenses and receipts, and see what to set aside for tax.',
     email: 'E-mail address',
     emailHint: 'You get a code by e-mail. No password needed.',
     sendCode: 'Send me a code',

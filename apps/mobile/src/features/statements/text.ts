@@ -38,7 +38,7 @@ export const statementsText = defineText({
     nextMonth: 'Next month',
     emptyTitle: 'No hours in this month',
     emptyText:
-      'Enter the hours first. Then you can make a statement per child here, for the parents or the bureau.',
+      'Enter the hours first. Then you can make a statement per child here, for the parents or the agency.',
     toHours: 'Go to your hours',
     states: { 'not-booked': 'Not booked yet', expected: 'Expected', received: 'Received' },
     statement: 'Statement',

@@ -43,7 +43,8 @@ export function ReserveAnswer({ report, onPress }: ReserveAnswerProps): ReactNod
       value={format.wholeEuros(report.reserve.recommendedCents)}
       lines={[
         advice(report, t, format),
-        `${estimate(report, t, format)} ${estimateCaveat(report, format.language)}`,
+        estimate(report, t, format),
+        estimateCaveat(report, format.language),
         // The Tax screen has a notice that says more.
         onPress && report.situationSource === 'guessed' && !report.isEmpty ? t.guessed : undefined,
       ].filter((line) => line !== undefined)}

@@ -149,7 +149,7 @@ export const taxText = defineText({
       title: 'Your reserve',
       target: 'Needed so far',
       targetHint: (marginPct) => `The tax on what you have earned, plus a ${marginPct}% margin.`,
-      reserved: 'Already reserved',
+      reserved: 'Already set aside',
       prepaid: 'Already prepaid',
       recommended: 'Recommended reserve',
       history: 'See or change your amounts',
@@ -173,7 +173,7 @@ export const taxText = defineText({
       perHour: 'Per hour worked',
       formTitle: 'Expected profit',
       field: (year) => `Profit over all of ${year}`,
-      fieldHint: 'Your income less your costs. Leave this empty and the app works it out.',
+      fieldHint: 'Your income less your expenses. Leave this empty and the app works it out.',
       atLeast: (amount) => `You have already booked a profit of ${amount}. We never count on less.`,
     },
     calculation: {
@@ -205,7 +205,7 @@ export const taxText = defineText({
     },
     ledger: {
       title: (year) => `Reserve for ${year}`,
-      note: 'These amounts are not costs and do not change your profit.',
+      note: 'These amounts are not expenses and do not change your profit.',
       empty: 'Nothing set aside yet',
       emptyText: 'Record what you put in a savings account or prepay. The advice then goes down.',
       amount: 'Amount',

@@ -125,7 +125,7 @@ export const closingText = defineText({
     close: (year) => `Close ${year}`,
     closeQuestion: (year) => `Close ${year}?`,
     closeText:
-      'This year’s hours, income, costs, receipts and trips will be locked. You can always reopen it.',
+      'This year’s hours, income, expenses, receipts and trips will be locked. You can always reopen it.',
     reopen: (year) => `Reopen ${year}`,
     reopenQuestion: (year) => `Reopen ${year}?`,
     reopenText: 'Have you filed already? Then you may have to amend your return if you change anything.',
@@ -154,8 +154,8 @@ export const closingText = defineText({
         hint: 'These hours do not count in your profit yet. Book them only if the payment is not in your books.',
       },
       costsWithoutReceipt: {
-        title: 'Costs without a receipt',
-        hint: 'You must be able to prove the costs that you deduct. Tap one to add a receipt.',
+        title: 'Expenses without a receipt',
+        hint: 'You must be able to prove the expenses that you deduct. Tap one to add a receipt.',
       },
       unlinkedReceipts: {
         title: 'Unlinked receipts',
@@ -183,7 +183,7 @@ export const closingText = defineText({
     overview: 'Annual overview',
     statements: {
       title: 'Annual statements',
-      note: 'By the end of February each bureau sends a statement (jaaropgave) of what it paid you.',
+      note: 'By the end of February each agency sends a statement (jaaropgave) of what it paid you.',
       add: 'Enter an annual statement',
       missing: 'Not entered yet',
       one: 'Annual statement',
@@ -199,20 +199,20 @@ export const closingText = defineText({
       leads: {
         'unbooked-hours': 'Hours that are not income yet',
         'no-payer': 'Income without the payer’s name',
-        'not-received': 'Not received yet; the bureau may count it in the next year',
+        'not-received': 'Not received yet; the agency may count it in the next year',
         'one-booking': 'A booking of exactly this amount',
       },
       perMonth: 'Booked per month',
       perMonthNote: 'Enter the statement’s months too, and the app points out which month differs.',
       statedMonth: (amount) => `The statement says ${amount}`,
-      bureau: 'Bureau',
+      bureau: 'Agency',
       amount: (year) => `Total over ${year}`,
       amountHint: 'The gross amount on the statement.',
       months: 'Amounts per month',
       removed: 'Annual statement deleted.',
       problems: {
         'months-do-not-add-up': 'The months do not add up to this total.',
-        'statement-exists': 'You have already entered this bureau’s statement.',
+        'statement-exists': 'You have already entered this agency’s statement.',
       },
     },
   },
