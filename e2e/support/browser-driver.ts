@@ -63,12 +63,12 @@ export class BrowserDriver extends Driver {
 
   /** Goes to an address as the browser's back button does, without loading the app again. */
   async visit(path: string) {
-    await this.page.evaluate(async (address) => {
+    await this.page.evaluate((address) => {
+      for (const title of document.querySelectorAll('h1')) title.dataset.left = '';
       history.pushState(null, '', address);
       dispatchEvent(new PopStateEvent('popstate'));
-      await new Promise(requestAnimationFrame);
     }, path);
-    await this.page.getByRole('heading', { level: 1 }).waitFor();
+    await this.page.locator('h1:not([data-left]):visible').waitFor();
   }
 
   /** Everything that this browser keeps in IndexedDB. */
