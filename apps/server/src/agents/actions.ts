@@ -1,6 +1,7 @@
 import { emailAddress, findOrCreateUser } from '../accounts/users';
+import { placeName } from '../cli/terminal';
 import type { Database } from '../database/database';
-import { openDatabase } from '../database/open-database';
+import { openDatabase, requireDatabase } from '../database/open-database';
 import { readSettings } from '../settings/settings';
 
 async function withDatabase<Value>(use: (db: Database) => Promise<Value>): Promise<Value> {
@@ -17,11 +18,12 @@ function readAddress(typed: string): string {
 export async function addAgent(typed: string): Promise<void> {
   const email = readAddress(typed);
   await withDatabase((db) => findOrCreateUser(db, { email, role: 'agent' }, Date.now()));
-  console.log(`${email} can sign in at /console.`);
+  console.log(`${email} can sign in at /console (stored in ${placeName(readSettings())}).`);
 }
 
 export async function removeAgent(typed: string): Promise<void> {
   const email = readAddress(typed);
+  requireDatabase(readSettings());
   const { numDeletedRows } = await withDatabase((db) =>
     db.deleteFrom('users').where('role', '=', 'agent').where('email', '=', email).executeTakeFirst(),
   );
@@ -30,6 +32,7 @@ export async function removeAgent(typed: string): Promise<void> {
 }
 
 export async function listAgents(): Promise<void> {
+  requireDatabase(readSettings());
   const agents = await withDatabase((db) =>
     db.selectFrom('users').select('email').where('role', '=', 'agent').orderBy('email').execute(),
   );

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { migrate, storedVersion } from '../database/migrations';
-import { sqlitePath } from '../database/open-database';
+import { requireDatabase } from '../database/open-database';
 import { copyFiles, listUserIds } from './copy-files';
 import { copyTables, inSnapshot, listTables } from './copy-tables';
 import { type Place, withInstallation } from './installation';
@@ -12,9 +12,7 @@ import { type Manifest, writeManifest } from './manifest';
  * before anything refers to it, so every file that the snapshot needs is there to be copied after it.
  */
 export async function backUp(source: Place, folder: string, now: Date): Promise<Manifest> {
-  if (!source.databaseUrl && !existsSync(sqlitePath(source.dataDir))) {
-    throw new Error(`There is no database in ${source.dataDir}; is DATA_DIR right?`);
-  }
+  requireDatabase(source);
   if (existsSync(folder) && (await readdir(folder)).length > 0) {
     throw new Error(`${folder} is not empty; name a new folder`);
   }

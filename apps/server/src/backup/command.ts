@@ -1,5 +1,5 @@
 import { type Command, Option } from 'commander';
-import { typedPath } from '../cli/terminal';
+import { placeName, typedPath } from '../cli/terminal';
 import type { Place } from './installation';
 import type { Manifest } from './manifest';
 
@@ -35,8 +35,11 @@ export function addBackupCommands(program: Command): void {
     .addOption(force)
     .action(async (folder: string, { force: overwrite = false }: Options) => {
       const { restore } = await import('./restore');
-      const manifest = await restore(typedPath(folder), await configuredPlace(), { overwrite });
-      console.log(`Restored the backup of ${manifest.createdAt} (${contentsOf(manifest)})`);
+      const place = await configuredPlace();
+      const manifest = await restore(typedPath(folder), place, { overwrite });
+      console.log(
+        `Restored the backup of ${manifest.createdAt} into ${placeName(place)} (${contentsOf(manifest)})`,
+      );
     });
 
   program

@@ -1,10 +1,9 @@
-import { existsSync } from 'node:fs';
 import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { migrate, storedVersion } from '../database/migrations';
-import { sqlitePath } from '../database/open-database';
+import { requireDatabase, sqlitePath } from '../database/open-database';
 import { openFileStore } from '../files';
 import { copyFiles, countFiles, listUserIds, removeFilesOfOthers } from './copy-files';
 import { type Installation, type Place, withInstallation } from './installation';
@@ -45,8 +44,7 @@ export async function moveToPostgres(target: Place, consent: Consent): Promise<n
   const { dataDir } = target;
   if (!target.databaseUrl || !target.s3)
     throw new Error('Set DATABASE_URL and S3_* to where the data must go');
-  if (!existsSync(sqlitePath(dataDir)))
-    throw new Error(`There is no database in ${dataDir}; is DATA_DIR right?`);
+  requireDatabase({ dataDir });
   return withInstallation({ dataDir }, (source) => load(source, target, consent));
 }
 

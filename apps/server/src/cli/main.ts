@@ -12,6 +12,9 @@ import { describeFailure } from './terminal';
 // The S3 client is bundled, so what its later versions need of Node is nothing that an operator can act on.
 process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
 
+// Her books are for the server's user alone, also in a data or backup folder that others may enter.
+process.umask(0o077);
+
 const program = new Command('childminder-admin').description(
   'Bookkeeping and tax planner for Dutch home childminders. Settings come from the environment.',
 );

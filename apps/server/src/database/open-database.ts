@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
@@ -9,6 +10,13 @@ type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
 export function sqlitePath(dataDir: string): string {
   return join(dataDir, 'database.sqlite');
+}
+
+/** A command that ran without the server's settings would otherwise make a second, empty database. */
+export function requireDatabase({ databaseUrl, dataDir }: DatabaseSettings): void {
+  if (!databaseUrl && !existsSync(sqlitePath(dataDir))) {
+    throw new Error(`There is no database in ${dataDir}; is DATA_DIR right?`);
+  }
 }
 
 /** Opens the database and brings it up to date. Close it with `destroy()`. */

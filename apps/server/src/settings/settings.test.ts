@@ -18,6 +18,7 @@ test.each([
   [{ SMTP_URL: 'smtp://mail.example.nl' }, 'MAIL_FROM is needed with SMTP_URL'],
   [{ SMTP_URL: 'mail.example.nl', MAIL_FROM: 'a@example.nl' }, 'SMTP_URL must look like'],
   [{ DATABASE_URL: 'mysql://user:secret@host/db' }, 'DATABASE_URL must look like'],
+  [{ DATABASE_URL: 'postgres://user:secret#1@host/db' }, 'the password percent-encoded'],
   [{ S3_BUCKET: 'books' }, 'S3_ENDPOINT is needed with S3_BUCKET'],
   [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must list addresses'],
 ])('%o is refused by name', (env, message) => {

@@ -13,6 +13,11 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 }
 
+/** The host is empty where the query names a socket. */
+function isPostgresUrl(text: string): boolean {
+  return /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@localhost/'));
+}
+
 const proxyAddress = z.union(
   [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'must list addresses, ranges such as 10.0.0.0/8, "loopback" or "uniquelocal"',
@@ -28,7 +33,10 @@ const environment = z
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
     DATABASE_URL: z
       .string()
-      .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+      .refine(
+        isPostgresUrl,
+        'must look like postgres://user:password@host/database, the password percent-encoded',
+      )
       .optional(),
     S3_BUCKET: z.string().optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),
