@@ -1,3 +1,4 @@
+import { stored } from '@childminder/core/fields';
 import * as z from 'zod';
 import type { App } from '../http/app';
 import { ProblemError } from '../http/problem';
@@ -28,7 +29,7 @@ const devicesSchema = {
 
 const revokeSchema = {
   summary: 'Sign one of her devices out.',
-  params: z.object({ deviceId: z.uuid() }),
+  params: z.object({ deviceId: stored.uuid }),
   response: { 200: signedOut },
 };
 

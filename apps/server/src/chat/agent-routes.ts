@@ -1,4 +1,5 @@
 import { agentReply, chatMessage, threadPage } from '@childminder/core/chat';
+import { stored } from '@childminder/core/fields';
 import * as z from 'zod';
 import type { App } from '../http/app';
 import { ProblemError } from '../http/problem';
@@ -11,7 +12,7 @@ import { afterQuery, countInQuery, sequenceBody } from './schemas';
 
 const THREAD = '/support/threads/:threadId';
 const config = { access: 'agent' } as const;
-const params = z.object({ threadId: z.uuid() });
+const params = z.object({ threadId: stored.uuid });
 
 const inboxSchema = {
   summary: 'The inbox: unanswered threads first, the longest wait on top.',
@@ -52,7 +53,7 @@ const settleSchema = {
 
 const imageSchema = {
   summary: 'The image that she sent with a message.',
-  params: params.extend({ messageId: z.uuid() }),
+  params: params.extend({ messageId: stored.uuid }),
 };
 
 export function agentRoutes(app: App, services: Services): void {

@@ -1,11 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { dayAt } from '@childminder/core/dates';
+import { stored } from '@childminder/core/fields';
 import { proposal } from '@childminder/core/receipts';
 import * as z from 'zod';
 import type { App } from '../http/app';
 import { defineProblem, ProblemError } from '../http/problem';
 import type { Services } from '../services';
-import { openUpload, uploadId } from '../uploads/find-upload';
+import { openUpload } from '../uploads/find-upload';
 import { fileRefusal } from '../uploads/problems';
 import { openSandbox } from './sandbox';
 
@@ -19,7 +20,7 @@ const TOO_MANY = defineProblem(429, 'too-many-readings', {
 
 const schema = {
   summary: 'Propose the date, total and shop of an uploaded receipt. Stores nothing.',
-  params: z.object({ receiptId: uploadId }),
+  params: z.object({ receiptId: stored.uuid }),
   response: { 200: proposal },
 };
 

@@ -1,12 +1,9 @@
 import type { ReceiptMimeType } from '@childminder/core/receipts';
 import type { FastifyReply } from 'fastify';
-import * as z from 'zod';
 import { type StoredFile, uploadKey } from '../files';
 import { ProblemError } from '../http/problem';
 import type { Services } from '../services';
 import { UPLOAD_NOT_FOUND } from './problems';
-
-export const uploadId = z.guid().toLowerCase();
 
 export interface UploadRef {
   readonly userId: string;

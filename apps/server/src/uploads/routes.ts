@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { stored } from '@childminder/core/fields';
 import { MAX_RECEIPT_BYTES, receipt } from '@childminder/core/records';
 import multipart, { type MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
@@ -7,7 +8,7 @@ import type { App } from '../http/app';
 import { ProblemError } from '../http/problem';
 import { openSandbox } from '../receipt-reading/sandbox';
 import type { Services } from '../services';
-import { sendUpload, uploadId } from './find-upload';
+import { sendUpload } from './find-upload';
 import { inventory, takeInventory } from './inventory';
 import { fileRefusal, UPLOAD_MALFORMED } from './problems';
 import { storeUpload } from './store-upload';
@@ -17,14 +18,15 @@ const binary = z.string().meta({ format: 'binary' });
 
 const postSchema = {
   summary: 'Store a receipt or a chat image: JPEG, PNG or PDF, judged by its content. Safe to repeat.',
+  description: 'The part receiptId must come before the part file.',
   consumes: ['multipart/form-data'],
-  body: z.object({ receiptId: z.guid(), file: binary }),
+  body: z.object({ receiptId: stored.uuid, file: binary }),
   response: { 200: receipt.pick({ mimeType: true, sizeBytes: true }).extend({ receiptId: z.string() }) },
 };
 
 const getSchema = {
   summary: 'Fetch a receipt or a chat image.',
-  params: z.object({ receiptId: uploadId }),
+  params: z.object({ receiptId: stored.uuid }),
   response: {
     200: {
       description: 'The file.',
@@ -51,7 +53,7 @@ async function* wholeFile({ file }: MultipartFile): AsyncIterable<Buffer> {
 async function readForm(request: FastifyRequest): Promise<{ id: string; content: Readable }> {
   const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
   if (part?.fieldname !== 'file') throw new ProblemError(UPLOAD_MALFORMED, { field: 'file' });
-  const id = uploadId.safeParse(Object(part.fields.receiptId).value);
+  const id = stored.uuid.safeParse(Object(part.fields.receiptId).value);
   if (!id.success) throw new ProblemError(UPLOAD_MALFORMED, { field: 'receiptId' });
   return { id: id.data, content: Readable.from(wholeFile(part), { objectMode: false }) };
 }

@@ -8,14 +8,14 @@ const body = stored.note.overwrite((text) => text.replaceAll('\0', '').trim());
 
 /** The sender makes the id, so that sending twice stores one message. */
 export const newMessage = z
-  .object({ id: z.uuid(), body, attachmentKey: z.guid().toLowerCase().nullish() })
+  .object({ id: stored.uuid, body, attachmentKey: stored.uuid.nullish() })
   .refine((message) => message.body !== '' || Boolean(message.attachmentKey), {
     path: ['body'],
     error: 'required',
   });
 export type NewMessage = z.infer<typeof newMessage>;
 
-export const agentReply = z.object({ id: z.uuid(), body: body.min(1, 'required') });
+export const agentReply = z.object({ id: stored.uuid, body: body.min(1, 'required') });
 
 export const chatMessage = z.object({
   id: z.string(),

@@ -9,6 +9,7 @@ export const FIRST_YEAR = 2000;
 export const LAST_YEAR = 2099;
 
 export const id = z.string().regex(/^[\w.:-]{1,100}$/, 'required');
+export const uuid = z.guid().toLowerCase();
 
 export const line = z.string().max(MAX_LINE_LENGTH, 'line-too-long');
 export const requiredLine = line.min(1, 'required');

@@ -16,8 +16,12 @@ export type ServerRecord = z.infer<typeof serverRecord>;
 const pushedRecord = z.object({
   record: wireRecord,
   deleted: z.boolean(),
-  /** The revision that this edit started from; 0 for a record that the device never saw on the server. */
-  baseRevision: z.int().min(0),
+  baseRevision: z
+    .int()
+    .min(0)
+    .describe(
+      'The revision that this edit started from; 0 for a record that the device never saw on the server.',
+    ),
 });
 export type PushedRecord = z.infer<typeof pushedRecord>;
 
@@ -26,24 +30,34 @@ const checkpoint = z.object({ epoch: z.string().max(100), revision: z.int().min(
 export type SyncCheckpoint = z.infer<typeof checkpoint>;
 
 export const syncRequest = z.object({
-  protocol: z.int().min(1),
-  /** Absent on a new device. */
-  checkpoint: checkpoint.optional(),
+  protocol: z
+    .int()
+    .min(1)
+    .describe(`The version that the caller speaks. This release speaks ${SYNC_PROTOCOL_VERSION}.`),
+  checkpoint: checkpoint.optional().describe('From the last reply; absent on a new device.'),
   push: z.array(pushedRecord).max(MAX_PUSH_RECORDS).default([]),
-  /** How many changed records to send back; 0 only pushes. */
-  limit: z.int().min(0).max(MAX_PULL_RECORDS).default(MAX_PULL_RECORDS),
+  limit: z
+    .int()
+    .min(0)
+    .max(MAX_PULL_RECORDS)
+    .default(MAX_PULL_RECORDS)
+    .describe('How many changed records to send back; 0 only pushes.'),
 });
 export type SyncRequest = z.infer<typeof syncRequest>;
 
 export const syncReply = z.object({
-  /** Stored now, or found stored already with the same content. */
-  accepted: z.array(z.object({ id: z.string(), revision: z.int() })),
-  /** Changed on the server since `baseRevision`: its present state, for the device to merge and push again. */
-  conflicts: z.array(serverRecord),
-  /** Failed core's schema. The rest of the push is stored all the same. */
-  refused: z.array(z.object({ id: z.string(), field: z.string(), problem: z.string() })),
-  /** Written after the checkpoint, oldest first, this push included. */
-  changes: z.array(serverRecord),
+  accepted: z
+    .array(z.object({ id: z.string(), revision: z.int() }))
+    .describe('Stored now, or found stored already with the same content.'),
+  conflicts: z
+    .array(serverRecord)
+    .describe(
+      'Changed on the server since `baseRevision`: its present state, for the device to merge and push again.',
+    ),
+  refused: z
+    .array(z.object({ id: z.string(), field: z.string(), problem: z.string() }))
+    .describe('Failed the schema of its kind, or a limit. The rest of the push is stored all the same.'),
+  changes: z.array(serverRecord).describe('Written after the checkpoint, oldest first, this push included.'),
   checkpoint,
   hasMore: z.boolean(),
 });
