@@ -5,6 +5,7 @@ import {
 import {
   act,
   cleanupAsync,
+  fireEvent,
   fireEventAsync,
   isHiddenFromAccessibility,
   renderAsync,
@@ -47,7 +48,8 @@ export class PhoneDriver extends Driver {
         !computeAriaDisabled(node) &&
         name.test(plain(computeAriaLabel(node) ?? wordsIn(node))),
     );
-    if (control) await fireEventAsync.press(control);
+    // A finger does not wait for the handler, which may itself be waiting for her answer.
+    if (control) await act(async () => void fireEvent.press(control));
     return control !== undefined;
   }
 
