@@ -14,6 +14,7 @@ const PARTS: Record<string, Part> = {
   server: { folder: 'apps/server', build: async () => (await import('./build-server')).buildServer() },
   console: { folder: 'apps/console', build: async () => (await import('./build-console')).buildConsole() },
   web: { folder: 'apps/mobile', build: async () => (await import('./build-web')).buildWeb() },
+  licences: { folder: 'package.json', build: async () => (await import('./build-licences')).buildLicences() },
 };
 
 const NOT_A_SOURCE = /^(\..*|node_modules|dist|ios|android|testing)$|\.test\.tsx?$/;

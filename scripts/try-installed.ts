@@ -1,7 +1,7 @@
 // Given a folder in which the package is installed, checks that it serves both apps and does a user's work.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { call, newExpense, signIn, spawnServer, sync } from '../apps/server/src/testing';
 import { upload } from '../apps/server/src/testing/receipt-files';
@@ -13,6 +13,10 @@ const modules = join(folder, 'node_modules');
 for (const unwanted of ['expo', 'react', 'typescript', 'childminder-admin/apps']) {
   assert(!existsSync(join(modules, unwanted)), `${unwanted} must not be installed`);
 }
+
+const licences = readFileSync(join(modules, 'childminder-admin/dist/licences/third-party.txt'), 'utf8');
+for (const bundled of ['fastify', 'react', 'rxdb'])
+  assert.match(licences, new RegExp(`^${bundled} \\d`, 'm'));
 
 const command = [join(modules, '.bin', 'childminder-admin')];
 const server = await spawnServer({ DATA_DIR: join(folder, 'data') }, { command });
