@@ -10,6 +10,7 @@ import type { CalendarEvent, WriteResult } from '@childminder/core/records';
 import { plannedCare } from '@childminder/core/schedules';
 import { type ReactNode, useRef, useState } from 'react';
 import { useBooks, useEditing } from '@/data';
+import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import { EntryForm, Notice, reportWrite, type ScreenProps, useGo, useText, useToday } from '@/ui';
 import { reportSave } from '@/ui/report-save';
@@ -30,6 +31,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactNode 
   const [id] = useState(() => event?.id ?? newId());
   const dayInView = stored.day.safeParse(route.params?.date).data;
   const dayToShow = useRef(dayInView);
+  if (route.params?.id && !event) return <GoneScreen title={t.editTitle} />;
 
   const save = async (fields: EventDetails): Promise<WriteResult> => {
     // The calendar follows an event that she put on another day.

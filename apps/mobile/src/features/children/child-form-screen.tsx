@@ -32,6 +32,7 @@ import {
 } from '@/ui';
 import { reportSave } from '@/ui/report-save';
 import { ChildFields, type ChildValues } from './child-fields';
+import { ChildGoneScreen } from './child-gone';
 import { scheduleSummary } from './schedule-summary';
 import { childrenText } from './text';
 import { loadHistory, useChildEditing } from './use-child-editing';
@@ -119,6 +120,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>): ReactNode 
   const today = useToday();
   const { child, latest, write, saveTerms } = useChildEditing(route.params?.id);
   const { archive, restore, remove } = useArchiving();
+  if (route.params?.id && !child) return <ChildGoneScreen title={add} />;
 
   const create = async (form: ChildForm): Promise<SaveOutcome> => {
     const id = newId();

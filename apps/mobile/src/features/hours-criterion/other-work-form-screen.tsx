@@ -3,6 +3,7 @@ import { activityText, otherWorkForm } from '@childminder/core/hours-criterion';
 import { WORK_ACTIVITIES } from '@childminder/core/records';
 import type { ReactNode } from 'react';
 import { useEditing } from '@/data';
+import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   ChoiceField,
@@ -26,6 +27,7 @@ export function OtherWorkFormScreen({ route }: ScreenProps<'OtherWorkForm'>): Re
   const format = useFormat();
   const today = useToday();
   const { record: work, write } = useEditing('otherWork', route.params?.id);
+  if (route.params?.id && !work) return <GoneScreen title={t.otherWork} />;
 
   return (
     <EntryForm

@@ -13,6 +13,7 @@ import { refuse } from '@childminder/core/result';
 import { usualCare } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useStore } from '@/data';
+import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   EntryForm,
@@ -101,6 +102,7 @@ export function HourFormScreen({ route: { params = {} } }: ScreenProps<'HourForm
 
   const care = entry ?? proposedCare(params, date, books);
   const incomeId = entry && invoicedIncomeIds(books.income).get(entry.id);
+  if (params.id && !entry) return <GoneScreen title={t.form.editTitle} />;
   if (!care) return <NoChildrenScreen title={t.add} />;
   if (entry && incomeId) return <LockedEntry entry={entry} incomeId={incomeId} />;
 

@@ -31,7 +31,8 @@ export const signInText = defineText({
     tooNew:
       'Je gegevens komen uit een nieuwere versie van de app. Werk de app bij; er is niets aan veranderd.',
     storageFull: 'Je apparaat is vol. Maak ruimte vrij en probeer het opnieuw.',
-    storageFailed: 'De opslag van dit apparaat werkt nu niet. Sluit de app en open hem opnieuw.',
+    storageFailed:
+      'De opslag van dit apparaat werkt nu niet. Sluit de app en open hem opnieuw. Gebruik je een browser? Sta dan cookies en sitegegevens toe.',
     signOut: 'Uitloggen',
     signOutTitle: 'Uitloggen?',
     allSent: 'Alles is veilig bewaard in je account en wordt van dit apparaat gehaald.',
@@ -66,7 +67,8 @@ export const signInText = defineText({
     cannotOpen: 'Your books cannot be opened',
     tooNew: 'Your records come from a newer version of the app. Update the app; they have not been touched.',
     storageFull: 'Your device is full. Free some space and try again.',
-    storageFailed: 'This device’s storage is not working right now. Close the app and open it again.',
+    storageFailed:
+      'This device’s storage is not working right now. Close the app and open it again. In a browser, allow cookies and site data.',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     allSent: 'Everything is safe in your account and will be removed from this device.',

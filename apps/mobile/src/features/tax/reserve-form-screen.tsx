@@ -3,6 +3,7 @@ import { RESERVE_ENTRY_TYPES } from '@childminder/core/records';
 import { reserveEntryForm, roundToEuros } from '@childminder/core/tax';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useYear } from '@/data';
+import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   AmountField,
@@ -28,6 +29,7 @@ export function ReserveFormScreen({ route }: ScreenProps<'ReserveForm'>): ReactN
   const yearInView = useYear();
   const { year, today, reserve } = useYearReport(record?.year ?? yearInView);
   const advisedCents = roundToEuros(reserve.recommendedCents) || undefined;
+  if (route.params?.id && !record) return <GoneScreen title={t.title(year)} />;
 
   return (
     <EntryForm

@@ -3,6 +3,7 @@ import { refuse } from '@childminder/core/result';
 import { annualStatementForm, repeatsBureau } from '@childminder/core/year-closing';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useRecords, useYear } from '@/data';
+import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   AmountField,
@@ -26,6 +27,7 @@ export function StatementFormScreen({ route }: ScreenProps<'AnnualStatementForm'
   const yearInView = useYear();
   const year = record?.year ?? yearInView;
   const months = monthsOf(year);
+  if (route.params?.id && !record) return <GoneScreen title={t.one} />;
 
   return (
     <EntryForm
