@@ -120,6 +120,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>): ReactNode 
   const today = useToday();
   const { child, latest, write, saveTerms } = useChildEditing(route.params?.id);
   const { archive, restore, remove } = useArchiving();
+  const initialValues = useChildValues(child);
   if (route.params?.id && !child) return <ChildGoneScreen title={add} />;
 
   const create = async (form: ChildForm): Promise<SaveOutcome> => {
@@ -139,7 +140,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>): ReactNode 
   return (
     <EntryForm
       title={child?.name ?? add}
-      initialValues={useChildValues(child)}
+      initialValues={initialValues}
       schema={childForm}
       onSave={(form) => (child ? update(child, form) : create(form))}
       onDelete={latest && (() => remove(latest))}
