@@ -1,8 +1,7 @@
+import { DAY_MS } from '@childminder/core/dates';
 import { expect, test } from 'vitest';
 import { keepTidy } from './keep-tidy';
 import { serverForTest } from './testing/test-scope';
-
-const DAY_MS = 86_400_000;
 
 test('codes, counters and sessions go once they have lapsed, and not before', async () => {
   const server = await serverForTest();

@@ -1,8 +1,7 @@
-import { type Day, dayAt } from '@childminder/core/dates';
+import { type Day, dayAt, MINUTE_MS } from '@childminder/core/dates';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-const MINUTE_MS = 60_000;
 let last = { minute: Number.NaN, day: '' };
 
 function today(): Day {

@@ -1,9 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@childminder/core/dates';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../testing/test-scope';
 import { describeDevice } from './device-name';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 test('signing out ends that session and no other', async () => {
   const server = await serverForTest();

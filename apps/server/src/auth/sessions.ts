@@ -1,9 +1,9 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@childminder/core/dates';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import type { Role } from '../accounts/tables';
 import type { Database } from '../database/database';
 
-const HOUR_MS = 3_600_000;
 const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * 24 * HOUR_MS, agent: 12 * HOUR_MS };
 /** Noting every request would turn each read into a write. */
 const LAST_SEEN_PRECISION_MS = HOUR_MS;

@@ -1,9 +1,8 @@
+import { HOUR_MS } from '@childminder/core/dates';
 import type { FastifyRequest } from 'fastify';
 import { clientOf } from '../rate-limits/client';
 import type { Allowance } from '../rate-limits/counters';
 import type { Settings } from '../settings/settings';
-
-const HOUR_MS = 3_600_000;
 
 type SignInRequest = FastifyRequest<{ Body: { email: string } }>;
 

@@ -1,10 +1,9 @@
+import { HOUR_MS, MINUTE_MS } from '@childminder/core/dates';
 import { describe, expect, test } from 'vitest';
 import { deleteUser } from '../accounts/users';
 import { type Answer, call, newEmail, readLatestMail, readMailedCode, type TestServer } from '../testing';
 import { serverForTest } from '../testing/test-scope';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const REAL_LIMITS = { RATE_LIMIT_FACTOR: '1' };
 
 function start(server: TestServer, email: string, headers = {}): Promise<Answer> {

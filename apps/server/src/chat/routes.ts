@@ -1,4 +1,5 @@
 import { chatMessage, newMessage, threadPage } from '@childminder/core/chat';
+import { HOUR_MS } from '@childminder/core/dates';
 import * as z from 'zod';
 import type { App } from '../http/app';
 import { ProblemError } from '../http/problem';
@@ -10,7 +11,6 @@ import { appendMessage, markRead, readThread } from './messages';
 import { ATTACHMENT_INVALID, MAX_MESSAGES_PER_HOUR, TOO_MANY_MESSAGES } from './problems';
 import { afterQuery, sequenceBody } from './schemas';
 
-const HOUR_MS = 3_600_000;
 const config = { access: 'childminder' } as const;
 
 const listSchema = { summary: 'Her chat thread.', querystring: afterQuery, response: { 200: threadPage } };

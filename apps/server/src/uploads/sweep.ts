@@ -1,8 +1,8 @@
+import { DAY_MS } from '@childminder/core/dates';
 import { uploadKey } from '../files';
 import type { Services } from '../services';
 import { INCOMING_PREFIX } from './store-upload';
 
-const DAY_MS = 86_400_000;
 /** Long enough for an undo, or for an edit on another device that brings the receipt back. */
 export const DELETED_FILE_KEPT_MS = 30 * DAY_MS;
 

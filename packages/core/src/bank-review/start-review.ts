@@ -8,7 +8,7 @@ import { countedIncomes, incomeFromHours, unbookedMonths } from '../hours';
 import type { Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
 import { type Booking, habitsOf, partiesResemble, partyKey } from '../money';
-import type { Books, Income } from '../records';
+import { type Books, type Income, isYearClosed } from '../records';
 import { type Choice, PRIVATE, type ReviewItem } from './choice';
 import { type Matcher, matchRows } from './matching';
 import { type BankRow, bankRows, importedBefore } from './rows';
@@ -35,7 +35,7 @@ const partyId = ({ side, party }: { side: Side; party: string }): string => `${s
 /** A payout may arrive before she has made income of the hours. Matching it then makes that income. */
 function incomesStillToMake(years: ReadonlySet<number>, { books, today, language }: ReviewContext): Income[] {
   return [...years]
-    .filter((year) => books.yearClosing.every((closing) => closing.year !== year))
+    .filter((year) => !isYearClosed(books.yearClosing, year))
     .flatMap((year) => {
       const hourEntry = books.hourEntry.filter(({ date }) => yearOf(date) === year);
       return unbookedMonths({ ...books, hourEntry }, year, today);
@@ -139,14 +139,13 @@ export function startReview(transactions: readonly BankTransaction[], context: R
     ({ amountCents }) => amountCents !== 0 && Math.abs(amountCents) <= stored.MAX_AMOUNT_CENTS,
   );
   const imported = importedBefore(rows, [...income, ...expense]);
-  const closedYears = new Set(yearClosing.map(({ year }) => year));
   const fresh = rows.filter((row) => !imported.has(row));
   const matcher = matchRows(fresh, openBookings(fresh, context));
   const learned = learn(context);
 
   const payments: ReviewItem[] = [];
   const others: BankRow[] = [];
-  const bookable = fresh.filter(({ date }) => !closedYears.has(yearOf(date)));
+  const bookable = fresh.filter(({ date }) => !isYearClosed(yearClosing, yearOf(date)));
   for (const row of bookable) {
     const item = paymentItem(row, matcher, learned);
     if (item) payments.push(item);

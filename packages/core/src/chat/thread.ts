@@ -1,12 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '../dates';
 import type { ChatMessage, ThreadPage } from './messages';
 
 /** As much of a thread as a device or the console holds. */
 export type Thread = Omit<ThreadPage, 'hasMore'>;
 
 export const EMPTY_THREAD: Thread = { messages: [], readSequence: 0, awaitsReply: false };
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** Brings a thread up to date. It is the same object when nothing has changed. */
 export async function catchUp(

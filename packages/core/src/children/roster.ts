@@ -6,8 +6,9 @@ export function byName(children: readonly Child[]): Child[] {
   return sortedBy(children, ({ name, id }) => `${name.toLowerCase()} ${id}`);
 }
 
-export function activeChildren(children: readonly Child[]): Child[] {
-  return byName(children.filter(({ archived }) => !archived));
+/** A form keeps offering the child that it already has, even if that was archived since. */
+export function activeChildren(children: readonly Child[], chosenId?: string): Child[] {
+  return byName(children.filter(({ id, archived }) => !archived || id === chosenId));
 }
 
 export function areSiblings(one: Child, other: Child): boolean {

@@ -7,6 +7,7 @@ import {
   type Child,
   derivedId,
   type HourEntry,
+  isYearClosed,
   MAX_ENTRY_MINUTES,
 } from '../records';
 import { accept, type Result, refuse } from '../result';
@@ -123,9 +124,13 @@ export function repricedEntries(
   books: Pick<Books, 'hourEntry' | 'income' | 'yearClosing'>,
 ): HourEntry[] {
   const locks = invoicedIncomeIds(books.income);
-  const closedYears = new Set(books.yearClosing.map(({ year }) => year));
   return books.hourEntry.flatMap((entry) => {
-    if (entry.childId !== child.id || locks.has(entry.id) || closedYears.has(yearOf(entry.date))) return [];
+    if (
+      entry.childId !== child.id ||
+      locks.has(entry.id) ||
+      isYearClosed(books.yearClosing, yearOf(entry.date))
+    )
+      return [];
     const { surchargeCents, ...withoutSurcharge } = entry;
     const price = priceCare(child, entry);
     const unchanged =

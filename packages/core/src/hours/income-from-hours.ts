@@ -69,6 +69,15 @@ export function unbookedMonths(
   );
 }
 
+/** Those that are over, and so should be income by now. */
+export function overdueMonths(
+  books: CareBooks & Pick<Books, 'acceptedFinding'>,
+  year: number,
+  today: Day,
+): UnbookedMonth[] {
+  return unbookedMonths(books, year, today).filter(({ month }) => month < monthOf(today));
+}
+
 /** The same hours give the same record on every device, so two offline phones make one income. */
 export function incomeFromHours(unbooked: UnbookedMonth, language: Language): Income {
   const { child, month, amountCents } = unbooked;

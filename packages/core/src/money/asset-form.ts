@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { formatTypedCents } from '../amounts';
-import type { Category } from '../categories';
+import type { Category, SystemCategoryId } from '../categories';
 import { formatTypedDay } from '../dates';
 import { stored, typed } from '../fields';
 import type { Language } from '../language';
@@ -12,6 +12,29 @@ type Asset = NonNullable<Expense['asset']>;
 /** Large enough to be depreciated, and deductible at all. Whether it lasts is for her to say. */
 export function couldBeAsset(costCents: number, { deductibility }: Category, table: TaxTable): boolean {
   return deductibility !== 'none' && costCents >= (table.depreciation?.investmentThresholdCents ?? Infinity);
+}
+
+/** What is bought under these is used up or is a service, however much it costs. */
+const NEVER_LASTING: readonly string[] = [
+  'meals',
+  'snacks',
+  'nappies',
+  'reimbursed',
+  'cleaning',
+  'training',
+  'insurance',
+  'administration',
+  'bureau-fees',
+  'advertising',
+  'public-transport',
+  'entertaining',
+  'housing',
+  'fuel-parking',
+] satisfies SystemCategoryId[];
+
+/** Worth asking about afterwards, when it came in without the form's question. */
+export function looksLikeAsset(costCents: number, category: Category, table: TaxTable): boolean {
+  return !NEVER_LASTING.includes(category.id) && couldBeAsset(costCents, category, table);
 }
 
 export interface AssetFormValues {

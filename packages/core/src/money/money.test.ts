@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { categoriesOf } from '../categories';
 import { LANGUAGES } from '../language';
-import { assetForm, assetFormValues } from './asset-form';
+import { tableFor } from '../tax';
+import { assetForm, assetFormValues, looksLikeAsset } from './asset-form';
 import { expenseForm, expenseFormValues, USUAL_ASSET } from './booking-forms';
 import { habitsOf, partiesResemble, partyKey } from './party';
 import { dueCosts, repeatExpense, settleDueCosts } from './recurring-costs';
@@ -131,4 +133,13 @@ describe('the asset form', () => {
   ])('%o is refused', (typed, message) => {
     expect(form.safeParse({ ...values, ...typed }).error?.issues).toMatchObject([{ message }]);
   });
+});
+
+test.each([
+  ['toys', 45_000, true],
+  ['toys', 44_999, false],
+  ['insurance', 60_000, false],
+])('%s for %i cents looks like an asset: %s', (categoryId, cents, isSo) => {
+  const category = categoriesOf([]).of({ kind: 'expense', categoryId });
+  expect(looksLikeAsset(cents, category, tableFor(2026))).toBe(isSo);
 });

@@ -2,7 +2,7 @@ import { areSiblings } from '../children';
 import { addDays, type Day, type DayRange, daysIn, isWithin, type Time, weekRange, yearOf } from '../dates';
 import { childDayKey, type EntryDraft, isPaidByTheHour, isWorked, timesOverlap } from '../hours';
 import { groupBy, sortedBy } from '../lists';
-import type { Books, Child, HourEntry } from '../records';
+import { type Books, type Child, type HourEntry, isYearClosed } from '../records';
 import { findGroupExcess, type GroupExcess } from './group-limits';
 import { carePlan, type PlanBooks, type PlannedCare } from './planned-care';
 
@@ -28,9 +28,8 @@ function isOpen(care: PlannedCare, children: readonly Child[]): boolean {
 
 /** The planned care that waits for her word. Nothing waits in a closed year. */
 export function openCare(books: PlanBooks & Pick<Books, 'yearClosing'>, range: DayRange): PlannedCare[] {
-  const closedYears = new Set(books.yearClosing.map(({ year }) => year));
   return carePlan(books, range).filter(
-    (care) => isOpen(care, books.child) && !closedYears.has(yearOf(care.date)),
+    (care) => isOpen(care, books.child) && !isYearClosed(books.yearClosing, yearOf(care.date)),
   );
 }
 

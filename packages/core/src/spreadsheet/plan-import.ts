@@ -10,7 +10,7 @@ import {
 import { yearOf } from '../dates';
 import { groupBy } from '../lists';
 import { type Booking, partiesResemble, partyKey } from '../money';
-import { type Books, type CategoryRecord, derivedId, recordSchemas } from '../records';
+import { type Books, type CategoryRecord, derivedId, isYearClosed, recordSchemas } from '../records';
 import type { Result } from '../result';
 import { type FileProblem, refuseFile, type Table, unlessRefused } from '../tables';
 import { readSheet, type SheetEntry } from './read-sheet';
@@ -110,7 +110,7 @@ function plan(table: Table, layout: SheetLayout, books: Books): SheetPlan {
   });
 
   const absent = absentFrom(books, all);
-  const bookings = absent.filter(({ date }) => books.yearClosing.every(({ year }) => year !== yearOf(date)));
+  const bookings = absent.filter(({ date }) => !isYearClosed(books.yearClosing, yearOf(date)));
   const usedIds = new Set(bookings.map(({ categoryId }) => categoryId));
   return {
     bookings,

@@ -1,8 +1,7 @@
-import type { SystemCategoryId } from '../categories';
 import { type Month, monthOf } from '../dates';
 import { type UnbookedMonth, unbookedMonths } from '../hours';
 import { sortedBy } from '../lists';
-import { couldBeAsset } from '../money';
+import { looksLikeAsset } from '../money';
 import { type ReceiptLinks, receiptLinks } from '../receipts';
 import type { AcceptedFinding, Books, Child, Expense, Receipt } from '../records';
 import type { YearReport } from '../year-report';
@@ -37,24 +36,6 @@ export interface Checklist {
   /** How many of the checks above found something. */
   readonly openCount: number;
 }
-
-/** What is bought under these is used up or is a service, however much it costs. */
-const NEVER_LASTING: readonly string[] = [
-  'meals',
-  'snacks',
-  'nappies',
-  'reimbursed',
-  'cleaning',
-  'training',
-  'insurance',
-  'administration',
-  'bureau-fees',
-  'advertising',
-  'public-transport',
-  'entertaining',
-  'housing',
-  'fuel-parking',
-] satisfies SystemCategoryId[];
 
 /** What `acceptFinding` takes. Hours have `unbookedKey`, since accepting those reaches beyond the checklist. */
 export function findingKey(check: Check, subject: string): string {
@@ -93,8 +74,8 @@ function costsWithoutReceipt({ expenses }: YearReport, links: ReceiptLinks): Exp
 
 function possibleAssets({ expenses, table }: YearReport): Expense[] {
   return expenses
-    .filter(({ deductibleCents, category }) => deductibleCents > 0 && !NEVER_LASTING.includes(category.id))
-    .filter(({ expense, category }) => couldBeAsset(expense.amountCents, category, table))
+    .filter(({ deductibleCents }) => deductibleCents > 0)
+    .filter(({ expense, category }) => looksLikeAsset(expense.amountCents, category, table))
     .map(({ expense }) => expense);
 }
 

@@ -48,6 +48,8 @@ interface Totals extends Figures {
   /** Gains less losses on assets that she sold or threw away. */
   readonly disposalResultCents: number;
   readonly investmentAllowanceCents: number;
+  /** What the three above take off the profit together. */
+  readonly assetsCents: number;
   readonly profitCents: number;
 }
 
@@ -86,10 +88,16 @@ function totalsOf(figures: Figures, { assets }: Lines, allowance: DeductionLine 
   const depreciationCents = sumBy(assets, (asset) => asset.depreciationCents);
   const disposalResultCents = sumBy(assets, ({ disposal }) => disposal?.resultCents ?? 0);
   const investmentAllowanceCents = allowance?.amountCents ?? 0;
-  const deductedCents =
-    figures.costsCents + figures.mileageCents + depreciationCents + investmentAllowanceCents;
-  const profitCents = figures.incomeCents + disposalResultCents - deductedCents;
-  return { ...figures, depreciationCents, disposalResultCents, investmentAllowanceCents, profitCents };
+  const assetsCents = depreciationCents + investmentAllowanceCents - disposalResultCents;
+  const profitCents = figures.incomeCents - figures.costsCents - figures.mileageCents - assetsCents;
+  return {
+    ...figures,
+    depreciationCents,
+    disposalResultCents,
+    investmentAllowanceCents,
+    assetsCents,
+    profitCents,
+  };
 }
 
 type Booked = Pick<YearReport, 'totals' | 'months' | 'elapsedMonths'>;

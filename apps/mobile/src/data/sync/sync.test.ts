@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@childminder/core/dates';
 import { incomeFromHours, unbookedMonths } from '@childminder/core/hours';
 import { makeTrip } from '@childminder/core/mileage';
 import { afterEach, expect, test, vi } from 'vitest';
@@ -7,8 +8,6 @@ import { anExpense, manyExpenses } from '../testing/records';
 import { backUpServer } from '../testing/simulation/servers';
 import { LOSING_REPLIES, OFFLINE, ONLINE, type TestDevice } from '../testing/test-device';
 import { householdForTest, syncAll } from '../testing/test-scope';
-
-const HOUR_MS = 3_600_000;
 
 afterEach(() => vi.useRealTimers());
 

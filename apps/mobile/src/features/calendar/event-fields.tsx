@@ -5,7 +5,7 @@ import {
   mayBeAllDay,
   mayHaveChild,
 } from '@childminder/core/calendar';
-import { sortedBy } from '@childminder/core/lists';
+import { activeChildren } from '@childminder/core/children';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useEffect } from 'react';
 import { useRecords } from '@/data';
@@ -28,8 +28,7 @@ function ChildField(): ReactNode {
   const t = useText(calendarText).form;
   const go = useGo();
   const { type, childId } = useFormikContext<EventFormValues>().values;
-  const children = useRecords('child').filter(({ id, archived }) => !archived || id === childId);
-  const options = sortedBy(children, ({ name }) => name.toLowerCase()).map(({ id, name }) => ({
+  const options = activeChildren(useRecords('child'), childId).map(({ id, name }) => ({
     value: id,
     label: name,
   }));

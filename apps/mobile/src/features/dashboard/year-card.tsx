@@ -11,7 +11,6 @@ export function YearCard(): ReactNode {
   const year = useYear();
   const hasChildren = useRecords('child').length > 0;
   const { totals, months } = useYearReport(year);
-  const assetCents = totals.depreciationCents + totals.investmentAllowanceCents - totals.disposalResultCents;
 
   return (
     <>
@@ -45,8 +44,8 @@ export function YearCard(): ReactNode {
           onPress={() => go.to('Mileage')}
         />
         {totals.km === 0 && <AddRow label={t.firstTrip} onPress={() => go.to('TripForm')} />}
-        {assetCents !== 0 && (
-          <Row title={t.assets} value={format.cents(assetCents)} onPress={() => go.to('Assets')} />
+        {totals.assetsCents !== 0 && (
+          <Row title={t.assets} value={format.cents(totals.assetsCents)} onPress={() => go.to('Assets')} />
         )}
         <Row strong title={t.profit} value={format.cents(totals.profitCents)} onPress={() => go.to('Tax')} />
       </Section>

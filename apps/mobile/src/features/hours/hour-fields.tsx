@@ -1,4 +1,4 @@
-import { areSiblings, byName } from '@childminder/core/children';
+import { activeChildren, areSiblings } from '@childminder/core/children';
 import { parseDay } from '@childminder/core/dates';
 import type { hourForm } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
@@ -69,9 +69,7 @@ export function HourFields({ books, isNew }: { readonly books: Books; readonly i
   const { form: t, attendance } = useText(hoursText);
   const { values, initialValues } = useFormikContext<HourValues>();
   const proposeTimes = useUsualTimes(books);
-  const children = byName(
-    books.child.filter(({ id, archived }) => !archived || id === initialValues.childId),
-  );
+  const children = activeChildren(books.child, initialValues.childId);
   const chosen = children.find(({ id }) => id === values.childId);
   const siblingsFirst = sortedBy(children, (child) => (chosen && areSiblings(child, chosen) ? 0 : 1));
 

@@ -1,6 +1,7 @@
 import { sumBy } from '@childminder/core/amounts';
 import { addMonths, capitalize, monthName, monthOf, yearOf } from '@childminder/core/dates';
-import { unbookedMonths } from '@childminder/core/hours';
+import { overdueMonths } from '@childminder/core/hours';
+import { isYearClosed } from '@childminder/core/records';
 import Euro from 'lucide-react-native/icons/euro';
 import { type ReactNode, useMemo } from 'react';
 import { useBooks } from '@/data';
@@ -15,11 +16,8 @@ export function UnbookedHoursRow(): ReactNode {
   const today = useToday();
   const year = yearOf(addMonths(monthOf(today), -1));
   const books = useBooks(year);
-  const due = useMemo(
-    () => unbookedMonths(books, year, today).filter(({ month }) => month < monthOf(today)),
-    [books, year, today],
-  );
-  if (due.length === 0 || books.yearClosing.some((closing) => closing.year === year)) return null;
+  const due = useMemo(() => overdueMonths(books, year, today), [books, year, today]);
+  if (due.length === 0 || isYearClosed(books.yearClosing, year)) return null;
 
   const months = [...new Set(due.map(({ month }) => monthName(month, format.language)))].join(', ');
   return (

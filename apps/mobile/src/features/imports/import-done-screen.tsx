@@ -1,6 +1,6 @@
 import { sumBy } from '@childminder/core/amounts';
 import { yearOf } from '@childminder/core/dates';
-import { type Booking, couldBeAsset } from '@childminder/core/money';
+import { type Booking, looksLikeAsset } from '@childminder/core/money';
 import type { WriteResult } from '@childminder/core/records';
 import type { ReactNode } from 'react';
 import { useYear } from '@/data';
@@ -29,7 +29,7 @@ function LargePurchases({ added }: Pick<Imported, 'added'>): ReactNode {
     (booking) =>
       booking.kind === 'expense' &&
       !booking.asset &&
-      couldBeAsset(booking.amountCents, categories.of(booking), table),
+      looksLikeAsset(booking.amountCents, categories.of(booking), table),
   );
   if (large.length === 0) return null;
 

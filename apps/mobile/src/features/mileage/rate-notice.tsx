@@ -1,5 +1,5 @@
 import { repricedTrips } from '@childminder/core/mileage';
-import type { AnyRecord } from '@childminder/core/records';
+import { type AnyRecord, isYearClosed } from '@childminder/core/records';
 import { situationFor } from '@childminder/core/tax';
 import type { ReactNode } from 'react';
 import { useBooks, useStore } from '@/data';
@@ -16,7 +16,7 @@ export function RateNotice({ year }: { readonly year: number }): ReactNode {
   const books = useBooks(year);
   const rateCents = useMileageRate()(year);
   const officialCents = useTaxTable(year).mileageRateCents;
-  if (books.yearClosing.some((closing) => closing.year === year)) return null;
+  if (isYearClosed(books.yearClosing, year)) return null;
 
   const stale = repricedTrips(books.trip, rateCents);
   const save = async (records: AnyRecord[]): Promise<boolean> =>

@@ -1,5 +1,6 @@
 import { addDays, dayOf, yearOf } from '@childminder/core/dates';
 import { type DueCost, dueCosts } from '@childminder/core/money';
+import { isYearClosed } from '@childminder/core/records';
 import { useMemo } from 'react';
 import { useRecords } from '@/data';
 import { useToday } from '@/ui';
@@ -14,8 +15,7 @@ export function useDueCosts(): DueCost[] {
   const expenses = useRecords('expense', { from: dayOf(firstYear, 1, 1), to: dayOf(yearOf(today), 12, 31) });
 
   return useMemo(() => {
-    const isOpen = (year: number): boolean =>
-      year >= firstYear && closings.every((closing) => closing.year !== year);
+    const isOpen = (year: number): boolean => year >= firstYear && !isYearClosed(closings, year);
     return dueCosts(costs, expenses, today).filter(({ date }) => isOpen(yearOf(date)));
   }, [costs, expenses, closings, today, firstYear]);
 }

@@ -1,6 +1,5 @@
 import { sumBy } from '@childminder/core/amounts';
-import { monthOf } from '@childminder/core/dates';
-import { unbookedMonths } from '@childminder/core/hours';
+import { overdueMonths } from '@childminder/core/hours';
 import type { YearReport } from '@childminder/core/year-report';
 import type { ReactNode } from 'react';
 import { useBooks } from '@/data';
@@ -12,7 +11,7 @@ export function UnbookedNotice({ report: { year, today } }: { readonly report: Y
   const t = useText(overviewScreenText);
   const format = useFormat();
   const go = useGo();
-  const finished = unbookedMonths(useBooks(year), year, today).filter(({ month }) => month < monthOf(today));
+  const finished = overdueMonths(useBooks(year), year, today);
   if (finished.length === 0) return null;
   return (
     <Notice

@@ -82,6 +82,10 @@ const yearClosing = defineKind('yearClosing', {
 });
 export type YearClosing = z.infer<typeof yearClosing>;
 
+export function isYearClosed(closings: readonly YearClosing[], year: number): boolean {
+  return closings.some((closing) => closing.year === year);
+}
+
 export const taxKinds = {
   situation,
   deductionChoice,

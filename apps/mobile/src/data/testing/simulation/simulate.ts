@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { sumBy } from '@childminder/core/amounts';
+import { DAY_MS } from '@childminder/core/dates';
 import { countedIncomes } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
 import { aChild } from '../../../../../../packages/core/src/hours/testing/care-records';
@@ -10,7 +11,6 @@ import type { Servers } from './servers';
 import { type SimulatedDevice, World } from './world';
 
 const STEPS = 80;
-const DAY_MS = 86_400_000;
 const MORNING_CENTS = 4125;
 
 /** What a run came across, to show that the simulation reaches the hard cases. */
