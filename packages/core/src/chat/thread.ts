@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../dates';
-import type { ChatMessage, ThreadPage } from './messages';
+import type { ChatMessage, NewMessage, ThreadPage } from './messages';
 
 /** As much of a thread as a device or the console holds. */
 export type Thread = Omit<ThreadPage, 'hasMore'>;
@@ -27,6 +27,15 @@ export async function catchUp(
     readSequence === held.readSequence &&
     awaitsReply === held.awaitsReply;
   return unchanged ? held : { messages, readSequence, awaitsReply };
+}
+
+/** What she wrote and got no answer to, that a server which went back to a backup no longer has. */
+export function lostQuestions(held: Thread, fetched: Thread): NewMessage[] {
+  const fetchedIds = new Set(fetched.messages.map(({ id }) => id));
+  return held.messages
+    .slice(held.messages.findLastIndex(({ sender }) => sender === 'agent') + 1)
+    .filter(({ id }) => !fetchedIds.has(id))
+    .map(({ id, body, attachmentKey }) => ({ id, body, attachmentKey }));
 }
 
 /** The thread as read up to the message with this id, which a device may have shown her while offline. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
+import { backUpServer } from '@/data/testing/simulation/servers';
 import { LOSING_REPLIES, OFFLINE, ONLINE, TestDevice } from '@/data/testing/test-device';
 import { memoryFiles } from '@/features/receipts/testing/memory-files';
 import { Uploads } from '@/features/receipts/uploads';
@@ -23,7 +24,7 @@ async function phoneWithChat() {
     await phone.account.store.queue.add(job, message.id, message);
     await phone.sync();
   }
-  return { server, user, phone, send, queued: () => phone.account.store.queue.jobs(job) };
+  return { server, user, phone, job, send, queued: () => phone.account.store.queue.jobs(job) };
 }
 
 test('messages arrive once each and in order, through being offline, lost answers and restarts', async () => {
@@ -55,15 +56,30 @@ test('a message whose photo is refused is kept, and does not hold up the next', 
 });
 
 test('the server hears what she has read at the next refresh', async () => {
-  const { server, user, phone, send } = await phoneWithChat();
+  const { server, user, phone, job, send } = await phoneWithChat();
   const { store, connection } = phone.account;
   await send('Vraag');
   const answer = await reply(await server.signInAgent(), user.userId, 'Antwoord');
   const readOnServer = async () => (await user.api.GET('/chat/messages')).data?.readSequence;
-  await refreshThread({ ...connection, store });
+  await refreshThread({ ...connection, store }, job);
   expect(await readOnServer()).toBe(0);
 
   await store.device.set(lastShownId, answer.data?.id ?? '');
-  await refreshThread({ ...connection, store });
+  await refreshThread({ ...connection, store }, job);
   expect(await readOnServer()).toBe(2);
+});
+
+test('after a restore from an older backup, her unanswered question goes again with its photo', async () => {
+  const { server, user, phone, job, send, queued } = await phoneWithChat();
+  await send('Oud');
+  const goBack = await backUpServer(server);
+  await send('Beantwoord');
+  await reply(await server.signInAgent(), user.userId, 'Antwoord');
+  await send('Nog open', await anImage().jpeg().toBuffer());
+
+  await goBack();
+  await refreshThread(phone.account.jobContext, job);
+  await phone.sync();
+  expect([await bodiesOf(user), queued()]).toEqual([['Oud', 'Nog open'], []]);
+  expect((await user.api.GET('/uploads')).data?.storedIds).toHaveLength(1);
 });

@@ -9,7 +9,7 @@ const FINAL_REFUSALS = ['invalid-request', 'attachment-invalid'];
 export function makeSendMessageJob(
   sendUpload: (id: string, context: JobContext) => Promise<JobOutcome>,
 ): JobType<NewMessage> {
-  return defineJob<NewMessage>({
+  const job: JobType<NewMessage> = defineJob<NewMessage>({
     type: 'chat-message',
     inOrder: true,
     async run(message, context) {
@@ -20,8 +20,9 @@ export function makeSendMessageJob(
       if (!sent.ok)
         return FINAL_REFUSALS.includes(sent.problem.code) ? { refused: sent.problem.code } : 'retry';
       // The message leaves the queue only once the thread holds it, so that it never drops out of sight.
-      await refreshThread(context);
+      await refreshThread(context, job);
       return 'done';
     },
   });
+  return job;
 }

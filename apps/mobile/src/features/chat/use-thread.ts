@@ -2,6 +2,7 @@ import { readUpTo, type Thread, unreadCount } from '@childminder/core/chat';
 import { useEffect, useMemo, useState } from 'react';
 import { useApi, useDeviceValue, useStore } from '@/data';
 import { watchPresence } from '@/platform/presence';
+import { sendMessageJob } from './chat-extension';
 import { heldThread, lastShownId, refreshThread } from './held-thread';
 
 export function useThread(): Thread {
@@ -32,7 +33,7 @@ export function useThreadPolling(pauseMs: (thread: Thread) => number): boolean {
     };
     const poll = async (): Promise<void> => {
       setIsReachable(
-        await refreshThread({ api, store }).then(
+        await refreshThread({ api, store }, sendMessageJob).then(
           () => true,
           () => false,
         ),

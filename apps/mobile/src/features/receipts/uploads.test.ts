@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@childminder/core/records';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { backUpServer } from '@/data/testing/simulation/servers';
 import { LOSING_REPLIES, OFFLINE, ONLINE, TestDevice } from '@/data/testing/test-device';
 import { userPrefix } from '../../../../server/src/files';
 import { startTestServer, type TestServer, type TestUser } from '../../../../server/src/testing';
@@ -100,6 +101,27 @@ test('a file that the server lost is sent again', async () => {
   await phone.sync();
   await expect.poll(storedIds, { timeout: 20_000 }).toEqual([receipt.id]);
 });
+
+test.each(['older', 'younger'])(
+  'after a restore, an account that is %s than the backup gets its receipts and their files back',
+  async (age) => {
+    const goBack = await backUpServer(server);
+    if (age === 'younger') anna = await server.signIn();
+    const phone = await openDevice();
+    await phone.add();
+    await phone.sync();
+
+    await goBack();
+    await phone.sync();
+    anna = await server.signIn(anna.email);
+    await phone.signIn(anna);
+    await phone.sync();
+
+    const laptop = await openDevice();
+    expect(await laptop.account.store.find(receipt.id)).toEqual(receipt);
+    expect(await laptop.read()).toEqual({ ok: true, value: jpeg });
+  },
+);
 
 test("a deleted receipt's file outlasts the undo, and leaves the device at the next start", async () => {
   const phone = await openDevice();
