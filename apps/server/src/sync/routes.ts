@@ -10,10 +10,17 @@ import { runSyncRound } from './sync-round';
 
 export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 export const MAX_SYNCS_AT_ONCE = 10;
+/** Raise it when a change of the protocol or of a record would mislead the apps that are installed. */
+const OLDEST_PROTOCOL_VERSION = 1;
 
 const SERVER_OUTDATED = defineProblem(409, 'server-outdated', {
   nl: 'De app is nieuwer dan de server. Je gegevens blijven op je apparaat tot de server is bijgewerkt.',
   en: 'The app is newer than the server. Your data stays on your device until the server is updated.',
+});
+
+const APP_OUTDATED = defineProblem(409, 'app-outdated', {
+  nl: 'De server is nieuwer dan deze app. Werk de app bij; je gegevens blijven zolang op je apparaat.',
+  en: 'The server is newer than this app. Update the app; your data stays on your device meanwhile.',
 });
 
 const schema = {
@@ -27,11 +34,14 @@ const PUSH_TOO_LONG = defineProblem(413, 'too-many-records', {
   en: `Send at most ${MAX_PUSH_RECORDS} records at a time.`,
 });
 
-/** Before validation: a later protocol may have another shape, and zod checks a list's items before its length. */
+/** Before validation: another protocol may have another shape, and zod checks a list's items before its length. */
 async function refuseEarly({ body }: FastifyRequest): Promise<void> {
   const { protocol, push }: Record<string, unknown> = Object(body);
   if (typeof protocol === 'number' && protocol > SYNC_PROTOCOL_VERSION) {
     throw new ProblemError(SERVER_OUTDATED, { field: 'protocol' });
+  }
+  if (typeof protocol === 'number' && protocol < OLDEST_PROTOCOL_VERSION) {
+    throw new ProblemError(APP_OUTDATED, { field: 'protocol' });
   }
   if (Array.isArray(push) && push.length > MAX_PUSH_RECORDS) {
     throw new ProblemError(PUSH_TOO_LONG, { field: 'push' });

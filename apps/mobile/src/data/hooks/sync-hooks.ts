@@ -7,7 +7,14 @@ import { useRecords } from './record-hooks';
 import { useAccount } from './session-provider';
 
 /** Waiting does not mend these; any other failure passes by itself. */
-const LASTING_FAILURES = ['storage-full', 'storage-failed', 'server-outdated'];
+const LASTING_FAILURES = [
+  'storage-full',
+  'storage-failed',
+  'server-storage-full',
+  'server-outdated',
+  'app-outdated',
+  'invalid-request',
+];
 
 export type SyncStatus = 'saved' | 'waiting' | 'attention';
 

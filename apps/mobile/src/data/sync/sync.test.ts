@@ -158,15 +158,18 @@ test('a record that the server refuses is shown, holds up nothing, and is not se
   expect(phone.account.openRows.troubled).toEqual([]);
 });
 
-test('a server that is older than the app stops the sync and costs nothing', async () => {
+test.each([
+  ['older', 99, 'server-outdated'],
+  ['newer', 0, 'app-outdated'],
+])('a server that is %s than the app stops the sync and costs nothing', async (_age, protocol, code) => {
   const phone = await (await householdForTest()).addDevice();
   phone.network = async (request) => {
-    const body = JSON.stringify({ ...(await request.json()), protocol: 99 });
+    const body = JSON.stringify({ ...(await request.json()), protocol });
     return fetch(request.url, { method: 'POST', headers: request.headers, body });
   };
   await phone.save(anExpense('one'));
   await phone.sync();
-  expect(phone.account.sync.failure).toMatchObject({ code: 'server-outdated', detail: expect.any(String) });
+  expect(phone.account.sync.failure).toMatchObject({ code, detail: expect.any(String) });
   expect(phone.account.unsentCount).toBe(1);
 });
 
