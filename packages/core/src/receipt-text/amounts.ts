@@ -11,14 +11,16 @@ export interface PrintedAmount {
 
 const AMOUNT = new RegExp(
   [
-    String.raw`(?<![\d.,/])(?<minus>[-−](?:€ ?)?(?=\d))?`,
-    String.raw`(?<euros>[1-9]\d{0,2}(?:[.,]\d{3})+|[1-9]\d{0,5}|0)`,
+    String.raw`(?<![\d.,/])(?<minus>[-−](?:€ ?)?(?=\d)|(?<=€ ?)[-−] )?`,
+    String.raw`(?<euros>[1-9]\d{0,2}(?:[.,]\d{3})+|(?<=€ ?)[1-9]\d? \d{3}|[1-9]\d{0,5}|0)`,
     String.raw` ?(?:[.,] ?(?<cents>\d\d)|,[-–=])`,
     // Not the start of a date or a longer number, a percentage, a weight or a time.
     String.raw`(?![\d]|[-./:,]\d| ?(?:%|kg\b|uur\b|uhr\b))(?<minusAfter>-(?!-))?`,
   ].join(''),
   'g',
 );
+
+const INCLUDED_PART = /\((?:in[ck]l|waarvan)[^)]*\)/g;
 
 /** Undoes OCR's letters for digits, where an amount must be meant. */
 function mendDigits(line: string): string {
@@ -37,12 +39,21 @@ function amountsOnLine(line: string): Pick<PrintedAmount, 'cents' | 'label'>[] {
   });
 }
 
+/** An invoice may put a row of headings above a row of nothing but figures. */
+function underHeadings(line: string, above: string): string {
+  const headings = above.split('\t');
+  const cells = line.split('\t');
+  if (cells.length < 2 || cells.length !== headings.length || /[a-z]{4}/.test(line) || /\d[.,]\d/.test(above))
+    return line;
+  return cells.map((cell, column) => `${headings[column]} ${cell}`).join('\t');
+}
+
 export function printedAmounts(lines: readonly string[]): PrintedAmount[] {
-  const lowered = lines.map((line) => mendDigits(line.toLowerCase()));
+  const lowered = lines.map((line) => mendDigits(line.toLowerCase().replace(INCLUDED_PART, '')));
   return lowered.flatMap((line, lineIndex) => {
-    const amounts = amountsOnLine(line);
-    const row = amounts.map(({ cents }) => cents);
     const above = lowered[lineIndex - 1] ?? '';
+    const amounts = amountsOnLine(underHeadings(line, above));
+    const row = amounts.map(({ cents }) => cents);
     return amounts.map(({ cents, label }) => {
       // An amount by itself belongs to the words above it.
       const standsAlone = row.length === 1 && /^\W*(euro?)?\W*$/.test(label) && !/\d[.,]\d/.test(above);

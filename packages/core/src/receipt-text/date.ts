@@ -13,15 +13,16 @@ const NOTATIONS = [
 ].map((notation) => new RegExp(notation, 'g'));
 
 const OTHER_MONTH_SPELLINGS: Record<string, string> = { mär: 'mrt', mai: 'mei', dez: 'dec' };
+const START_OF_PERIOD = /^ ?(?:t\/m|tot|to|bis) \d/;
 const CLOCK = /\b\d\d?:[0-5]\d\b/;
 
 /** The first that fits the words before a date says how likely that is the day of the purchase. */
 const LABEL_WEIGHTS = [
   [
-    /verval|geldig|ruil|retour|uiterlijk|\b(v[oó]{2}r|tot|t\/m|tht|due|until|by|bis|vanaf)\b|exp|valid|g.ltig|f.llig|geboor|periode/,
+    /verval|geldig|ruil|retour|uiterlijk|\b(v[oó]{2}r|tot|t\/m|tht|due|until|by|bis|vanaf)\b|exp|valid|g.ltig|f.llig|geboor|ingang|periode(?!:? ?\d{4} )/,
     0,
   ],
-  [/factuur ?da|datum factuur|invoice date|date of issue|rechnungsdatum|bondatum|aankoopdatum/, 8],
+  [/(factuur|nota) ?da|datum factuur|invoice date|date of issue|rechnungsdatum|bondatum|aankoopdatum/, 8],
   [/order|bestel|lever|bezorg|verzend|liefer|deliver|ship/, 1],
   [/\b(datum|date)\b/, 4],
 ] as const;
@@ -32,6 +33,11 @@ interface PrintedDate {
   readonly day: Day;
   readonly start: number;
   readonly end: number;
+}
+
+/** Undoes OCR's letter for a zero, where a date must be meant. */
+function mendZeros(line: string): string {
+  return line.replace(/\b[\do]{2}[-/.][\do]{2}[-/.][\do]{2,4}\b/g, (date) => date.replaceAll('o', '0'));
 }
 
 function datesOnLine(line: string): PrintedDate[] {
@@ -55,7 +61,8 @@ function headingsAbove(above: string, count: number): string[] {
 function votesOnLine(line: string, above: string): Vote<Day>[] {
   const dates = datesOnLine(line);
   const headings = headingsAbove(above, dates.length);
-  return dates.map(({ day, start }, index) => {
+  return dates.map(({ day, start, end }, index) => {
+    if (START_OF_PERIOD.test(line.slice(end))) return { value: day, weight: 0 };
     const label = `${headings[index] ?? ''} ${line.slice(dates[index - 1]?.end ?? 0, start).slice(-30)}`;
     const weight = LABEL_WEIGHTS.find(([pattern]) => pattern.test(label))?.[1] ?? PLAIN_WEIGHT;
     return { value: day, weight: weight > 0 && CLOCK.test(line) ? weight + CLOCK_WEIGHT : weight };
@@ -64,7 +71,7 @@ function votesOnLine(line: string, above: string): Vote<Day>[] {
 
 /** The day of the purchase, which is never after `today`. Numbers are read day first. */
 export function findDate(lines: readonly string[], today: Day): Vote<Day> | undefined {
-  const lowered = lines.map((line) => line.toLowerCase());
+  const lowered = lines.map((line) => mendZeros(line.toLowerCase()));
   const votes = lowered.flatMap((line, index) => votesOnLine(line, lowered[index - 1] ?? ''));
   return winner(
     votes.filter(({ value }) => value <= today),

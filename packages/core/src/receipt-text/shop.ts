@@ -17,7 +17,7 @@ const WEB_ADDRESS = /(?:w{2,3}\. ?|@)([a-z][a-z-]{2,30})\. ?[a-z]{2}/i;
 const SPECKS = /^(?:[^\p{L}\d]|\p{Ll} ){1,8}|(?: (?:[^\p{L}\d\s]{1,3}|\p{Ll}))+$/gu;
 const NAME = /^\p{Lu}[\p{L}&'’. -]{2,40}$/u;
 const NOT_A_NAME =
-  /factuur|invoice|rechnung|bon\b|receipt|welkom|welcome|bedankt|kopie|order|number|nummer|klant|pagina|datum|tafel|straat|www|gmail|hotmail|outlook/i;
+  /factuur|invoice|rechnung|bon\b|receipt|welkom|welcome|bedankt|kopie|order|number|nummer|klant|pagina|datum|tafel|straat|\b(?:mevr(?:ouw)?|dhr|de heer|t\.a\.v)\b|www|gmail|hotmail|outlook/i;
 
 const wordsOf = (text: string): string =>
   ` ${text
