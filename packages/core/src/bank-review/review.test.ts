@@ -86,6 +86,13 @@ describe('nothing twice', () => {
     expect(ledger.review({ ...sweets, counterparty: 'KRUIDVAT', description: 'BEA NR:1' }).items).toEqual([]);
   });
 
+  test('a row that had no name is known again in a format that has one', () => {
+    const ledger = new Ledger();
+    const premium = aPayment('2026-03-04', -1900, '', 'Premie 2026-03, polis aansprakelijkheid');
+    ledger.import([premium], asToys);
+    expect(ledger.review({ ...premium, counterparty: 'Univé' }).items).toEqual([]);
+  });
+
   test('the same amount that day at another shop, or from another account, is new', () => {
     const ledger = new Ledger();
     ledger.import([sweets], asToys);

@@ -50,7 +50,9 @@ function isWordedDifferently(ref: BankRowRef, row: BankRow): boolean {
   return (
     !row.counterparty ||
     partiesResemble(ref.party, row.party) ||
-    row.description.toLowerCase().includes(ref.party)
+    row.description.toLowerCase().includes(ref.party) ||
+    // A row without a name was noted by the words of its description.
+    partyKey(nameOf({ ...row, counterparty: '' })) === ref.party
   );
 }
 

@@ -16,12 +16,13 @@ const TAG =
 const LABEL =
   /(Naam|Name|Omschrijving|Description|IBAN|BIC|Betalingskenm(?:erk|\.)|Kenmerk|Reference|Machtiging(?: ID)?|Mandate ID|Incassant(?: ID)?|Creditor ID|ID debiteur|Valutadatum|Value date|Datum\/Tijd|Date\/time|\bVoor|\bREK): /i;
 
-/** A till's name, as ABN AMRO (two ways), ASN and SNS, and ING write it; then ABN AMRO's old transfers. */
+/** A till's name, as ABN AMRO (two ways), ASN and SNS, ING and Triodos write it; then ABN AMRO's old transfers. */
 const NAME_IN_FREE_TEXT = [
   /^(?:BEA|GEA) NR:\S+ \S+\d\d[.:]\d\d (.+?) ?,PAS/i,
   /^(?:BEA|GEA|eCom), \w+(?: Pay)? (.+?)(?: ?,PAS| NR:)/i,
   /^([^>]{1,40}?) ?>.* \d{1,2}\.\d\d\.\d{4}/,
   /BETAALAUTOMAAT (.+?) \/ /,
+  /^(.{1,40}?) - .{0,40}- TERMINAL /,
   /^(?:\d\d\.\d\d\.\d\d\.\d{3}|GIRO \d+) (.{1,32})/,
   /^(ABN AMRO Bank)/,
 ];

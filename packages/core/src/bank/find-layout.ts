@@ -1,6 +1,7 @@
 import { sortedBy } from '../lists';
 import { cellAt, keyword, MAX_PREAMBLE_ROWS, refuseFile, type Table, type TableRow } from '../tables';
 import {
+  DIRECTION_HEADINGS,
   type Field,
   NAMED_LAYOUTS,
   type NamedLayout,
@@ -31,12 +32,18 @@ interface Candidate {
   readonly knownHeadings: number;
 }
 
-function candidate(layout: NamedLayout, header: TableRow): Candidate {
+/** Gives -1 for a heading that is not there. */
+function columnFinder(header: TableRow): (spellings: string) => number {
   const headings = header.cells.map(keyword);
-  const columnOf = (spellings: string): number => {
-    const known = spellings.split('|').map(keyword);
-    return headings.findIndex((heading) => known.includes(heading));
-  };
+  return (spellings) =>
+    spellings
+      .split('|')
+      .map((spelling) => headings.indexOf(keyword(spelling)))
+      .find((column) => column >= 0) ?? -1;
+}
+
+function candidate(layout: NamedLayout, header: TableRow): Candidate {
+  const columnOf = columnFinder(header);
   const found = Object.entries(layout.headings)
     .map(([field, spellings]) => [field, columnOf(spellings)] as const)
     .filter(([, column]) => column >= 0);
@@ -62,14 +69,17 @@ function findNamed({ rows }: Table): FoundLayout | undefined {
   const missing = missingHeading(best);
   if (missing) refuseFile('column-missing', header.number, missing);
   const width = header.cells.findLastIndex(Boolean) + 1;
+  const direction = columnFinder(header)(DIRECTION_HEADINGS);
   return {
     ...layout,
-    columns,
+    columns: direction < 0 ? columns : { direction, ...columns },
     description,
     rows: rows.filter(
       (row) => row.number > header.number && cellAt(row, columns.date) !== cellAt(header, columns.date),
     ),
-    fits: ({ cells }) => cells.findLastIndex(Boolean) < width,
+    fits: (row) =>
+      row.cells.findLastIndex(Boolean) < width ||
+      (layout.quotedDescription === true && cellAt(row, description[0]).startsWith("'")),
   };
 }
 

@@ -21,7 +21,7 @@ interface Common {
   readonly quotedDescription?: true;
 }
 
-/** Headings are matched as keywords, so case, accents and punctuation do not matter. `|` parts spellings. */
+/** Headings are matched as keywords, so case, accents and punctuation do not matter. `|` parts spellings, best first. */
 export interface NamedLayout extends Common {
   readonly headings: Partial<Record<Field, string>> & { readonly date: string; readonly amount: string };
   readonly description: readonly string[];
@@ -69,11 +69,11 @@ export const NAMED_LAYOUTS: readonly NamedLayout[] = [
     headings: {
       date: 'Datum|Date',
       amount: 'Bedrag|Amount',
-      currency: 'Munt|Ccy',
+      currency: 'Munt|Ccy|Valuta',
       account: 'IBAN/BBAN',
-      counterAccount: 'Tegenrekening IBAN/BBAN|Counterpty IBAN/BBAN',
+      counterAccount: 'Tegenrekening IBAN/BBAN|Counterpty IBAN/BBAN|IBAN/BBAN tegenpartij',
       counterparty: 'Naam tegenpartij|Name Counterpty',
-      balanceAfter: 'Saldo na trn|Bal After Bkng',
+      balanceAfter: 'Saldo na trn|Bal After Bkng|Saldo na boeking',
     },
     description: [
       'Omschrijving-1|Description-1',
@@ -106,9 +106,24 @@ export const NAMED_LAYOUTS: readonly NamedLayout[] = [
     packedDescription: true,
   },
   {
+    bank: 'ASN, SNS and RegioBank',
+    headings: {
+      date: 'Datum',
+      amount: 'Bedrag bij/af|Bedrag',
+      currency: 'Valuta boeking|Valuta saldo',
+      account: 'Je rekening',
+      counterAccount: 'Van / naar',
+      counterparty: 'Naam',
+      balanceBefore: 'Saldo voor boeking',
+    },
+    description: ['Omschrijving'],
+    packedDescription: true,
+    quotedDescription: true,
+  },
+  {
     bank: 'Knab',
     headings: {
-      date: 'Boekdatum',
+      date: 'Boekdatum|Transactiedatum',
       amount: 'Bedrag',
       direction: 'CreditDebet',
       currency: 'Valutacode',
@@ -143,18 +158,41 @@ export const NAMED_LAYOUTS: readonly NamedLayout[] = [
     },
     description: ['Beschrijving|Description'],
   },
+  {
+    bank: 'Revolut Business',
+    headings: {
+      date: 'Date completed (UTC)',
+      amount: 'Total amount',
+      state: 'State',
+      currency: 'Payment currency',
+      account: 'Account',
+      counterparty: 'Description',
+      balanceAfter: 'Balance',
+    },
+    description: ['Reference'],
+  },
 ];
+
+/** Heeded in any layout, or a table that resembles a bank's with signed amounts would be all income. */
+export const DIRECTION_HEADINGS = 'Af Bij|Bij Af|Debet/Credit|Debit/Credit|Credit/Debet|Credit/Debit';
 
 const CURRENCY = /^[a-z]{3}\.?$/i;
 const HAS_DIGITS = /\d/;
 
 export const POSITIONAL_LAYOUTS: readonly PositionalLayout[] = [
   {
-    // The heading row of newer exports is passed over like any title.
     bank: 'ASN, SNS and RegioBank',
     shape: { 1: HAS_DIGITS, 7: CURRENCY, 9: CURRENCY, 11: HAS_DIGITS },
     columns: { date: 0, account: 1, counterparty: 3, balanceBefore: 8, currency: 9, amount: 10 },
     description: [17],
+    packedDescription: true,
+    quotedDescription: true,
+  },
+  {
+    bank: 'ASN, SNS and RegioBank without the address',
+    shape: { 1: HAS_DIGITS, 4: CURRENCY, 6: CURRENCY, 8: HAS_DIGITS },
+    columns: { date: 0, account: 1, counterparty: 3, balanceBefore: 5, currency: 6, amount: 7 },
+    description: [14],
     packedDescription: true,
     quotedDescription: true,
   },
@@ -176,5 +214,6 @@ export const POSITIONAL_LAYOUTS: readonly PositionalLayout[] = [
     shape: { 1: HAS_DIGITS, 3: /^(?:debet|debit|credit)\.?$/i },
     columns: { date: 0, account: 1, amount: 2, direction: 3, counterparty: 4, balanceAfter: 8 },
     description: [7],
+    packedDescription: true,
   },
 ];

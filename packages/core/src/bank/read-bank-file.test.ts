@@ -113,6 +113,19 @@ test('overlapping files in a ZIP count once, and identical payments in one file 
   });
 });
 
+test('a ZIP with the same payment in two formats counts it once', async () => {
+  const worded = { ...hema, counterparty: 'HEMA EV123', description: 'Pas 001' };
+  const zip = zipSync({ 'a.csv': strToU8(ingCsv([hema])), 'a.sta': strToU8(mt940([worded, bureau])) });
+  expect((await read(zip)).transactions).toEqual([hema, bureau]);
+});
+
+test('MT940 of Triodos: the numbered pieces make one text', async () => {
+  const pieces =
+    ':86:000>100000000000\n>20RABONL2U\n>21NL01RABO0123456789\n>22B SMIT OPVANG VAN FEB>23RUARI\n>311234567';
+  const { transactions } = await read(mt940([bureau]).replace(/:86:.*/, pieces));
+  expect(transactions).toMatchObject([{ description: 'B SMIT OPVANG VAN FEBRUARI' }]);
+});
+
 test('ASN: a heading row, a comma in a description and a till without a name', async () => {
   const header = 'Datum,Je rekening,Van / naar,Naam';
   const row =
@@ -169,6 +182,7 @@ test.each([
     'Gastouderbureau Roodkapje',
   ],
   ['/CNTP/NL01RABO0123456789/RABONL2U/B Smit///REMI/USTD//Maart/', 'B Smit'],
+  ['HEMA - UTRECHT - TERMINAL 0AB12C - 04-03-2026 11:06 - PASNR. *1234', 'HEMA'],
   ['MAART REK: NL01RABO0123456789/NAAM: B SMIT', 'B SMIT'],
 ])('the counterparty in %s', (text, counterparty) => {
   expect(splitDetails(text).counterparty).toBe(counterparty);

@@ -17,19 +17,33 @@ function readPart(part: FilePart): Statement | undefined {
     : readBankTable(tableOf(part));
 }
 
-/** Files in a ZIP may overlap. A row counts as often as the file that has it most often. */
-function withoutOverlap(statements: readonly Statement[]): BankTransaction[] {
-  if (statements.length === 1) return statements[0]?.transactions ?? [];
+/** A row counts as often as the list that has it most often. */
+function merged(
+  lists: readonly BankTransaction[][],
+  keyOf: (transaction: BankTransaction) => string,
+): BankTransaction[] {
+  if (lists.length === 1) return lists[0] ?? [];
   const seen = new Map<string, number>();
-  return statements.flatMap(({ transactions }) => {
+  return lists.flatMap((transactions) => {
     const fresh = new Set<BankTransaction>();
-    for (const [key, alike] of groupBy(transactions, (transaction) => JSON.stringify(transaction))) {
+    for (const [key, alike] of groupBy(transactions, keyOf)) {
       const before = seen.get(key) ?? 0;
       for (const transaction of alike.slice(before)) fresh.add(transaction);
       seen.set(key, Math.max(before, alike.length));
     }
     return transactions.filter((transaction) => fresh.has(transaction));
   });
+}
+
+/** Files in a ZIP may overlap, and each format has its own words for a payment. */
+function withoutOverlap(statements: readonly Statement[]): BankTransaction[] {
+  const perFormat = Array.from(groupBy(statements, ({ format }) => format).values(), (alike) =>
+    merged(
+      alike.map(({ transactions }) => transactions),
+      (transaction) => JSON.stringify(transaction),
+    ),
+  );
+  return merged(perFormat, ({ account, date, amountCents }) => `${account} ${date} ${amountCents}`);
 }
 
 function readParts(parts: readonly FilePart[]): BankFile {

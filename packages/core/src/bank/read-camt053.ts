@@ -39,7 +39,7 @@ function detailsOf(entry: XmlRecord, amountCents: number): Details {
 }
 
 export function readCamt053(text: string): Statement {
-  const statement = emptyStatement();
+  const statement = emptyStatement('camt053');
   const readDay = dayReader('day-first');
   const balances = new Map<string, number>();
   let account = '';

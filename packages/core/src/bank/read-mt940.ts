@@ -13,6 +13,8 @@ interface Field {
 const TAG = /^(?:.*\{4:)?\s*:(20|21|25|28C?|60[FM]|61|62[FM]|64|65|86):/;
 const BALANCE = /^([CD])\d{6}([A-Z]{3})([\d,.]+)/;
 const ENTRY = /^(\d\d)(\d\d)(\d\d)(?:(\d\d)(\d\d)| {4})?(R?[CD])[A-Z]?(\d[\d,.]*)[A-Z]/;
+const NUMBERED_PIECES = /^\d{3}>\d\d/;
+const BIC_OR_IBAN = /^(?:[A-Z]{6}2[A-Z\d]{1,4}|[A-Z]{2}\d\d[A-Z\d]{10,30}) *$/;
 
 export function isMt940(text: string): boolean {
   const start = text.slice(0, 5000);
@@ -53,7 +55,16 @@ function unwrap(lines: readonly string[]): string {
   return lines.map(fit).join('').trimStart();
 }
 
+/** Triodos may cut its text into the numbered pieces >20 to >29, of which the first can be a BIC and an IBAN. */
+function joinPieces(text: string): string {
+  return Array.from(text.matchAll(/>2\d([^>]*)/g), ([, piece = '']) => piece)
+    .filter((piece) => !BIC_OR_IBAN.test(piece))
+    .join('');
+}
+
 function detailsOf({ lines, details }: Field): Details {
+  if (NUMBERED_PIECES.test(details[0] ?? '')) return splitDetails(joinPieces(details.join('')));
+
   const found = splitDetails(unwrap(details));
   if (found.counterparty) return found;
 
@@ -88,7 +99,7 @@ function balanceOf({ tag, lines, lineNumber }: Field): { currency: string; cents
 }
 
 export function readMt940(text: string): Statement {
-  const statement = emptyStatement();
+  const statement = emptyStatement('mt940');
   const readDay = dayReader('day-first');
   let account = '';
   let balance = { currency: '', cents: 0 };

@@ -38,7 +38,8 @@ function amountCentsOf(row: TableRow, { columns }: FoundLayout): number {
 }
 
 function descriptionOf(row: TableRow, { description, quotedDescription }: FoundLayout): string {
-  const quoted = quotedDescription && /^'(.*)'/s.exec(row.cells.slice(description[0]).join(', '))?.[1];
+  const quoted =
+    quotedDescription && /^'(.*?)'(?:, |$)/s.exec(row.cells.slice(description[0]).join(', '))?.[1];
   return quoted ?? description.map((column) => cellAt(row, column)).join(' ');
 }
 
@@ -81,7 +82,7 @@ export function readBankTable(table: Table): Statement | undefined {
   if (doubtful) refuseFile('date-ambiguous', doubtful.number, cellAt(doubtful, columns.date));
 
   const readDay = dayReader(order);
-  const statement = emptyStatement();
+  const statement = emptyStatement('table');
   const steps: BalanceStep[] = [];
   for (const row of rows) {
     if (!layout.fits(row)) refuseFile('row-misshapen', row.number, row.cells.join(' '));

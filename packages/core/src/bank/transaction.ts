@@ -27,6 +27,7 @@ export interface BankFile {
 
 /** What a reader finds in one file. */
 export interface Statement {
+  readonly format: 'table' | 'mt940' | 'camt053';
   readonly transactions: BankTransaction[];
   balancesAgree: boolean;
   notCompleted: number;
@@ -34,8 +35,8 @@ export interface Statement {
   readonly otherCurrencies: string[];
 }
 
-export function emptyStatement(): Statement {
-  return { transactions: [], balancesAgree: true, notCompleted: 0, otherCurrencies: [] };
+export function emptyStatement(format: Statement['format']): Statement {
+  return { format, transactions: [], balancesAgree: true, notCompleted: 0, otherCurrencies: [] };
 }
 
 const ACCOUNT_DIGITS = 7;
