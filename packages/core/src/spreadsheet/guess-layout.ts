@@ -19,16 +19,20 @@ type Columns = SheetLayout['columns'];
 
 const SAMPLE_ROWS = 50;
 
-/** Tried in this order, after the headings of our own CSV. An amount with VAT goes before one without. */
+/** Tried in this order, after the headings of our own CSV. An amount with VAT goes before one without, and a sum before a price. */
 const HEADINGS: readonly (readonly [Role, RegExp])[] = [
-  ['date', /datum|date/],
+  ['date', /^(?!verval|due|geboorte).*(?:datum|date)/],
   [
     'income',
-    /^(?:bedrag)?(?:inkomst(?:en)?|income|ontvang(?:en|sten?)|opbrengst(?:en)?|omzet|in|bij|credit|moneyin)(?:eur|euro)?$/,
+    /^(?:bedrag)?(?:inkomst(?:en)?|income|(?:te)?ontvang(?:en|sten?)|opbrengst(?:en)?|omzet|in|bij|credit|moneyin)(?:incl.*|zakelijk|euro?)?$/,
   ],
-  ['expense', /^(?:bedrag)?(?:uitgaven?|kosten|expenses?|costs?|uit|af|deb[ei]t|out|moneyout)(?:eur|euro)?$/],
+  [
+    'expense',
+    /^(?:bedrag)?(?:uitgaven?|kosten|expenses?|costs?|uit|af|deb[ei]t|out|moneyout)(?:incl.*|zakelijk|euro?)?$/,
+  ],
   ['amount', /incl/],
-  ['amount', /^(?:bedrag|amount|totaal|total|prijs|price|eur)(?!.*(?:btw|vat))/],
+  ['amount', /^(?:bedrag|amount|totaal|total)(?!ex|.*(?:btw|vat|uren|hours))/],
+  ['amount', /^(?:prijs|price|eur)(?!per|.*(?:btw|vat))/],
   ['side', /^(?:afbij|bijaf|inuit|inout|debetcredit|debitcredit)$/],
   [
     'counterparty',
