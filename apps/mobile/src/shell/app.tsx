@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { SessionProvider, useSession } from '@/data';
 import { AppLock } from '@/features/account/app-lock';
 import { splash } from '@/platform/splash';
-import { ConfirmHost, layoutStyles, useColors } from '@/ui';
+import { ConfirmHost, layoutStyles, ThemeProvider, useColors } from '@/ui';
 import { CrashBoundary } from './crash-boundary';
 import { extensions } from './extensions';
 import { SessionGate } from './session-gate';
@@ -34,16 +34,18 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
-      <SessionProvider extensions={extensions}>
-        <AppLock>
-          <Ground>
-            <CrashBoundary>
-              <SessionGate />
-            </CrashBoundary>
-            <ConfirmHost />
-          </Ground>
-        </AppLock>
-      </SessionProvider>
+      <ThemeProvider>
+        <SessionProvider extensions={extensions}>
+          <AppLock>
+            <Ground>
+              <CrashBoundary>
+                <SessionGate />
+              </CrashBoundary>
+              <ConfirmHost />
+            </Ground>
+          </AppLock>
+        </SessionProvider>
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

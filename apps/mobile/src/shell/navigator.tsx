@@ -7,8 +7,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { isTab, layoutStyles, openTab, ScreenPlace, useColors, useIsWide } from '@/ui';
+import { AtRestBehind } from './at-rest-behind';
 import { CrashBoundary } from './crash-boundary';
 import { linking } from './linking';
 import { screens } from './screens';
@@ -17,6 +18,8 @@ import { TabBar } from './tab-bar';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
+/** On the web the stack would throw away the layout of a screen that is covered by anything else. */
+const STACKED = { ...NO_HEADER, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
 
 function Placed({ inTab, children }: { readonly inTab: boolean; readonly children: ReactNode }): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +30,9 @@ function Placed({ inTab, children }: { readonly inTab: boolean; readonly childre
   );
   return (
     <ScreenPlace value={place}>
-      <CrashBoundary>{children}</CrashBoundary>
+      <AtRestBehind>
+        <CrashBoundary>{children}</CrashBoundary>
+      </AtRestBehind>
     </ScreenPlace>
   );
 }
@@ -65,9 +70,13 @@ export function Navigator(): ReactNode {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={NO_HEADER}
+        screenOptions={STACKED}
         screenLayout={({ route, children }) =>
-          route.name === 'Tabs' ? children : <Placed inTab={false}>{children}</Placed>
+          route.name === 'Tabs' ? (
+            <AtRestBehind>{children}</AtRestBehind>
+          ) : (
+            <Placed inTab={false}>{children}</Placed>
+          )
         }
         layout={({ state: { routes }, navigation, children }) => (
           <View style={styles.besideRail}>

@@ -1,3 +1,4 @@
+import { createContext, createElement, type ReactNode, use } from 'react';
 import { type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
 
 const light = {
@@ -59,8 +60,15 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
+const CurrentColors = createContext(light);
+
+/** Follows the device's light or dark setting once, instead of in every piece of text. */
+export function ThemeProvider({ children }: { readonly children: ReactNode }): ReactNode {
+  return createElement(CurrentColors, { value: useColorScheme() === 'dark' ? dark : light }, children);
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(CurrentColors);
 }
 
 export function useIsWide(): boolean {

@@ -4,11 +4,14 @@ import { expect, test } from 'vitest';
 import {
   addDays,
   dayAt,
+  daysBetween,
   formatDay,
   formatTypedDay,
   minutesBetween,
   parseDay,
   parseTime,
+  startOfDay,
+  weekdayOf,
   weekNumberOf,
   weekRange,
 } from '.';
@@ -81,4 +84,20 @@ test.each([
 
 test.each(['24:01', '8:60', '8:3', 'acht', ''])('"%s" is no time', (text) => {
   expect(parseTime(text).ok).toBe(false);
+});
+
+test('counting days and weeks agrees with luxon', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -15_000, max: 15_000 }), (days) => {
+      const expected = startOfDay('2026-03-29').plus({ days });
+      const day = addDays('2026-03-29', days);
+      expect([day, weekdayOf(day), weekNumberOf(day), daysBetween('2026-03-29', day)]).toEqual([
+        expected.toISODate(),
+        expected.weekday,
+        expected.weekNumber,
+        days,
+      ]);
+    }),
+    { numRuns: 2000 },
+  );
 });

@@ -33,6 +33,13 @@ export function startOfDay(day: Day): DateTime {
   );
 }
 
+const DAY_MS = 86_400_000;
+
+// Counting days needs no time zone, and through luxon it would be most of the time that a week's plan takes.
+function dayNumberOf(day: Day): number {
+  return Date.UTC(yearOf(day), monthNumberOf(day) - 1, dayOfMonthOf(day)) / DAY_MS;
+}
+
 function toDay({ year, month, day }: DateTime): Day {
   return dayOf(year, month, day);
 }
@@ -42,7 +49,8 @@ export function dayAt(epochMs: number): Day {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return toDay(startOfDay(day).plus({ days }));
+  const date = new Date((dayNumberOf(day) + days) * DAY_MS);
+  return dayOf(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
 
 export function addMonths(month: Month, months: number): Month {
@@ -55,16 +63,18 @@ export function monthsBetween(from: Day | Month, to: Day | Month): number {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return Math.round((startOfDay(to).toMillis() - startOfDay(from).toMillis()) / 86_400_000);
+  return dayNumberOf(to) - dayNumberOf(from);
 }
 
 /** Monday is 1 and Sunday 7. */
 export function weekdayOf(day: Day): number {
-  return startOfDay(day).weekday;
+  return new Date(dayNumberOf(day) * DAY_MS).getUTCDay() || 7;
 }
 
+/** A week belongs to the year of its Thursday. */
 export function weekNumberOf(day: Day): number {
-  return startOfDay(day).weekNumber;
+  const thursday = addDays(day, 4 - weekdayOf(day));
+  return Math.floor(daysBetween(dayOf(yearOf(thursday), 1, 1), thursday) / 7) + 1;
 }
 
 export function weekRange(day: Day): DayRange {

@@ -11,12 +11,13 @@ import {
 import { use, useMemo, useRef, useSyncExternalStore } from 'react';
 import { type Library, NOT_LOADED } from '../books/library';
 import { LOADED } from '../books/loading';
+import { useRecordChanges } from './in-sight';
 import { useAccount } from './session-provider';
 
 /** Redraws only when what `select` gives is another object or value than before. */
 function useLibrary<Value>(select: (library: Library) => Value): Value {
   const { library } = useAccount();
-  return useSyncExternalStore(library.changed.subscribe, () => select(library));
+  return useSyncExternalStore(useRecordChanges().subscribe, () => select(library));
 }
 
 /** Suspends while the year loads. */
