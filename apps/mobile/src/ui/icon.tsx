@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type ColorName, useColors } from './theme';
 
 /** Import each from `lucide-react-native/icons/NAME`: the package's index would bundle all of them. */
@@ -11,6 +11,6 @@ interface IconProps {
   readonly size?: number;
 }
 
-export function Icon({ shape: Shape, color = 'accent', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ shape: Shape, color = 'accent', size = 22 }: IconProps): ReactNode {
   return <Shape color={useColors()[color]} size={size} style={{ flexShrink: 0 }} aria-hidden />;
-}
+});

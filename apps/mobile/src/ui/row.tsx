@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import type { Action } from './notice';
@@ -33,28 +33,12 @@ export interface RowProps {
   >;
 }
 
-export function Row({
-  title,
-  subtitle,
-  subtitleColor = 'quiet',
-  value,
-  icon,
-  iconColor,
-  strong,
-  badge,
-  trailing,
-  action,
-  onPress,
-  control,
-}: RowProps): ReactNode {
-  const colors = useColors();
-  useCountAsRow();
+type WordsProps = Pick<RowProps, 'title' | 'subtitle' | 'subtitleColor' | 'value' | 'strong'>;
+
+/** Apart from the row, whose handlers are new at each redraw, so that only words that changed are drawn again. */
+const Words = memo(function Words({ title, subtitle, subtitleColor = 'quiet', value, strong }: WordsProps): ReactNode {
   const variant = strong ? 'strong' : 'body';
-  const hasGutter = !action && trailing === undefined;
-  const contentStyle = [styles.content, hasGutter && styles.gutter];
-  const content = (
-    <>
-      {icon && <Icon shape={icon} color={iconColor} />}
+  return (
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant={variant} style={styles.title}>
@@ -72,6 +56,31 @@ export function Row({
           </Text>
         ) : null}
       </View>
+  );
+});
+
+export function Row({
+  title,
+  subtitle,
+  subtitleColor,
+  value,
+  icon,
+  iconColor,
+  strong,
+  badge,
+  trailing,
+  action,
+  onPress,
+  control,
+}: RowProps): ReactNode {
+  const colors = useColors();
+  useCountAsRow();
+  const hasGutter = !action && trailing === undefined;
+  const contentStyle = [styles.content, hasGutter && styles.gutter];
+  const content = (
+    <>
+      {icon && <Icon shape={icon} color={iconColor} />}
+      <Words title={title} subtitle={subtitle} subtitleColor={subtitleColor} value={value} strong={strong} />
       {badge}
       {trailing}
       {onPress && hasGutter && (

@@ -1,4 +1,5 @@
 import { sumBy } from '@childminder/core/amounts';
+import { weekdayOf } from '@childminder/core/dates';
 import { careMinutes, countedEntries, invoicedIncomeIds } from '@childminder/core/hours';
 import type { Books } from '@childminder/core/records';
 import type { CareDay, PlannedCare } from '@childminder/core/schedules';
@@ -23,10 +24,11 @@ function DaySection({
   return (
     <Stack gap="sm">
       <Section title={useFormat().dayHeading(day.date)}>
-        {inOrder([...day.entries, ...day.open]).map((care) =>
+        {inOrder([...day.entries, ...day.open]).map((care, place) =>
           'kind' in care ? (
             <EntryRow
-              key={care.id}
+              // biome-ignore lint/suspicious/noArrayIndexKey: rows keep no state, so paging can reuse them
+              key={place}
               entry={care}
               locked={locks.has(care.id)}
               onPress={() => go.to('HourForm', { id: care.id })}
@@ -94,7 +96,7 @@ export function WeekDays({
       )}
       {due.length > 0 && <DueButtons due={due} books={books} />}
       {busyDays.map((day) => (
-        <DaySection key={day.date} day={day} locks={locks} />
+        <DaySection key={weekdayOf(day.date)} day={day} locks={locks} />
       ))}
     </>
   );
