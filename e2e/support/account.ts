@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { type AnyRecord, PROFILE_ID } from '@childminder/core/records';
-import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION } from '@childminder/core/sync';
+import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION, type SyncReply } from '@childminder/core/sync';
 import { readMailedCode } from '../../apps/server/src/testing/outbox';
 import { DEFAULT_NOW, type Start } from './driver';
 
 export interface ServerAddress {
   readonly url: string;
   readonly dataDir: string;
+}
+
+declare global {
+  /** Set by the phone tests' environment. */
+  var testHost: { readonly server: ServerAddress; readonly fetch: typeof globalThis.fetch } | undefined;
 }
 
 // In a phone test the global fetch is the phone's, which goes offline with it.
@@ -70,7 +75,7 @@ export class Account {
   }
 
   async records(kind: string) {
-    const { changes } = await this.post('/sync', { protocol: SYNC_PROTOCOL_VERSION });
+    const { changes }: SyncReply = await this.post('/sync', { protocol: SYNC_PROTOCOL_VERSION });
     return changes
       .filter(({ record, deleted }) => record.kind === kind && !deleted)
       .map(({ record }) => record);

@@ -3,6 +3,11 @@ import { expect, type Page } from '@playwright/test';
 import type { Account } from './account';
 import { CONTROL_ROLES, Driver, plain } from './driver';
 
+/** Playwright's types leave this part out. */
+interface StoredOrigin {
+  readonly indexedDB: { stores: { records: unknown[] }[] }[];
+}
+
 export class BrowserDriver extends Driver {
   constructor(
     account: Account,
@@ -74,7 +79,7 @@ export class BrowserDriver extends Driver {
   /** Everything that this browser keeps in IndexedDB. */
   async storedRowCount() {
     const { origins } = await this.page.context().storageState({ indexedDB: true });
-    return origins
+    return (origins as unknown as StoredOrigin[])
       .flatMap(({ indexedDB }) => indexedDB)
       .flatMap(({ stores }) => stores)
       .flatMap(({ records }) => records).length;

@@ -1,7 +1,8 @@
+import type { AnyRecord } from '@childminder/core/records';
 import { generateBooks } from '../../scripts/demo/generate-books';
 
 /** A year and a half of her work, with at least one record for every screen that needs one. */
-export const fullRecords = [
+export const fullRecords: AnyRecord[] = [
   ...generateBooks({ userId: 'seeded', today: '2026-06-15', years: 1 }),
   {
     id: '9d0e7f6b-5f0c-4c55-8c0e-6e7f2a3b4c5d',
@@ -19,11 +20,11 @@ export const fullRecords = [
   },
 ];
 const lastId = (kind: string, having = 'id') =>
-  fullRecords.findLast((it) => it.kind === kind && it[having] && !it.archived).id;
-const lastEntry = fullRecords.findLast(({ kind }) => kind === 'hourEntry');
+  fullRecords.findLast((it: Record<string, unknown>) => it.kind === kind && it[having] && !it.archived)?.id;
+const lastEntry = fullRecords.findLast((it) => it.kind === 'hourEntry');
 
 /** A screen that is not named here opens without parameters. */
-const QUERIES = {
+const QUERIES: Record<string, string> = {
   AnnualStatement: `id=${lastId('annualStatement')}`,
   AssetForm: `id=${lastId('expense', 'asset')}`,
   ChildContract: `id=${lastId('child')}`,
@@ -33,7 +34,7 @@ const QUERIES = {
   ExpenseForm: `id=${lastId('expense')}`,
   HourForm: `id=${lastId('hourEntry')}`,
   IncomeForm: `id=${lastId('income')}`,
-  InvoiceForm: `childId=${lastEntry.childId}&month=${lastEntry.date.slice(0, 7)}`,
+  InvoiceForm: `childId=${lastEntry?.childId}&month=${lastEntry?.date.slice(0, 7)}`,
   Receipt: `id=${lastId('receipt')}`,
   RecurringCostForm: `id=${lastId('recurringCost')}`,
   TripForm: `id=${lastId('trip')}`,

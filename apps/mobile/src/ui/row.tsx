@@ -36,26 +36,32 @@ export interface RowProps {
 type WordsProps = Pick<RowProps, 'title' | 'subtitle' | 'subtitleColor' | 'value' | 'strong'>;
 
 /** Apart from the row, whose handlers are new at each redraw, so that only words that changed are drawn again. */
-const Words = memo(function Words({ title, subtitle, subtitleColor = 'quiet', value, strong }: WordsProps): ReactNode {
+const Words = memo(function Words({
+  title,
+  subtitle,
+  subtitleColor = 'quiet',
+  value,
+  strong,
+}: WordsProps): ReactNode {
   const variant = strong ? 'strong' : 'body';
   return (
-      <View style={styles.words}>
-        <View style={styles.line}>
-          <Text variant={variant} style={styles.title}>
-            {title}
+    <View style={styles.words}>
+      <View style={styles.line}>
+        <Text variant={variant} style={styles.title}>
+          {title}
+        </Text>
+        {value !== undefined && (
+          <Text variant={variant} align="right" style={styles.value}>
+            {value}
           </Text>
-          {value !== undefined && (
-            <Text variant={variant} align="right" style={styles.value}>
-              {value}
-            </Text>
-          )}
-        </View>
-        {subtitle ? (
-          <Text variant="small" color={subtitleColor}>
-            {subtitle}
-          </Text>
-        ) : null}
+        )}
       </View>
+      {subtitle ? (
+        <Text variant="small" color={subtitleColor}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
   );
 });
 

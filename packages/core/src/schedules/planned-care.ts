@@ -1,5 +1,5 @@
 import { inForceOn, isInCareOn } from '../children';
-import { type Day, type DayRange, daysIn, weekdayOf, weekNumberOf, yearOf } from '../dates';
+import { type Day, type DayRange, daysIn, isWithin, weekdayOf, weekNumberOf, yearOf } from '../dates';
 import { publicHolidays } from '../holidays';
 import { type CareSpan, careEntryId, childDayKey, idForCare, timesOverlap } from '../hours';
 import { groupBy, sortedBy } from '../lists';
@@ -74,7 +74,10 @@ function publicDaysOff({ from, to }: DayRange): Set<Day> {
 export function carePlan(books: PlanBooks, range: DayRange): PlannedCare[] {
   const daysOff = publicDaysOff(range);
   const entriesById = new Map(books.hourEntry.map((entry) => [entry.id, entry]));
-  const entriesByChildDay = groupBy(books.hourEntry, childDayKey);
+  const entriesByChildDay = groupBy(
+    books.hourEntry.filter(({ date }) => isWithin(date, range)),
+    childDayKey,
+  );
   return daysIn(range)
     .flatMap((date) => careOn(date, books, daysOff.has(date)))
     .map((care) => {
