@@ -4,6 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { call } from '../testing';
 import { serverForTest } from '../testing/test-scope';
+import { smtpMailer } from './smtp-mailer';
 
 interface Delivery {
   readonly to: string[];
@@ -18,6 +19,8 @@ async function startSmtpServer(): Promise<{ host: string; deliveries: Delivery[]
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, done) =>
       password === 'p@ss/word' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('typo') ? new Error(`<${address}>: User unknown`) : undefined),
     onData: async (stream, { envelope }, done) => {
       deliveries.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
       done();
@@ -50,4 +53,12 @@ test('she is told when the mail server refuses', async () => {
   });
   const { problem } = await call(`${url}/auth/start`, { body: { email } });
   expect(problem).toMatchObject({ status: 503, code: 'mail-failed' });
+});
+
+test('a refusal keeps its reason for the log, and loses her address', async () => {
+  const { host } = await startSmtpServer();
+  const mailer = smtpMailer(`smtp://app:p%40ss%2Fword@${host}`, MAIL_FROM);
+  await expect(mailer.send({ to: 'typo@example.nl', subject: 'Code', text: '' })).rejects.toThrow(
+    '<RECIPIENT>: User unknown',
+  );
 });

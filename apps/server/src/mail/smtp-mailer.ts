@@ -13,7 +13,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail): Promise<void> {
-      await transport.sendMail({ from, ...mail });
+      await transport.sendMail({ from, ...mail }).catch((error: Error) => {
+        // A refusal quotes her address, and goes to the log.
+        throw new Error(error.message.replaceAll(mail.to, 'RECIPIENT'));
+      });
     },
   };
 }
