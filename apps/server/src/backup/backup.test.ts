@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rm, truncate } from 'node:fs/promises';
+import { readdir, rm, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { deleteUser } from '../accounts/users';
@@ -116,6 +116,18 @@ describe('a damaged backup is refused before anything changes', () => {
     await expect(restore(folder, server.services.settings, { overwrite: true })).rejects.toThrow(message);
     expect(await sync(anna, { checkpoint })).toMatchObject({ changes: [], checkpoint });
   });
+});
+
+test('a restore writes nothing in the backup, which may be read-only and have lost its empty folders', async () => {
+  const server = await serverForTest();
+  const { anna, receiptId, photo } = await fillAccount(server);
+  const folder = await backUpNow(server);
+  await rm(join(folder, 'files', '.partial'), { recursive: true });
+  const before = await readdir(folder, { recursive: true });
+
+  await restoreOver(server, folder);
+  expect(await download(anna, receiptId)).toEqual(photo);
+  expect(await readdir(folder, { recursive: true })).toEqual(before);
 });
 
 test('a backup goes only into an empty folder, and only from a place that has data', async () => {

@@ -1,4 +1,4 @@
-import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
@@ -29,6 +29,8 @@ export async function restore(folder: string, target: Place, consent: Consent): 
   const scratchDir = await mkdtemp(join(target.dataDir, 'restoring-'));
   try {
     await copyFile(sqlitePath(folder), sqlitePath(scratchDir));
+    // The copy of a read-only backup is read-only too, and could not be brought up to date.
+    await chmod(sqlitePath(scratchDir), 0o600);
     await withInstallation({ dataDir: scratchDir }, async ({ db }) => {
       if (!(await isIntact(db))) throw new Error(`${folder} is damaged: its database cannot be read`);
       await load({ db, files }, target, consent);

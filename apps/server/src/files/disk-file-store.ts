@@ -38,7 +38,6 @@ export async function openDiskFileStore(folder: string): Promise<FileStore> {
   const root = resolve(folder);
   const pathOf = (key: string): string => join(root, checkedKey(key));
 
-  await mkdir(join(root, PARTIAL_FOLDER), { recursive: true, mode: 0o700 });
   // Young ones may belong to a server that runs beside this command.
   for await (const { key, modifiedAtMs } of walk(root, PARTIAL_FOLDER)) {
     if (Date.now() - modifiedAtMs > ABANDONED_AFTER_MS) await rm(join(root, key), { force: true });
@@ -48,6 +47,8 @@ export async function openDiskFileStore(folder: string): Promise<FileStore> {
     async put(key, content): Promise<void> {
       const path = pathOf(key);
       const partial = join(root, PARTIAL_FOLDER, randomUUID());
+      // Not on opening: a backup is opened the same way, and may be read-only.
+      await mkdir(dirname(partial), { recursive: true, mode: 0o700 });
       const output = createWriteStream(partial, { flags: 'wx', mode: 0o600, flush: true });
       const closed = new Promise<void>((done) => output.once('close', done));
       try {
