@@ -13,7 +13,7 @@ const SEND = 'Naar de boekhouder';
 const jobStates = async (account: Account): Promise<string[]> =>
   (await account.records('exportJob')).map(({ state }) => state);
 
-test('the year reaches the accountant in at most 4 taps, with the figures of the screen', async ({
+test('check 10: the year reaches the accountant in at most 4 taps, with the figures of the screen', async ({
   open,
   server,
 }) => {

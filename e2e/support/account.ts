@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { type AnyRecord, PROFILE_ID } from '@childminder/core/records';
-import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION, type SyncReply } from '@childminder/core/sync';
+import type { AnyRecord } from '@childminder/core/records';
+import { SYNC_PROTOCOL_VERSION, type SyncReply } from '@childminder/core/sync';
 import { readMailedCode } from '../../apps/server/src/testing/outbox';
+import { aProfile } from '../../packages/core/src/profile/testing/profiles';
+import { pushRecords } from '../../scripts/demo/push-records';
 import { DEFAULT_NOW, type Start } from './driver';
 
 export interface ServerAddress {
@@ -18,16 +20,12 @@ declare global {
 const { fetch } = globalThis.testHost ?? globalThis;
 
 export function profileFor(taxYear: number, changes = {}): AnyRecord {
-  return {
-    id: PROFILE_ID,
-    kind: 'profile',
-    userId: 'seeded',
+  return aProfile({
     displayName: 'Anna de Vries',
     taxYear,
-    defaultRateCents: 750,
     createdAt: '2023-01-01T09:00:00.000Z',
     ...changes,
-  };
+  });
 }
 
 /** Her account as the server holds it, reached over HTTP like any other device of hers. */
@@ -65,13 +63,7 @@ export class Account {
   }
 
   async add(records: readonly AnyRecord[]) {
-    for (let start = 0; start < records.length; start += MAX_PUSH_RECORDS) {
-      const push = records
-        .slice(start, start + MAX_PUSH_RECORDS)
-        .map((record) => ({ record, deleted: false, baseRevision: 0 }));
-      const { refused } = await this.post('/sync', { protocol: SYNC_PROTOCOL_VERSION, push, limit: 0 });
-      if (refused.length > 0) throw new Error(`The server refused ${JSON.stringify(refused)}`);
-    }
+    await pushRecords(records, (request) => this.post('/sync', request));
   }
 
   async records(kind: string) {

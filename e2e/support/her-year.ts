@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { makeTrip } from '@childminder/core/mileage';
 import type { AnyRecord, Receipt } from '@childminder/core/records';
-import { anImage, aPdf } from '../../apps/server/src/uploads/testing/files';
+import { anImage, aPdf, sidewaysPhoto } from '../../apps/server/src/uploads/testing/files';
 import { aChild, anEntry } from '../../packages/core/src/hours/testing/care-records';
 import { anExpense, anIncome } from '../../packages/core/src/money/testing/bookings';
 import { type Account, profileFor } from './account';
@@ -64,13 +64,10 @@ export async function addReceipt(
 
 /** B001 is a JPEG that lies on its side, with red on top once upright. B002 is a PNG, B003 a PDF of two pages. */
 export async function addReceipts(account: Account): Promise<void> {
-  const sideways = anImage(200, 200, 'red')
-    .extend({ right: 200, background: 'white' })
-    .withMetadata({ orientation: 6 });
   await addReceipt(
     account,
     { date: '2026-02-03', mimeType: 'image/jpeg', linkedId: 'cot' },
-    await sideways.jpeg().toBuffer(),
+    await sidewaysPhoto(),
   );
   await addReceipt(account, { date: '2026-02-20', mimeType: 'image/png' }, await anImage().png().toBuffer());
   await addReceipt(

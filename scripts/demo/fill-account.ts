@@ -17,9 +17,10 @@ interface Parties {
   readonly agent: { readonly api: ApiClient };
 }
 
-async function accepted(request: Promise<{ error?: unknown }>): Promise<void> {
-  const { error } = await request;
+async function accepted<Data>(request: Promise<{ data?: Data; error?: unknown }>): Promise<Data> {
+  const { data, error } = await request;
   if (error) throw new Error(`The server refused a part of the demo: ${JSON.stringify(error)}`);
+  return data as Data;
 }
 
 async function upload(api: ApiClient, { bytes, mimeType }: ReceiptFile): Promise<string> {
@@ -43,10 +44,10 @@ async function uploadReceiptOf(api: ApiClient, expense: Expense): Promise<Receip
 }
 
 async function holdChat({ childminder, agent }: Parties, shown: Expense): Promise<void> {
-  const ask = (body: string, attachmentKey?: string): Promise<void> =>
+  const ask = (body: string, attachmentKey?: string): Promise<unknown> =>
     accepted(childminder.api.POST('/chat/messages', { body: { id: randomUUID(), body, attachmentKey } }));
   const params = { path: { threadId: childminder.userId } };
-  const reply = (body: string): Promise<void> =>
+  const reply = (body: string): Promise<unknown> =>
     accepted(
       agent.api.POST('/support/threads/{threadId}/messages', { params, body: { id: randomUUID(), body } }),
     );
@@ -67,6 +68,6 @@ export async function fillAccount(parties: Parties, today: Day): Promise<void> {
   for (const expense of expenses.filter(({ asset }, index) => asset || index < RECENT_RECEIPT_COUNT)) {
     receipts.push(await uploadReceiptOf(api, expense));
   }
-  await pushRecords(api, [...records, ...receipts]);
+  await pushRecords([...records, ...receipts], (body) => accepted(api.POST('/sync', { body })));
   await holdChat(parties, expenses.find(({ categoryId }) => categoryId === 'toys') as Expense);
 }

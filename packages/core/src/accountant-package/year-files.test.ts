@@ -7,7 +7,8 @@ import { LANGUAGES, type Language } from '../language';
 import { anExpense, anIncome } from '../money/testing/bookings';
 import { overviewText } from '../overview-report';
 import { aProfile } from '../profile/testing/profiles';
-import { type AnyRecord, booksOf, type Profile, type Receipt } from '../records';
+import { aReceipt } from '../receipts/testing/receipts';
+import { type AnyRecord, booksOf, type Profile } from '../records';
 import { reportBody } from '../report-layout';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { reportOf } from '../year-report/testing/reports';
@@ -41,10 +42,6 @@ const csvOf = ({ textFiles }: YearFiles): Record<string, string>[] => csvRows(te
 const xafOf = ({ textFiles }: YearFiles): string => textFiles[1]?.content ?? '';
 const debitCents = (lines: readonly AuditLine[]): number =>
   sumBy(lines, ({ amnt, amntTp }) => centsIn(amnt) * (amntTp === 'D' ? 1 : -1));
-
-function aReceipt(id: string, date: string, linkedId?: string): Receipt {
-  return { id, kind: 'receipt', date, mimeType: 'image/jpeg', sizeBytes: 1000, linkedId };
-}
 
 describe('for any books', () => {
   test('the overview prints the totals of the year report', () => {
@@ -144,10 +141,10 @@ describe('for any books', () => {
 test('a receipt has one number in the receipt book, the CSV and the audit file', () => {
   const bed = anExpense({ date: '2026-05-02', description: 'Bed' });
   const receipts = [
-    aReceipt('back', bed.date, bed.id),
-    aReceipt('front', bed.date, bed.id),
-    aReceipt('loose', '2026-01-03'),
-    aReceipt('last-year', '2025-12-31'),
+    aReceipt({ id: 'back', date: bed.date, linkedId: bed.id }),
+    aReceipt({ id: 'front', date: bed.date, linkedId: bed.id }),
+    aReceipt({ id: 'loose', date: '2026-01-03' }),
+    aReceipt({ id: 'last-year', date: '2025-12-31' }),
   ];
   const files = filesOf([bed, anIncome(), ...receipts]);
 

@@ -22,6 +22,16 @@ describe('the expense form', () => {
     });
   });
 
+  test.each([
+    ['0', false],
+    ['-5', false],
+    ['0,01', true],
+    ['1000000', true],
+    ['1000000,01', false],
+  ])('an amount of %s is allowed: %s', (amount, isAllowed) => {
+    expect(expenseForm.safeParse({ ...values, amount }).success).toBe(isAllowed);
+  });
+
   test('VAT may not lift an amount over the limit', () => {
     const { error } = expenseForm.safeParse({ ...values, amount: '1000000', vatIncluded: false });
     expect(error?.issues).toMatchObject([{ path: ['amount'], message: 'amount-too-large' }]);

@@ -1,14 +1,6 @@
 import { expect, test } from 'vitest';
-import type { Receipt } from '../records';
+import { aReceipt } from '../receipts/testing/receipts';
 import { MAX_MAIL_BYTES, photoBudget } from '.';
-
-const aReceipt = (mimeType: Receipt['mimeType'], sizeBytes: number): Receipt => ({
-  id: 'r',
-  kind: 'receipt',
-  date: '2026-01-01',
-  mimeType,
-  sizeBytes,
-});
 
 function shrinkAll(
   photos: number,
@@ -16,8 +8,8 @@ function shrinkAll(
   pdfBytes = 1,
 ): { bytes: number; fewestPixels: number } {
   const budget = photoBudget([
-    aReceipt('application/pdf', pdfBytes),
-    ...Array(photos).fill(aReceipt('image/jpeg', 900_000)),
+    aReceipt({ mimeType: 'application/pdf', sizeBytes: pdfBytes }),
+    ...Array(photos).fill(aReceipt({ mimeType: 'image/jpeg', sizeBytes: 900_000 })),
   ]);
   const outcome = { bytes: pdfBytes, fewestPixels: Infinity };
   for (let photo = 0; photo < photos; photo++) {

@@ -15,17 +15,7 @@ import {
   relinkReceipts,
   withDetails,
 } from '.';
-
-function aReceipt(fields: Partial<Receipt> = {}): Receipt {
-  return {
-    id: 'receipt',
-    kind: 'receipt',
-    date: '2026-03-10',
-    mimeType: 'image/jpeg',
-    sizeBytes: 1,
-    ...fields,
-  };
-}
+import { aReceipt } from './testing/receipts';
 
 describe('links', () => {
   test('a receipt whose booking is deleted counts as unlinked', () => {

@@ -54,7 +54,7 @@ async function openOverviewWithReceipts(app: PhoneDriver, count: number): Promis
 }
 
 scenario(
-  '10: the addressed mail opens with the PDFs and the CSV, and the job ends as shared',
+  'check 10: the addressed mail opens with the PDFs and the CSV, and the job ends as shared',
   { records: herYear() },
   async (app) => {
     await addReceipts(app.account);
