@@ -39,6 +39,7 @@ const config: KnipConfig = ({ production }) => ({
     },
     'apps/server': {
       entry: [
+        // Knip calls this one redundant, but its second run needs it.
         'src/cli/main.ts!',
         'src/receipt-reading/sandbox-process.ts!',
         'src/receipt-reading/testing/measure.ts',

@@ -1,10 +1,9 @@
+import { HOUR_MS } from '@childminder/core/dates';
 import { forgetExpiredCodes } from './auth/codes';
 import { forgetOldSessions } from './auth/sessions';
 import { forgetLapsedCounters } from './rate-limits/counters';
 import type { Services } from './services';
 import { sweepUploads } from './uploads/sweep';
-
-const INTERVAL_MS = 3_600_000;
 
 async function tidy(services: Services): Promise<void> {
   const { db, nowMs } = services;
@@ -19,7 +18,7 @@ export function keepTidy(services: Services, report: (error: unknown) => void): 
   let round = tidy(services).catch(report);
   const timer = setInterval(() => {
     round = round.then(() => tidy(services)).catch(report);
-  }, INTERVAL_MS);
+  }, HOUR_MS);
   return () => {
     clearInterval(timer);
     return round;

@@ -66,6 +66,8 @@ export function daysBetween(from: Day, to: Day): number {
   return dayNumberOf(to) - dayNumberOf(from);
 }
 
+export const WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
+
 /** Monday is 1 and Sunday 7. */
 export function weekdayOf(day: Day): number {
   return new Date(dayNumberOf(day) * DAY_MS).getUTCDay() || 7;

@@ -1,12 +1,11 @@
 import { type AgendaItem, gridWeeks } from '@childminder/core/calendar';
-import { type Day, dayOfMonthOf, monthOf, weekdayName } from '@childminder/core/dates';
+import { type Day, dayOfMonthOf, monthOf, WEEKDAYS, weekdayName } from '@childminder/core/dates';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, space, Tappable, Text, useColors, useFormat, useText, useToday } from '@/ui';
 import { lookOf } from './item-look';
 import { calendarText } from './text';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_DOTS = 3;
 /** Seven columns leave no room for more. */
 const MAX_TEXT_SCALE = 1.5;

@@ -1,5 +1,5 @@
 import { proposedStart, withPeriod } from '@childminder/core/children';
-import { capitalize, formatTypedDay, weekdayName, weekNumberOf } from '@childminder/core/dates';
+import { capitalize, formatTypedDay, WEEKDAYS, weekdayName, weekNumberOf } from '@childminder/core/dates';
 import { MAX_SLOTS_PER_DAY, type Schedule, type ScheduleSlot } from '@childminder/core/records';
 import { DEFAULT_TIMES, scheduleForm } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
@@ -32,7 +32,6 @@ import { ChildGoneScreen } from './child-gone';
 import { childrenText } from './text';
 import { useChildEditing } from './use-child-editing';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const AFTER_SCHOOL = { start: '15:00', end: '18:00' };
 
 function DaySlots({

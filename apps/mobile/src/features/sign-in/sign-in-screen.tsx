@@ -1,5 +1,5 @@
-import { codeForm, emailForm } from '@childminder/core/profile';
 import type { Result } from '@childminder/core/result';
+import { codeForm, emailForm } from '@childminder/core/sign-in';
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { type Failure, useSession } from '@/data';

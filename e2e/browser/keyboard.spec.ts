@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { aChild, aSchedule } from '../packages/core/src/hours/testing/care-records';
-import { expect, test } from './support/browser';
+import { aChild, aSchedule } from '../../packages/core/src/hours/testing/care-records';
+import { expect, test } from '../support/browser';
 
 const MAX_STOPS = 60;
 const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };

@@ -1,7 +1,7 @@
-import { appRoutes } from './support/app-routes';
-import { expect, test } from './support/browser';
-import type { BrowserDriver } from './support/browser-driver';
-import { fullRecords, linkWithRecord } from './support/every-screen';
+import { appRoutes } from '../support/app-routes';
+import { expect, test } from '../support/browser';
+import type { BrowserDriver } from '../support/browser-driver';
+import { fullRecords, linkWithRecord } from '../support/every-screen';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 /** What a browser's zoom of 200% leaves of a phone of 390 by 844. */
