@@ -3,6 +3,7 @@ import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
   timeout: 180_000,

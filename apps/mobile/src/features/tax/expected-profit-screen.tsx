@@ -26,7 +26,8 @@ export function ExpectedProfitScreen(): ReactNode {
         )
       }
     >
-      <AmountField name="profitCents" label={t.field(year)} hint={t.fieldHint} />
+      {/* The decimal keypad on iOS has no minus for a loss. */}
+      <AmountField name="profitCents" label={t.field(year)} hint={t.fieldHint} inputMode="text" />
       {totals.profitCents > 0 && <Notice text={t.atLeast(format.wholeEuros(totals.profitCents))} />}
     </EntryForm>
   );
