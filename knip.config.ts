@@ -9,7 +9,6 @@ const config: KnipConfig = ({ production }) => ({
     '.': {
       entry: [
         'scripts/*.{ts,mjs}',
-        'bench/*.ts',
         'bench/*/{main,worker}.ts',
         'bench/peer/{ours,actual}.ts',
         'e2e/support/phone/{environment,setup,setup-files}.ts',
