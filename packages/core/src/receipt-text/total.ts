@@ -15,7 +15,7 @@ const MEANINGS = [
   ['change', /wissel|terug|retour|change|r.ckgeld|zur.ck/],
   ['subtotal', /b[- ]?[tl][o0][tl]a|zwischensumme|tussen/],
   // As in Colgate Total.
-  ['product', /\b(?!order|invoice|grand)[a-z]{4,} total\b(?! due| to pay)/],
+  ['product', /\b(?!order|invoice|grand|your|sale|purchase|payment|take)[a-z]{4,} total\b(?! due| to pay)/],
   [
     'due',
     /te ?be[tl]a[l1i]en|te voldoen|zu ?za[hn] ?[l1]en|(amount|total|balance) due|to pay|grand total|eind(bedrag|totaal)|factuur(bedrag|totaal)|(rechnungs|gesamt|end)betrag/,
@@ -35,7 +35,6 @@ const WEIGHTS: Partial<Record<Meaning, number>> = {
   total: 3,
   paid: 2,
   subtotal: 1,
-  product: 1,
   cash: 1,
 };
 const SUM_WEIGHT = 2;
