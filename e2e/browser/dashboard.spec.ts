@@ -21,7 +21,7 @@ test('the dashboard charts the months of the year in her profile, and switching 
     async () => (await app.account.records('profile'))[0].taxYear === 2025,
     'the profile to sync',
   );
-  await app.visit('/');
+  await app.goto('/');
   await app.see('Winst € 500,00');
   await expect(chart).toHaveAccessibleName(/^Per maand\. december: Inkomsten €\s500, Kosten €\s0$/);
 
