@@ -1,6 +1,13 @@
 import Papa from 'papaparse';
 import { groupBy } from '../lists';
-import { MAX_IMPORT_ROWS, refuseFile, type Table, type TableRow } from '../tables';
+import {
+  MAX_IMPORT_CELLS,
+  MAX_IMPORT_ROWS,
+  MAX_ROW_LENGTH,
+  refuseFile,
+  type Table,
+  type TableRow,
+} from '../tables';
 
 /** In order of preference: a comma is also the decimal mark. */
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -20,9 +27,22 @@ export function tableRows(grid: readonly (readonly string[])[]): TableRow[] {
   return rows.length > MAX_IMPORT_ROWS ? refuseFile('too-many-rows') : rows;
 }
 
+/** Checked before parsing, which takes memory for each cell and more than linear time within a row of quotes. */
+function refuseOversized(text: string, delimiter: string): void {
+  const lines = text.split('\n', 2 * MAX_IMPORT_ROWS);
+  const tooLong = lines.findIndex((line) => line.length > MAX_ROW_LENGTH);
+  if (tooLong >= 0) refuseFile('row-too-long', tooLong + 1);
+
+  let cells = 0;
+  for (let at = text.indexOf(delimiter); at >= 0; at = text.indexOf(delimiter, at + 1)) {
+    if (++cells > MAX_IMPORT_CELLS) refuseFile('too-many-cells');
+  }
+}
+
 function split(text: string): string[][] {
   const fits = DELIMITERS.map((delimiter) => delimiterFit(text.slice(0, SAMPLE_LENGTH), delimiter));
   const delimiter = DELIMITERS[fits.indexOf(Math.max(...fits))] ?? ',';
+  refuseOversized(text, delimiter);
   // Papa takes a quote after a space for text.
   const tight = text.replace(new RegExp(`([${delimiter}]) "(?!"[^${delimiter}\\n])`, 'g'), '$1"');
   const { data, errors, meta } = Papa.parse<string[]>(tight, {

@@ -3,6 +3,9 @@ import { accept, type Result, refuse } from '../result';
 export const MAX_IMPORT_MB = 50;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MB * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 200_000;
+/** Excel can save all its 16,384 columns as empty cells. */
+export const MAX_ROW_LENGTH = 20_000;
+export const MAX_IMPORT_CELLS = 6_000_000;
 
 export type FileProblemCode =
   | 'file-empty'
@@ -12,6 +15,8 @@ export type FileProblemCode =
   | 'file-is-pdf'
   | 'file-is-old-excel'
   | 'too-many-rows'
+  | 'row-too-long'
+  | 'too-many-cells'
   | 'not-a-bank-file'
   | 'no-bookings'
   | 'not-in-euros'

@@ -1,7 +1,14 @@
 import { formatNumber } from '../amounts';
 import { defineText, type Language } from '../language';
 import { cleanText } from './cells';
-import { type FileProblem, type FileProblemCode, MAX_IMPORT_MB, MAX_IMPORT_ROWS } from './file-problem';
+import {
+  type FileProblem,
+  type FileProblemCode,
+  MAX_IMPORT_CELLS,
+  MAX_IMPORT_MB,
+  MAX_IMPORT_ROWS,
+  MAX_ROW_LENGTH,
+} from './file-problem';
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -14,6 +21,10 @@ const text = defineText<Words>({
     'file-too-large': () => `Het bestand is groter dan ${MAX_IMPORT_MB} MB. Kies een kortere periode.`,
     'file-unreadable': () => 'Het bestand is niet te openen. Het is beschadigd of heeft een wachtwoord.',
     'file-damaged': () => 'Het bestand is beschadigd of afgebroken. Download het opnieuw.',
+    'row-too-long': () =>
+      `Deze regel heeft meer dan ${formatNumber(MAX_ROW_LENGTH, 0, 'nl')} tekens. Is dit wel een tabel?`,
+    'too-many-cells': () =>
+      `Het bestand heeft meer dan ${formatNumber(MAX_IMPORT_CELLS, 0, 'nl')} cellen. Haal lege kolommen weg of kies een kortere periode.`,
     'file-is-pdf': () => 'Dit is een PDF. Download je transacties als CSV.',
     'file-is-old-excel': () =>
       'Dit is een oud Excel-bestand (.xls), of het heeft een wachtwoord. Sla het op als .xlsx of CSV, zonder wachtwoord.',
@@ -41,6 +52,10 @@ const text = defineText<Words>({
     'file-too-large': () => `The file is larger than ${MAX_IMPORT_MB} MB. Choose a shorter period.`,
     'file-unreadable': () => 'The file cannot be opened. It is damaged or has a password.',
     'file-damaged': () => 'The file is damaged or cut short. Download it again.',
+    'row-too-long': () =>
+      `This row has more than ${formatNumber(MAX_ROW_LENGTH, 0, 'en')} characters. Is this a table?`,
+    'too-many-cells': () =>
+      `The file has more than ${formatNumber(MAX_IMPORT_CELLS, 0, 'en')} cells. Remove empty columns or choose a shorter period.`,
     'file-is-pdf': () => 'This is a PDF. Download your transactions as CSV.',
     'file-is-old-excel': () =>
       'This is an old Excel file (.xls), or it has a password. Save it as .xlsx or CSV, without a password.',
