@@ -24,7 +24,7 @@ test('check 10: the year reaches the accountant in at most 4 taps, with the figu
   await app.tap('Meer', 'Jaaroverzicht');
   await app.see(
     'Winst 2026 € 28.719,75',
-    'Voor € 41,25 aan uren is nog niet als inkomsten geboekt.',
+    '€ 41,25 aan uren is nog niet als inkomsten geboekt',
     'Inkomsten € 30.000,00',
     'Aftrekbare kosten −€ 1.274,50',
     'Łucja Şahin 5 u 30',

@@ -52,7 +52,7 @@ test('a month’s bank file with known names is booked in two taps, offline, and
   await app.tap('5 betalingen boeken');
   await app.see('Nieuwe kosten: 3 € 24,93', 'Gekoppeld aan wat je al had: 2');
   await app.tap('Klaar');
-  await app.see('Opvang april 2026, Emma € 41,25 9 apr · Ontvangen');
+  await app.see('Opvang april, Emma € 41,25 9 apr · Ontvangen');
   expect(app.taps).toBe(2);
 
   await app.setOnline(true);

@@ -69,11 +69,14 @@ export class BrowserDriver extends Driver {
   /** Goes to an address as the browser's back button does, without loading the app again. */
   async visit(path: string) {
     await this.page.evaluate((address) => {
-      for (const title of document.querySelectorAll('h1')) title.dataset.left = '';
+      const isThere = location.pathname + location.search === address;
+      for (const title of document.querySelectorAll('h1'))
+        title.toggleAttribute('data-left', !isThere && title.matches(':not([aria-hidden=true] *)'));
+      if (isThere) return;
       history.pushState(null, '', address);
       dispatchEvent(new PopStateEvent('popstate'));
     }, path);
-    await this.page.locator('h1:not([data-left]):visible').waitFor();
+    await this.page.getByRole('heading', { level: 1 }).and(this.page.locator(':not([data-left])')).waitFor();
   }
 
   /** Everything that this browser keeps in IndexedDB. */

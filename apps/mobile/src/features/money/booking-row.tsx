@@ -1,3 +1,4 @@
+import { yearOf } from '@childminder/core/dates';
 import type { Booking } from '@childminder/core/money';
 import type { ReactNode } from 'react';
 import { Row, useFormat, useGo, useText } from '@/ui';
@@ -22,9 +23,12 @@ export function BookingRow({ booking, title, categoryName }: BookingRowProps): R
           booking.businessSharePct < 100 && t.share(booking.businessSharePct),
         ];
 
+  // The list holds one year, and without it "Opvang november, Noor" fits on a line.
+  const shortTitle = kind === 'income' && booking.fromHours ? title.replace(` ${yearOf(date)},`, ',') : title;
+
   return (
     <Row
-      title={title}
+      title={shortTitle}
       subtitle={[format.shortDay(date), ...facts].filter((fact) => fact && fact !== title).join(' · ')}
       subtitleColor={kind === 'income' && booking.expected ? 'warning' : 'quiet'}
       value={format.cents(amountCents)}

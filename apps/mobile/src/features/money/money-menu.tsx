@@ -1,6 +1,6 @@
 import Car from 'lucide-react-native/icons/car';
-import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Euro from 'lucide-react-native/icons/euro';
 import Package from 'lucide-react-native/icons/package';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Table from 'lucide-react-native/icons/table';
@@ -16,7 +16,7 @@ export function MoneyMenu(): ReactNode {
   const go = useGo();
   const [open, setOpen] = useState(false);
   const entries = [
-    { route: 'IncomeFromHours', icon: Clock, title: t.fromHours },
+    { route: 'IncomeFromHours', icon: Euro, title: t.fromHours },
     { route: 'Mileage', icon: Car, title: t.mileage },
     { route: 'RecurringCosts', icon: Repeat, title: useText(recurringText).title },
     { route: 'Assets', icon: Package, title: useText(assetText).title },

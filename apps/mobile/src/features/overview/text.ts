@@ -11,7 +11,7 @@ export const overviewScreenText = defineText({
     paid: (amount: string): string => `van ${amount} betaald`,
     trips: (count: number): string => (count === 1 ? '1 rit' : `${count} ritten`),
     unbooked: (amount: string): string =>
-      `Voor ${amount} aan uren is nog niet als inkomsten geboekt. Dat telt hier nog niet mee.`,
+      `${amount} aan uren is nog niet als inkomsten geboekt en telt hier niet mee.`,
     book: 'Uren als inkomsten boeken',
     workings: 'Bekijk de berekening',
   },
