@@ -3,6 +3,9 @@ import { type ApiClient, createApiClient } from '@childminder/api';
 import type { Role } from '../accounts/tables';
 import { readMailedCode } from './outbox';
 
+/** As the app has for uploads: the first one waits for a process to start, which a busy machine does slowly. */
+const PATIENCE_MS = 120_000;
+
 export interface TestUser {
   readonly email: string;
   readonly userId: string;
@@ -26,5 +29,9 @@ export async function signIn(
   const code = await readMailedCode(dataDir, email);
   const { data, error } = await anonymous.POST('/auth/verify', { body: { email, code, role } });
   if (error) throw new Error(`The code was refused: ${error.code}`);
-  return { email, ...data, api: createApiClient({ baseUrl: url, getToken: () => data.token }) };
+  return {
+    email,
+    ...data,
+    api: createApiClient({ baseUrl: url, getToken: () => data.token, timeoutMs: PATIENCE_MS }),
+  };
 }
