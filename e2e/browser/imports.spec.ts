@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { formatCents } from '../../packages/core/src/amounts';
 import { aPayment, camt053, ingCsv } from '../../packages/core/src/bank/testing/bank-files';
-import { aWorkbook } from '../../packages/core/src/files/testing/workbook';
 import { aChild, anEntry } from '../../packages/core/src/hours/testing/care-records';
+import { aWorkbook } from '../../packages/core/src/import-files/testing/workbook';
 import { anExpense } from '../../packages/core/src/money/testing/bookings';
 import { expect, test } from '../support/browser';
 import type { BrowserDriver } from '../support/browser-driver';

@@ -4,7 +4,7 @@
 export { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 export { restoreArchive } from '@childminder/core/archive';
 export { describeBankWarning, readBankFile } from '@childminder/core/bank';
-export { readTables } from '@childminder/core/files';
+export { readTables } from '@childminder/core/import-files';
 export { buildOverview, buildPackage, buildReceiptBook } from './exports/build-package';
 export { shareArchive } from './exports/share-archive';
 export { reportPdf } from './pdf/report-pdf';

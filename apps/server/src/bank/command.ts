@@ -8,7 +8,7 @@ export function addInspectBankCommand(inspect: Command): void {
     .argument('<file>', "a bank's CSV, TAB, XLSX, MT940 or CAMT.053 file, or a ZIP of them")
     .action(async (file: string) => {
       const { describeBankWarning, readBankFile } = await import('@childminder/core/bank');
-      const { describeFileProblem, MAX_IMPORT_BYTES } = await import('@childminder/core/tables');
+      const { describeFileProblem, MAX_IMPORT_BYTES } = await import('@childminder/core/import-tables');
       const read = await readBankFile(await readInputFile(file, MAX_IMPORT_BYTES));
       if (!read.ok) throw new Error(describeFileProblem(read.problem, 'en'));
       printJson({

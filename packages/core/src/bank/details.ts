@@ -1,4 +1,4 @@
-import { cleanText } from '../tables';
+import { cleanText } from '../import-tables';
 
 /** Banks pack the counterparty and the payer's message into one text, each in a way of its own. */
 export interface Details {

@@ -1,5 +1,5 @@
+import { cellAt, keyword, MAX_PREAMBLE_ROWS, refuseFile, type Table, type TableRow } from '../import-tables';
 import { sortedBy } from '../lists';
-import { cellAt, keyword, MAX_PREAMBLE_ROWS, refuseFile, type Table, type TableRow } from '../tables';
 import {
   DIRECTION_HEADINGS,
   type Field,

@@ -1,8 +1,8 @@
 import { sumBy } from '../amounts';
-import { type FilePart, openFile, tableOf } from '../files';
+import { type FilePart, openFile, tableOf } from '../import-files';
+import { type FileProblem, MAX_IMPORT_ROWS, refusalOf, refuseFile, withinPart } from '../import-tables';
 import { groupBy } from '../lists';
 import { accept, type Result } from '../result';
-import { type FileProblem, MAX_IMPORT_ROWS, refusalOf, refuseFile, withinPart } from '../tables';
 import { isCamt053, readCamt053 } from './read-camt053';
 import { isMt940, readMt940 } from './read-mt940';
 import { readBankTable } from './read-table';

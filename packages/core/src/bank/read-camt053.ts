@@ -1,4 +1,4 @@
-import { cleanText, dayReader, readCents, refuseFile, sideNamedBy } from '../tables';
+import { cleanText, dayReader, readCents, refuseFile, sideNamedBy } from '../import-tables';
 import { type Details, splitDetails } from './details';
 import { accountKey, emptyStatement, isEuro, type Statement } from './transaction';
 import { readXmlRecords, type XmlRecord } from './xml-records';

@@ -1,4 +1,4 @@
-import { cleanText, dayReader, readCents, refuseFile } from '../tables';
+import { cleanText, dayReader, readCents, refuseFile } from '../import-tables';
 import { type Details, isTagged, LINE_WIDTH, splitDetails } from './details';
 import { accountKey, emptyStatement, isEuro, type Statement } from './transaction';
 

@@ -1,4 +1,3 @@
-import { groupBy } from '../lists';
 import {
   cellAt,
   cleanText,
@@ -13,7 +12,8 @@ import {
   sideNamedBy,
   type Table,
   type TableRow,
-} from '../tables';
+} from '../import-tables';
+import { groupBy } from '../lists';
 import { type Details, splitDetails } from './details';
 import { type FoundLayout, findLayout } from './find-layout';
 import { accountKey, emptyStatement, isEuro, type Statement } from './transaction';

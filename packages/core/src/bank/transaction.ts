@@ -1,5 +1,5 @@
 import type { Day } from '../dates';
-import { keyword } from '../tables';
+import { keyword } from '../import-tables';
 
 export interface BankTransaction {
   /** The booking date. */

@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import { refuseFile } from '../tables';
+import { refuseFile } from '../import-tables';
 
 const MAX_DEPTH = 50;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readCsv } from '../files';
+import { readCsv } from '../import-files';
 import { guessLayout } from './guess-layout';
 
 test.each([

@@ -1,6 +1,4 @@
 import { transactionCsvText } from '../csv-export';
-import { LANGUAGES } from '../language';
-import { sortedBy } from '../lists';
 import {
   cellAt,
   dayOrderOf,
@@ -12,7 +10,9 @@ import {
   sideNamedBy,
   type Table,
   type TableRow,
-} from '../tables';
+} from '../import-tables';
+import { LANGUAGES } from '../language';
+import { sortedBy } from '../lists';
 import { bodyOf, columnCountOf, MAX_COLUMNS, type Role, type SheetLayout } from './sheet-layout';
 
 type Columns = SheetLayout['columns'];

@@ -8,11 +8,11 @@ import {
   type Side,
 } from '../categories';
 import { yearOf } from '../dates';
+import { type FileProblem, refuseFile, type Table, unlessRefused } from '../import-tables';
 import { groupBy } from '../lists';
 import { type Booking, partiesResemble, partyKey } from '../money';
 import { type Books, type CategoryRecord, derivedId, isYearClosed, recordSchemas } from '../records';
 import type { Result } from '../result';
-import { type FileProblem, refuseFile, type Table, unlessRefused } from '../tables';
 import { readSheet, type SheetEntry } from './read-sheet';
 import type { SheetLayout } from './sheet-layout';
 

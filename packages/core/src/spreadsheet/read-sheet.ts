@@ -2,8 +2,6 @@ import { parseDecimal } from '../amounts';
 import type { Side } from '../categories';
 import { originalCsvText, transactionCsvText } from '../csv-export';
 import { stored } from '../fields';
-import { LANGUAGES } from '../language';
-import type { Expense, Income } from '../records';
 import {
   cellAt,
   cleanText,
@@ -15,7 +13,9 @@ import {
   sideNamedBy,
   type Table,
   type TableRow,
-} from '../tables';
+} from '../import-tables';
+import { LANGUAGES } from '../language';
+import type { Expense, Income } from '../records';
 import { bodyOf, type Role, type SheetLayout } from './sheet-layout';
 
 /** A booking that still lacks its id and the id of its category. */

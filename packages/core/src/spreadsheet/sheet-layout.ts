@@ -1,6 +1,6 @@
 import type { Side } from '../categories';
 import type { TransactionColumn } from '../csv-export';
-import type { DayOrder, Table, TableRow } from '../tables';
+import type { DayOrder, Table, TableRow } from '../import-tables';
 
 /** `income` and `expense` are columns of amounts that stand side by side. */
 export type Role = TransactionColumn | Side;

@@ -5,9 +5,9 @@ import {
   type ReviewContext,
   startReview,
 } from '@childminder/core/bank-review';
+import type { FileProblem } from '@childminder/core/import-tables';
 import type { Books } from '@childminder/core/records';
 import { accept, type Result } from '@childminder/core/result';
-import type { FileProblem } from '@childminder/core/tables';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 import { deviceValue, useStore } from '@/data';

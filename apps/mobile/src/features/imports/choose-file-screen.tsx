@@ -1,6 +1,6 @@
+import { describeFileProblem, type FileProblem, MAX_IMPORT_BYTES } from '@childminder/core/import-tables';
 import { type Books, booksOf } from '@childminder/core/records';
 import type { Result } from '@childminder/core/result';
-import { describeFileProblem, type FileProblem, MAX_IMPORT_BYTES } from '@childminder/core/tables';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '@/data';
 import { pickFile } from '@/platform/pick-file';

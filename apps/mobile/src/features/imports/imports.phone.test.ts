@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { hand } from '../../../../../e2e/support/phone/camera';
 import { expect, scenario } from '../../../../../e2e/support/phone/scenario';
 import { aPayment, camt053, ingCsv } from '../../../../../packages/core/src/bank/testing/bank-files';
-import { aWorkbook } from '../../../../../packages/core/src/files/testing/workbook';
+import { aWorkbook } from '../../../../../packages/core/src/import-files/testing/workbook';
 
 scenario('a ZIP with a Windows-1252 CSV and a CAMT.053 file is read on the phone', {}, async (app) => {
   const csv = Buffer.from(

@@ -1,3 +1,4 @@
+import type { Table } from '@childminder/core/import-tables';
 import {
   bodyOf,
   CHOOSABLE_ROLES,
@@ -7,7 +8,6 @@ import {
   type SheetLayout,
   withColumn,
 } from '@childminder/core/spreadsheet';
-import type { Table } from '@childminder/core/tables';
 import { type ReactNode, useMemo, useState } from 'react';
 import {
   Chips,

@@ -1,5 +1,6 @@
 import { sumBy } from '@childminder/core/amounts';
 import { categoriesOf } from '@childminder/core/categories';
+import { describeFileProblem, type Table } from '@childminder/core/import-tables';
 import type { Books } from '@childminder/core/records';
 import {
   guessLayout,
@@ -8,7 +9,6 @@ import {
   planSheetImport,
   type SheetPlan,
 } from '@childminder/core/spreadsheet';
-import { describeFileProblem, type Table } from '@childminder/core/tables';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button, ListScreen, Notice, Row, useFormat, useText } from '@/ui';
 import { SheetColumns } from './sheet-columns';

@@ -1,7 +1,7 @@
+import type { FileProblem, Table } from '@childminder/core/import-tables';
 import { type Books, booksOf } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import { guessLayout, hasDateAndAmount, type SheetPlan } from '@childminder/core/spreadsheet';
-import type { FileProblem, Table } from '@childminder/core/tables';
 import TableIcon from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '@/data';

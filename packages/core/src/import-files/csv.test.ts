@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { unlessRefused } from '../tables';
+import { unlessRefused } from '../import-tables';
 import { readCsv } from './csv';
 
 const problemOf = (text) => unlessRefused(() => readCsv(text)).problem;

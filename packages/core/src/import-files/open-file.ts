@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { detect } from 'chardet';
 import { type Unzipped, unzipSync } from 'fflate';
-import { FileRefusal, MAX_IMPORT_BYTES, refuseFile, type Table, withinPart } from '../tables';
+import { FileRefusal, MAX_IMPORT_BYTES, refuseFile, type Table, withinPart } from '../import-tables';
 import { readWorkbook } from './workbook';
 
 /** A file, a file from a ZIP or a sheet of a workbook. Text has `\n` for every line end. */

@@ -7,7 +7,7 @@ import {
   refuseFile,
   type Table,
   type TableRow,
-} from '../tables';
+} from '../import-tables';
 
 /** In order of preference: a comma is also the decimal mark. */
 const DELIMITERS = ['\t', ';', ',', '|'];

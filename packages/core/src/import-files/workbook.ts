@@ -1,7 +1,7 @@
 import { type Unzipped, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { scale } from '../amounts';
-import { refuseFile, type Table } from '../tables';
+import { refuseFile, type Table } from '../import-tables';
 import { tableRows, unfoldSingleColumn } from './csv';
 
 function cellText(value: unknown): string {

@@ -1,5 +1,5 @@
+import { type FileProblem, refusalOf, type Table, withinPart } from '../import-tables';
 import { accept, type Result } from '../result';
-import { type FileProblem, refusalOf, type Table, withinPart } from '../tables';
 import { readCsv } from './csv';
 import { type FilePart, openFile } from './open-file';
 
