@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { groupBy } from '../lists';
 import {
   MAX_IMPORT_CELLS,
   MAX_IMPORT_ROWS,
@@ -8,6 +7,7 @@ import {
   type Table,
   type TableRow,
 } from '../import-tables';
+import { groupBy } from '../lists';
 
 /** In order of preference: a comma is also the decimal mark. */
 const DELIMITERS = ['\t', ';', ',', '|'];
