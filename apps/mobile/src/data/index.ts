@@ -5,6 +5,7 @@ export { InSight } from './hooks/in-sight';
 export * from './hooks/record-hooks';
 export { SessionProvider, useApi, useJobContext, useSession, useStore } from './hooks/session-provider';
 export * from './hooks/sync-hooks';
+export { WhenLoaded } from './hooks/when-loaded';
 export type {
   DataExtension,
   Job,

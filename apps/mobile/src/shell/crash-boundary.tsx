@@ -1,5 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Button, EmptyState, Screen, useText } from '@/ui';
 import { shellText } from './text';
@@ -13,11 +13,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** A screen that throws, or waits for a year to load, leaves the tabs and the back button working. */
+/** A screen that throws leaves the tabs and the back button working. */
 export function CrashBoundary({ children }: { readonly children: ReactNode }): ReactNode {
-  return (
-    <ErrorBoundary FallbackComponent={CrashScreen}>
-      <Suspense>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
 }

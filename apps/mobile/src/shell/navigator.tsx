@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { WhenLoaded } from '@/data';
 import { isTab, layoutStyles, openTab, ScreenPlace, useColors, useIsWide } from '@/ui';
 import { AtRestBehind } from './at-rest-behind';
 import { CrashBoundary } from './crash-boundary';
@@ -31,7 +32,9 @@ function Placed({ inTab, children }: { readonly inTab: boolean; readonly childre
   return (
     <ScreenPlace value={place}>
       <AtRestBehind>
-        <CrashBoundary>{children}</CrashBoundary>
+        <CrashBoundary>
+          <WhenLoaded>{children}</WhenLoaded>
+        </CrashBoundary>
       </AtRestBehind>
     </ScreenPlace>
   );

@@ -1,5 +1,5 @@
-import { type ReactNode, Suspense, useEffect, useState } from 'react';
-import { useOptionalProfile, useSession } from '@/data';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useOptionalProfile, useSession, WhenLoaded } from '@/data';
 import { ChatWatcher } from '@/features/chat/chat-watcher';
 import { SetupScreen } from '@/features/setup/setup-screen';
 import { CannotOpenScreen, FirstSyncScreen } from '@/features/sign-in/opening-screens';
@@ -17,9 +17,9 @@ function SignedIn({ userId }: { readonly userId: string }): ReactNode {
     <>
       <Navigator />
       <ChatWatcher />
-      <Suspense>
+      <WhenLoaded>
         <ReminderSchedule />
-      </Suspense>
+      </WhenLoaded>
     </>
   );
 }

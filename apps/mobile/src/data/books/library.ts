@@ -24,6 +24,8 @@ function knownRecords(rows: Iterable<RecordRow>): AnyRecord[] {
 /** Reads records. A year is loaded when it is first asked for, and kept current from then on. */
 export class Library {
   readonly changed = new Signal();
+  readonly loadEnded = new Signal();
+  endedLoadCount = 0;
   private readonly standing = new Shelf(NO_YEAR);
   private readonly shelves = new Map<number, Shelf>();
   private readonly loads = new Map<number, Loading>();
@@ -54,7 +56,7 @@ export class Library {
 
   /** The same promise each time, as React needs in order to suspend on it. */
   loadYear(year: number): Loading {
-    const load = this.loads.get(year) ?? loading(this.readYear(year));
+    const load = this.loads.get(year) ?? this.startLoading(this.readYear(year));
     this.loads.set(year, load);
     return load;
   }
@@ -84,7 +86,7 @@ export class Library {
   loadRecord(kind: Kind, id: string): Loading {
     const last = this.searches.get(id) ?? LOADED;
     if (!isOver(last) || this.lookUp(kind, id) !== NOT_LOADED) return last;
-    const search = loading(this.search(id));
+    const search = this.startLoading(this.search(id));
     this.searches.set(id, search);
     return search;
   }
@@ -100,6 +102,16 @@ export class Library {
   async recordsOfKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]> {
     const rows = await this.table.select(['kind', 'day'], { kind: { $eq: kind }, day: LIVING });
     return knownRecords(rows) as RecordOf<K>[];
+  }
+
+  private startLoading(work: Promise<void>): Loading {
+    const load = loading(work);
+    const announce = (): void => {
+      this.endedLoadCount++;
+      this.loadEnded.emit();
+    };
+    load.then(announce, announce);
+    return load;
   }
 
   private async readYear(year: number): Promise<void> {

@@ -1,5 +1,5 @@
-import { type ReactNode, Suspense } from 'react';
-import { useRecords, useYear } from '@/data';
+import type { ReactNode } from 'react';
+import { useRecords, useYear, WhenLoaded } from '@/data';
 import { SyncIndicator } from '@/features/attention/sync-indicator';
 import { UpcomingCard } from '@/features/calendar/upcoming-card';
 import { YearSwitch } from '@/features/settings/year-switch';
@@ -40,9 +40,9 @@ export function DashboardScreen(): ReactNode {
       <TodayCard />
       <WaitingCard />
       <YearCard />
-      <Suspense>
+      <WhenLoaded>
         <UpcomingCard />
-      </Suspense>
+      </WhenLoaded>
     </Screen>
   );
 }

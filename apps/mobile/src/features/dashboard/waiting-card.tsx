@@ -1,8 +1,8 @@
 import { yearOf } from '@childminder/core/dates';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactNode, Suspense } from 'react';
-import { useYear } from '@/data';
+import type { ReactNode } from 'react';
+import { useYear, WhenLoaded } from '@/data';
 import { AttentionWaitingRows } from '@/features/attention/waiting-rows';
 import { ChatWaitingRows } from '@/features/chat/waiting-rows';
 import { MoneyWaitingRows } from '@/features/money/waiting-rows';
@@ -25,12 +25,12 @@ export function WaitingCard(): ReactNode {
     <SectionIfAny title={t.waiting}>
       <AttentionWaitingRows />
       <ChatWaitingRows />
-      <Suspense>
+      <WhenLoaded>
         <HoursWaitingRows />
         <MoneyWaitingRows />
         <ReceiptsWaitingRows />
         <ClosingWaitingRows />
-      </Suspense>
+      </WhenLoaded>
       {year !== thisYear && (
         <Row
           icon={CalendarClock}

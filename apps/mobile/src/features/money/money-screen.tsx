@@ -6,8 +6,8 @@ import { type Booking, groupByMonth } from '@childminder/core/money';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, Suspense, useMemo, useState } from 'react';
-import { useBooks, useYear } from '@/data';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useBooks, useYear, WhenLoaded } from '@/data';
 import { categoriesText } from '@/features/categories/text';
 import { useCategories } from '@/features/categories/use-categories';
 import { UnbookedHoursRow } from '@/features/hours/unbooked-hours-row';
@@ -133,7 +133,7 @@ function BookingList({ side, year }: { readonly side: Side; readonly year: numbe
         onChange={(chosen) => navigation.setParams({ side: chosen } as never)}
       />
       <SectionIfAny>
-        <Suspense>{side === 'income' ? <UnbookedHoursRow /> : <MoneyWaitingRows />}</Suspense>
+        <WhenLoaded>{side === 'income' ? <UnbookedHoursRow /> : <MoneyWaitingRows />}</WhenLoaded>
       </SectionIfAny>
       {bookings.length > 0 && (
         <MoneyFilters bookings={bookings} total={totalOf(shown)} filter={filter} onChange={setFilter} />

@@ -4,8 +4,8 @@ import { relinkReceipts } from '@childminder/core/receipts';
 import type { Receipt } from '@childminder/core/records';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, Suspense, useState } from 'react';
-import { useRecord, useRecords, useYear } from '@/data';
+import { type ReactNode, useState } from 'react';
+import { useRecord, useRecords, useYear, WhenLoaded } from '@/data';
 import { Button, IconButton, Section, Sheet, Stack, useText } from '@/ui';
 import { ReceiptCard } from './receipt-card';
 import { ReceiptRow } from './receipt-row';
@@ -70,9 +70,9 @@ function AddSheet({
     <Sheet title={useText(receiptsText).add} onClose={onClose}>
       {status}
       {buttons}
-      <Suspense>
+      <WhenLoaded>
         <UnlinkedChoices {...choices} />
-      </Suspense>
+      </WhenLoaded>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { addDays, type Time } from '@childminder/core/dates';
 import { reminderMomentsMs } from '@childminder/core/schedules';
-import { type ReactNode, Suspense, useEffect, useMemo } from 'react';
-import { type DataExtension, deviceValue, useDeviceValue } from '@/data';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { type DataExtension, deviceValue, useDeviceValue, WhenLoaded } from '@/data';
 import { useBooksFor } from '@/features/hours/use-books-for';
 import { reminders } from '@/platform/reminders';
 import { useText, useToday } from '@/ui';
@@ -36,9 +36,9 @@ export function ReminderSchedule(): ReactNode {
   const time = useDeviceValue(reminderTime);
   return (
     time && (
-      <Suspense>
+      <WhenLoaded>
         <ScheduleAt time={time} />
-      </Suspense>
+      </WhenLoaded>
     )
   );
 }
