@@ -11,6 +11,7 @@ const config: KnipConfig = ({ production }) => ({
         'scripts/*.{ts,mjs}',
         'bench/*/{main,worker}.ts',
         'bench/peer/{ours,actual}.ts',
+        'e2e/phone/*.phone.test.{ts,tsx}',
         'e2e/support/phone/{environment,setup,setup-files}.ts',
       ],
       project: ['{scripts,bench,e2e}/**/*.{ts,tsx,mjs}', '!{scripts,bench,e2e}/**!'],
