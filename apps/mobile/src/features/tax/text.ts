@@ -6,9 +6,9 @@ export const taxText = defineText({
     answer: {
       label: (year: number): string => `Nu opzijzetten voor ${year}`,
       nothingBooked: 'Zodra je inkomsten boekt, zie je hier wat je opzijzet.',
-      nothingDue: 'Je hoeft nu niets opzij te zetten.',
+      nothingDue: 'Over wat je hebt geboekt hoef je niets opzij te zetten.',
       guessed: 'Kijk je situatie in dit jaar nog na.',
-      covered: 'Je hebt genoeg opzijgezet.',
+      covered: 'Je hebt genoeg opzijgezet voor wat je hebt geboekt.',
       coveredThen: (monthly: string): string =>
         `Je bent bij. Zet hierna ongeveer ${monthly} per maand opzij.`,
       monthly: (amount: string): string => `Daarna ongeveer ${amount} per maand.`,
@@ -123,9 +123,9 @@ export const taxText = defineText({
     answer: {
       label: (year) => `Set aside now for ${year}`,
       nothingBooked: 'Once you book income, you will see here what to set aside.',
-      nothingDue: 'There is nothing to set aside now.',
+      nothingDue: 'There is nothing to set aside on what you have booked.',
       guessed: 'Do check your situation in this year.',
-      covered: 'You have set enough aside.',
+      covered: 'You have set enough aside for what you have booked.',
       coveredThen: (monthly) => `You are up to date. After this, set aside about ${monthly} a month.`,
       monthly: (amount) => `After that, about ${amount} a month.`,
       estimate: (tax) => `Estimated tax: ${tax}.`,
