@@ -88,7 +88,7 @@ test('income from hours keeps its amount, and goes from expected to received', a
   const app = await open({ records: [...hours, ...bookAll(booksWith(...hours))] });
   await app.tap('Geld');
   await app.see('€ 41,25 9 mrt · Verwacht');
-  await app.tap('Opvang maart 2026');
+  await app.tap('Opvang maart, Emma');
   await expect(app.field('Bedrag')).not.toBeEditable();
   await expect(app.field('Datum')).not.toBeEditable();
   await app.tap('Ontvangen', 'Opslaan');
