@@ -1,36 +1,57 @@
 export { useLanguage } from '@/platform/language';
-export * from './answer';
-export * from './button';
-export * from './charts/month-chart';
-export * from './choices';
-export * from './confirm';
-export * from './disclosure';
-export * from './empty-state';
-export * from './forms/choice-fields';
-export * from './forms/entry-form';
-export * from './forms/field-frame';
-export * from './forms/form';
-export * from './forms/moment-fields';
-export * from './forms/text-fields';
-export * from './icon';
-export * from './input';
-export * from './layout';
-export * from './list-screen';
-export * from './navigation';
-export * from './notice';
-export * from './pager';
-export * from './progress-bar';
-export * from './row';
-export * from './screen';
-export * from './section';
+export { Answer } from './answer';
+export { AddButton, Button, IconButton } from './button';
+export { MonthChart } from './charts/month-chart';
+export {
+  Chip,
+  ChipGroup,
+  Chips,
+  type ChoiceProps,
+  type Option,
+  RadioList,
+  Segmented,
+  Suggestions,
+} from './choices';
+export { ConfirmHost, confirm } from './confirm';
+export { Disclosure, DisclosureRow } from './disclosure';
+export { EmptyState } from './empty-state';
+export { ChoiceField, MoreFields, SwitchField } from './forms/choice-fields';
+export { EntryForm } from './forms/entry-form';
+export { FieldFrame, useFormField } from './forms/field-frame';
+export { Form, type FormProps, type SaveOutcome, SubmitButton, useProblemText } from './forms/form';
+export { DateField, TimeField } from './forms/moment-fields';
+export { AmountField, EmailField, NumberField, TextField } from './forms/text-fields';
+export { Icon, type IconShape } from './icon';
+export { Input } from './input';
+export { Columns, layoutStyles, Stack } from './layout';
+export { ListScreen } from './list-screen';
+export {
+  type FeatureRoutes,
+  type Go,
+  isTab,
+  type MenuSection,
+  openTab,
+  type RouteName,
+  type ScreenDefinition,
+  type ScreenProps,
+  TAB_NAMES,
+  type TabName,
+  useGo,
+} from './navigation';
+export { type Action, Badge, Notice } from './notice';
+export { Pager } from './pager';
+export { ProgressBar } from './progress-bar';
+export { AddRow, CheckRow, Row, type RowProps, SwitchRow } from './row';
+export { Screen, ScreenFrame, ScreenPlace } from './screen';
+export { Block, Section, SectionHeading } from './section';
 export { SectionIfAny } from './section-if-any';
-export * from './select';
-export * from './sheet';
-export * from './shown';
-export * from './tappable';
-export * from './theme';
-export * from './toast';
-export * from './typography';
-export * from './use-format';
-export * from './use-text';
-export * from './use-today';
+export { Select } from './select';
+export { Sheet } from './sheet';
+export { Shown } from './shown';
+export { Tappable } from './tappable';
+export { CONTENT_WIDTH, type ColorName, RADIUS, space, ThemeProvider, useColors, useIsWide } from './theme';
+export { hideToast, reportWrite, showToast } from './toast';
+export { Heading, Text } from './typography';
+export { type Format, useFormat } from './use-format';
+export { useText } from './use-text';
+export { useToday } from './use-today';

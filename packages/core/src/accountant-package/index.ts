@@ -1,1 +1,1 @@
-export * from './year-files';
+export { type YearFiles, type YearFilesInput, yearFiles } from './year-files';

@@ -1,3 +1,10 @@
-export * from './arithmetic';
-export * from './format';
-export * from './parse-decimal';
+export { percentOf, scale, sumBy } from './arithmetic';
+export {
+  formatCents,
+  formatKm,
+  formatNumber,
+  formatTypedCents,
+  formatTypedNumber,
+  formatWholeEuros,
+} from './format';
+export { parseCents, parseDecimal } from './parse-decimal';

@@ -1,3 +1,9 @@
-export * from './archive-format';
-export * from './readable-files';
-export * from './restore';
+export {
+  ARCHIVE_VERSION,
+  type Archive,
+  MAX_ARCHIVE_RECEIPT_BYTES,
+  openArchive,
+  recordsEntry,
+} from './archive-format';
+export { archivedYears, archiveFileName, hoursEntry, readMeEntry, receiptPath } from './readable-files';
+export { type RestoreProblem, restoreArchive } from './restore';

@@ -1,2 +1,2 @@
-export * from './depreciation';
-export * from './investment-allowance';
+export { type AssetYear, assetYear, deductiblePart, depreciationPlan, isDepreciated } from './depreciation';
+export { investmentAllowance } from './investment-allowance';

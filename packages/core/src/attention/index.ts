@@ -1,2 +1,2 @@
-export * from './items';
-export * from './question';
+export { type AttentionItem, attentionItems } from './items';
+export { type Answer, type Question, questionFor } from './question';

@@ -1,1 +1,1 @@
-export * from './audit-file';
+export { auditFile } from './audit-file';

@@ -1,4 +1,15 @@
-export * from './apply-review';
-export * from './choice';
+export { applyReview } from './apply-review';
+export {
+  businessRows,
+  type Choice,
+  type Choices,
+  choiceFor,
+  choose,
+  PRIVATE,
+  type ReviewItem,
+  STANDINGS,
+  surplusCents,
+  withCategory,
+} from './choice';
 export type { BankRow } from './rows';
-export * from './start-review';
+export { type Review, type ReviewContext, startReview } from './start-review';

@@ -1,3 +1,3 @@
-export * from './read-bank-file';
+export { readBankFile } from './read-bank-file';
 export type { BankTransaction } from './transaction';
-export * from './warning-text';
+export { describeBankWarning } from './warning-text';

@@ -1,1 +1,1 @@
-export * from './numbers';
+export { businessProblemText, formatIban, typedChamberNumber, typedIban, typedTaxNumber } from './numbers';

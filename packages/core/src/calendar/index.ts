@@ -1,4 +1,14 @@
-export * from './agenda';
-export * from './event-form';
-export * from './month-grid';
-export * from './titles';
+export { type AgendaItem, agendaByDay, upcomingItems } from './agenda';
+export {
+  type EventDetails,
+  type EventFormValues,
+  eventForm,
+  eventFormValues,
+  hasTimes,
+  MAX_EVENT_DAYS,
+  mayBeAllDay,
+  mayHaveChild,
+  newEventFormValues,
+} from './event-form';
+export { gridWeeks } from './month-grid';
+export { eventTypeNames, itemTitle, type Naming } from './titles';

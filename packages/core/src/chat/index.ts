@@ -1,3 +1,20 @@
-export * from './format-moment';
-export * from './messages';
-export * from './thread';
+export { formatMoment } from './format-moment';
+export {
+  agentReply,
+  type ChatMessage,
+  chatMessage,
+  MAX_MESSAGE_LENGTH,
+  type NewMessage,
+  newMessage,
+  type ThreadPage,
+  threadPage,
+} from './messages';
+export {
+  catchUp,
+  EMPTY_THREAD,
+  idleCheckIntervalMs,
+  lostQuestions,
+  readUpTo,
+  type Thread,
+  unreadCount,
+} from './thread';

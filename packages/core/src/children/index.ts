@@ -1,4 +1,13 @@
-export * from './child-form';
-export * from './contract-form';
-export * from './roster';
-export * from './terms';
+export { type ChildForm, childForm, editedChild, newChild } from './child-form';
+export { changesBookedBasis, contractForm } from './contract-form';
+export { activeChildren, ageOn, archiveChild, areSiblings, byName, canDeleteChild } from './roster';
+export {
+  contractOn,
+  hasFixedHours,
+  inForceOn,
+  isInCareOn,
+  payerOf,
+  proposedStart,
+  rateCentsOn,
+  withPeriod,
+} from './terms';

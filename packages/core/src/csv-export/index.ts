@@ -1,2 +1,2 @@
-export * from './transaction-columns';
-export * from './write-csv';
+export { type TransactionColumn, transactionCsvText } from './transaction-columns';
+export { csvAmount, originalCsvText, writeCsv } from './write-csv';

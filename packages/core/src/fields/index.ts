@@ -1,3 +1,3 @@
-export * from './problem-text';
+export { fieldProblemText } from './problem-text';
 export * as stored from './stored';
 export * as typed from './typed';

@@ -1,2 +1,2 @@
-export * from './filing-sheet';
-export * from './text';
+export { filingSheet } from './filing-sheet';
+export { filingText } from './text';

@@ -1,1 +1,1 @@
-export * from './public-holidays';
+export { type PublicHoliday, publicHolidayNames, publicHolidays } from './public-holidays';

@@ -1,4 +1,9 @@
-export * from './log-report';
-export * from './other-work';
-export * from './progress';
-export * from './work-log';
+export { activityText, workLogReport } from './log-report';
+export { otherWorkForm, usualMinutes } from './other-work';
+export {
+  CRITERION_MINUTES,
+  type Disagreement,
+  disagreementWith,
+  type HoursCriterion,
+  hoursCriterion,
+} from './progress';

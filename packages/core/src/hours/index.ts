@@ -1,10 +1,43 @@
-export * from './care-ids';
-export * from './copy-week';
-export * from './double-counting';
-export * from './entries';
-export * from './hour-form';
-export * from './income-from-hours';
+export { careEntryId, idForCare } from './care-ids';
+export { copyLastWeek } from './copy-week';
+export { countedEntries, countedIncomes, findDoubleBookings, findOverlaps } from './double-counting';
+export {
+  type CareBooks,
+  careMinutes,
+  clockChangeMinutes,
+  type EntryDraft,
+  type EntryProblem,
+  isWorked,
+  makeEntries,
+  makePossibleEntries,
+  repricedEntries,
+} from './entries';
+export { changeOfHourForm, type HourForm, hourForm } from './hour-form';
+export {
+  billedLines,
+  incomeFromHours,
+  overdueMonths,
+  type UnbookedMonth,
+  unbookedKey,
+  unbookedMonths,
+} from './income-from-hours';
 export { invoicedIncomeIds } from './locks';
-export * from './payouts';
-export * from './price';
-export * from './time-span';
+export {
+  exactlyPaidBy,
+  looksPaid,
+  type PayoutBooks,
+  possiblePayouts,
+  possiblyPaidBy,
+  settledBy,
+} from './payouts';
+export { type FixedHours, fixedHoursOf, isPaidByTheHour } from './price';
+export {
+  type CareSpan,
+  childDayKey,
+  END_OF_DAY,
+  formatTimeSpan,
+  START_OF_DAY,
+  type TimeSpan,
+  timesOverlap,
+  wallClockMinutes,
+} from './time-span';

@@ -1,1 +1,1 @@
-export * from './icalendar';
+export { toICalendar } from './icalendar';

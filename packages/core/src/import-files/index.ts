@@ -1,3 +1,3 @@
-export * from './csv';
-export * from './open-file';
-export * from './read-tables';
+export { readCsv } from './csv';
+export { type FilePart, openFile } from './open-file';
+export { readTables, tableOf } from './read-tables';

@@ -1,5 +1,16 @@
-export * from './cells';
-export * from './day-cells';
-export * from './file-problem';
-export * from './problem-text';
-export * from './table';
+export { cleanText, keyword, parseCentsCell, plainNumber, readCents, sideNamedBy } from './cells';
+export { type DayOrder, dayOrderOf, dayReader, parseDayCell } from './day-cells';
+export {
+  type FileProblem,
+  FileRefusal,
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_CELLS,
+  MAX_IMPORT_ROWS,
+  MAX_ROW_LENGTH,
+  refusalOf,
+  refuseFile,
+  unlessRefused,
+  withinPart,
+} from './file-problem';
+export { describeFileProblem } from './problem-text';
+export { cellAt, isTotalRow, MAX_PREAMBLE_ROWS, type Table, type TableRow } from './table';

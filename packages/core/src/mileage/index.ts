@@ -1,1 +1,11 @@
-export * from './trips';
+export {
+  favouriteTrips,
+  type Journey,
+  makeTrip,
+  mileageTotals,
+  priceJourney,
+  repricedTrips,
+  type TripFormValues,
+  tripForm,
+  tripFormValues,
+} from './trips';

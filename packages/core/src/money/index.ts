@@ -1,5 +1,23 @@
-export * from './asset-form';
-export * from './booking';
-export * from './booking-forms';
-export * from './party';
-export * from './recurring-costs';
+export { type AssetFormValues, assetForm, assetFormValues, couldBeAsset, looksLikeAsset } from './asset-form';
+export { type Booking, groupByMonth, newestFirst, signedCentsOf } from './booking';
+export {
+  type ExpenseFormValues,
+  expenseForm,
+  expenseFormValues,
+  expenseRecords,
+  type IncomeFormValues,
+  incomeForm,
+  incomeFormValues,
+  recurringCostForm,
+  typedCostCents,
+  VAT_RATES,
+} from './booking-forms';
+export { type Habit, habitsOf, partiesResemble, partyKey, suggestedHabits, tellingWords } from './party';
+export {
+  type DueCost,
+  dueCosts,
+  isCostOf,
+  nextDateOf,
+  repeatExpense,
+  settleDueCosts,
+} from './recurring-costs';

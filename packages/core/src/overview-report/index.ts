@@ -1,2 +1,2 @@
-export * from './overview-report';
-export * from './overview-text';
+export { overviewReport } from './overview-report';
+export { overviewText, taxHeading } from './overview-text';

@@ -1,5 +1,5 @@
-export * from './invoice-form';
-export * from './invoice-report';
-export * from './invoices';
-export * from './statement';
-export * from './statement-report';
+export { type InvoiceDetails, invoiceForm, invoiceFormValues } from './invoice-form';
+export { invoiceReport, yearInvoicesReport } from './invoice-report';
+export { hasTakenNumber, invoiceNumber, invoicesFor, issueInvoice } from './invoices';
+export { type PaymentState, paymentStateOf, type Statement, statementsOf, totalCentsOf } from './statement';
+export { statementReport, statementText } from './statement-report';

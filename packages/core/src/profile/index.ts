@@ -1,2 +1,9 @@
-export * from './forms';
-export * from './years';
+export {
+  profileForm,
+  type SetupBasics,
+  type SituationAnswers,
+  setupForm,
+  situationForm,
+  typedSituation,
+} from './forms';
+export { selectableYears } from './years';

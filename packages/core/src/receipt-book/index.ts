@@ -1,3 +1,10 @@
-export * from './numbering';
-export * from './photo-budget';
-export * from './receipt-index';
+export { type NumberedReceipt, numberReceipts } from './numbering';
+export { MAX_MAIL_BYTES, type PhotoBudget, photoBudget } from './photo-budget';
+export {
+  type BookCover,
+  type Gap,
+  type PlacedReceipt,
+  receiptBookText,
+  receiptCaption,
+  receiptIndex,
+} from './receipt-index';

@@ -1,1 +1,1 @@
-export * from './readings';
+export { Ballot, readReceiptText } from './readings';

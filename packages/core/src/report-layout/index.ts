@@ -1,5 +1,5 @@
-export * from './blocks';
-export * from './file-name';
+export { facts, figureColumn, note, onNewPage, paragraph, type Row, table } from './blocks';
+export { fileNameOf } from './file-name';
 export type { Html } from './html';
-export * from './report';
-export * from './report-style';
+export { pageLabel, type Report, reportBody, reportPage } from './report';
+export { BODY_STYLE, CELL_PADDING, INK, PAGE, TABLE_GAP, TEXT_STYLES } from './report-style';

@@ -1,6 +1,22 @@
-export * from './care-days';
-export * from './group-limits';
+export {
+  type CareDay,
+  careDays,
+  lookBackRange,
+  markCare,
+  missedWeeks,
+  openCare,
+  QUICK_MARKS,
+  type QuickMark,
+  siblingCare,
+} from './care-days';
+export {
+  findGroupExcess,
+  GROUP_LIMITS,
+  type GroupExcess,
+  OWN_CHILDREN_COUNT_UNTIL_AGE,
+  ownChildForm,
+} from './group-limits';
 export { type PlanBooks, type PlannedCare, plannedCare } from './planned-care';
-export * from './reminders';
-export * from './schedule-form';
-export * from './usual-care';
+export { type ReminderForm, reminderForm, reminderMomentsMs } from './reminders';
+export { scheduleForm } from './schedule-form';
+export { DEFAULT_TIMES, usualCare } from './usual-care';

@@ -1,2 +1,2 @@
 export type { Findable, FindableKind } from './findables';
-export * from './search';
+export { buildSearchIndex, type SearchIndex, search } from './search';

@@ -1,11 +1,30 @@
-export * from './calculate-tax';
-export * from './deductions';
-export * from './forms';
-export * from './inspect-tax';
-export * from './projection';
-export * from './reserve';
-export * from './situation';
-export * from './table';
-export * from './table-for';
-export * from './tables';
-export * from './whole-euros';
+export { calculateTax, type TaxCalculation } from './calculate-tax';
+export {
+  chooseDeduction,
+  type DeductionLine,
+  deductionLines,
+  switchedOffCodes,
+  type TaxBasis,
+} from './deductions';
+export { expectedProfitForm, reserveEntryForm } from './forms';
+export { inspectTax } from './inspect-tax';
+export { type CompletedMonth, type Projection, projectProfit } from './projection';
+export {
+  RESERVE_MARGIN_PCT,
+  type ReserveBalance,
+  reserveBalance,
+  reserveTarget,
+  stillToReserve,
+} from './reserve';
+export {
+  firstSituations,
+  mileageRateFor,
+  SAFE_CIRCUMSTANCES,
+  type SituationSource,
+  situationFor,
+  situationSource,
+} from './situation';
+export { type TaxTable, taxTableSchema } from './table';
+export { bundledTable, type TableStanding, tableFor, tableStanding } from './table-for';
+
+export { roundToEuros } from './whole-euros';

@@ -1,7 +1,7 @@
-export * from './checklist';
-export * from './close-year';
+export { CHECKS, type Check, type Checklist, closingChecklist, findingKey } from './checklist';
+export { acceptChangedFigures, closeYear, reopenYear } from './close-year';
 
-export * from './lock';
+export { closedYearAlteredBy } from './lock';
 export {
   annualStatementForm,
   type Lead,

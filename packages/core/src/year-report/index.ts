@@ -1,6 +1,12 @@
 export { fullYearProfitCents, reserveCourse } from './forecast';
 export type { ExpenseLine, IncomeLine } from './lines';
-export * from './steps';
+export { deductionSteps, estimateCaveat, profitSteps, type Step, taxSteps } from './steps';
 export type { CategoryRow, MonthRow } from './tables';
-export * from './take-home';
-export * from './year-report';
+export { keptOfNextHundredCents, keptPerHourCents } from './take-home';
+export {
+  closingFiguresOf,
+  type ReportInput,
+  wantsLastYear,
+  type YearReport,
+  yearReport,
+} from './year-report';

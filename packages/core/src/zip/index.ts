@@ -1,2 +1,2 @@
-export * from './read-zip';
-export * from './write-zip';
+export { type LargeFile, readZip, type ZippedFile } from './read-zip';
+export { writeZip, type ZipEntry } from './write-zip';
