@@ -79,6 +79,43 @@ test('a browser that is out of space says so, and goes on once there is room', a
   await app.see('Hema € 10,00');
 });
 
+test('a new device shows the year in view first, and a search waits for the older years', async ({
+  open,
+}) => {
+  const old = anExpense({ id: 'old', date: '2019-05-01', counterparty: 'Blokker' });
+  const app = await open({ records: [...records, old], signedOut: true });
+  await app.page
+    .context()
+    .route('**/sync', (route) =>
+      route.request().postDataJSON().year === undefined ? route.abort() : route.continue(),
+    );
+  await app.signIn();
+  await app.tap('Geld', 'Kosten');
+  await app.see('Hema € 10,00');
+  await app.tap('Meer', 'Zoeken');
+  await app.see('Opnieuw proberen');
+
+  await app.page.context().unrouteAll();
+  await app.tap('Opnieuw proberen');
+  await app.fill('Zoek in al je jaren', 'Blokker');
+  await app.see('1 gevonden Blokker');
+});
+
+test('a record from a newer app is left out, and she is asked to update', async ({ open }) => {
+  const app = await open({ records });
+  await app.page.context().route('**/sync', async (route) => {
+    const reply = await (await route.fetch()).text();
+    await route.fulfill({ contentType: 'application/json', body: reply.replace('image/jpeg', 'image/heic') });
+  });
+  await app.account.add([
+    { id: 'new', kind: 'receipt', date: '2026-03-02', mimeType: 'image/jpeg', sizeBytes: 1 },
+  ]);
+  await change(app, 'Bedrag', '12');
+  await app.tap('Overzicht', 'Aandacht nodig');
+  await app.see('Werk de app bij');
+  expect(await app.account.records('expense')).toMatchObject([{ amountCents: 1200 }]);
+});
+
 test('an address opens a record of a year that is not in view', async ({ open }) => {
   const app = await open({ records: [anExpense({ id: 'old', date: '2023-05-01', amountCents: 4321 })] });
   await app.goto('/money/expense?id=old');

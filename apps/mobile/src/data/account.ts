@@ -12,6 +12,7 @@ import { Queue } from './queue/queue';
 import { type Database, openDatabase } from './storage/database';
 import type { DeviceStorage } from './storage/device-storage.types';
 import type { Store } from './store';
+import { Arrivals } from './sync/arrivals';
 import { Replication } from './sync/replication';
 import { SyncSchedule } from './sync/sync-schedule';
 
@@ -28,6 +29,9 @@ export interface AccountParts {
 
 /** One childminder's database on this device, with all that reads, writes and sends it. */
 export class Account {
+  readonly arrivals: Arrivals;
+  readonly library: Library;
+  readonly openRows: OpenRows;
   readonly store: Store;
   readonly replication: Replication;
   readonly sync: SyncSchedule;
@@ -38,15 +42,17 @@ export class Account {
   private constructor(
     private readonly parts: AccountParts,
     private readonly database: Database,
-    readonly library: Library,
-    readonly openRows: OpenRows,
+    { arrivals, library, openRows }: Pick<Account, 'arrivals' | 'library' | 'openRows'>,
   ) {
+    this.arrivals = arrivals;
+    this.library = library;
+    this.openRows = openRows;
     const { userId, connection, clock, extensions } = parts;
     const { records, device } = database;
     // New at each start: a database put back from a phone's backup would reuse a lasting id's counts.
     const writerId = parts.newId().slice(-WRITER_ID_LENGTH);
     this.writer = new Writer(records, library, writerId);
-    this.replication = new Replication({ database, openRows, api: connection.api, clock });
+    this.replication = new Replication({ database, openRows, arrivals, api: connection.api, clock });
     this.sync = new SyncSchedule(this.replication, clock);
 
     const jobTypes = extensions.flatMap(({ jobs = [] }) => jobs);
@@ -63,6 +69,7 @@ export class Account {
     this.jobContext = { ...connection, userId, store: this.store };
     this.catchingUp = new CatchingUp(extensions);
     this.followSync();
+    this.fetchYearInViewFirst();
   }
 
   static async open(parts: AccountParts): Promise<Result<Account, 'data-too-new'>> {
@@ -70,11 +77,10 @@ export class Account {
     if (!opened.ok) return opened;
     const database = opened.value;
     try {
-      const [library, openRows] = [
-        await Library.open(database.records),
-        await OpenRows.open(database.records),
-      ];
-      return accept(new Account(parts, database, library, openRows));
+      const arrivals = new Arrivals(database.device);
+      const library = await Library.open(database.records, arrivals);
+      const openRows = await OpenRows.open(database.records);
+      return accept(new Account(parts, database, { arrivals, library, openRows }));
     } catch (error) {
       await database.close();
       throw error;
@@ -87,6 +93,16 @@ export class Account {
 
   get profile(): Profile | undefined {
     return this.library.standingBooks().profile[0];
+  }
+
+  /**
+   * True while she cannot go on without more of the first sync. A single year is soon there, so a screen waits
+   * for that by itself, unless the sync has failed.
+   */
+  get isAwaitingFirstSync(): boolean {
+    const { arrivals, profile, sync } = this;
+    const isYearStuck = sync.failure !== undefined && arrivals.awaitedYear !== undefined;
+    return !arrivals.has(profile?.taxYear) || arrivals.isAllAwaited || isYearStuck;
   }
 
   /** Records, uploads and messages that exist only on this device. */
@@ -143,6 +159,15 @@ export class Account {
     if (!written.ok) return written;
     this.sync.afterSave();
     return accept({ undo: () => this.sendAfter(written.value.undo()) });
+  }
+
+  private fetchYearInViewFirst(): void {
+    const ask = (): void => {
+      const year = this.profile?.taxYear;
+      if (year !== undefined && !this.arrivals.has(year)) this.library.books(year).catch(() => {});
+    };
+    this.library.changed.subscribe(ask);
+    ask();
   }
 
   private followSync(): void {

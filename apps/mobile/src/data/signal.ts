@@ -7,6 +7,15 @@ export class Signal {
     return () => this.listeners.delete(listener);
   };
 
+  next(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   emit(): void {
     for (const listener of this.listeners) listener();
   }

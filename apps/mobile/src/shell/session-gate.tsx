@@ -26,10 +26,10 @@ function SignedIn({ userId }: { readonly userId: string }): ReactNode {
 
 export function SessionGate(): ReactNode {
   const { state } = useSession();
-  // When the server ends her session halfway through a form, that form waits behind the sign-in screen.
+  // A form that she is halfway through waits behind the sign-in screen, or behind the rest of the first sync.
   const [openFor, setOpenFor] = useState<string>();
-  const userId =
-    state.status === 'ready' ? state.userId : state.status === 'must-sign-in' ? openFor : undefined;
+  const isInterrupted = state.status === 'must-sign-in' || state.status === 'first-sync';
+  const userId = state.status === 'ready' ? state.userId : isInterrupted ? openFor : undefined;
   if (userId !== openFor) setOpenFor(userId);
 
   return (

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PushedRecord, SyncCheckpoint, SyncReply } from '@childminder/core/sync';
 import type { Database } from '../database/database';
 import { checkRecord, type Refusal } from './check-record';
+import { filingYear } from './filing';
 import { type Head, lockHead, renewIfRolledBack, writeHead } from './head';
 import { RECORD_COLUMNS, type RecordRow } from './record-row';
 
@@ -12,6 +13,8 @@ export interface PushOutcome {
   readonly conflicts: RecordRow[];
   readonly refused: Refusal[];
 }
+
+type FiledRow = RecordRow & { readonly filed_year: number | null };
 
 interface Push {
   readonly userId: string;
@@ -34,7 +37,7 @@ export async function pushRecords(
   const ids = records.map(({ record }) => record.id);
   const present = await transaction
     .selectFrom('records')
-    .select(RECORD_COLUMNS)
+    .select([...RECORD_COLUMNS, 'filed_year'])
     .where('user_id', '=', userId)
     .where('id', 'in', ids)
     .execute();
@@ -52,9 +55,9 @@ export function emptyOutcome(): PushOutcome {
 
 function judge(
   records: readonly PushedRecord[],
-  present: readonly RecordRow[],
+  present: readonly FiledRow[],
   before: Head,
-): { outcome: PushOutcome; head: Head; rows: RecordRow[] } {
+): { outcome: PushOutcome; head: Head; rows: FiledRow[] } {
   const outcome = emptyOutcome();
   const latest = new Map(present.map((row) => [row.id, row]));
   const head = { ...before };
@@ -75,7 +78,15 @@ function judge(
     } else {
       head.revision += 1;
       head.storedBytes += growthBytes;
-      latest.set(id, { id, revision: head.revision, deleted: pushed.deleted ? 1 : 0, body });
+      // A deletion is not checked, so it stays where the record was.
+      const year = pushed.deleted ? (held?.filed_year ?? null) : filingYear(pushed.record);
+      latest.set(id, {
+        id,
+        revision: head.revision,
+        deleted: pushed.deleted ? 1 : 0,
+        body,
+        filed_year: year,
+      });
       outcome.accepted.push({ id, revision: head.revision });
     }
   }
@@ -88,7 +99,7 @@ function isSameContent(held: RecordRow, pushed: PushedRecord, body: string): boo
   return isDeepStrictEqual(JSON.parse(held.body), JSON.parse(body));
 }
 
-async function writeRows(db: Database, userId: string, rows: readonly RecordRow[]): Promise<void> {
+async function writeRows(db: Database, userId: string, rows: readonly FiledRow[]): Promise<void> {
   await db
     .insertInto('records')
     .values(rows.map((row) => ({ user_id: userId, ...row })))
@@ -97,6 +108,7 @@ async function writeRows(db: Database, userId: string, rows: readonly RecordRow[
         revision: eb.ref('excluded.revision'),
         deleted: eb.ref('excluded.deleted'),
         body: eb.ref('excluded.body'),
+        filed_year: eb.ref('excluded.filed_year'),
       })),
     )
     .execute();

@@ -12,7 +12,7 @@ export async function runSyncRound(
   userId: string,
   request: SyncRequest,
 ): Promise<string> {
-  const { checkpoint, push, limit } = request;
+  const { checkpoint, push, limit, year } = request;
   const { outcome, head } =
     push.length > 0
       ? await transact((transaction) => pushRecords(transaction, { userId, checkpoint, records: push }))
@@ -22,7 +22,7 @@ export async function runSyncRound(
         };
 
   const afterRevision = checkpoint?.epoch === head.epoch ? checkpoint.revision : 0;
-  const pulled = await pullChanges(db, { userId, afterRevision, headRevision: head.revision, limit });
+  const pulled = await pullChanges(db, { userId, afterRevision, headRevision: head.revision, limit, year });
 
   const rest = JSON.stringify({
     accepted: outcome.accepted,

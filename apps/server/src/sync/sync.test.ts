@@ -1,7 +1,17 @@
-import type { SyncCheckpoint } from '@childminder/core/sync';
+import { NO_YEAR, type SyncCheckpoint } from '@childminder/core/sync';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { call, newExpense, pullAll, signIn, startTestServer, sync, type TestServer } from '../testing';
+import {
+  call,
+  newExpense,
+  pullAll,
+  signIn,
+  startTestServer,
+  sync,
+  type TestServer,
+  type TestUser,
+} from '../testing';
 import { processForTest, serverForTest } from '../testing/test-scope';
+import { fileStoredRecords } from './filing';
 import { MAX_ACCOUNT_RECORD_BYTES } from './push';
 
 let server: TestServer;
@@ -75,6 +85,56 @@ test('pages follow on without gaps, and a limit of 0 only pushes', async () => {
   expect([...first.changes, ...second.changes].map(({ revision }) => revision)).toEqual(
     Array.from({ length: 700 }, (_, index) => index + 1),
   );
+});
+
+/** Beside two years: an asset, a kind that the server does not know, a record that moved and one that is deleted. */
+async function fillYears(anna: TestUser): Promise<void> {
+  const asset = { yearsOfUse: 5, residualCents: 0 };
+  const first = [
+    newExpense({ id: 'moved', date: '2025-12-31' }),
+    newExpense({ id: 'deleted' }),
+    newExpense({ id: '2025', date: '2025-12-31' }),
+    newExpense({ id: '2026', date: '2026-01-01' }),
+    newExpense({ id: 'asset', date: '2024-01-01', asset }),
+    newExpense({ id: 'unknown', kind: 'from-a-later-app', date: 3 }),
+  ];
+  await sync(anna, { push: first });
+  await sync(anna, {
+    push: [
+      newExpense({ id: 'moved' }, 1),
+      { ...newExpense({ id: 'deleted', date: null }, 2), deleted: true },
+    ],
+  });
+}
+
+async function idsOfYear(anna: TestUser, year: number): Promise<string[]> {
+  return (await sync(anna, { year })).changes.map(({ record }) => record.id);
+}
+
+test('the pull of a year leaves out what is filed in another, page by page', async () => {
+  const anna = await server.signIn();
+  await fillYears(anna);
+  expect(await idsOfYear(anna, NO_YEAR)).toEqual(['asset', 'unknown']);
+  expect(await idsOfYear(anna, 2026)).toEqual(['2026', 'asset', 'unknown', 'moved', 'deleted']);
+
+  const { checkpoint, hasMore } = await sync(anna, { year: 2025, limit: 2 });
+  expect(hasMore).toBe(true);
+  expect(await sync(anna, { year: 2025, checkpoint })).toMatchObject({
+    changes: [{ record: { id: 'unknown' } }],
+    hasMore: false,
+  });
+});
+
+test('records from before the server kept years are filed by the upgrade', async () => {
+  const { services, signIn } = await serverForTest();
+  const [anna, bea] = [await signIn(), await signIn()];
+  await fillYears(anna);
+  await sync(bea, { push: Array.from({ length: 1000 }, () => newExpense()) });
+  await services.db.updateTable('records').set({ filed_year: null }).execute();
+
+  await fileStoredRecords(services.db);
+  expect(await idsOfYear(anna, 2025)).toEqual(['2025', 'asset', 'unknown', 'deleted']);
+  expect(await idsOfYear(bea, 2025)).toEqual([]);
 });
 
 test('with a checkpoint of another epoch, nothing is stored and all comes again', async () => {

@@ -1,10 +1,19 @@
 import { type Migration, sql } from 'kysely';
+import { fileStoredRecords } from './filing';
 
 export interface SyncTables {
   /** One row per account. Every push locks it, so an account's revisions commit in order. */
   sync_heads: { user_id: string; epoch: string; revision: number; stored_bytes: number };
   /** `body` is the record as JSON. A deleted record stays, so that every device hears of it. */
-  records: { user_id: string; id: string; revision: number; deleted: 0 | 1; body: string };
+  records: {
+    user_id: string;
+    id: string;
+    revision: number;
+    deleted: 0 | 1;
+    body: string;
+    /** Null for a record that the pull of any year includes. */
+    filed_year: number | null;
+  };
 }
 
 export const syncMigrations: Record<string, Migration> = {
@@ -31,6 +40,19 @@ export const syncMigrations: Record<string, Migration> = {
       await db.schema.createIndex('records_changes').on('records').columns(['user_id', 'revision']).execute();
       // For the sweep of deleted receipts' files, which would otherwise read every record.
       await sql`create index records_deleted on records (user_id, id) where deleted = 1`.execute(db);
+    },
+  },
+  '0007-filing-years': {
+    async up(db): Promise<void> {
+      await db.schema.alterTable('records').addColumn('filed_year', 'integer').execute();
+      await fileStoredRecords(db);
+      // The pull of one year passes over the others in the index, and a push has no further index to write.
+      await db.schema.dropIndex('records_changes').execute();
+      await db.schema
+        .createIndex('records_changes')
+        .on('records')
+        .columns(['user_id', 'revision', 'filed_year'])
+        .execute();
     },
   },
 };

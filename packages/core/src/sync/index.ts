@@ -12,6 +12,7 @@ export {
 export {
   MAX_PULL_RECORDS,
   MAX_PUSH_RECORDS,
+  NO_YEAR,
   type PushedRecord,
   type ServerRecord,
   SYNC_PROTOCOL_VERSION,
@@ -20,7 +21,9 @@ export {
   type SyncRequest,
   syncReply,
   syncRequest,
+  type WireRecord,
 } from './protocol';
+export { isReadable } from './readable';
 export {
   afterEdit,
   afterReceiving,

@@ -1,8 +1,9 @@
 import { dequal } from 'dequal';
 import { type AnyRecord, type Change, checkRecord } from '../records';
-import { accept, type Result } from '../result';
+import { accept, type Result, refuse } from '../result';
 import { differsIn, merge, withFields } from './merge';
 import type { WireRecord } from './protocol';
+import { fitsItsKind } from './readable';
 import { type Content, contentOf, type Rival } from './version';
 
 /** What one action does to one record. */
@@ -95,6 +96,7 @@ export function planPuttingBack(id: string): Plan {
     ids: [id],
     stepsFrom(stored): Steps {
       const from = stored.get(id);
+      if (from && !fitsItsKind(from.record)) return refuse('record-invalid');
       return accept(from ? stepsBetween(from, contentOf(from.record, false, from.rivals)) : []);
     },
   };

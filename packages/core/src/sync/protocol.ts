@@ -4,9 +4,11 @@ import { stored } from '../fields';
 export const SYNC_PROTOCOL_VERSION = 1;
 export const MAX_PUSH_RECORDS = 1000;
 export const MAX_PULL_RECORDS = 5000;
+/** Nothing is filed in this year, so its books hold the standing records alone. */
+export const NO_YEAR = 0;
 
 /** Loose, so that kinds and fields from a newer app pass through untouched. */
-const wireRecord = z.looseObject({ id: stored.id, kind: z.string().min(1).max(50) });
+export const wireRecord = z.looseObject({ id: stored.id, kind: z.string().min(1).max(50) });
 export type WireRecord = z.infer<typeof wireRecord>;
 
 /** A record as the server holds it. `revision` is the account's write counter at its last write. */
@@ -42,6 +44,14 @@ export const syncRequest = z.object({
     .max(MAX_PULL_RECORDS)
     .default(MAX_PULL_RECORDS)
     .describe('How many changed records to send back; 0 only pushes.'),
+  year: z
+    .int()
+    .min(NO_YEAR)
+    .max(9999)
+    .optional()
+    .describe(
+      'Leaves out the records that are filed in another year. The checkpoint of the reply then holds for this year only.',
+    ),
 });
 export type SyncRequest = z.infer<typeof syncRequest>;
 

@@ -1,13 +1,19 @@
 import { yearOf, yearRange } from '@childminder/core/dates';
-import { type AnyRecord, type Books, isKnownKind, type Kind, type RecordOf } from '@childminder/core/records';
+import {
+  type AnyRecord,
+  type Books,
+  isKnownKind,
+  type Kind,
+  type RecordOf,
+  recordSchemas,
+} from '@childminder/core/records';
+import { NO_YEAR } from '@childminder/core/sync';
 import { Signal } from '../signal';
 import { DELETED, type RecordRow, STANDING } from '../storage/record-row';
 import type { Table } from '../storage/table';
+import type { Arrivals } from '../sync/arrivals';
 import { isOver, LOADED, type Loading, loading } from './loading';
 import { Shelf } from './shelf';
-
-/** No record is filed in this year, so its shelf holds the standing ones alone. */
-const NO_YEAR = 0;
 
 export const NOT_LOADED = Symbol('not loaded');
 
@@ -21,7 +27,10 @@ function knownRecords(rows: Iterable<RecordRow>): AnyRecord[] {
     .map((row) => row.record as AnyRecord);
 }
 
-/** Reads records. A year is loaded when it is first asked for, and kept current from then on. */
+/**
+ * Reads records. A year is loaded when it is first asked for, and kept current from then on. On a new device,
+ * a read waits for the records that it needs.
+ */
 export class Library {
   readonly changed = new Signal();
   readonly loadEnded = new Signal();
@@ -33,12 +42,15 @@ export class Library {
   /** Where the records that a screen asked for by id are filed. */
   private readonly days = new Map<string, string>();
 
-  private constructor(private readonly table: Table<RecordRow>) {
+  private constructor(
+    private readonly table: Table<RecordRow>,
+    private readonly arrivals: Arrivals,
+  ) {
     table.subscribe((rows) => this.apply(rows));
   }
 
-  static async open(table: Table<RecordRow>): Promise<Library> {
-    const library = new Library(table);
+  static async open(table: Table<RecordRow>, arrivals: Arrivals): Promise<Library> {
+    const library = new Library(table, arrivals);
     await table.load(
       () => table.select(['day'], { day: { $eq: STANDING } }),
       (rows) => library.standing.apply(rows),
@@ -86,20 +98,23 @@ export class Library {
   loadRecord(kind: Kind, id: string): Loading {
     const last = this.searches.get(id) ?? LOADED;
     if (!isOver(last) || this.lookUp(kind, id) !== NOT_LOADED) return last;
-    const search = this.startLoading(this.search(id));
+    const search = this.startLoading(this.search(kind, id));
     this.searches.set(id, search);
     return search;
   }
 
   async find(id: string): Promise<AnyRecord | undefined> {
+    await this.waitForRecord(id);
     return knownRecords((await this.table.find([id])).values())[0];
   }
 
   async allRecords(): Promise<AnyRecord[]> {
+    await this.arrivals.waitFor();
     return knownRecords(await this.table.select(['day'], { day: LIVING }));
   }
 
   async recordsOfKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]> {
+    await this.arrivals.waitFor();
     const rows = await this.table.select(['kind', 'day'], { kind: { $eq: kind }, day: LIVING });
     return knownRecords(rows) as RecordOf<K>[];
   }
@@ -117,6 +132,7 @@ export class Library {
   private async readYear(year: number): Promise<void> {
     const { from, to } = yearRange(year);
     const shelf = new Shelf(year);
+    const arrived = this.arrivals.waitFor(year);
     const read = async (): Promise<RecordRow[]> => [
       ...(await this.table.select(['day'], { day: { $eq: STANDING } })),
       ...(await this.table.select(['day'], { day: { $gte: from, $lte: to } })),
@@ -125,10 +141,18 @@ export class Library {
       shelf.apply(rows);
       this.shelves.set(year, shelf);
     });
+    await arrived;
     this.changed.emit();
   }
 
-  private async search(id: string): Promise<void> {
+  /** One that this device does not have may be of any year. */
+  private async waitForRecord(id: string): Promise<void> {
+    if (!this.arrivals.has() && (await this.table.find([id])).size === 0) await this.arrivals.waitFor();
+  }
+
+  private async search(kind: Kind, id: string): Promise<void> {
+    // A kind without a date is standing, and has come before anything else.
+    if (!this.arrivals.has() && 'date' in recordSchemas[kind].shape) await this.waitForRecord(id);
     await this.table.load(
       async () => [...(await this.table.find([id])).values()],
       (rows) => this.days.set(id, rows.filter((row) => row.id === id).pop()?.day ?? DELETED),

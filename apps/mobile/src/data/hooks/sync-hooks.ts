@@ -13,6 +13,7 @@ const LASTING_FAILURES = [
   'server-storage-full',
   'server-outdated',
   'app-outdated',
+  'data-too-new',
   'invalid-request',
 ];
 

@@ -4,7 +4,7 @@ import type { Failure } from '../connection';
 export type SessionState =
   | { readonly status: 'starting' }
   | { readonly status: 'signed-out'; readonly isAccountDeleted: boolean }
-  /** This device has not seen all her records yet, so it cannot tell whether she needs Setup. */
+  /** This device lacks records that she needs now, or cannot tell yet whether she needs Setup. */
   | { readonly status: 'first-sync'; readonly email: string; readonly failure?: Failure }
   | { readonly status: 'ready'; readonly email: string; readonly userId: string }
   /** The server ended the session. Her data stays on the device. */

@@ -123,10 +123,14 @@ export class Session {
     });
     const opened = await Account.open({ ...this.parts, userId, connection });
     if (!opened.ok) return undefined;
-    opened.value.sync.changed.subscribe(() => {
-      if (this.state.status === 'first-sync') void this.transition(() => this.showAccount());
-    });
-    return opened.value;
+    const account = opened.value;
+    const followFirstSync = (): void => {
+      const isUnderWay = this.state.status === 'first-sync' || !account.arrivals.has();
+      if (isUnderWay) void this.transition(() => this.showAccount());
+    };
+    account.sync.changed.subscribe(followFirstSync);
+    account.arrivals.changed.subscribe(followFirstSync);
+    return account;
   }
 
   private async showAccount(): Promise<void> {
@@ -134,7 +138,7 @@ export class Session {
     if (!account || !saved) return;
     const { email, userId, token } = saved;
     if (!token) return this.setState({ status: 'must-sign-in', email });
-    if (!account.replication.hasCaughtUp) {
+    if (account.isAwaitingFirstSync) {
       // A 401 is no reason for the retry screen: signing in again deals with it.
       const failure = account.sync.failure?.code === 'signed-out' ? undefined : account.sync.failure;
       return this.setState({ status: 'first-sync', email, failure });

@@ -37,11 +37,13 @@ export const recordRowSchema: RxJsonSchema<RecordRow> = {
 
 export function rowOf(replica: Replica): RecordRow {
   const { record, deleted, unsent, rivals } = replica;
+  // A kind from a newer app may have a `date` of another type.
+  const day: unknown = deleted ? DELETED : filingDay(record as AnyRecord);
   return {
     ...replica,
     id: record.id,
     kind: record.kind,
-    day: deleted ? DELETED : (filingDay(record as AnyRecord) ?? STANDING),
+    day: typeof day === 'string' ? day : STANDING,
     state: unsent || rivals ? 'open' : 'settled',
   };
 }

@@ -1,24 +1,27 @@
 import type { ApiClient } from '@childminder/api';
-import { accept, type Result } from '@childminder/core/result';
+import { accept, type Result, refuse } from '@childminder/core/result';
 import {
   afterReply,
   afterServerRestore,
   idsInReply,
+  isReadable,
   MAX_PULL_RECORDS,
   MAX_PUSH_RECORDS,
   type PushedRecord,
+  type ServerRecord,
   SYNC_PROTOCOL_VERSION,
-  type SyncCheckpoint,
   type SyncReply,
+  type SyncRequest,
   toPushed,
 } from '@childminder/core/sync';
 import { dequal } from 'dequal';
 import type { OpenRows } from '../books/open-rows';
 import type { Clock } from '../clock';
 import { answerTo, type Failure } from '../connection';
-import { deviceValue } from '../device-values';
 import type { Database } from '../storage/database';
 import { rowOf } from '../storage/record-row';
+import type { Arrivals } from './arrivals';
+import { atStartOf, movedTo, type Progress, positionIn, syncProgress } from './progress';
 
 /** Well under the server's limit, and sent within the time-out on a poor connection. */
 const MAX_PUSH_CHARACTERS = 400_000;
@@ -27,16 +30,10 @@ const MAX_PUSHES_PER_RUN = 5;
 /** The client's time-out ends when the reply starts; this one ends a reply that stalls. */
 const ROUND_TIMEOUT_MS = 60_000;
 
-interface Progress extends SyncCheckpoint {
-  /** False until this device has once read all that the server has. */
-  readonly hasCaughtUp: boolean;
-}
-
-const syncProgress = deviceValue<Progress | undefined>('sync-progress', undefined);
-
 export interface ReplicationParts {
   readonly database: Database;
   readonly openRows: OpenRows;
+  readonly arrivals: Arrivals;
   readonly api: ApiClient;
   readonly clock: Clock;
 }
@@ -47,10 +44,6 @@ export class Replication {
   private readonly offeredIds = new Set<string>();
 
   constructor(private readonly parts: ReplicationParts) {}
-
-  get hasCaughtUp(): boolean {
-    return this.parts.database.device.get(syncProgress)?.hasCaughtUp ?? false;
-  }
 
   get epoch(): string | undefined {
     return this.parts.database.device.get(syncProgress)?.epoch;
@@ -67,13 +60,14 @@ export class Replication {
   }
 
   /** Runs rounds until both sides have everything. Throws if storage fails. */
-  async run(): Promise<Result<{ readonly hadChanges: boolean }, Failure>> {
+  async run(afterRound: () => void): Promise<Result<{ readonly hadChanges: boolean }, Failure>> {
     const pushCounts = new Map<string, number>();
     let push = this.nextPush(pushCounts);
     let hadChanges = false;
     for (;;) {
       const reply = await this.runRound(push);
       if (!reply.ok) return reply;
+      afterRound();
       for (const { id } of reply.value.refused) this.offeredIds.add(id);
       hadChanges ||= reply.value.changes.length > 0;
       push = this.nextPush(pushCounts);
@@ -98,34 +92,50 @@ export class Replication {
   }
 
   private async runRound(push: PushedRecord[]): Promise<Result<SyncReply, Failure>> {
-    const { api, clock, database } = this.parts;
-    const progress = database.device.get(syncProgress);
-    const checkpoint = progress && { epoch: progress.epoch, revision: progress.revision };
-    const body = { protocol: SYNC_PROTOCOL_VERSION, checkpoint, push, limit: MAX_PULL_RECORDS };
+    const { arrivals, database, openRows } = this.parts;
+    const asked = database.device.get(syncProgress);
+    const year = arrivals.awaitedYear;
+    const checkpoint = asked && { epoch: asked.epoch, revision: positionIn(asked, year).revision };
+    const answer = await this.send({ checkpoint, push, year });
+    if (!answer.ok) return answer;
 
-    const timeout = new AbortController();
-    const cancelTimeout = clock.after(ROUND_TIMEOUT_MS, () => timeout.abort());
-    const reply = await answerTo<SyncReply>(api.POST('/sync', { body, signal: timeout.signal }));
-    cancelTimeout();
-    if (reply.ok) await this.takeIn(reply.value, push, progress);
-    return reply;
-  }
-
-  /** The checkpoint moves only after the records are stored. */
-  private async takeIn(reply: SyncReply, push: PushedRecord[], asked: Progress | undefined): Promise<void> {
+    const reply = answer.value;
     const { epoch, revision } = reply.checkpoint;
     const progress = asked?.epoch === epoch ? asked : await this.enterEpoch(epoch, asked);
-    await this.parts.database.records.update(idsInReply(reply), (stored) =>
+    const canRead = (received: ServerRecord): boolean =>
+      isReadable(received, openRows.unsent.has(received.record.id));
+    if (!reply.changes.every(canRead) || !reply.conflicts.every(canRead)) {
+      // Her books stay as they were, and the checkpoint too: the updated app goes on from here.
+      await this.store({ ...reply, changes: [], conflicts: reply.conflicts.filter(canRead) }, push);
+      return refuse({ code: 'data-too-new' });
+    }
+
+    // The checkpoint moves only after the records are stored.
+    await this.store(reply, push);
+    const hasCaughtUp = positionIn(progress, year).hasCaughtUp || !reply.hasMore;
+    await this.advance(progress, movedTo(progress, year, { revision, hasCaughtUp }));
+    return accept({ ...reply, hasMore: reply.hasMore || year !== undefined });
+  }
+
+  private async send(request: Omit<SyncRequest, 'protocol' | 'limit'>): Promise<Result<SyncReply, Failure>> {
+    const { api, clock } = this.parts;
+    const body = { ...request, protocol: SYNC_PROTOCOL_VERSION, limit: MAX_PULL_RECORDS };
+    const timeout = new AbortController();
+    const cancelTimeout = clock.after(ROUND_TIMEOUT_MS, () => timeout.abort());
+    return answerTo<SyncReply>(api.POST('/sync', { body, signal: timeout.signal })).finally(cancelTimeout);
+  }
+
+  private store(reply: SyncReply, push: readonly PushedRecord[]): Promise<void> {
+    return this.parts.database.records.update(idsInReply(reply), (stored) =>
       afterReply(stored, reply, push).map(rowOf),
     );
-    await this.advance(progress, { epoch, revision, hasCaughtUp: progress.hasCaughtUp || !reply.hasMore });
   }
 
   private async enterEpoch(epoch: string, earlier: Progress | undefined): Promise<Progress> {
     const { records } = this.parts.database;
     const ids = (await records.select(['day'], {})).map(({ id }) => id);
     await records.update(ids, (stored) => [...stored.values()].map(afterServerRestore).map(rowOf));
-    const progress = { epoch, revision: 0, hasCaughtUp: earlier?.hasCaughtUp ?? false };
+    const progress = atStartOf(epoch, earlier);
     await this.advance(earlier, progress);
     return progress;
   }

@@ -76,7 +76,10 @@ export class SyncSchedule {
     if (!this.isActive) return refuse({ code: 'signed-out' });
     this.cancelTimer();
     const outcome = await this.replication
-      .run()
+      // A first sync is a long run, and the screens that open during it must not hear of a failure that is over.
+      .run(() => {
+        this.failure = undefined;
+      })
       .catch((error: unknown) => refuse<Failure>({ code: storageProblemOf(error) }));
 
     this.failure = outcome.ok ? undefined : outcome.problem;

@@ -39,6 +39,14 @@ export const LOSING_REPLIES: Network = async (request, deliver) => {
   return OFFLINE(request, deliver);
 };
 
+/** Lets a new device fetch the years that it asks for, and cuts it off before the rest. */
+export function onlySingleYears(network: Network): Network {
+  return async (request, deliver) => {
+    const isRest = request.url.endsWith('/sync') && (await request.clone().json()).year === undefined;
+    return (isRest ? OFFLINE : network)(request, deliver);
+  };
+}
+
 /** The real data layer on SQLite, with a network and a clock that the test controls. */
 export class TestDevice {
   readonly clock = new ManualClock();

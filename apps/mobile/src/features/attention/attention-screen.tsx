@@ -12,7 +12,8 @@ const QUESTIONS_SHOWN = 10;
 
 function BlockageNotice({ code, detail }: Failure): ReactNode {
   const t = useText(attentionText);
-  return <Notice tone="warning" text={detail ?? (code === 'storage-full' ? t.deviceFull : t.deviceFailed)} />;
+  const known: Record<string, string> = { 'storage-full': t.deviceFull, 'data-too-new': t.recordsTooNew };
+  return <Notice tone="warning" text={detail ?? known[code] ?? t.deviceFailed} />;
 }
 
 export function AttentionScreen(): ReactNode {

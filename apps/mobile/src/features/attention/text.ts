@@ -12,6 +12,8 @@ export const attentionText = defineText({
     waitingRow: (count: number) =>
       count === 1 ? '1 ding om na te kijken' : `${count} dingen om na te kijken`,
     deviceFull: 'Je apparaat is vol, dus bijwerken lukt niet. Maak ruimte vrij. Er gaat niets verloren.',
+    recordsTooNew:
+      'Werk de app bij. Op een ander apparaat is iets ingevuld dat deze versie niet kent, dus de bedragen hier lopen achter. Er gaat niets verloren.',
     deviceFailed: 'Bijwerken op dit apparaat is niet gelukt. Sluit de app en open hem opnieuw.',
     refusedJobs: 'Een bon of bericht kon niet worden verstuurd. Bij Bonnen of in de chat zie je waarom.',
     retry: 'Nu proberen',
@@ -29,6 +31,8 @@ export const attentionText = defineText({
     },
     waitingRow: (count: number) => (count === 1 ? '1 thing to check' : `${count} things to check`),
     deviceFull: 'Your device is full, so it cannot be brought up to date. Free some space. Nothing is lost.',
+    recordsTooNew:
+      'Update the app. Something that this version does not know was entered on another device, so the amounts here are behind. Nothing is lost.',
     deviceFailed: 'This device could not be brought up to date. Close the app and open it again.',
     refusedJobs: 'A receipt or message could not be sent. Receipts or the chat shows why.',
     retry: 'Try now',

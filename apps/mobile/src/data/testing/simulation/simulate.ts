@@ -5,12 +5,15 @@ import { countedIncomes } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
 import { aChild } from '../../../../../../packages/core/src/hours/testing/care-records';
 import { seededChance } from '../../../../../../scripts/demo/chance';
+import { aProfile } from '../records';
+import { onlySingleYears } from '../test-device';
 import { CHILD_ID, EDITS, takeOneOf } from './edits';
 import { FAULTS } from './faults';
 import type { Servers } from './servers';
 import { type SimulatedDevice, World } from './world';
 
 const STEPS = 80;
+const STEP_OF_THIRD_DEVICE = 20;
 const MORNING_CENTS = 4125;
 
 /** What a run came across, to show that the simulation reaches the hard cases. */
@@ -90,12 +93,13 @@ export async function simulate(servers: Servers, seed: number): Promise<Outcome>
   const world = new World(servers, seededChance(seed));
   try {
     const first = await world.addDevice('A', 0);
-    await first.save(aChild({ id: CHILD_ID }));
+    await first.save(aProfile(), aChild({ id: CHILD_ID }));
     await world.connected(first, world.online);
     await world.addDevice('B', DAY_MS);
-    await world.addDevice('C', -3 * DAY_MS);
 
     for (let step = 0; step < STEPS; step++) {
+      if (step === STEP_OF_THIRD_DEVICE)
+        await world.addDevice('C', -3 * DAY_MS, onlySingleYears(world.online));
       const device = world.chance.pick(world.devices);
       await onItsClock(device, () => takeOneOf([...EDITS, ...FAULTS], world, device));
     }

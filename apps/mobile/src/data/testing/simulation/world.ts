@@ -98,10 +98,10 @@ export class World {
     await device.signIn(user);
   }
 
-  async addDevice(name: string, clockErrorMs: number): Promise<SimulatedDevice> {
+  async addDevice(name: string, clockErrorMs: number, network = this.online): Promise<SimulatedDevice> {
     const device = new SimulatedDevice(name, clockErrorMs);
     this.devices.push(device);
-    await this.connected(device, this.online, () => this.signIn(device));
+    await this.connected(device, network, () => this.signIn(device));
     return device;
   }
 }
