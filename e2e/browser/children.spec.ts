@@ -39,7 +39,7 @@ test('a schedule with odd and even weeks fills the weeks, and outlives saving th
   await app.tap('Opslaan');
   await app.see('Het einde moet na het begin liggen.');
   await app.fill('Tot', '15');
-  await app.tap('Do', 'Verschilt per even en oneven week', 'Even');
+  await app.tap('Do', 'Even en oneven weken verschillen', 'Even');
   await app.expectAccessible();
   await app.tap('Opslaan');
   await app.see('Weekrooster di, do');

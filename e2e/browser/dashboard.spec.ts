@@ -15,7 +15,7 @@ test('the dashboard charts the months of the year in her profile, and switching 
   await expect(chart).toHaveAccessibleName(/^Per maand\. maart: Inkomsten €\s1\.200, Kosten €\s200$/);
 
   await app.tap('Meer', 'Profiel', 'Belastingjaar', '2025');
-  await app.fill('E-mailadres van je boekhouder (niet verplicht)', 'boekhouder@example.nl');
+  await app.fill('E-mail boekhouder (niet verplicht)', 'boekhouder@example.nl');
   await app.tap('Opslaan');
   await app.until(
     async () => (await app.account.records('profile'))[0].taxYear === 2025,

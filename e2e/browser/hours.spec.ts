@@ -37,7 +37,7 @@ test('week 52 is followed by 53 and 1, and last week is copied across New Year',
   await app.see('Week 53 28 dec – 3 jan 2027');
 
   await app.tap('Vorige week kopiëren');
-  await app.see('Je boekt 2 keer opvang, samen € 45,00.');
+  await app.see('Je boekt 2 opvangmomenten, samen € 45,00.');
   await app.tap('Kopiëren');
   await app.see('Maandag 28 december Emma € 30,00 08:00–12:00', 'Zaterdag 2 januari Emma € 15,00');
   await app.tap('Vorige week kopiëren');

@@ -117,7 +117,7 @@ test('a purchase of €450 is offered as an asset, which she later sells', async
 test('recurring costs wait for her, and one can be skipped', async ({ open }) => {
   const first = anExpense({ counterparty: 'Univé', categoryId: 'insurance', date: '2026-04-01' });
   const app = await open({ records: [first, repeatExpense(first, 1)] });
-  await app.tap('Geld', 'Kosten', '2 vaste kosten om te boeken', 'Univé € 12,50 1 mei', '1 boeken');
+  await app.tap('Geld', 'Kosten', '2 vaste kostenposten om te boeken', 'Univé € 12,50 1 mei', '1 boeken');
   await app.see('Elke maand, volgende op 1 juli 2026');
   await app.seeNo('Om te boeken');
   const dates = async () => (await app.account.records('expense')).map(({ date }) => date).sort();

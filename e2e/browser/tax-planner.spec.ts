@@ -18,7 +18,7 @@ test('an even €40,000 advises €1,464.60 at the end of March, less what she r
   await app.see('€ 1.465 Daarna ongeveer € 488 per maand', 'Geschatte belasting dit jaar: € 5.326');
   await app.tap('Nu opzijzetten');
   await app.see('Aanbevolen reservering € 1.464,60', 'Winst € 10.000,00', 'Van de volgende € 100 € 61');
-  await app.tap('Heel het jaar');
+  await app.tap('Hele jaar');
   await app.see('Belastbaar inkomen € 33.872,40', 'Geschatte belasting € 5.326');
   await app.expectAccessible();
 
@@ -41,7 +41,7 @@ test('on 6 January the forecast rests on last year until she overrules it', asyn
   ];
   const app = await open({ now: '2026-01-06T10:00:00+01:00', records });
   await app.tap('Nu opzijzetten');
-  await app.see('Verwachte winst € 40.000 Je winst van vorig jaar', 'Aanbevolen reservering € 58,58');
+  await app.see('Verwachte winst € 40.000 Op basis van vorig jaar', 'Aanbevolen reservering € 58,58');
 
   await app.tap('Verwachte winst');
   await app.fill('Winst over heel 2026', '28000');

@@ -30,7 +30,7 @@ async function closeAndOpenFilingSheet(app: BrowserDriver, statementTotal: strin
   await app.fill('Gastouderbureau', 'De Zon');
   await app.fill('Totaal over 2026', statementTotal);
   await app.tap('Opslaan');
-  await app.see('De Zon Klopt met je boekhouding');
+  await app.see('De Zon Klopt met je administratie');
   await app.tap('2026 afsluiten', 'Afsluiten');
   await app.see('2026 Afgesloten');
   await app.tap('Aangifteblad');

@@ -57,7 +57,7 @@ test('arriving, being picked up, sick and absent take two taps each, also for si
 test('a missed week is confirmed at once, also when it lies across New Year', async ({ open }) => {
   const records = fiveChildren({ schedules: [aSchedule('2026-12-28', [1, 4, 6])] });
   const app = await open({ now: '2027-01-04T09:00:00+01:00', records });
-  await app.see('Week 53 15 keer opvang niet bevestigd');
+  await app.see('Week 53 15 opvangmomenten niet bevestigd');
   await app.tap('Bevestig week 53');
   await app.seeNo('Week 53');
   await expect.poll(async () => (await app.account.records('hourEntry')).length).toBe(15);
@@ -76,7 +76,7 @@ test('two offline devices that confirm the same day book it once', async ({ open
   for (const app of [one, other]) {
     await app.setOnline(false);
     await app.tap('Bevestig vandaag');
-    await app.see('5 keer opvang geboekt');
+    await app.see('5 opvangmomenten geboekt');
   }
   for (const app of [one, other]) {
     await app.setOnline(true);
@@ -97,5 +97,5 @@ test('a group that is too large gets a warning, and is booked all the same', asy
   await app.goto('/');
   await app.see('Om 08:00 zijn er 6 kinderen jonger dan 4 jaar. Volgens de wet mogen dat er hooguit 5 zijn.');
   await app.tap('Bevestig vandaag');
-  await app.see('5 keer opvang geboekt');
+  await app.see('5 opvangmomenten geboekt');
 });

@@ -34,7 +34,7 @@ test('the checklist finds what is open, and leads to each fix', async ({ open })
   await app.tap('Opslaan', 'De Zon');
   await app.see('Je boekte € 30,00 minder');
   await app.tap('Uren die nog geen inkomsten zijn', 'Boek € 30,00');
-  await app.see('Klopt met je boekhouding');
+  await app.see('Klopt met je administratie');
   await app.tap('Terug');
   await app.see('4 punten', 'Uren zonder inkomsten Geen');
 

@@ -9,6 +9,11 @@ export function defineText<Text>(text: { nl: Text; en: NoInfer<Text> }): Transla
   return text;
 }
 
+/** `1 bon`, `0 bonnen`: Dutch and English both keep the singular for exactly one. */
+export function counted(count: number, one: string, many: string): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
+
 /** The first of her preferred tags (`en-GB`, `nl`) that we speak; Dutch if there is none. */
 export function pickLanguage(preferredTags: readonly string[]): Language {
   const codes = preferredTags.map((tag) => tag.trim().slice(0, 2).toLowerCase());

@@ -69,7 +69,7 @@ export const overviewText = defineText({
     month: 'Month',
     careHours: 'Hours of care',
     income: 'Income',
-    costs: 'Deductible costs',
+    costs: 'Deductible expenses',
     mileage: 'Mileage',
     balance: 'Balance',
     total: 'Total',

@@ -18,7 +18,7 @@ export const stepsText = defineText({
       STARTER: ['Startersaftrek', 'Extra aftrek in je eerste jaren als ondernemer.'],
       SME: [
         'MKB-winstvrijstelling',
-        'Een vast deel van je winst is onbelast. In je aangifte krijg je dit altijd.',
+        'Een vast deel van je winst of verlies telt niet mee. In je aangifte gebeurt dit altijd.',
       ],
       'other-income': ['Loon, pensioen of uitkering'],
       'unused-loss': ['Verlies dat dit jaar niet meetelt', 'Je inkomen komt niet onder nul.'],
@@ -44,7 +44,7 @@ export const stepsText = defineText({
   en: {
     terms: terms({
       income: ['Income'],
-      costs: ['Deductible costs'],
+      costs: ['Deductible expenses'],
       mileage: ['Mileage'],
       depreciation: ['Depreciation', 'The part of your large purchases that belongs to this year.'],
       disposal: ['Assets sold', 'The proceeds less the book value.'],
@@ -57,7 +57,7 @@ export const stepsText = defineText({
       STARTER: ['Starter’s deduction', 'Startersaftrek: extra in your first years as an entrepreneur.'],
       SME: [
         'Small business exemption',
-        'MKB-winstvrijstelling: a fixed part of your profit is tax-free. Your return always applies it.',
+        'MKB-winstvrijstelling: a fixed part of your profit or loss does not count. Your return always applies it.',
       ],
       'other-income': ['Wages, pension or benefits'],
       'unused-loss': ['Loss that does not count this year', 'Your income does not go below zero.'],

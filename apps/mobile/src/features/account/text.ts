@@ -46,7 +46,7 @@ export const accountText = defineText({
     security: 'Devices and security',
     devices: {
       title: 'Where you are signed in',
-      note: 'Do you not recognise a device, or have you lost it? Then sign it out.',
+      note: 'Sign out any device that you do not recognise or have lost.',
       loading: 'Fetching your devices…',
       unknown: 'Unknown device',
       current: 'This device',
@@ -74,7 +74,7 @@ export const accountText = defineText({
       field: `Type ${CONFIRMATION_WORD} to confirm`,
       wordMissing: `Type the word ${CONFIRMATION_WORD}.`,
       submit: 'Delete everything for good',
-      failed: 'The deletion was not completed. Try again in a while.',
+      failed: 'The deletion was not completed. Try again later.',
     },
   },
 });

@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 import type { ExportJob } from '@childminder/core/records';
 import type { Handover } from '@/platform/share.types';
 
@@ -8,16 +8,17 @@ export const accountantText = defineText({
     building: 'Bestanden maken…',
     files: 'Bestanden',
     filesNote:
-      'Je boekhouder krijgt deze twee, met je transacties voor Excel en een auditbestand voor het boekhoudpakket.',
+      'Je boekhouder krijgt deze twee, plus je transacties voor Excel en een auditbestand voor het boekhoudpakket.',
     overview: 'Jaaroverzicht (PDF)',
     receiptBook: 'Bonnenboek (PDF)',
-    receipts: (count: number): string => (count === 1 ? '1 bon' : `${count} bonnen`),
-    askTaxNumber: 'Voor het auditbestand is je btw-nummer of BSN nodig. De rest kun je ook zonder versturen.',
+    receipts: (count: number): string => counted(count, 'bon', 'bonnen'),
+    askTaxNumber:
+      'Voor het auditbestand is je btw-nummer of BSN nodig. De rest kun je ook zonder dat nummer versturen.',
     askChamberNumber: 'Heb je een KvK-nummer? Vul het in, dan staat het op je stukken.',
     fillIn: 'Invullen',
     checkFirst: 'Voordat je verstuurt',
     gaps: (count: number, listed: string): string =>
-      `${count === 1 ? 'Van 1 bon' : `Van ${count} bonnen`} ontbreekt het bestand of is het niet te openen: ${listed}. Probeer het opnieuw met internet, of verstuur het bonnenboek zonder.`,
+      `Van ${counted(count, 'bon', 'bonnen')} ontbreekt het bestand of is het niet te openen: ${listed}. Probeer het opnieuw met internet, of verstuur het bonnenboek zoals het is.`,
     andMore: (count: number): string => `en nog ${count}`,
     tooLarge: (size: string): string =>
       `Het pakket is ${size}, te groot voor een mail. Deel het als één ZIP-bestand, bijvoorbeeld via WeTransfer of je cloudopslag.`,
@@ -50,16 +51,16 @@ export const accountantText = defineText({
     building: 'Making the files…',
     files: 'Files',
     filesNote:
-      'Your accountant gets these two, with your transactions for Excel and an audit file for accounting software.',
+      'Your accountant gets these two, plus your transactions for Excel and an audit file for accounting software.',
     overview: 'Annual overview (PDF)',
     receiptBook: 'Receipt book (PDF)',
-    receipts: (count) => (count === 1 ? '1 receipt' : `${count} receipts`),
+    receipts: (count) => counted(count, 'receipt', 'receipts'),
     askTaxNumber: 'The audit file needs your VAT number or BSN. You can send the rest without it.',
     askChamberNumber: 'Do you have a Chamber of Commerce number? Fill it in to have it on your papers.',
     fillIn: 'Fill in',
     checkFirst: 'Before you send',
     gaps: (count, listed) =>
-      `The file of ${count === 1 ? '1 receipt' : `${count} receipts`} is missing or cannot be opened: ${listed}. Try again when online, or send the receipt book without.`,
+      `The file of ${counted(count, 'receipt', 'receipts')} is missing or cannot be opened: ${listed}. Try again when online, or send the receipt book as it is.`,
     andMore: (count) => `and ${count} more`,
     tooLarge: (size) =>
       `The package is ${size}, too large to mail. Share it as one ZIP file, through WeTransfer or your cloud storage for example.`,

@@ -1,5 +1,5 @@
 import type { RestoreProblem } from '@childminder/core/archive';
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const archiveText = defineText({
   nl: {
@@ -11,7 +11,7 @@ export const archiveText = defineText({
     downloaded: 'Het ZIP-bestand staat bij je downloads.',
     offered: 'Het ZIP-bestand is aangeboden in het deelmenu. Kijk na of je het hebt bewaard.',
     incomplete: (count: number): string =>
-      `De download is niet compleet: ${count === 1 ? '1 bon kon' : `${count} bonnen konden`} niet worden opgehaald. In LEESMIJ.txt staat welke. Probeer het opnieuw met internet.`,
+      `De download is niet compleet: ${counted(count, 'bon kon', 'bonnen konden')} niet worden opgehaald. In LEESMIJ.txt staat welke. Probeer het opnieuw met internet.`,
     tooLarge:
       'Je bonnen zijn samen meer dan 4 GB, te veel voor één ZIP-bestand. Bewaar per jaar het pakket voor de boekhouder.',
     restore: 'Download terugzetten',
@@ -20,7 +20,7 @@ export const archiveText = defineText({
     restoring: 'Je download wordt teruggezet…',
     restored: 'Je administratie is teruggezet.',
     restoredWithout: (count: number): string =>
-      `Je administratie is teruggezet, maar van ${count === 1 ? '1 bon' : `${count} bonnen`} zat er geen bruikbaar bestand in de download.`,
+      `Je administratie is teruggezet, maar van ${counted(count, 'bon', 'bonnen')} zat er geen bruikbaar bestand in de download.`,
     problems: {
       'not-empty':
         'In dit account staan al gegevens. Terugzetten kan alleen in een leeg account, zodat niets dubbel telt.',
@@ -42,7 +42,7 @@ export const archiveText = defineText({
     downloaded: 'The ZIP file is in your downloads.',
     offered: 'The ZIP file was offered in the share sheet. Check that you saved it.',
     incomplete: (count) =>
-      `The download is not complete: ${count === 1 ? '1 receipt' : `${count} receipts`} could not be fetched. README.txt says which. Try again when online.`,
+      `The download is not complete: ${counted(count, 'receipt', 'receipts')} could not be fetched. README.txt says which. Try again when online.`,
     tooLarge:
       'Your receipts add up to more than 4 GB, too much for one ZIP file. Keep the accountant’s package of each year instead.',
     restore: 'Load a download',
@@ -51,7 +51,7 @@ export const archiveText = defineText({
     restoring: 'Loading your download…',
     restored: 'Your records are back.',
     restoredWithout: (count) =>
-      `Your records are back, but the download had no usable file for ${count === 1 ? '1 receipt' : `${count} receipts`}.`,
+      `Your records are back, but the download had no usable file for ${counted(count, 'receipt', 'receipts')}.`,
     problems: {
       'not-empty':
         'This account already holds records. A download only goes into an empty account, so that nothing counts twice.',

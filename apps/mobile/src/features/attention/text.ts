@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const attentionText = defineText({
   nl: {
@@ -9,8 +9,7 @@ export const attentionText = defineText({
       saved: 'Je administratie staat op dit apparaat en op de server.',
       waiting: 'Je werk staat op dit apparaat. Het gaat vanzelf naar de server zodra die bereikbaar is.',
     },
-    waitingRow: (count: number) =>
-      count === 1 ? '1 ding om na te kijken' : `${count} dingen om na te kijken`,
+    waitingRow: (count: number) => `${counted(count, 'punt', 'punten')} om na te kijken`,
     deviceFull: 'Je apparaat is vol, dus bijwerken lukt niet. Maak ruimte vrij. Er gaat niets verloren.',
     recordsTooNew:
       'Werk de app bij. Op een ander apparaat is iets ingevuld dat deze versie niet kent, dus de bedragen hier lopen achter. Er gaat niets verloren.',
@@ -19,7 +18,7 @@ export const attentionText = defineText({
     retry: 'Nu proberen',
     stillUnsent: 'Nog niet alles is verstuurd. De app blijft het proberen.',
     settled: 'Je keuze is opgeslagen',
-    more: (count: number) => `Hierna volgen er nog ${count}.`,
+    more: (count: number) => `Hierna nog ${count}.`,
   },
   en: {
     title: 'Needs attention',
@@ -29,7 +28,7 @@ export const attentionText = defineText({
       saved: 'Your books are on this device and on the server.',
       waiting: 'Your work is on this device. It goes to the server by itself once that can be reached.',
     },
-    waitingRow: (count: number) => (count === 1 ? '1 thing to check' : `${count} things to check`),
+    waitingRow: (count: number) => `${counted(count, 'item', 'items')} to check`,
     deviceFull: 'Your device is full, so it cannot be brought up to date. Free some space. Nothing is lost.',
     recordsTooNew:
       'Update the app. Something that this version does not know was entered on another device, so the amounts here are behind. Nothing is lost.',
@@ -38,6 +37,6 @@ export const attentionText = defineText({
     retry: 'Try now',
     stillUnsent: 'Not everything has been sent yet. The app keeps trying.',
     settled: 'Your choice is saved',
-    more: (count: number) => `${count} more will follow.`,
+    more: (count: number) => `${count} more after this.`,
   },
 });

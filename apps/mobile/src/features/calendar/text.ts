@@ -1,5 +1,5 @@
 import { MAX_EVENT_DAYS } from '@childminder/core/calendar';
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const calendarText = defineText({
   nl: {
@@ -10,7 +10,7 @@ export const calendarText = defineText({
     nextMonth: 'Volgende maand',
     today: 'Vandaag',
     tomorrow: 'Morgen',
-    itemCount: (count: number): string => (count === 1 ? '1 agendapunt' : `${count} agendapunten`),
+    itemCount: (count: number): string => counted(count, 'agendapunt', 'agendapunten'),
     nothingPlanned: 'Er staat niets gepland.',
     allDay: 'Hele dag',
     until: (day: string): string => `t/m ${day}`,
@@ -24,7 +24,7 @@ export const calendarText = defineText({
     bookedToast: (duration: string, amount: string): string => `Geboekt: ${duration}, ${amount}`,
     cannotBook: 'Deze uren zijn niet te boeken. Kijk het kind en de tijden na.',
     exportYear: (year: number): string => `Zet ${year} in een andere agenda`,
-    exportHint: 'Een .ics-bestand met je afspraken, de opvang en de belastingdata.',
+    exportHint: 'Een .ics-bestand met je afspraken, de opvang en de aangiftetermijnen.',
     form: {
       newTitle: 'Nieuw in je agenda',
       editTitle: 'Agendapunt',
@@ -57,7 +57,7 @@ export const calendarText = defineText({
     nextMonth: 'Next month',
     today: 'Today',
     tomorrow: 'Tomorrow',
-    itemCount: (count) => (count === 1 ? '1 item' : `${count} items`),
+    itemCount: (count) => counted(count, 'item', 'items'),
     nothingPlanned: 'Nothing is planned.',
     allDay: 'All day',
     until: (day) => `until ${day}`,
@@ -71,7 +71,7 @@ export const calendarText = defineText({
     bookedToast: (duration, amount) => `Booked: ${duration}, ${amount}`,
     cannotBook: 'These hours cannot be booked. Check the child and the times.',
     exportYear: (year) => `Export ${year} to another calendar`,
-    exportHint: 'An .ics file with your events, the care and the tax dates.',
+    exportHint: 'An .ics file with your events, care and tax deadlines.',
     form: {
       newTitle: 'New event',
       editTitle: 'Event',

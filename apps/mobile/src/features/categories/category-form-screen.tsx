@@ -22,6 +22,7 @@ import {
   useLanguage,
   useText,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { optionsOf } from '@/ui/options-of';
 import { reportSave } from '@/ui/report-save';
 import { categoriesText } from './text';
@@ -49,6 +50,7 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): Reac
   const { record, write } = useEditing('category', category?.id);
   const closings = useRecords('yearClosing');
   const store = useStore();
+  if (route.params?.id && !category) return <GoneScreen title={t.category} />;
 
   const save = async ({ name, offered, ...fields }: CategoryFormValues): Promise<SaveOutcome> => {
     const namesake = categoryNamed(categories, fields.side, name);
@@ -66,8 +68,7 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): Reac
       deductibility: fields.side === 'income' ? 'full' : fields.deductibility,
       archived: !offered,
     };
-    const result = await write({ save: [saved] });
-    return reportSave(result, t.saved);
+    return reportSave(await write({ save: [saved] }), t.saved);
   };
   const initialValues: CategoryFormValues = {
     name: category?.name[language] ?? '',

@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from '@childminder/core/chat';
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const chatText = defineText({
   nl: {
@@ -15,7 +15,7 @@ export const chatText = defineText({
     addPhoto: 'Foto toevoegen',
     removePhoto: 'Foto weghalen',
     photo: 'Foto',
-    photoUnavailable: 'De foto is nu niet te laden.',
+    photoUnavailable: 'De foto kan nu niet worden geladen.',
     onlyPhotos: 'In de chat kun je alleen een foto of schermafbeelding sturen.',
     tooLong: `Gebruik hooguit ${MAX_MESSAGE_LENGTH} tekens, of stuur twee berichten.`,
     pending: 'Wacht op versturen',
@@ -25,7 +25,7 @@ export const chatText = defineText({
     discard: 'Weggooien',
     discardTitle: 'Dit bericht weggooien?',
     offline: 'Geen verbinding. Je bericht wordt vanzelf verstuurd zodra die er weer is.',
-    unread: (count: number): string => (count === 1 ? '1 nieuw antwoord' : `${count} nieuwe antwoorden`),
+    unread: (count: number): string => counted(count, 'nieuw antwoord', 'nieuwe antwoorden'),
     unreadBadge: (count: number): string => `${count} nieuw`,
     notSent: 'Je chatbericht is niet verstuurd',
   },
@@ -33,7 +33,7 @@ export const chatText = defineText({
     title: 'Chat with support',
     emptyTitle: 'How can we help?',
     emptyText:
-      'Someone from support answers you here. They see your e-mail address and what you send here, but not your books.',
+      'Someone from support will answer you here. They see your e-mail address and what you send here, but not your books.',
     messages: 'Messages',
     earlier: 'Show earlier messages',
     agent: 'Support',
@@ -52,7 +52,7 @@ export const chatText = defineText({
     discard: 'Discard',
     discardTitle: 'Discard this message?',
     offline: 'No connection. Your message goes out by itself as soon as there is one.',
-    unread: (count) => (count === 1 ? '1 new reply' : `${count} new replies`),
+    unread: (count) => counted(count, 'new reply', 'new replies'),
     unreadBadge: (count) => `${count} new`,
     notSent: 'Your chat message was not sent',
   },

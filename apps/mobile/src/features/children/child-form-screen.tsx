@@ -30,9 +30,9 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
 import { ChildFields, type ChildValues } from './child-fields';
-import { ChildGoneScreen } from './child-gone';
 import { scheduleSummary } from './schedule-summary';
 import { childrenText } from './text';
 import { loadHistory, useChildEditing } from './use-child-editing';
@@ -121,7 +121,7 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>): ReactNode 
   const { child, latest, write, saveTerms } = useChildEditing(route.params?.id);
   const { archive, restore, remove } = useArchiving();
   const initialValues = useChildValues(child);
-  if (route.params?.id && !child) return <ChildGoneScreen title={add} />;
+  if (route.params?.id && !child) return <GoneScreen title={add} />;
 
   const create = async (form: ChildForm): Promise<SaveOutcome> => {
     const id = newId();

@@ -27,8 +27,8 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
-import { ChildGoneScreen } from './child-gone';
 import { childrenText } from './text';
 import { useChildEditing } from './use-child-editing';
 
@@ -149,7 +149,7 @@ export function ContractScreen({ route }: ScreenProps<'ChildContract'>): ReactNo
   const t = useText(childrenText).contract;
   const store = useStore();
   const { child, saveTerms } = useChildEditing(route.params?.id);
-  if (!child) return <ChildGoneScreen title={t.title} />;
+  if (!child) return <GoneScreen title={t.title} />;
 
   const save = async (contract: Contract): Promise<SaveOutcome> => {
     if (changesBookedBasis(child, contract, await store.recordsOfKind('income')))

@@ -26,9 +26,9 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { optionsOf } from '@/ui/options-of';
 import { reportSave } from '@/ui/report-save';
-import { ChildGoneScreen } from './child-gone';
 import { childrenText } from './text';
 import { useChildEditing } from './use-child-editing';
 
@@ -135,7 +135,7 @@ export function ScheduleScreen({ route }: ScreenProps<'ChildSchedule'>): ReactNo
   const t = useText(childrenText).schedule;
   const today = useToday();
   const { child, write } = useChildEditing(route.params?.id);
-  if (!child) return <ChildGoneScreen title={t.title} />;
+  if (!child) return <GoneScreen title={t.title} />;
 
   const slots = child.schedules?.at(-1)?.slots ?? [];
   const save = async (schedule: Schedule): Promise<SaveOutcome> =>

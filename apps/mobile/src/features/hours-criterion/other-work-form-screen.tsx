@@ -3,7 +3,6 @@ import { activityText, otherWorkForm } from '@childminder/core/hours-criterion';
 import { WORK_ACTIVITIES } from '@childminder/core/records';
 import type { ReactNode } from 'react';
 import { useEditing } from '@/data';
-import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   ChoiceField,
@@ -17,6 +16,7 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { optionsOf } from '@/ui/options-of';
 import { reportSave } from '@/ui/report-save';
 import { criterionText } from './text';

@@ -18,12 +18,12 @@ export const criterionText = defineText({
     explanation: (needed: string) =>
       `Voor de zelfstandigenaftrek werk je minstens ${needed} uur per kalenderjaar in je opvang, ook als je later in het jaar begint. Ben je geen starter, dan moet dat ook meer dan de helft van al je werktijd zijn.`,
     onlyEntrepreneurs:
-      'Dit telt alleen voor ondernemers. Je belasting wordt nu berekend als inkomsten uit overig werk.',
+      'Dit telt alleen voor ondernemers. Je belasting wordt nu berekend als resultaat uit overig werk.',
     disagreement: {
       'claimed-but-short':
-        'Je belasting rekent erop dat je het urencriterium haalt, maar je uren wijzen daar niet op. Vul ontbrekende uren aan, anders zet je misschien te weinig opzij.',
+        'De berekening gaat ervan uit dat je het urencriterium haalt, maar je uren wijzen daar niet op. Vul ontbrekende uren aan, anders zet je misschien te weinig opzij.',
       'reached-but-not-claimed':
-        'Je uren wijzen erop dat je het urencriterium haalt, maar je belasting rekent daar nog niet mee. Je mist zo aftrek.',
+        'Je uren wijzen erop dat je het urencriterium haalt, maar de berekening gaat daar nog niet van uit. Zo loop je aftrek mis.',
     },
     differs: 'klopt niet met je instelling',
     stopClaiming: 'Reken zonder urencriterium',
@@ -67,26 +67,26 @@ export const criterionText = defineText({
       'This only counts for entrepreneurs. Your tax is now worked out as income from other work.',
     disagreement: {
       'claimed-but-short':
-        'Your tax assumes that you meet the hours criterion, but your hours do not point that way. Add any missing hours, or you may be setting aside too little.',
+        'The calculation assumes that you meet the hours criterion, but your hours do not point that way. Add any missing hours, or you may be setting aside too little.',
       'reached-but-not-claimed':
-        'Your hours suggest that you meet the hours criterion, but your tax does not count on it yet. You are missing a deduction.',
+        'Your hours suggest that you meet the hours criterion, but the calculation does not count on it yet. You are missing a deduction.',
     },
     differs: 'differs from your setting',
     stopClaiming: 'Calculate without the criterion',
     startClaiming: 'Calculate with the criterion',
-    switched: 'Your tax is recalculated',
+    switched: 'Your tax has been recalculated',
     care: 'Childcare',
     careHint: 'Children who are there together count once.',
-    print: 'Log of hours as a PDF',
+    print: 'Hours log as a PDF',
     otherWork: 'Other work',
     addOtherWork: 'Log other work',
     otherWorkHint: 'What you do for your childcare while no children are there.',
     logToday: 'Other work today',
-    otherTime: 'Another length or day',
+    otherTime: 'Another duration or day',
     logged: (activity, duration) => `${activity}: ${duration} logged`,
     form: {
       activity: 'What did you do?',
-      minutes: 'Length in minutes',
+      minutes: 'Duration in minutes',
       date: 'Date',
       note: 'Note (optional)',
     },

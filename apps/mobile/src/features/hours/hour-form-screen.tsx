@@ -13,7 +13,6 @@ import { refuse } from '@childminder/core/result';
 import { usualCare } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useStore } from '@/data';
-import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   EntryForm,
@@ -28,6 +27,7 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
 import { EntryRow } from './care-rows';
 import { HourFields, type HourValues } from './hour-fields';

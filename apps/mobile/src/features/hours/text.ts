@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const hoursText = defineText({
   nl: {
@@ -22,16 +22,17 @@ export const hoursText = defineText({
     locked: 'Vergrendeld',
     fixedHours: 'Vaste uren',
     attendance: { present: 'Aanwezig', sick: 'Ziek', absent: 'Afwezig', 'own-holiday': 'Zelf vrij' },
-    confirmPlanned: (count: number) => `Bevestig ${count} keer geplande opvang`,
+    confirmPlanned: (count: number) => `Bevestig ${counted(count, 'opvangmoment', 'opvangmomenten')}`,
     wasOff: 'Ik was die dagen vrij',
     markedOff: 'Genoteerd als vrij',
-    confirmed: (count: number) => (count === 1 ? '1 keer opvang geboekt' : `${count} keer opvang geboekt`),
+    confirmed: (count: number) => `${counted(count, 'opvangmoment', 'opvangmomenten')} geboekt`,
     groupTooLarge: (from: string, count: number, underAge: number, most: number) =>
       `Om ${from} zijn er ${count} kinderen jonger dan ${underAge} jaar. Volgens de wet mogen dat er hooguit ${most} zijn.`,
     copy: {
       title: 'Vorige week kopiëren',
       question: 'Vorige week kopiëren?',
-      adds: (count: number, amount: string) => `Je boekt ${count} keer opvang, samen ${amount}.`,
+      adds: (count: number, amount: string) =>
+        `Je boekt ${counted(count, 'opvangmoment', 'opvangmomenten')}, samen ${amount}.`,
       skips: (count: number) => `Overgeslagen: ${count}, omdat er al uren staan of het kind niet meer komt.`,
       confirm: 'Kopiëren',
       nothing: 'Vorige week heeft geen uren om te kopiëren.',
@@ -53,8 +54,8 @@ export const hoursText = defineText({
       unpaid: 'Volgens het contract niet betaald',
       inFixedHours: 'Valt onder de vaste uren per maand',
       split: 'Dit wordt om middernacht gesplitst in twee dagen.',
-      clockForward: 'Deze nacht gaat de klok een uur vooruit. We tellen de echte tijd: een uur minder.',
-      clockBack: 'Deze nacht gaat de klok een uur terug. We tellen de echte tijd: een uur meer.',
+      clockForward: 'Die nacht gaat de klok een uur vooruit. We tellen de echte tijd: een uur minder.',
+      clockBack: 'Die nacht gaat de klok een uur terug. We tellen de echte tijd: een uur meer.',
       saved: 'Uren opgeslagen',
       removed: 'Uren verwijderd',
       lockedText:
@@ -67,16 +68,16 @@ export const hoursText = defineText({
       'child-unknown': 'Dit kind is verwijderd. Kies een ander kind.',
       'end-before-start': 'Het einde moet na het begin liggen.',
       'entry-too-long':
-        'Eén keer opvang mag hooguit 24 uur duren. Deze dag telt er 25: splits hem in tweeën.',
+        'Een opvangmoment mag hooguit 24 uur duren. Deze dag telt er 25, dus splits het in tweeën.',
       'entry-locked': 'Deze uren zijn al als inkomsten geboekt en daarom vergrendeld.',
     },
     income: {
       title: 'Uren als inkomsten boeken',
       explanation:
-        'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren gaan daarna op slot.',
+        'Je krijgt per kind en per maand één bedrag bij je inkomsten. De uren zijn daarna vergrendeld.',
       running: 'Loopt nog',
       maybePaid: (amount: string) =>
-        `In deze maand of de volgende staat al ${amount} aan opvang bij je inkomsten. Vink alleen uren aan waar dat niet de betaling van is, anders telt het dubbel.`,
+        `In deze maand of de volgende staat al ${amount} aan opvang bij je inkomsten. Vink alleen uren aan die daar niet mee zijn betaald, anders tellen ze dubbel.`,
       markPaid: 'Dat is de betaling van deze uren',
       markedPaid: 'Deze uren hoef je niet meer te boeken',
       create: (amount: string) => `Boek ${amount}`,
@@ -97,9 +98,9 @@ export const hoursText = defineText({
     weekTotal: 'Total',
     careGiven: (duration) => `${duration} of care`,
     emptyWeek: 'No hours in this week',
-    emptyWeekText: 'Add hours, or copy those of last week.',
+    emptyWeekText: 'Add hours, or copy last week’s.',
     noChildren: 'Add a child first',
-    noChildrenText: 'After that you keep the hours of care here.',
+    noChildrenText: 'Then you can log your care hours here.',
     addChild: 'Add a child',
     children: 'Children and schedules',
     statements: 'Statements and invoices',
@@ -108,17 +109,16 @@ export const hoursText = defineText({
     locked: 'Locked',
     fixedHours: 'Fixed hours',
     attendance: { present: 'Present', sick: 'Sick', absent: 'Absent', 'own-holiday': 'My day off' },
-    confirmPlanned: (count) => (count === 1 ? 'Confirm 1 planned entry' : `Confirm ${count} planned entries`),
+    confirmPlanned: (count) => `Confirm ${counted(count, 'planned entry', 'planned entries')}`,
     wasOff: 'I was off on those days',
     markedOff: 'Marked as time off',
-    confirmed: (count) => (count === 1 ? '1 entry booked' : `${count} entries booked`),
+    confirmed: (count) => `${counted(count, 'entry', 'entries')} booked`,
     groupTooLarge: (from, count, underAge, most) =>
       `At ${from} there are ${count} children under the age of ${underAge}. The law allows at most ${most}.`,
     copy: {
       title: 'Copy last week',
       question: 'Copy last week?',
-      adds: (count, amount) =>
-        `This books ${count === 1 ? '1 entry' : `${count} entries`}, ${amount} in all.`,
+      adds: (count, amount) => `This books ${counted(count, 'entry', 'entries')}, ${amount} in all.`,
       skips: (count) => `Skipped: ${count}, because there are hours already or the child no longer comes.`,
       confirm: 'Copy',
       nothing: 'Last week has no hours to copy.',
@@ -140,8 +140,8 @@ export const hoursText = defineText({
       unpaid: 'Not paid under the contract',
       inFixedHours: 'Covered by the fixed monthly hours',
       split: 'This is split into two days at midnight.',
-      clockForward: 'The clocks go forward an hour this night. We count real time: one hour less.',
-      clockBack: 'The clocks go back an hour this night. We count real time: one hour more.',
+      clockForward: 'The clocks go forward an hour that night. We count real time: one hour less.',
+      clockBack: 'The clocks go back an hour that night. We count real time: one hour more.',
       saved: 'Hours saved',
       removed: 'Hours deleted',
       lockedText: 'These hours are booked as income, so they are locked. Delete that income to change them.',

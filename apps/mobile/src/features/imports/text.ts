@@ -1,6 +1,4 @@
-import { defineText } from '@childminder/core/language';
-
-const counted = (count: number, one: string, many: string): string => `${count} ${count === 1 ? one : many}`;
+import { counted, defineText } from '@childminder/core/language';
 
 export const importText = defineText({
   nl: {

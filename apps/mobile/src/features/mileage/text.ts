@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const mileageText = defineText({
   nl: {
@@ -7,12 +7,13 @@ export const mileageText = defineText({
     add: 'Rit toevoegen',
     deductibleIn: (year: number) => `Aftrekbaar in ${year}`,
     empty: (year: number) => `Nog geen ritten in ${year}`,
-    emptyHint: (rate: string) => `Elke kilometer voor de opvang, met de auto of de fiets, is ${rate} aftrek.`,
+    emptyHint: (rate: string) =>
+      `Voor elke kilometer voor de opvang, met de auto of de fiets, trek je ${rate} af.`,
     ownRate: (hers: string, official: string) =>
       `Je rekent met ${hers} per km. De Belastingdienst rekent dit jaar met ${official}.`,
     followTable: (official: string) => `Reken met ${official}`,
     otherRate: (count: number, rate: string) =>
-      `${count === 1 ? '1 rit is' : `${count} ritten zijn`} opgeslagen met een ander tarief dan ${rate} per km.`,
+      `${counted(count, 'rit is', 'ritten zijn')} opgeslagen met een ander tarief dan ${rate} per km.`,
     recalculate: 'Opnieuw berekenen',
     recalculated: 'Ritten opnieuw berekend',
     favourites: 'Vandaag weer gereden?',
@@ -37,12 +38,13 @@ export const mileageText = defineText({
     add: 'Add trip',
     deductibleIn: (year: number) => `Deductible in ${year}`,
     empty: (year: number) => `No trips in ${year} yet`,
-    emptyHint: (rate: string) => `Each kilometre for your childcare, by car or bicycle, deducts ${rate}.`,
+    emptyHint: (rate: string) =>
+      `You deduct ${rate} for each kilometre for your childcare, by car or bicycle.`,
     ownRate: (hers: string, official: string) =>
       `You use ${hers} per km. The tax office uses ${official} this year.`,
     followTable: (official: string) => `Use ${official}`,
     otherRate: (count: number, rate: string) =>
-      `${count === 1 ? '1 trip was' : `${count} trips were`} saved at another rate than ${rate} per km.`,
+      `${counted(count, 'trip was', 'trips were')} saved at a rate other than ${rate} per km.`,
     recalculate: 'Recalculate',
     recalculated: 'Trips recalculated',
     favourites: 'Same trip today?',

@@ -11,7 +11,6 @@ import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useYear } from '@/data';
 import { FutureDateNotice } from '@/features/money/booking-fields';
-import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   Columns,
@@ -30,6 +29,7 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
 import { mileageText } from './text';
 import { useMileageRate } from './use-mileage-rate';

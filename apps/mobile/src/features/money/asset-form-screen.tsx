@@ -24,8 +24,8 @@ import {
   useText,
   useToday,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
-import { GoneScreen } from './gone-screen';
 import { assetText } from './text';
 import { useBookingTitle } from './use-booking-title';
 

@@ -16,9 +16,9 @@ import {
   useLanguage,
   useText,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { BusinessShareField, FutureDateNotice, PartyFields, useHabits } from './booking-fields';
 import { LastingField, RepeatField, VatFields } from './expense-fields';
-import { GoneScreen } from './gone-screen';
 import { bookingText, moneyText } from './text';
 import { useBookingForm } from './use-booking-form';
 

@@ -20,8 +20,8 @@ import {
   useLanguage,
   useText,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { FutureDateNotice, PartyFields } from './booking-fields';
-import { GoneScreen } from './gone-screen';
 import { PayoutField, usePayoutBooks } from './payout-field';
 import { bookingText, moneyText } from './text';
 import { useBookingForm } from './use-booking-form';

@@ -2,10 +2,10 @@ import { expenseFormValues, recurringCostForm } from '@childminder/core/money';
 import type { ReactNode } from 'react';
 import { useEditing } from '@/data';
 import { AmountField, EntryForm, reportWrite, type ScreenProps, TextField, useLanguage, useText } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
 import { BusinessShareField, PartyFields } from './booking-fields';
 import { RepeatField } from './expense-fields';
-import { GoneScreen } from './gone-screen';
 import { bookingText, recurringText } from './text';
 
 export function RecurringCostFormScreen({ route }: ScreenProps<'RecurringCostForm'>): ReactNode {

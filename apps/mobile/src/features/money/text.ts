@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const moneyText = defineText({
   nl: {
@@ -6,7 +6,7 @@ export const moneyText = defineText({
     show: 'Toon',
     filter: 'Filter',
     month: 'Maand',
-    wholeYear: 'Heel het jaar',
+    wholeYear: 'Hele jaar',
     allCategories: 'Alle categorieën',
     total: 'Totaal',
     add: { income: 'Inkomsten toevoegen', expense: 'Kosten toevoegen' },
@@ -16,7 +16,7 @@ export const moneyText = defineText({
     },
     emptyHint: {
       income: 'Boek je uren, lees je bankbestand in of voeg ze zelf toe.',
-      expense: 'Elke euro aan kosten scheelt belasting. Lees je bankbestand in of voeg ze zelf toe.',
+      expense: 'Zakelijke kosten verlagen je belasting. Lees je bankbestand in of voeg ze zelf toe.',
     },
     noMatch: 'Niets gevonden met deze keuze',
     showAll: 'Toon alles',
@@ -46,7 +46,7 @@ export const moneyText = defineText({
     },
     emptyHint: {
       income: 'Create it from your hours, import your bank file or add it yourself.',
-      expense: 'Every euro of expenses lowers your tax. Import your bank file or add them yourself.',
+      expense: 'Business expenses lower your tax. Import your bank file or add them yourself.',
     },
     noMatch: 'Nothing matches this choice',
     showAll: 'Show everything',
@@ -59,7 +59,7 @@ export const moneyText = defineText({
     bankImport: 'Import bank file',
     spreadsheetImport: 'Import your own spreadsheet',
     mileage: 'Mileage',
-    more: 'More money matters',
+    more: 'More about money',
   },
 });
 
@@ -87,7 +87,7 @@ export const bookingText = defineText({
     businessShareHint: 'Gebruik je het ook privé? Vul dan alleen het deel voor de opvang in.',
     lasting: 'Gaat langer dan een jaar mee',
     lastingHint: (threshold: string) =>
-      `Vanaf ${threshold} is zo’n aankoop een investering. Je trekt hem verdeeld over vijf jaar af.`,
+      `Vanaf ${threshold} is zo’n aankoop een investering. Die schrijf je in minstens vijf jaar af.`,
     repeat: 'Komt terug',
     saved: { income: 'Inkomsten opgeslagen', expense: 'Kosten opgeslagen' },
     savedIn: (year: number) => `Opgeslagen in ${year}`,
@@ -96,7 +96,6 @@ export const bookingText = defineText({
     unlocksHours: 'De uren blijven staan en zijn daarna weer te wijzigen.',
     remove: 'Verwijderen',
     deleted: { income: 'Inkomsten verwijderd', expense: 'Kosten verwijderd' },
-    gone: 'Dit is verwijderd',
   },
   en: {
     amount: 'Amount',
@@ -105,7 +104,7 @@ export const bookingText = defineText({
     counterparty: { income: 'From whom', expense: 'Shop or supplier' },
     usedBefore: 'Used before',
     description: 'Description',
-    receivedHint: 'What you still expect counts for the tax too.',
+    receivedHint: 'What you still expect counts for tax too.',
     payout: {
       label: 'This pays for hours that are booked',
       hint: (names) => `${names}. That is in your income already, and this way it counts only once.`,
@@ -121,8 +120,8 @@ export const bookingText = defineText({
     businessShareHint: 'Do you also use it privately? Then enter only the part for your childcare.',
     lasting: 'Lasts longer than a year',
     lastingHint: (threshold: string) =>
-      `From ${threshold} such a purchase is an asset. You deduct it spread over five years.`,
-    repeat: 'Comes back',
+      `From ${threshold} such a purchase is an asset. You depreciate it over at least five years.`,
+    repeat: 'Repeats',
     saved: { income: 'Income saved', expense: 'Expense saved' },
     savedIn: (year: number) => `Saved in ${year}`,
     deleteTitle: { income: 'Delete this income?', expense: 'Delete this expense?' },
@@ -130,7 +129,6 @@ export const bookingText = defineText({
     unlocksHours: 'The hours stay, and can then be changed again.',
     remove: 'Delete',
     deleted: { income: 'Income deleted', expense: 'Expense deleted' },
-    gone: 'This has been deleted',
   },
 });
 
@@ -149,7 +147,7 @@ export const assetText = defineText({
     years: 'jaar',
     yearsHint: 'Je schrijft hooguit 20% per jaar af, ook als het korter meegaat.',
     residual: 'Restwaarde',
-    residualHint: 'Wat het daarna nog opbrengt.',
+    residualHint: 'Wat het aan het eind nog waard is.',
     isCarOrHome: 'Het is een auto of hoort bij je woning',
     isCarOrHomeHint: 'Daarvoor krijg je geen investeringsaftrek.',
     disposed: 'Verkocht of weggedaan',
@@ -157,7 +155,7 @@ export const assetText = defineText({
     proceeds: 'Verkocht voor',
     proceedsHint: 'Boek dit niet ook bij je inkomsten. Het telt hier al mee.',
     plan: 'Afschrijving per jaar',
-    disposalResult: (amount: string) => `Resultaat bij wegdoen: ${amount}`,
+    disposalResult: (amount: string) => `Boekwinst of boekverlies: ${amount}`,
     saved: 'Investering opgeslagen',
     problems: {
       'years-invalid': 'Vul een heel getal van 1 tot en met 50 in.',
@@ -177,9 +175,9 @@ export const assetText = defineText({
     purchase: 'Purchase',
     yearsOfUse: 'Lasts',
     years: 'years',
-    yearsHint: 'You depreciate at most 20% a year, even if it lasts less long.',
+    yearsHint: 'You depreciate at most 20% a year, even if it wears out sooner.',
     residual: 'Residual value',
-    residualHint: 'What it will still fetch afterwards.',
+    residualHint: 'What it will be worth at the end.',
     isCarOrHome: 'It is a car or part of your home',
     isCarOrHomeHint: 'Those give no investment allowance.',
     disposed: 'Sold or thrown away',
@@ -187,7 +185,7 @@ export const assetText = defineText({
     proceeds: 'Sold for',
     proceedsHint: 'Do not also add this to your income. It already counts here.',
     plan: 'Depreciation per year',
-    disposalResult: (amount: string) => `Result of the disposal: ${amount}`,
+    disposalResult: (amount: string) => `Gain or loss on disposal: ${amount}`,
     saved: 'Asset saved',
     problems: {
       'years-invalid': 'Enter a whole number from 1 to 50.',
@@ -206,8 +204,7 @@ export const recurringText = defineText({
     dueNote: 'Haal het vinkje weg om een keer over te slaan.',
     book: (count: number) => (count === 0 ? 'Overslaan' : `${count} boeken`),
     booked: 'Vaste kosten bijgewerkt',
-    waiting: (count: number) =>
-      count === 1 ? '1 vaste kostenpost om te boeken' : `${count} vaste kosten om te boeken`,
+    waiting: (count: number) => `${counted(count, 'vaste kostenpost', 'vaste kostenposten')} om te boeken`,
     empty: 'Nog geen vaste kosten',
     emptyHint:
       'Voeg kosten toe en kies bij Meer gegevens hoe vaak ze terugkomen. Daarna bevestig je ze alleen nog.',
@@ -222,11 +219,10 @@ export const recurringText = defineText({
     dueNote: 'Remove the tick to skip one.',
     book: (count: number) => (count === 0 ? 'Skip' : `Book ${count}`),
     booked: 'Recurring expenses brought up to date',
-    waiting: (count: number) =>
-      count === 1 ? '1 recurring expense to book' : `${count} recurring expenses to book`,
+    waiting: (count: number) => `${counted(count, 'recurring expense', 'recurring expenses')} to book`,
     empty: 'No recurring expenses yet',
     emptyHint:
-      'Add an expense and choose under More details how often it comes back. After that you only confirm it.',
+      'Add an expense and choose under More details how often it repeats. After that you only confirm it.',
     saved: 'Recurring expense saved',
     stopped: 'Stopped. What you already booked stays.',
   },

@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const overviewScreenText = defineText({
   nl: {
@@ -9,7 +9,7 @@ export const overviewScreenText = defineText({
     costsAndMileage: 'Kosten en kilometers',
     inAndOut: (income: string, costs: string): string => `${income} in, ${costs} uit`,
     paid: (amount: string): string => `van ${amount} betaald`,
-    trips: (count: number): string => (count === 1 ? '1 rit' : `${count} ritten`),
+    trips: (count: number): string => counted(count, 'rit', 'ritten'),
     unbooked: (amount: string): string =>
       `${amount} aan uren is nog niet als inkomsten geboekt en telt hier niet mee.`,
     book: 'Uren als inkomsten boeken',
@@ -23,7 +23,7 @@ export const overviewScreenText = defineText({
     costsAndMileage: 'Expenses and mileage',
     inAndOut: (income, costs) => `${income} in, ${costs} out`,
     paid: (amount) => `of ${amount} paid`,
-    trips: (count) => (count === 1 ? '1 trip' : `${count} trips`),
+    trips: (count) => counted(count, 'trip', 'trips'),
     unbooked: (amount) => `Hours worth ${amount} are not booked as income yet, so they do not count here.`,
     book: 'Create income from hours',
     workings: 'See the calculation',

@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const receiptsText = defineText({
   nl: {
@@ -9,8 +9,7 @@ export const receiptsText = defineText({
     emptyTitle: 'Nog geen bonnen',
     emptyText: 'Kassabonnen vervagen. Maak er een foto van, dan heb je ze altijd bij de hand.',
     unlinked: 'Nog niet geboekt',
-    toBook: (count: number) =>
-      count === 1 ? '1 bon is nog niet geboekt' : `${count} bonnen zijn nog niet geboekt`,
+    toBook: (count: number) => `${counted(count, 'bon is', 'bonnen zijn')} nog niet geboekt`,
     notUploaded: 'Een bon kon niet worden geüpload',
     gone: 'Deze bon bestaat niet meer',
     capture: {
@@ -90,8 +89,7 @@ export const receiptsText = defineText({
     emptyTitle: 'No receipts yet',
     emptyText: 'Till receipts fade. Take a photo, and you always have them at hand.',
     unlinked: 'Not booked yet',
-    toBook: (count: number) =>
-      count === 1 ? '1 receipt is not booked yet' : `${count} receipts are not booked yet`,
+    toBook: (count: number) => `${counted(count, 'receipt is', 'receipts are')} not booked yet`,
     notUploaded: 'A receipt could not be uploaded',
     gone: 'This receipt no longer exists',
     capture: {
@@ -102,10 +100,10 @@ export const receiptsText = defineText({
       note: 'Or choose a photo or PDF up to 15\u00a0MB. When you are online, we fill in the amount, date and shop.',
       busy: 'Saving the receipt…',
       shutter: 'Take the photo',
-      denied: 'The app may not use your camera. Allow it in Settings, or choose a file.',
+      denied: 'The app is not allowed to use your camera. Allow it in Settings, or choose a file.',
       deniedInBrowser:
-        'The app may not use your camera. Allow it in the Settings of this site, through the icon beside the web address. Or choose a file.',
-      unavailable: 'The camera does not start. Try again, or choose a file.',
+        'The app is not allowed to use your camera. Allow it in the Settings of this site, through the icon beside the web address. Or choose a file.',
+      unavailable: 'The camera will not start. Try again, or choose a file.',
       settings: 'Open Settings',
     },
     upload: {
@@ -151,10 +149,10 @@ export const receiptsText = defineText({
       share: (pct: number) => `As last time, ${pct}% counts as business.`,
       book: 'Book as an expense',
       link: 'Link',
-      save: 'Keep',
+      save: 'Save',
       booked: (amount: string) => `${amount} booked as an expense`,
       linked: 'Receipt linked',
-      saved: 'Receipt kept',
+      saved: 'Receipt saved',
     },
     expense: 'Expense',
     income: 'Income',

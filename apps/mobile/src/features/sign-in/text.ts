@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const signInText = defineText({
   nl: {
@@ -37,7 +37,7 @@ export const signInText = defineText({
     signOutTitle: 'Uitloggen?',
     allSent: 'Alles is veilig bewaard in je account en wordt van dit apparaat gehaald.',
     unsent: (count: number) =>
-      `${count === 1 ? '1 wijziging is' : `${count} wijzigingen zijn`} nog niet verstuurd. We bewaren dat op dit apparaat, alleen voor jou, tot je hier weer inlogt.`,
+      `${counted(count, 'wijziging is', 'wijzigingen zijn')} nog niet verstuurd. We bewaren dat op dit apparaat, alleen voor jou, tot je hier weer inlogt.`,
   },
   en: {
     promise: 'Your books in a minute a day',
@@ -73,6 +73,6 @@ export const signInText = defineText({
     signOutTitle: 'Sign out?',
     allSent: 'Everything is safe in your account and will be removed from this device.',
     unsent: (count: number) =>
-      `${count === 1 ? '1 change has' : `${count} changes have`} not been sent yet. We keep that on this device, for you alone, until you sign in here again.`,
+      `${counted(count, 'change has', 'changes have')} not been sent yet. We keep that on this device, for you alone, until you sign in here again.`,
   },
 });

@@ -3,7 +3,6 @@ import { RESERVE_ENTRY_TYPES } from '@childminder/core/records';
 import { reserveEntryForm, roundToEuros } from '@childminder/core/tax';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useYear } from '@/data';
-import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   AmountField,
@@ -17,6 +16,7 @@ import {
   useFormat,
   useText,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
 import { taxText } from './text';
 import { useYearReport } from './use-year-report';

@@ -52,7 +52,7 @@ export const taxText = defineText({
       source: {
         booked: 'Wat je tot nu toe hebt geboekt.',
         'own-figure': 'Je eigen schatting.',
-        'last-year': 'Je winst van vorig jaar over twaalf maanden, tot de eerste maand rond is.',
+        'last-year': 'Op basis van vorig jaar, tot je eerste maand is geboekt.',
       },
       fromMonths: (first: string, last: string): string =>
         first === last
@@ -69,21 +69,21 @@ export const taxText = defineText({
     calculation: {
       period: 'Periode van de berekening',
       soFar: 'Tot nu toe',
-      wholeYear: 'Heel het jaar',
+      wholeYear: 'Hele jaar',
       profit: 'Je winst',
       deductions: 'Van winst naar belastbaar inkomen',
       tax: 'Je belasting',
       taxSoFar: 'Je belasting als het jaar nu stopt',
       rounded: 'Elke regel is afgerond op hele euro’s.',
       soFarNote:
-        'De kortingen van een heel jaar gaan hier van een paar maanden af. Daarom rust je reservering op de verwachting.',
+        'Hier gaan de kortingen van een heel jaar af van een deel van het jaar. Daarom gaat je reservering uit van het hele jaar.',
     },
     more: {
       situation: 'Je situatie',
       status: { entrepreneur: 'Ondernemer', 'other-work': 'Overig werk' },
       filing: 'Aangifteblad',
       filingHint: 'De cijfers voor je aangifte.',
-      leftOut: 'Wat de schatting weglaat',
+      leftOut: 'Wat niet in de schatting zit',
       leftOutList: [
         'Hypotheekrente, premies voor lijfrente en arbeidsongeschiktheid, persoonlijke aftrek, en box 2 en 3. Die boxen verlagen vanaf 2025 ook de algemene heffingskorting.',
         'Verlies of ongebruikte zelfstandigenaftrek uit andere jaren.',
@@ -102,8 +102,8 @@ export const taxText = defineText({
       type: 'Wat heb je gedaan?',
       date: 'Datum',
       remark: 'Notitie',
-      saved: 'Je reservering is bijgewerkt.',
-      removed: 'Bedrag verwijderd.',
+      saved: 'Reservering bijgewerkt',
+      removed: 'Bedrag verwijderd',
       types: {
         'set-aside': 'Opzijgezet',
         'taken-out': 'Opgenomen',
@@ -124,7 +124,7 @@ export const taxText = defineText({
       label: (year) => `Set aside now for ${year}`,
       nothingBooked: 'Once you book income, you will see here what to set aside.',
       nothingDue: 'There is nothing to set aside on what you have booked.',
-      guessed: 'Do check your situation in this year.',
+      guessed: 'Check your situation for this year.',
       covered: 'You have set enough aside for what you have booked.',
       coveredThen: (monthly) => `You are up to date. After this, set aside about ${monthly} a month.`,
       monthly: (amount) => `After that, about ${amount} a month.`,
@@ -137,7 +137,7 @@ export const taxText = defineText({
       unstated: (year) =>
         `Your situation in ${year} is not filled in yet. Do the answers that you gave at the start hold for that year too?`,
       state: 'Fill in your situation',
-      unbooked: (amount) => `${amount} of hours is not booked as income yet, and does not count here.`,
+      unbooked: (amount) => `Hours worth ${amount} are not booked as income yet, so they do not count here.`,
       book: 'Create income from hours',
       noForecast: 'Too little is booked to forecast the year, so this amount may be too low.',
       forecast: 'Enter your expected profit',
@@ -164,10 +164,12 @@ export const taxText = defineText({
       source: {
         booked: 'What you have booked so far.',
         'own-figure': 'Your own estimate.',
-        'last-year': 'Last year’s profit over twelve months, until the first month is complete.',
+        'last-year': 'Based on last year, until your first month is booked.',
       },
       fromMonths: (first, last) =>
-        first === last ? `If it goes on as in ${first}.` : `If it goes on as from ${first} to ${last}.`,
+        first === last
+          ? `If it goes on as in ${first}.`
+          : `If it goes on as it did from ${first} to ${last}.`,
       keepTitle: 'What you keep',
       ofNextHundred: 'Of the next €100',
       perHour: 'Per hour worked',
@@ -186,7 +188,7 @@ export const taxText = defineText({
       taxSoFar: 'Your tax if the year ended now',
       rounded: 'Each line is rounded to whole euros.',
       soFarNote:
-        'A whole year’s credits come off a few months here. That is why your reserve rests on the forecast.',
+        'Here a whole year’s credits come off part of a year. That is why your reserve is based on the whole year.',
     },
     more: {
       situation: 'Your situation',
@@ -212,8 +214,8 @@ export const taxText = defineText({
       type: 'What did you do?',
       date: 'Date',
       remark: 'Note',
-      saved: 'Your reserve is updated.',
-      removed: 'Amount deleted.',
+      saved: 'Reserve updated',
+      removed: 'Amount deleted',
       types: {
         'set-aside': 'Set aside',
         'taken-out': 'Taken out',

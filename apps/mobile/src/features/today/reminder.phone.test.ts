@@ -29,7 +29,7 @@ scenario(
     await app.see('Herinnering Om 18:30');
     await app.until(() => mockPhone.scheduled.length === 2, 'a reminder on both Mondays');
 
-    await app.tap('Bevestig 1 keer geplande opvang');
+    await app.tap('Bevestig 1 opvangmoment');
     await app.until(() => mockPhone.scheduled.length === 1, 'today’s reminder to go');
     expect(mockPhone.scheduled[0]?.trigger).toMatchObject({
       type: 'date',

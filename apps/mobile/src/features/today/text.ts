@@ -1,4 +1,4 @@
-import { defineText } from '@childminder/core/language';
+import { counted, defineText } from '@childminder/core/language';
 
 export const todayText = defineText({
   nl: {
@@ -10,7 +10,7 @@ export const todayText = defineText({
     together: (mark: string, names: string) => `${mark}, samen met ${names}`,
     otherTimes: 'Andere tijden',
     marked: (names: string, what: string) => `${names}: ${what}`,
-    missed: (count: number) => `${count} keer opvang niet bevestigd`,
+    missed: (count: number) => `${counted(count, 'opvangmoment', 'opvangmomenten')} niet bevestigd`,
     confirm: 'Bevestig',
     confirmWeek: (number: number) => `Bevestig week ${number}`,
     makeSchedule: 'Vul een weekrooster in',
@@ -38,7 +38,7 @@ export const todayText = defineText({
     together: (mark, names) => `${mark}, with ${names}`,
     otherTimes: 'Other times',
     marked: (names, what) => `${names}: ${what}`,
-    missed: (count) => (count === 1 ? '1 entry not confirmed' : `${count} entries not confirmed`),
+    missed: (count) => `${counted(count, 'entry', 'entries')} not confirmed`,
     confirm: 'Confirm',
     confirmWeek: (number) => `Confirm week ${number}`,
     makeSchedule: 'Fill in a weekly schedule',
@@ -52,7 +52,7 @@ export const todayText = defineText({
       time: 'Time',
       phoneOnly: 'Reminders work in the app on your phone, not in the browser.',
       openSettings: 'Open settings',
-      denied: 'The app may not send notifications. Allow that in your phone’s settings.',
+      denied: 'The app is not allowed to send notifications. Allow that in your phone’s settings.',
       messageTitle: 'Are today’s hours right?',
       messageBody: 'Confirm your day in one tap.',
     },

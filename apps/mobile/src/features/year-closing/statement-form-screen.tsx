@@ -3,7 +3,6 @@ import { refuse } from '@childminder/core/result';
 import { annualStatementForm, repeatsBureau } from '@childminder/core/year-closing';
 import { type ReactNode, useState } from 'react';
 import { useEditing, useRecords, useYear } from '@/data';
-import { GoneScreen } from '@/features/money/gone-screen';
 import { newId } from '@/platform/ids';
 import {
   AmountField,
@@ -16,6 +15,7 @@ import {
   useFormat,
   useText,
 } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { closingText } from './text';
 
 export function StatementFormScreen({ route }: ScreenProps<'AnnualStatementForm'>): ReactNode {

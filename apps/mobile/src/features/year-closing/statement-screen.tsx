@@ -1,20 +1,9 @@
 import { capitalize, monthName } from '@childminder/core/dates';
 import type { Lead, StatementCheck } from '@childminder/core/year-closing';
-import FileX from 'lucide-react-native/icons/file-x';
 import { Fragment, type ReactNode } from 'react';
-import { useYear } from '@/data';
-import {
-  Answer,
-  Button,
-  EmptyState,
-  Row,
-  Screen,
-  type ScreenProps,
-  Section,
-  useFormat,
-  useGo,
-  useText,
-} from '@/ui';
+import { useRecord, useYear } from '@/data';
+import { Answer, Button, Row, Screen, type ScreenProps, Section, useFormat, useGo, useText } from '@/ui';
+import { GoneScreen } from '@/ui/gone-screen';
 import { useVerdict } from './statements-section';
 import { StatusRow } from './status-row';
 import { SuspectBookingRow } from './suspect-booking-row';
@@ -75,16 +64,11 @@ export function StatementScreen({ route }: ScreenProps<'AnnualStatement'>): Reac
   const { cents } = useFormat();
   const verdictOn = useVerdict();
   const go = useGo();
-  const check = useChecklist(useYear()).statements.checks.find(
-    ({ statement }) => statement.id === route.params?.id,
-  );
-  if (!check) {
-    return (
-      <Screen title={t.one}>
-        <EmptyState icon={FileX} title={t.gone} />
-      </Screen>
-    );
-  }
+  const yearInView = useYear();
+  const statement = useRecord('annualStatement', route.params?.id);
+  const { checks } = useChecklist(statement?.year ?? yearInView).statements;
+  const check = checks.find((other) => other.statement.id === statement?.id);
+  if (!check) return <GoneScreen title={t.one} />;
 
   const { id, bureau, year, amountCents } = check.statement;
   return (
