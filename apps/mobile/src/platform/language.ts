@@ -1,10 +1,10 @@
 import { type Language, pickLanguage } from '@childminder/core/language';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
+import { deviceLanguages } from './device-languages';
 import { preferences } from './preferences';
 
 export const useLanguage = create<Language>(() =>
-  pickLanguage([preferences.get('language') ?? '', ...getLocales().map((locale) => locale.languageTag)]),
+  pickLanguage([preferences.get('language') ?? '', ...deviceLanguages()]),
 );
 
 export function currentLanguage(): Language {

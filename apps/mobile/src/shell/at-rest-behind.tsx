@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { InSight } from '@/data';
-import { layoutStyles } from '@/ui';
+import { Box, layoutStyles } from '@/ui';
 
 /** A screen behind another costs nothing: it is not redrawn, and a browser neither paints it nor lets it be focused. */
 export function AtRestBehind({ children }: { readonly children: ReactNode }): ReactNode {
   const isInFront = useIsFocused();
   return (
-    <View style={[layoutStyles.fill, !isInFront && styles.behind]}>
+    <Box style={[layoutStyles.fill, !isInFront && styles.behind]}>
       <InSight when={isInFront}>{children}</InSight>
-    </View>
+    </Box>
   );
 }
 

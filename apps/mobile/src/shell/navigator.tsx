@@ -7,9 +7,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { WhenLoaded } from '@/data';
-import { isTab, layoutStyles, openTab, ScreenPlace, useColors, useIsWide } from '@/ui';
+import { Box, isTab, layoutStyles, openTab, ScreenPlace, useColors, useIsWide } from '@/ui';
 import { AtRestBehind } from './at-rest-behind';
 import { CrashBoundary } from './crash-boundary';
 import { linking } from './linking';
@@ -82,7 +82,7 @@ export function Navigator(): ReactNode {
           )
         }
         layout={({ state: { routes }, navigation, children }) => (
-          <View style={styles.besideRail}>
+          <Box style={styles.besideRail}>
             {wide && (
               <TabBar
                 rail
@@ -90,8 +90,8 @@ export function Navigator(): ReactNode {
                 onSelect={(name) => navigation.dispatch(openTab(name))}
               />
             )}
-            <View style={layoutStyles.fill}>{children}</View>
-          </View>
+            <Box style={layoutStyles.fill}>{children}</Box>
+          </Box>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadReplies } from '@/features/chat/use-thread';
 import {
+  Box,
   Icon,
   RADIUS,
   space,
@@ -43,8 +44,8 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
   };
 
   return (
-    <View role="navigation" style={[rail ? styles.railEdge : styles.barEdge, edge]}>
-      <View role="tablist" style={rail ? styles.rail : styles.bar}>
+    <Box role="navigation" style={[rail ? styles.railEdge : styles.barEdge, edge]}>
+      <Box role="tablist" style={rail ? styles.rail : styles.bar}>
         {TAB_NAMES.map((name) => {
           const selected = name === active;
           const highlight = selected && { backgroundColor: colors.accentSoft };
@@ -59,14 +60,14 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
               onPress={() => onSelect(name)}
               style={rail ? [styles.railTab, highlight] : styles.barTab}
             >
-              <View style={!rail && [styles.pill, highlight]}>
+              <Box style={!rail && [styles.pill, highlight]}>
                 <Icon shape={TABS[name].icon} color={color} size={24} />
                 {unread && name === 'More' && (
-                  <View
+                  <Box
                     style={[styles.dot, { backgroundColor: colors.danger, borderColor: colors.surface }]}
                   />
                 )}
-              </View>
+              </Box>
               {hasLabels && (
                 <Text variant={rail ? 'strong' : 'caption'} color={color} maxFontSizeMultiplier={1.15}>
                   {label}
@@ -75,8 +76,8 @@ export function TabBar({ active, rail, onSelect }: TabBarProps): ReactNode {
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   pill: {
+    position: 'relative',
     width: 56,
     maxWidth: '100%',
     alignItems: 'center',

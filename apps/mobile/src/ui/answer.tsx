@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { RADIUS, space, typeScale, useColors } from './theme';
+import { RADIUS, space, typeScale, usePaints } from './theme';
 import { Text } from './typography';
 
 interface AnswerProps {
@@ -29,16 +30,16 @@ function useSizeThatFits(value: string): keyof typeof typeScale {
 
 /** The one filled block of a screen: the figure that she came for. */
 export function Answer({ label, value, lines = [], onPress }: AnswerProps): ReactNode {
-  const style = [styles.answer, { backgroundColor: useColors().answer }];
+  const style = [styles.answer, usePaints().fill.answer];
   const variant = useSizeThatFits(value);
   const content = (
     <>
-      <View style={styles.top}>
+      <Box style={styles.top}>
         <Text variant="strong" color="onAnswer" style={styles.label}>
           {label}
         </Text>
         {onPress && <Icon shape={ChevronRight} color="onAnswer" />}
-      </View>
+      </Box>
       <Text variant={variant} color="onAnswer" maxFontSizeMultiplier={MAX_SCALE}>
         {value}
       </Text>
@@ -55,9 +56,9 @@ export function Answer({ label, value, lines = [], onPress }: AnswerProps): Reac
       {content}
     </Tappable>
   ) : (
-    <View accessible style={style}>
+    <Box accessible style={style}>
       {content}
-    </View>
+    </Box>
   );
 }
 

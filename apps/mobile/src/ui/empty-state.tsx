@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Button } from './button';
 import { Icon, type IconShape } from './icon';
 import type { Action } from './notice';
@@ -16,10 +17,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.empty}>
-      <View style={[styles.disc, { backgroundColor: useColors().accentSoft }]}>
+    <Box style={styles.empty}>
+      <Box style={[styles.disc, { backgroundColor: useColors().accentSoft }]}>
         <Icon shape={icon} size={30} />
-      </View>
+      </Box>
       <Heading align="center" style={styles.words}>
         {title}
       </Heading>
@@ -29,7 +30,7 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
         </Text>
       )}
       {action && <Button look="secondary" {...action} />}
-    </View>
+    </Box>
   );
 }
 

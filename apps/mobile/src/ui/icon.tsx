@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { type ColorName, useColors } from './theme';
 
 /** Import each from `lucide-react-native/icons/NAME`: the package's index would bundle all of them. */
@@ -9,8 +9,9 @@ interface IconProps {
   readonly shape: IconShape;
   readonly color?: ColorName;
   readonly size?: number;
+  readonly margins?: { readonly marginLeft: number; readonly marginRight: number };
 }
 
-export const Icon = memo(function Icon({ shape: Shape, color = 'accent', size = 22 }: IconProps): ReactNode {
-  return <Shape color={useColors()[color]} size={size} style={{ flexShrink: 0 }} aria-hidden />;
-});
+export function Icon({ shape: Shape, color = 'accent', size = 22, margins }: IconProps): ReactNode {
+  return <Shape color={useColors()[color]} size={size} style={{ flexShrink: 0, ...margins }} aria-hidden />;
+}

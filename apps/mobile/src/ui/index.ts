@@ -1,3 +1,4 @@
+export { Box } from '@/platform/elements';
 export { useLanguage } from '@/platform/language';
 export { Answer } from './answer';
 export { AddButton, Button, IconButton } from './button';
@@ -49,7 +50,16 @@ export { Select } from './select';
 export { Sheet } from './sheet';
 export { Shown } from './shown';
 export { Tappable } from './tappable';
-export { CONTENT_WIDTH, type ColorName, RADIUS, space, ThemeProvider, useColors, useIsWide } from './theme';
+export {
+  CONTENT_WIDTH,
+  type ColorName,
+  RADIUS,
+  space,
+  ThemeProvider,
+  useColors,
+  useIsWide,
+  usePaints,
+} from './theme';
 export { hideToast, reportWrite, showToast } from './toast';
 export { Heading, Text } from './typography';
 export { type Format, useFormat } from './use-format';

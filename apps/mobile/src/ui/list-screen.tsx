@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { layoutStyles } from './layout';
 import { ScreenFrame, type ScreenFrameProps } from './screen';
 import { SectionHeading } from './section';
-import { RADIUS, space, useColors } from './theme';
+import { RADIUS, space, usePaints } from './theme';
 
 interface ListSection<Item> {
   readonly key: string;
@@ -51,27 +52,20 @@ export function ListScreen<Item extends { readonly id: string }>({
   children,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
-  const colors = useColors();
+  const { fill } = usePaints();
   const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
 
   const renderLine = (line: Line<Item>): ReactNode =>
     line.type === 'heading' ? (
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         {line.section.title !== undefined && (
           <SectionHeading title={line.section.title} aside={line.section.aside} />
         )}
-      </View>
+      </Box>
     ) : (
-      <View
-        style={[
-          styles.item,
-          line.first && styles.first,
-          line.last && styles.last,
-          { backgroundColor: colors.surface },
-        ]}
-      >
-        <View style={line.first && styles.hideHairline}>{renderItem(line.item)}</View>
-      </View>
+      <Box style={[styles.item, line.first && styles.first, line.last && styles.last, fill.surface]}>
+        <Box style={line.first && styles.hideHairline}>{renderItem(line.item)}</Box>
+      </Box>
     );
 
   return (
@@ -80,9 +74,9 @@ export function ListScreen<Item extends { readonly id: string }>({
         data={lines}
         keyExtractor={(line) => line.key}
         getItemType={(line) => line.type}
-        renderItem={({ item }) => <View style={layoutStyles.readable}>{renderLine(item)}</View>}
-        ListHeaderComponent={<View style={[layoutStyles.readable, styles.header]}>{children}</View>}
-        ListEmptyComponent={<View style={layoutStyles.readable}>{empty}</View>}
+        renderItem={({ item }) => <Box style={layoutStyles.readable}>{renderLine(item)}</Box>}
+        ListHeaderComponent={<Box style={[layoutStyles.readable, styles.header]}>{children}</Box>}
+        ListEmptyComponent={<Box style={layoutStyles.readable}>{empty}</Box>}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -2,10 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { RADIUS, space, useColors } from './theme';
+import { RADIUS, space, usePaints } from './theme';
 import { Text } from './typography';
 
 const TONES = {
@@ -30,13 +31,13 @@ interface NoticeProps {
 export function Notice({ text, tone = 'info', action }: NoticeProps): ReactNode {
   const { fill, ink, icon } = TONES[tone];
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: useColors()[fill] }]}
+      style={[styles.notice, usePaints().fill[fill]]}
     >
       <Icon shape={icon} color={ink} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="small">{text}</Text>
         {action && (
           <Tappable onPress={action.onPress} style={styles.action}>
@@ -45,8 +46,8 @@ export function Notice({ text, tone = 'info', action }: NoticeProps): ReactNode 
             </Text>
           </Tappable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -54,11 +55,11 @@ export function Notice({ text, tone = 'info', action }: NoticeProps): ReactNode 
 export function Badge({ text, tone = 'info' }: { readonly text: string; readonly tone?: Tone }): ReactNode {
   const { fill, ink } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[fill] }]}>
+    <Box style={[styles.badge, usePaints().fill[fill]]}>
       <Text variant="small" color={ink}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { IconButton } from './button';
-import { RADIUS, space, useColors } from './theme';
+import { RADIUS, space, usePaints } from './theme';
 import { Text } from './typography';
 
 interface PagerProps {
@@ -17,9 +18,9 @@ interface PagerProps {
 /** Steps through weeks, months or years. */
 export function Pager({ title, subtitle, previousLabel, nextLabel, onStep }: PagerProps): ReactNode {
   return (
-    <View style={[styles.pager, { backgroundColor: useColors().surface }]}>
+    <Box style={[styles.pager, usePaints().fill.surface]}>
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
-      <View aria-live="polite" style={styles.words}>
+      <Box aria-live="polite" style={styles.words}>
         <Text variant="strong" align="center">
           {title}
         </Text>
@@ -28,9 +29,9 @@ export function Pager({ title, subtitle, previousLabel, nextLabel, onStep }: Pag
             {subtitle}
           </Text>
         )}
-      </View>
+      </Box>
       <IconButton icon={ChevronRight} label={nextLabel} onPress={() => onStep(1)} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode } from 'react';
-import { type PressableProps, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
+import type { ControlProps } from '@/platform/elements.types';
 import { Icon, type IconShape } from './icon';
 import type { Action } from './notice';
 import { useCountAsRow } from './section-if-any';
 import { Tappable } from './tappable';
-import { type ColorName, space, useColors } from './theme';
+import { type ColorName, space, useColors, usePaints } from './theme';
 import { Text } from './typography';
 
 export interface RowProps {
@@ -28,102 +30,92 @@ export interface RowProps {
   readonly action?: ReactNode;
   readonly onPress?: () => void;
   readonly control?: Pick<
-    PressableProps,
+    ControlProps,
     'role' | 'aria-checked' | 'aria-expanded' | 'aria-label' | 'disabled'
   >;
 }
 
 type WordsProps = Pick<RowProps, 'title' | 'subtitle' | 'subtitleColor' | 'value' | 'strong'>;
 
-/** Apart from the row, whose handlers are new at each redraw, so that only words that changed are drawn again. */
-const Words = memo(function Words({
-  title,
-  subtitle,
-  subtitleColor = 'quiet',
-  value,
-  strong,
-}: WordsProps): ReactNode {
+function Words({ title, subtitle, subtitleColor = 'quiet', value, strong }: WordsProps): ReactNode {
   const variant = strong ? 'strong' : 'body';
   return (
-    <View style={styles.words}>
-      <View style={styles.line}>
-        <Text variant={variant} style={styles.title}>
-          {title}
-        </Text>
-        {value !== undefined && (
+    <Box style={styles.words}>
+      {value === undefined ? (
+        <Text variant={variant}>{title}</Text>
+      ) : (
+        <Box style={styles.line}>
+          <Text variant={variant} style={styles.title}>
+            {title}
+          </Text>
           <Text variant={variant} align="right" style={styles.value}>
             {value}
           </Text>
-        )}
-      </View>
+        </Box>
+      )}
       {subtitle ? (
         <Text variant="small" color={subtitleColor}>
           {subtitle}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
-});
+}
+
+/** The chevron hangs in the row's gutter, so that amounts line up with and without one. */
+const IN_GUTTER = { marginLeft: -8, marginRight: -22 };
 
 export function Row({
-  title,
-  subtitle,
-  subtitleColor,
-  value,
   icon,
   iconColor,
-  strong,
   badge,
   trailing,
   action,
   onPress,
   control,
+  ...words
 }: RowProps): ReactNode {
-  const colors = useColors();
+  const { edge } = usePaints();
   useCountAsRow();
   const hasGutter = !action && trailing === undefined;
-  const contentStyle = [styles.content, hasGutter && styles.gutter];
+  const rule = [styles.rule, edge.hairline];
+  const style = [styles.content, hasGutter && styles.gutter, action ? styles.besideAction : rule];
   const content = (
     <>
       {icon && <Icon shape={icon} color={iconColor} />}
-      <Words title={title} subtitle={subtitle} subtitleColor={subtitleColor} value={value} strong={strong} />
+      <Words {...words} />
       {badge}
       {trailing}
-      {onPress && hasGutter && (
-        <View style={styles.chevron}>
-          <Icon shape={ChevronRight} color="outline" size={18} />
-        </View>
-      )}
+      {onPress && hasGutter && <Icon shape={ChevronRight} color="outline" size={18} margins={IN_GUTTER} />}
     </>
   );
-
+  const row = onPress ? (
+    <Tappable {...control} onPress={onPress} style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <Box accessible style={style}>
+      {content}
+    </Box>
+  );
+  if (!action) return row;
   return (
-    <View style={[styles.row, { borderColor: colors.hairline }]}>
-      {onPress ? (
-        <Tappable {...control} onPress={onPress} style={contentStyle}>
-          {content}
-        </Tappable>
-      ) : (
-        <View accessible style={contentStyle}>
-          {content}
-        </View>
-      )}
-      {action && <View style={styles.action}>{action}</View>}
-    </View>
+    <Box style={[styles.withAction, rule]}>
+      {row}
+      <Box style={styles.action}>{action}</Box>
+    </Box>
   );
 }
 
 /** Ends a group with the way to add to it. */
 export function AddRow({ label, onPress }: Action): ReactNode {
   return (
-    <View style={[styles.row, { borderColor: useColors().hairline }]}>
-      <Tappable onPress={onPress} style={styles.content}>
-        <Icon shape={Plus} />
-        <Text variant="strong" color="accent" style={styles.words}>
-          {label}
-        </Text>
-      </Tappable>
-    </View>
+    <Tappable onPress={onPress} style={[styles.content, styles.rule, usePaints().edge.hairline]}>
+      <Icon shape={Plus} />
+      <Text variant="strong" color="accent" style={styles.words}>
+        {label}
+      </Text>
+    </Tappable>
   );
 }
 
@@ -137,7 +129,7 @@ interface ToggleRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'value' |
 export function SwitchRow({ checked, onChange, disabled, ...row }: ToggleRowProps): ReactNode {
   const colors = useColors();
   const toggle = (
-    <View
+    <Box
       style={[
         styles.track,
         checked
@@ -145,8 +137,8 @@ export function SwitchRow({ checked, onChange, disabled, ...row }: ToggleRowProp
           : { backgroundColor: colors.outline },
       ]}
     >
-      <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
-    </View>
+      <Box style={[styles.thumb, { backgroundColor: colors.surface }]} />
+    </Box>
   );
   return (
     <Row
@@ -167,7 +159,7 @@ export function CheckRow({
 }: ToggleRowProps & { readonly role?: 'checkbox' | 'radio' }): ReactNode {
   const colors = useColors();
   const mark = (
-    <View
+    <Box
       style={[
         styles.mark,
         role === 'radio' && styles.round,
@@ -177,7 +169,7 @@ export function CheckRow({
       ]}
     >
       {checked && <Icon shape={Check} color="onAccent" size={16} />}
-    </View>
+    </Box>
   );
   return (
     <Row
@@ -190,9 +182,10 @@ export function CheckRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
+  rule: { borderTopWidth: 1 },
+  withAction: { flexDirection: 'row', alignItems: 'center' },
+  besideAction: { flex: 1 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -201,9 +194,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     outlineOffset: -3,
   },
-  // The chevron hangs in this margin, so that amounts line up with and without one.
   gutter: { paddingRight: space.xl + space.xs },
-  chevron: { position: 'absolute', top: 0, bottom: 0, right: 6, justifyContent: 'center' },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', maxWidth: '100%' },

@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/platform/elements';
 import { useLanguage } from '@/platform/language';
 import { page } from '@/platform/page';
 import { IconButton } from './button';
@@ -90,29 +91,28 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   return (
     <View ref={screen} role="main" style={[layoutStyles.fill, safeArea, { backgroundColor: colors.ground }]}>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        <View style={[layoutStyles.readable, styles.header]}>
+        <Box style={[layoutStyles.readable, styles.header]}>
           {onBack && <IconButton icon={ArrowLeft} label={t.back} onPress={onBack} />}
-          <View style={styles.titleLine}>
+          <Box style={styles.titleLine}>
             <Heading
               level={1}
-              {...(Platform.OS === 'web' && { tabIndex: -1 })}
               variant={onBack ? 'heading' : 'title'}
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
               style={[styles.title, { flexBasis: titleWidth }, !onBack && styles.largeTitle]}
             >
               {title}
             </Heading>
-            {actions && <View style={styles.actions}>{actions}</View>}
-          </View>
-        </View>
-        <View style={layoutStyles.fill}>
+            {actions && <Box style={styles.actions}>{actions}</Box>}
+          </Box>
+        </Box>
+        <Box style={styles.body}>
           {children}
           <Toast />
-        </View>
+        </Box>
         {footer && (
-          <View style={[styles.footerEdge, { borderColor: colors.hairline }]}>
-            <View style={[layoutStyles.readable, styles.footer]}>{footer}</View>
-          </View>
+          <Box style={[styles.footerEdge, { borderColor: colors.hairline }]}>
+            <Box style={[layoutStyles.readable, styles.footer]}>{footer}</Box>
+          </Box>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -151,6 +151,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   largeTitle: { paddingLeft: space.md },
+  body: { flex: 1, position: 'relative' },
   scroller: { outlineOffset: -3 },
   content: { gap: space.lg + space.xs, paddingTop: space.xs, paddingBottom: space.xl },
   footerEdge: { borderTopWidth: 1 },

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Section } from './section';
 
 const CountRows = createContext<((update: (count: number) => number) => void) | undefined>(undefined);
@@ -22,10 +22,10 @@ export function SectionIfAny({
 }): ReactNode {
   const [count, setCount] = useState(0);
   return (
-    <View style={count === 0 && { display: 'none' }}>
+    <Box style={count === 0 && { display: 'none' }}>
       <Section title={title}>
         <CountRows value={setCount}>{children}</CountRows>
       </Section>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, space, useColors } from './theme';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
+import { RADIUS, space, usePaints } from './theme';
 import { Heading, Text } from './typography';
 
 interface SectionHeadingProps {
@@ -11,7 +12,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, aside }: SectionHeadingProps): ReactNode {
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Heading variant="strong" style={styles.title}>
         {title}
       </Heading>
@@ -20,7 +21,7 @@ export function SectionHeading({ title, aside }: SectionHeadingProps): ReactNode
           {aside}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -32,25 +33,25 @@ interface SectionProps extends Partial<SectionHeadingProps> {
 
 /** An inset group of `Row`s and `Block`s. */
 export function Section({ title, aside, note, children }: SectionProps): ReactNode {
-  const colors = useColors();
+  const { fill } = usePaints();
   return (
-    <View>
+    <Box>
       {title !== undefined && <SectionHeading title={title} aside={aside} />}
-      <View style={[styles.group, { backgroundColor: colors.surface }]}>
-        <View style={styles.hideFirstHairline}>{children}</View>
-      </View>
+      <Box style={[styles.group, fill.surface]}>
+        <Box style={styles.hideFirstHairline}>{children}</Box>
+      </Box>
       {note !== undefined && (
         <Text variant="small" color="quiet" style={styles.note}>
           {note}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
 /** Free content inside a `Section`. */
 export function Block({ children }: { readonly children: ReactNode }): ReactNode {
-  return <View style={[styles.block, { borderColor: useColors().hairline }]}>{children}</View>;
+  return <Box style={[styles.block, usePaints().edge.hairline]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { createContext, createElement, type ReactNode, use } from 'react';
-import { type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
+import { type TextStyle, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
 
 const light = {
   ground: '#F4F1EC',
@@ -60,15 +60,42 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
-const CurrentColors = createContext(light);
+/** Each colour as a style. They keep their identity, so what is styled with them is resolved only once. */
+export interface Paints {
+  readonly fill: Record<ColorName, ViewStyle>;
+  readonly edge: Record<ColorName, ViewStyle>;
+  readonly ink: Record<ColorName, TextStyle>;
+}
+
+function themeOf(colors: Colors): { readonly colors: Colors; readonly paints: Paints } {
+  const stylesFor = <Key extends keyof TextStyle>(property: Key): Record<ColorName, Record<Key, string>> =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { [property]: color }])) as never;
+  const paints = {
+    fill: stylesFor('backgroundColor'),
+    edge: stylesFor('borderColor'),
+    ink: stylesFor('color'),
+  };
+  return { colors, paints };
+}
+
+const themes = { light: themeOf(light), dark: themeOf(dark) };
+const CurrentTheme = createContext(themes.light);
 
 /** Follows the device's light or dark setting once, instead of in every piece of text. */
 export function ThemeProvider({ children }: { readonly children: ReactNode }): ReactNode {
-  return createElement(CurrentColors, { value: useColorScheme() === 'dark' ? dark : light }, children);
+  return createElement(
+    CurrentTheme,
+    { value: themes[useColorScheme() === 'dark' ? 'dark' : 'light'] },
+    children,
+  );
 }
 
 export function useColors(): Colors {
-  return use(CurrentColors);
+  return use(CurrentTheme).colors;
+}
+
+export function usePaints(): Paints {
+  return use(CurrentTheme).paints;
 }
 
 export function useIsWide(): boolean {

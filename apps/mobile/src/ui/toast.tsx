@@ -1,7 +1,8 @@
 import type { WriteResult } from '@childminder/core/records';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { Box } from '@/platform/elements';
 import { currentLanguage } from '@/platform/language';
 import { layoutStyles } from './layout';
 import type { Action } from './notice';
@@ -45,9 +46,9 @@ export function Toast(): ReactNode {
   }, [toast]);
 
   return (
-    <View role="status" style={[layoutStyles.readable, styles.anchor]}>
+    <Box role="status" style={[layoutStyles.readable, styles.anchor]}>
       {text !== undefined && (
-        <View style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Box style={[styles.toast, { backgroundColor: colors.text }]}>
           <Text variant="small" color="ground" style={styles.text}>
             {text}
           </Text>
@@ -64,9 +65,9 @@ export function Toast(): ReactNode {
               </Text>
             </Tappable>
           )}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

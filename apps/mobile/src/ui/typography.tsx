@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type ColorName, typeScale, useColors } from './theme';
+import { StyleSheet } from 'react-native';
+import { PlainText } from '@/platform/elements';
+import type { PlainTextProps } from '@/platform/elements.types';
+import { type ColorName, typeScale, usePaints } from './theme';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends PlainTextProps {
   readonly variant?: keyof typeof typeScale;
   readonly color?: ColorName;
   readonly align?: 'center' | 'right';
@@ -16,15 +18,15 @@ const styles = StyleSheet.create({
 });
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const { ink } = usePaints();
   return (
-    <NativeText
+    <PlainText
       {...props}
-      style={[styles.text, variants[variant], align && styles[align], { color: colors[color] }, style]}
+      style={[styles.text, variants[variant], align && styles[align], ink[color], style]}
     />
   );
 }
 
-export function Heading({ level = 2, ...props }: TextProps & { readonly level?: 1 | 2 | 3 }): ReactNode {
-  return <Text variant="heading" role="heading" aria-level={level} {...props} />;
+export function Heading(props: TextProps): ReactNode {
+  return <Text variant="heading" level={2} {...props} />;
 }

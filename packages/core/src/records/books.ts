@@ -1,5 +1,6 @@
 import { type Day, type DayRange, yearOf } from '../dates';
-import { type AnyRecord, KINDS, type Kind, type RecordOf } from './record-kinds';
+import { KINDS } from './kind-names';
+import type { AnyRecord, Kind, RecordOf } from './record-kinds';
 
 /**
  * Records by kind, in no particular order. A year's books hold the records filed in that year plus the

@@ -1,5 +1,6 @@
 import { accept, type Result, refuse } from '../result';
-import { type AnyRecord, isKnownKind, recordSchemas } from './record-kinds';
+import { isKnownKind } from './kind-names';
+import { type AnyRecord, recordSchemas } from './record-kinds';
 
 type Fields = Record<string, unknown>;
 

@@ -2,6 +2,7 @@ export { type Books, booksOf, filingDay, recordsWithin } from './books';
 export type { Change, StorageProblem, WriteProblem, WriteResult } from './change';
 export { checkRecord } from './check-record';
 export { derivedId } from './derived-id';
+export { isKnownKind, KINDS } from './kind-names';
 export { type CalendarEvent, EVENT_TYPES, type EventType } from './kinds/calendar-event';
 export {
   ABSENCES,
@@ -41,16 +42,12 @@ export { MAX_RECEIPT_BYTES, type Receipt, receipt } from './kinds/receipt';
 export {
   type AcceptedFinding,
   type AnnualStatement,
-  acceptFinding,
   type ClosingFigures,
   type DeductionChoice,
-  expectedProfitId,
-  isYearClosed,
   RESERVE_ENTRY_TYPES,
   type ReserveEntry,
   type Situation,
-  situationId,
   type YearClosing,
-  yearClosingId,
 } from './kinds/tax';
-export { type AnyRecord, isKnownKind, KINDS, type Kind, type RecordOf, recordSchemas } from './record-kinds';
+export { type AnyRecord, type Kind, type RecordOf, recordSchemas } from './record-kinds';
+export { acceptFinding, expectedProfitId, isYearClosed, situationId, yearClosingId } from './year-records';

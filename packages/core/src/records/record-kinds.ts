@@ -21,9 +21,3 @@ export const recordSchemas = {
 export type Kind = keyof typeof recordSchemas;
 export type RecordOf<K extends Kind> = z.infer<(typeof recordSchemas)[K]>;
 export type AnyRecord = RecordOf<Kind>;
-
-export const KINDS = Object.keys(recordSchemas) as Kind[];
-
-export function isKnownKind(kind: string): kind is Kind {
-  return Object.hasOwn(recordSchemas, kind);
-}

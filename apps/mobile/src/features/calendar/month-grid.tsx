@@ -1,8 +1,8 @@
 import { type AgendaItem, gridWeeks } from '@childminder/core/calendar';
 import { type Day, dayOfMonthOf, monthOf, WEEKDAYS, weekdayName } from '@childminder/core/dates';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, space, Tappable, Text, useColors, useFormat, useText, useToday } from '@/ui';
+import { StyleSheet } from 'react-native';
+import { Box, RADIUS, space, Tappable, Text, useColors, useFormat, useText, useToday } from '@/ui';
 import { lookOf } from './item-look';
 import { calendarText } from './text';
 
@@ -44,14 +44,11 @@ function DayCell({ day, items, isToday, selected, onPress }: DayCellProps): Reac
       >
         {dayOfMonthOf(day)}
       </Text>
-      <View style={styles.dots}>
+      <Box style={styles.dots}>
         {dots.map((color) => (
-          <View
-            key={color}
-            style={[styles.dot, { backgroundColor: colors[selected ? 'onAccent' : color] }]}
-          />
+          <Box key={color} style={[styles.dot, { backgroundColor: colors[selected ? 'onAccent' : color] }]} />
         ))}
-      </View>
+      </Box>
     </Tappable>
   );
 }
@@ -69,8 +66,8 @@ export function MonthGrid({ agenda, selected, onSelect }: MonthGridProps): React
   const weeks = useMemo(() => gridWeeks(month), [month]);
 
   return (
-    <View role="radiogroup" aria-label={format.month(month)} style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+    <Box role="radiogroup" aria-label={format.month(month)} style={styles.grid}>
+      <Box aria-hidden style={styles.week}>
         {WEEKDAYS.map((weekday) => (
           <Text
             key={weekday}
@@ -83,13 +80,13 @@ export function MonthGrid({ agenda, selected, onSelect }: MonthGridProps): React
             {weekdayName(weekday, format.language, 'short')}
           </Text>
         ))}
-      </View>
+      </Box>
       {weeks.map((week) => (
-        <View key={week.join()} style={styles.week}>
+        <Box key={week.join()} style={styles.week}>
           {WEEKDAYS.map((weekday) => {
             const day = week[weekday - 1];
             return (
-              <View key={weekday} style={styles.column}>
+              <Box key={weekday} style={styles.column}>
                 {day && (
                   <DayCell
                     day={day}
@@ -99,12 +96,12 @@ export function MonthGrid({ agenda, selected, onSelect }: MonthGridProps): React
                     onPress={() => onSelect(day)}
                   />
                 )}
-              </View>
+              </Box>
             );
           })}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -2,11 +2,11 @@ import { capitalize, type Month, monthName, monthOf, monthsOf } from '@childmind
 import type { Booking } from '@childminder/core/money';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useYear } from '@/data';
 import { categoriesText } from '@/features/categories/text';
 import { useCategories } from '@/features/categories/use-categories';
-import { Button, Chips, Heading, RadioList, Sheet, space, Text, useLanguage, useText } from '@/ui';
+import { Box, Button, Chips, Heading, RadioList, Sheet, space, Text, useLanguage, useText } from '@/ui';
 import { moneyText } from './text';
 
 /** An empty value leaves everything in. */
@@ -80,9 +80,9 @@ export function MoneyFilters({ total, ...props }: FilterProps & { readonly total
     .join(', ');
 
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Text variant="strong">{`${t.total} ${total}`}</Text>
-      <View style={styles.button}>
+      <Box style={styles.button}>
         <Button
           look={chosen ? 'secondary' : 'plain'}
           icon={ListFilter}
@@ -90,9 +90,9 @@ export function MoneyFilters({ total, ...props }: FilterProps & { readonly total
           spokenLabel={chosen ? `${t.filter}: ${chosen}` : undefined}
           onPress={() => setOpen(true)}
         />
-      </View>
+      </Box>
       {open && <FilterSheet {...props} onClose={() => setOpen(false)} />}
-    </View>
+    </Box>
   );
 }
 

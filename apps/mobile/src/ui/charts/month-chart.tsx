@@ -3,6 +3,7 @@ import { monthName, monthsOf } from '@childminder/core/dates';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { Box } from '@/platform/elements';
 import { space, typeScale, useColors } from '../theme';
 import { Text } from '../typography';
 import { useFormat } from '../use-format';
@@ -86,10 +87,10 @@ function Chart({ title, series }: MonthChartProps): ReactNode {
       aria-label={[title, ...spoken].join('. ')}
       onLayout={({ nativeEvent }) => setWidth((shown) => nativeEvent.layout.width || shown)}
     >
-      <View aria-hidden style={styles.plot}>
+      <Box aria-hidden style={styles.plot}>
         {width > 0 && <Bars series={series} width={width} />}
-      </View>
-      <View aria-hidden style={styles.months}>
+      </Box>
+      <Box aria-hidden style={styles.months}>
         {MONTHS.map((month) => (
           <Text
             key={month}
@@ -102,19 +103,19 @@ function Chart({ title, series }: MonthChartProps): ReactNode {
             {monthName(month, format.language, 'short').slice(0, width > 420 ? 3 : 1)}
           </Text>
         ))}
-      </View>
-      <View aria-hidden style={styles.legend}>
+      </Box>
+      <Box aria-hidden style={styles.legend}>
         {series.map(({ label }, index) => (
-          <View key={label} style={styles.key}>
-            <View
+          <Box key={label} style={styles.key}>
+            <Box
               style={[styles.swatch, { backgroundColor: index === 0 ? colors.accent : colors.chartSecond }]}
             />
             <Text variant="small" color="quiet">
               {label}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </View>
   );
 }

@@ -1,10 +1,7 @@
 import * as z from 'zod';
 import { stored } from '../../fields';
-import { derivedId } from '../derived-id';
 import { defineKind } from './define-kind';
 import { category } from './money';
-
-export const situationId = (year: number): string => `situation-${year}`;
 
 /** What the tax depends on besides her books. A year without one starts from the year before. */
 const situation = defineKind('situation', {
@@ -27,8 +24,6 @@ const deductionChoice = defineKind('deductionChoice', {
   enabled: z.boolean(),
 });
 export type DeductionChoice = z.infer<typeof deductionChoice>;
-
-export const expectedProfitId = (year: number): string => `expected-profit-${year}`;
 
 /** Her own figure for the full year, which overrules the projection. */
 const expectedProfit = defineKind('expectedProfit', {
@@ -62,14 +57,8 @@ export type AnnualStatement = z.infer<typeof annualStatement>;
 const acceptedFinding = defineKind('acceptedFinding', { year: stored.year, key: stored.line });
 export type AcceptedFinding = z.infer<typeof acceptedFinding>;
 
-export function acceptFinding(year: number, key: string): AcceptedFinding {
-  return { id: derivedId('acceptedFinding', year, key), kind: 'acceptedFinding', year, key };
-}
-
 const closingFigures = z.object({ profitCents: z.int(), taxCents: z.int() });
 export type ClosingFigures = z.infer<typeof closingFigures>;
-
-export const yearClosingId = (year: number): string => `closed-${year}`;
 
 /** The year is locked for as long as this record exists. */
 const yearClosing = defineKind('yearClosing', {
@@ -81,10 +70,6 @@ const yearClosing = defineKind('yearClosing', {
   figures: closingFigures.optional(),
 });
 export type YearClosing = z.infer<typeof yearClosing>;
-
-export function isYearClosed(closings: readonly YearClosing[], year: number): boolean {
-  return closings.some((closing) => closing.year === year);
-}
 
 export const taxKinds = {
   situation,
