@@ -15,6 +15,8 @@ export {
   reserveBalance,
   reserveTarget,
   stillToReserve,
+  type YearShare,
+  yearShare,
 } from './reserve';
 export {
   firstSituations,

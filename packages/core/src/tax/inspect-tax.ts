@@ -4,7 +4,7 @@ import { stored } from '../fields';
 import { accept, type Result, refuse } from '../result';
 import { calculateTax, type TaxCalculation } from './calculate-tax';
 import { projectProfit } from './projection';
-import { reserveTarget, stillToReserve } from './reserve';
+import { reserveTarget, stillToReserve, yearShare } from './reserve';
 import { bundledTable, tableFor } from './table-for';
 import { BUNDLED_TABLES } from './tables';
 
@@ -67,10 +67,11 @@ function inspectCase(input: z.infer<typeof caseInput>): InspectedTax {
   }));
   const profitSoFarCents = sumBy(completedMonths, (month) => month.profitCents);
   const projected = calculateTax(projectProfit({ completedMonths, profitSoFarCents }).profitCents, basis);
+  const targetCents = reserveTarget(projected, yearShare(profitSoFarCents, projected.profitCents));
   return {
     ...outputOf(projected),
     projectedProfitCents: projected.profitCents,
-    recommendedReserveCents: stillToReserve(reserveTarget(projected, profitSoFarCents), reservedCents),
+    recommendedReserveCents: stillToReserve(targetCents, reservedCents),
   };
 }
 

@@ -4,12 +4,26 @@ import type { TaxCalculation } from './calculate-tax';
 
 export const RESERVE_MARGIN_PCT = 10;
 
-/** The part of the projected year's tax that belongs to the profit made so far, plus the margin. */
-export function reserveTarget(projected: TaxCalculation, profitSoFarCents: number): number {
-  if (projected.profitCents <= 0) return 0;
-  const earnedCents = Math.min(Math.max(0, profitSoFarCents), projected.profitCents);
+/** How far the year's profit has come. */
+export interface YearShare {
+  readonly earnedCents: number;
+  readonly wholeCents: number;
+}
+
+/**
+ * Both profits have had the whole year's depreciation and investment allowance taken off. Those belong to
+ * all months alike, so they are put back, or the first months would seem to have earned nothing.
+ */
+export function yearShare(profitSoFarCents: number, projectedCents: number, assetsCents = 0): YearShare {
+  const putBackCents = Math.max(0, assetsCents);
+  const wholeCents = projectedCents + putBackCents;
+  return { earnedCents: Math.min(Math.max(0, profitSoFarCents + putBackCents), wholeCents), wholeCents };
+}
+
+/** The part of the projected year's tax that belongs to this share of it, plus the margin. */
+export function reserveTarget(projected: TaxCalculation, { earnedCents, wholeCents }: YearShare): number {
   const withMargin = Math.max(0, projected.extraCents) * (100 + RESERVE_MARGIN_PCT);
-  return scale(withMargin, earnedCents, projected.profitCents * 100);
+  return wholeCents > 0 ? scale(withMargin, earnedCents, wholeCents * 100) : 0;
 }
 
 export function stillToReserve(targetCents: number, coveredCents: number): number {

@@ -9,6 +9,7 @@ import {
   reserveTarget,
   stillToReserve,
   type TaxCalculation,
+  type YearShare,
 } from '../tax';
 import type { MonthRow } from './tables';
 
@@ -74,15 +75,15 @@ export function fullYearProfitCents({ months, elapsedMonths }: Months): number |
 interface ReserveInput {
   readonly entries: readonly ReserveEntry[];
   readonly projected: TaxCalculation;
-  readonly profitSoFarCents: number;
+  readonly share: YearShare;
   /** The months whose earnings are still to be booked. */
   readonly monthsToCome: number;
 }
 
-export function reserveOf({ entries, projected, profitSoFarCents, monthsToCome }: ReserveInput): Reserve {
+export function reserveOf({ entries, projected, share, monthsToCome }: ReserveInput): Reserve {
   const balance = reserveBalance(entries);
-  const targetCents = reserveTarget(projected, profitSoFarCents);
-  const yearTargetCents = reserveTarget(projected, projected.profitCents);
+  const targetCents = reserveTarget(projected, share);
+  const yearTargetCents = reserveTarget(projected, { ...share, earnedCents: share.wholeCents });
   const laterCents = stillToReserve(yearTargetCents, Math.max(targetCents, balance.coveredCents));
   return {
     ...balance,

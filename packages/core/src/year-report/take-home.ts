@@ -1,5 +1,5 @@
 import { scale } from '../amounts';
-import { calculateTax } from '../tax';
+import { calculateTax, yearShare } from '../tax';
 import type { YearReport } from './year-report';
 
 const HUNDRED_EUROS = 10_000;
@@ -15,8 +15,14 @@ export function keptPerHourCents(
   { totals, projectedTax }: YearReport,
   workedMinutes: number,
 ): number | undefined {
-  if (workedMinutes === 0 || totals.profitCents <= 0) return undefined;
-  const taxCents = scale(Math.max(0, projectedTax.extraCents), totals.profitCents, projectedTax.profitCents);
+  const { earnedCents, wholeCents } = yearShare(
+    totals.profitCents,
+    projectedTax.profitCents,
+    totals.assetsCents,
+  );
   // The investment allowance lowers the profit without costing her anything.
-  return scale(totals.profitCents + totals.investmentAllowanceCents - taxCents, 60, workedMinutes);
+  const keptCents =
+    projectedTax.profitCents + totals.investmentAllowanceCents - Math.max(0, projectedTax.extraCents);
+  if (workedMinutes === 0 || earnedCents <= 0 || keptCents <= 0) return undefined;
+  return scale(scale(keptCents, earnedCents, wholeCents), 60, workedMinutes);
 }

@@ -165,6 +165,23 @@ describe('the forecast', () => {
     );
   });
 
+  test('with a large purchase, a quarter of the year still asks for a quarter of its tax', () => {
+    const report = reportOf([...firstQuarter, bike], { today: '2026-03-31' });
+    const { targetCents, yearTargetCents, monthlyCents } = report.reserve;
+    expect([targetCents, yearTargetCents, monthlyCents]).toEqual([125_827, 503_306, 41_942]);
+    // €40,000 less €800 of depreciation and €4,575.51 of tax, for 2,000 hours.
+    expect(keptPerHourCents(report, 500 * 60)).toBe(1731);
+  });
+
+  test('the first income of January asks for its share, although it is less than the year’s depreciation', () => {
+    const records = [fullTime, bike, anIncome({ date: '2027-01-05', amountCents: 40_000 })];
+    const input = { year: 2027, today: '2027-01-06', lastYearProfitCents: 4_000_000 };
+    const { totals, reserve } = reportOf(records, input);
+    expect(totals.profitCents).toBe(-40_000);
+    expect(reserve.targetCents).toBeGreaterThan(0);
+    expect(reserve.targetCents).toBe(Math.round(reserve.yearTargetCents / 100));
+  });
+
   test('her own figure cannot go below what is booked, and a past year ignores it', () => {
     expect(reportOf([...firstQuarter, ownFigure(5)], { today: '2026-04-01' }).projection.profitCents).toBe(
       1_000_000,

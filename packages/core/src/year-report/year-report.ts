@@ -18,6 +18,7 @@ import {
   type TaxCalculation,
   type TaxTable,
   tableStanding,
+  yearShare,
 } from '../tax';
 import { completedMonths, elapsedMonthCount, type Reserve, reserveOf } from './forecast';
 import { type Lines, linesOf } from './lines';
@@ -113,17 +114,18 @@ function forecastOf(
   const projection = projectProfit({
     completedMonths: completedMonths(months, elapsedMonths),
     profitSoFarCents,
-    assetDeductionCents: sumBy(months, ({ profitCents }) => profitCents) - profitSoFarCents,
+    assetDeductionCents: totals.assetsCents,
     expectedProfitCents: books.expectedProfit.find((each) => each.year === year)?.profitCents,
     lastYearProfitCents,
   });
   const projected = calculateTax(projection.profitCents, basis);
+  const share = yearShare(profitSoFarCents, projection.profitCents, totals.assetsCents);
   const entries = books.reserveEntry.filter((entry) => entry.year === year);
   return {
     tax: calculateTax(profitSoFarCents, basis),
     projection,
     projectedTax: projected,
-    reserve: reserveOf({ entries, projected, profitSoFarCents, monthsToCome: 12 - elapsedMonths }),
+    reserve: reserveOf({ entries, projected, share, monthsToCome: 12 - elapsedMonths }),
   };
 }
 
