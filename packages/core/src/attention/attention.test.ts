@@ -131,6 +131,18 @@ test('of overlapping entries that are both booked, the incomes are settled first
   expect(items.map(({ type }) => type)).toEqual(['booked-twice']);
 });
 
+test('an income whose hours moved to another year loses them, unless she says that both are right', () => {
+  const tuesday = anEntry('2026-03-03 08:00-10:00');
+  const [income] = bookAll(booksWith(aChild(), morning, tuesday));
+  const moved = { id: 'moved', kind: 'movedEntry', entryId: morning.id, date: morning.date } as const;
+  const [question] = questions([], booksWith(aChild(), tuesday, income, moved));
+  expect(wordsOf(question)).toEqual([
+    'Telt nu mee|Bedrag € 15,00|Uit uren maart 2026, 1 keer opvang|Deze houden',
+    'Zoals geboekt|Bedrag € 56,25|Uit uren maart 2026, 2 keer opvang|Er was op beide dagen opvang',
+  ]);
+  expect(question?.answers.map(({ button }) => button?.plan.ids)).toEqual([[income.id], [moved.id]]);
+});
+
 test('hours for a child that another device deleted bring the child back, or go', () => {
   const [question] = questions([], booksWith(morning));
   const deletedChild = afterEdit(undefined, contentOf(aChild(), true), 'a');
@@ -142,7 +154,7 @@ test.each(LANGUAGES)(
   'every kind of record has a name in %s, and so has each field that she can edit',
   (language) => {
     const { kinds, fields } = recordText[language];
-    const neverEdited = ['invoice', 'exportJob', 'yearClosing', 'acceptedFinding'];
+    const neverEdited = ['invoice', 'exportJob', 'yearClosing', 'acceptedFinding', 'movedEntry'];
     const internal = [
       'id',
       'kind',

@@ -1,6 +1,12 @@
-import { type CareBooks, findDoubleBookings, findOverlaps, invoicedIncomeIds } from '../hours';
+import {
+  type CareBooks,
+  findDoubleBookings,
+  findMovedBookings,
+  findOverlaps,
+  invoicedIncomeIds,
+} from '../hours';
 import { groupBy, sortedBy } from '../lists';
-import { type AnyRecord, isKnownKind } from '../records';
+import { type AnyRecord, type Books, isKnownKind } from '../records';
 import {
   contentOf,
   livingRecord,
@@ -13,6 +19,8 @@ import {
   type Replica,
   recordWithRival,
 } from '../sync';
+
+type AttentionBooks = CareBooks & Pick<Books, 'movedEntry'>;
 
 export interface Side {
   /** Absent where this side is that the record is gone. */
@@ -29,6 +37,7 @@ export interface AttentionItem {
     | 'refused'
     | 'overlap'
     | 'booked-twice'
+    | 'hours-moved'
     | 'child-deleted';
   readonly key: string;
   readonly subject: AnyRecord;
@@ -97,6 +106,16 @@ function bookedTwiceItems(books: CareBooks): AttentionItem[] {
   });
 }
 
+function movedHoursItems(books: AttentionBooks): AttentionItem[] {
+  return findMovedBookings(books).map(({ booked, corrected, moves }) => ({
+    type: 'hours-moved',
+    key: `hours-moved ${booked.id}`,
+    subject: booked,
+    first: { record: corrected, choose: corrected ? planChange({ save: [corrected] }) : removing(booked) },
+    second: { record: booked, choose: planChange({ remove: moves.map(({ id }) => id) }) },
+  }));
+}
+
 /** One device deleted a child without hours while another entered the first. */
 function deletedChildItems(books: CareBooks): AttentionItem[] {
   const childIds = new Set(books.child.map(({ id }) => id));
@@ -122,12 +141,13 @@ function deletedChildItems(books: CareBooks): AttentionItem[] {
 }
 
 /** `troubled` are the refused and disputed records of all years; `books` are one year's. */
-export function attentionItems(troubled: readonly Replica[], books: CareBooks): AttentionItem[] {
+export function attentionItems(troubled: readonly Replica[], books: AttentionBooks): AttentionItem[] {
   // A kind from a newer app waits for a device that can show it.
   const known = troubled.filter(({ record }) => isKnownKind(record.kind));
   return [
     ...known.flatMap(refusedItems),
     ...known.flatMap(rivalItems),
+    ...movedHoursItems(books),
     ...bookedTwiceItems(books),
     ...overlapItems(books),
     ...deletedChildItems(books),

@@ -8,6 +8,8 @@ export const questionText = defineText({
       overlap: 'Voor dit kind staan op hetzelfde moment twee keer uren. Welke kloppen? De andere verdwijnen.',
       'booked-twice':
         'Dezelfde uren zijn twee keer als inkomsten geboekt. Ze tellen maar één keer mee. Uren die na je keuze overblijven, kun je opnieuw boeken.',
+      'hours-moved':
+        'Uren in deze inkomsten zijn op een andere plek naar een ander jaar verplaatst. Je boekt ze in dat jaar, dus hier tellen ze niet meer mee.',
       'child-deleted':
         'Er staan uren voor een kind dat op een andere plek is verwijderd. Zo kun je ze niet als inkomsten boeken.',
       refused: 'De server kon dit niet opslaan, dus het staat alleen op dit apparaat.',
@@ -25,6 +27,8 @@ export const questionText = defineText({
     onServer: 'Op de server',
     notThere: 'Staat er niet',
     withoutIt: 'Zonder deze inkomsten',
+    asBooked: 'Zoals geboekt',
+    bothDays: 'Er was op beide dagen opvang',
     locked: 'Al als inkomsten geboekt',
     childComes: 'De uren kloppen',
     childStopped: 'Het kind komt niet',
@@ -43,6 +47,8 @@ export const questionText = defineText({
       overlap: 'This child has two entries at the same time. Which is right? The other one is removed.',
       'booked-twice':
         'The same hours were booked as income twice. They count only once. Hours that are left after your choice can be booked again.',
+      'hours-moved':
+        'Hours in this income were moved to another year in another place. You book them in that year, so they no longer count here.',
       'child-deleted':
         'There are hours for a child that was deleted in another place. Like this they cannot be booked as income.',
       refused: 'The server could not store this, so it is only on this device.',
@@ -60,6 +66,8 @@ export const questionText = defineText({
     onServer: 'On the server',
     notThere: 'Not there',
     withoutIt: 'Without this income',
+    asBooked: 'As booked',
+    bothDays: 'There was care on both days',
     locked: 'Already booked as income',
     childComes: 'The hours are right',
     childStopped: 'The child does not come',

@@ -23,7 +23,7 @@ type Labels = readonly [heading: string, button: string];
 /** What tells one record from another where there is no second version to compare it with. */
 const SUMMARY_FIELDS = ['date', 'start', 'end', 'fromHours', 'totalKm', 'amountCents', 'note', 'expected'];
 
-function labelsOf({ type, second }: AttentionItem, t: Text): readonly [Labels, Labels] {
+function labelsOf({ type, first, second }: AttentionItem, t: Text): readonly [Labels, Labels] {
   const other: Labels = [t.other, t.keep];
   switch (type) {
     case 'both-changed':
@@ -37,6 +37,8 @@ function labelsOf({ type, second }: AttentionItem, t: Text): readonly [Labels, L
       return [[second.choose ? t.counts : t.locked, t.keep], other];
     case 'booked-twice':
       return [[t.counts, t.keep], second.record ? other : [t.withoutIt, t.remove]];
+    case 'hours-moved':
+      return [first.record ? [t.counts, t.keep] : [t.withoutIt, t.remove], [t.asBooked, t.bothDays]];
     case 'child-deleted':
       return [
         [t.childComes, t.restoreChild],

@@ -1,12 +1,13 @@
 import { sumBy } from '../amounts';
 import { groupBy, sortedBy } from '../lists';
-import type { BilledLine, Books, HourEntry, Income } from '../records';
+import type { BilledLine, Books, HourEntry, Income, MovedEntry } from '../records';
 import { incomesFromHours, invoicedIncomeIds } from './locks';
 import { childDayKey, timesOverlap } from './time-span';
 
 // One device refuses all of this, but two that are offline cannot see each other's work.
 
 type HoursBooks = Pick<Books, 'hourEntry' | 'income'>;
+type IncomeBooks = HoursBooks & Pick<Books, 'movedEntry'>;
 
 export interface Overlap {
   readonly kept: HourEntry;
@@ -79,12 +80,39 @@ export function findDoubleBookings(books: Pick<Books, 'income'>): DoubleBooking[
   });
 }
 
-/** The incomes with the amounts that count. One that only repeats another is left out. */
-export function countedIncomes(books: Pick<Books, 'income'>): Income[] {
+export interface MovedBooking {
+  readonly booked: Income;
+  /** Without the moved hours. Absent when nothing is left. */
+  readonly corrected: Income | undefined;
+  readonly moves: readonly MovedEntry[];
+}
+
+/** Incomes with hours that have gone to another year, where they wait to be booked. */
+export function findMovedBookings(books: IncomeBooks): MovedBooking[] {
+  const movesByEntry = new Map(books.movedEntry.map((move) => [move.entryId, move]));
+  if (movesByEntry.size === 0) return [];
+  // She may have put the entry back, or confirmed its planned care again.
+  for (const { id } of books.hourEntry) movesByEntry.delete(id);
+
+  return incomesFromHours(books.income).flatMap((booked) => {
+    const lines = booked.fromHours.entries;
+    const moves = lines.flatMap(({ id }) => movesByEntry.get(id) ?? []);
+    if (moves.length === 0) return [];
+    const entries = lines.filter(({ id }) => !movesByEntry.has(id));
+    const amountCents = sumBy(entries, (line) => line.amountCents);
+    const corrected = { ...booked, amountCents, fromHours: { ...booked.fromHours, entries } };
+    return [{ booked, corrected: amountCents > 0 ? corrected : undefined, moves }];
+  });
+}
+
+/** The incomes with the amounts that count. One that only repeats hours of elsewhere is left out. */
+export function countedIncomes(books: IncomeBooks): Income[] {
+  const moved = new Map(findMovedBookings(books).map((found) => [found.booked, found.corrected]));
+  const incomes = books.income.flatMap((income) => (moved.has(income) ? (moved.get(income) ?? []) : income));
   const doubleCents = new Map(
-    findDoubleBookings(books).map((double) => [double.extra.id, double.doubleCents]),
+    findDoubleBookings({ income: incomes }).map((double) => [double.extra.id, double.doubleCents]),
   );
-  return books.income.flatMap((income) => {
+  return incomes.flatMap((income) => {
     const cents = doubleCents.get(income.id);
     if (!cents) return [income];
     return cents < income.amountCents ? [{ ...income, amountCents: income.amountCents - cents }] : [];

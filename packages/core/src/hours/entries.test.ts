@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sumBy } from '../amounts';
 import { addDays, epochMsOf, timeOf, weekRange } from '../dates';
-import type { Contract, HourEntry } from '../records';
+import { type Contract, filingDay, type HourEntry } from '../records';
 import { copyLastWeek } from './copy-week';
+import { countedIncomes } from './double-counting';
 import { clockChangeMinutes, makeEntries, repricedEntries } from './entries';
 import { changeOfHourForm, hourForm } from './hour-form';
 import { aChild, aContract, aDraft, anEntry, bookAll, booksWith } from './testing/care-records';
@@ -159,10 +160,21 @@ describe('the hour form', () => {
     });
   });
 
-  test('leaves nothing behind of an entry that moves into the books of another year', () => {
-    const origin = anEntry('2025-12-31 08:00-12:00');
-    const change = changeOfHourForm(hourForm.parse(typed), { newId: 'new', origin }, booksWith(emma));
+  test('counts an entry in its new year alone when an offline phone books it in the old one', () => {
+    const [stays, origin] = [anEntry('2026-12-30 08:00-10:00'), anEntry('2026-12-31 08:00-12:00')];
+    const form = hourForm.parse({ ...typed, date: '2-1-2027' });
+    const change = changeOfHourForm(form, { newId: 'new', origin }, booksWith(emma));
     expect(change).toMatchObject({ value: { remove: [origin.id] } });
+
+    const saved = change.ok ? (change.value.save ?? []) : [];
+    const oldYear = [stays, ...saved.filter((record) => filingDay(record)?.startsWith('2026'))];
+    const countedCents = (booked: HourEntry[], ...more: HourEntry[]): number[] =>
+      countedIncomes(booksWith(...oldYear, ...more, ...bookAll(booksWith(emma, ...booked)))).map(
+        ({ amountCents }) => amountCents,
+      );
+    expect(countedCents([stays, origin])).toEqual([1500]);
+    expect(countedCents([origin])).toEqual([]);
+    expect(countedCents([stays, origin], origin), 'once she has put it back').toEqual([4500]);
   });
 
   test.each([{ date: '3-3-2026' }, { childId: 'noor' }])(

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { yearOf } from '../dates';
 import { stored, typed } from '../fields';
-import { ABSENCES, type Change, derivedId, type HourEntry } from '../records';
+import { ABSENCES, type Change, derivedId, type HourEntry, type MovedEntry } from '../records';
 import { accept, type Result } from '../result';
 import { type CareBooks, type EntryDraft, type EntryProblem, makeEntries } from './entries';
 import { type CareSpan, childDayKey } from './time-span';
@@ -27,7 +27,7 @@ export interface HourFormIds {
 
 /**
  * An entry keeps its id when it moves, so an income that another device made of it meanwhile still locks it.
- * Not so into another year, whose books are loaded apart. Planned care lends its id only in its own place.
+ * Another year's books cannot see that income: see `findMovedBookings`. Planned care lends its id only in its own place.
  */
 function keepsId(origin: HourEntry | EntryDraft, care: CareSpan): boolean {
   return 'kind' in origin
@@ -35,11 +35,15 @@ function keepsId(origin: HourEntry | EntryDraft, care: CareSpan): boolean {
     : childDayKey(origin) === childDayKey(care);
 }
 
+function traceOf({ id: entryId, date }: HourEntry): MovedEntry {
+  return { id: derivedId('movedEntry', entryId), kind: 'movedEntry', entryId, date };
+}
+
 export function changeOfHourForm(
   { alsoChildIds, attendance, ...form }: HourForm,
   { newId, origin }: HourFormIds,
   books: CareBooks,
-): Result<Change & { readonly save: readonly HourEntry[] }, EntryProblem> {
+): Result<Change & { readonly entries: readonly HourEntry[] }, EntryProblem> {
   const stays = origin !== undefined && keepsId(origin, form);
   const draft = {
     ...form,
@@ -50,7 +54,9 @@ export function changeOfHourForm(
     .filter((childId) => childId !== form.childId)
     .map((childId) => ({ ...draft, childId, id: derivedId('together', newId, childId) }));
 
-  const remove = !stays && origin && 'kind' in origin ? [origin.id] : [];
+  const left = !stays && origin && 'kind' in origin ? [origin] : [];
+  const remove = left.map(({ id }) => id);
   const entries = makeEntries([draft, ...others], books, remove);
-  return entries.ok ? accept({ save: entries.value, remove }) : entries;
+  if (!entries.ok) return entries;
+  return accept({ entries: entries.value, save: [...entries.value, ...left.map(traceOf)], remove });
 }

@@ -1,6 +1,12 @@
 export { careEntryId, idForCare } from './care-ids';
 export { copyLastWeek } from './copy-week';
-export { countedEntries, countedIncomes, findDoubleBookings, findOverlaps } from './double-counting';
+export {
+  countedEntries,
+  countedIncomes,
+  findDoubleBookings,
+  findMovedBookings,
+  findOverlaps,
+} from './double-counting';
 export {
   type CareBooks,
   careMinutes,

@@ -15,6 +15,7 @@ export {
   MAX_ENTRY_MINUTES,
   MAX_FIXED_MONTHLY_MINUTES,
   MAX_SLOTS_PER_DAY,
+  type MovedEntry,
   type OtherWork,
   otherWork,
   type RateChange,

@@ -40,11 +40,12 @@ export function useAttention(): Attention {
   );
   const hasRefusedJobs = useSyncExternalStore(store.queue.changed.subscribe, () => store.queue.hasRefused);
   const hourEntry = useRecords('hourEntry');
+  const movedEntry = useRecords('movedEntry');
   const income = useRecords('income');
   const child = useRecords('child');
   const items = useMemo(
-    () => attentionItems(troubled, { child, hourEntry, income }),
-    [troubled, child, hourEntry, income],
+    () => attentionItems(troubled, { child, hourEntry, movedEntry, income }),
+    [troubled, child, hourEntry, movedEntry, income],
   );
 
   return {

@@ -48,7 +48,7 @@ export function HourPreview({ books }: { readonly books: Books }): ReactNode {
     form && changeOfHourForm(form, { newId: 'preview' }, { ...books, hourEntry: [], income: [] });
   if (!form || !change?.ok) return null;
 
-  const byChild = groupBy(change.value.save, ({ childId }) => childId);
+  const byChild = groupBy(change.value.entries, ({ childId }) => childId);
   const own = byChild.get(form.childId) ?? [];
   const clockChange = clockChangeMinutes(own);
   return (

@@ -83,6 +83,10 @@ const hourEntry = defineKind('hourEntry', {
 });
 export type HourEntry = z.infer<typeof hourEntry>;
 
+/** What an entry leaves behind in a year when she moves it to another, where it gets a new id. */
+const movedEntry = defineKind('movedEntry', { entryId: stored.id, date: stored.day });
+export type MovedEntry = z.infer<typeof movedEntry>;
+
 /** An entry, or a month's fixed hours, as an income lists it. */
 export const billedLine = z.object({
   id: stored.id,
@@ -114,4 +118,4 @@ export type OtherWork = z.infer<typeof otherWork>;
 /** One of her own children, who count for the group limits. */
 const ownChild = defineKind('ownChild', { birthDate: stored.day });
 
-export const careKinds = { child, hourEntry, otherWork, ownChild };
+export const careKinds = { child, hourEntry, movedEntry, otherWork, ownChild };
