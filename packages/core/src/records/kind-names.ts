@@ -7,6 +7,7 @@ const KNOWN: Record<Kind, true> = {
   calendarEvent: true,
   child: true,
   hourEntry: true,
+  movedEntry: true,
   otherWork: true,
   ownChild: true,
   income: true,
