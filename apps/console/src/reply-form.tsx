@@ -1,4 +1,5 @@
-import { agentReply, MAX_MESSAGE_LENGTH } from '@childminder/core/chat';
+import { agentReply } from '@childminder/core/chat';
+import { MAX_NOTE_LENGTH } from '@childminder/core/fields';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
@@ -19,7 +20,7 @@ export function ReplyForm({ threadId }: { readonly threadId: string }): ReactNod
     },
   });
   const reply = agentReply.safeParse(draft).data;
-  const isTooLong = (draft?.body.length ?? 0) > MAX_MESSAGE_LENGTH;
+  const isTooLong = (draft?.body.length ?? 0) > MAX_NOTE_LENGTH;
 
   return (
     <form

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH } from '@childminder/core/chat';
+import { MAX_NOTE_LENGTH } from '@childminder/core/fields';
 import { defineText } from '@childminder/core/language';
 import { usePreferences } from './session';
 
@@ -38,7 +38,7 @@ const consoleText = defineText({
       reply: 'Je antwoord',
       send: 'Versturen',
       shortcut: 'Ctrl+Enter verstuurt',
-      tooLong: `Gebruik hooguit ${MAX_MESSAGE_LENGTH} tekens, of stuur twee berichten.`,
+      tooLong: `Gebruik hooguit ${MAX_NOTE_LENGTH} tekens, of stuur twee berichten.`,
     },
   },
   en: {
@@ -76,7 +76,7 @@ const consoleText = defineText({
       reply: 'Your reply',
       send: 'Send',
       shortcut: 'Ctrl+Enter sends',
-      tooLong: `Use at most ${MAX_MESSAGE_LENGTH} characters, or send two messages.`,
+      tooLong: `Use at most ${MAX_NOTE_LENGTH} characters, or send two messages.`,
     },
   },
 });

@@ -1,37 +1,25 @@
 import './elements.web.css';
-import type { CSSProperties } from 'react';
+import type { CSSProperties, HTMLAttributes } from 'react';
 import { StyleSheet } from 'react-native';
+import { weakMapMemoize } from 'reselect';
 import type { Elements } from './elements.types';
 
 // react-native-web gives each View and Text the hooks for gestures and measuring, and a layer of its own.
 // Bare elements with the same styles take a fraction of that time to draw.
 
-type Resolved = readonly [classNames: string, inline: CSSProperties | undefined];
+type Merged = readonly [classNames: string, inline: CSSProperties | undefined];
+type Attributes = Pick<HTMLAttributes<HTMLElement>, 'className' | 'style'>;
 
 /** On the web, `StyleSheet` is also the function that merges styles. */
-const resolve = StyleSheet as unknown as (style: unknown) => Resolved;
+const merge = StyleSheet as unknown as (styles: unknown) => Merged;
 
-/** The same style objects in the same order lead to the same one. */
-interface Combination {
-  readonly followedBy: WeakMap<object, Combination>;
-  resolved?: Resolved;
-}
-
-const noStyles: Combination = { followedBy: new WeakMap() };
-
-function combine(before: Combination, style: unknown): Combination {
-  if (!style) return before;
-  if (Array.isArray(style)) return style.reduce(combine, before);
-  const combination = before.followedBy.get(style) ?? { followedBy: new WeakMap() };
-  before.followedBy.set(style, combination);
-  return combination;
-}
-
-function styled(baseClass: string, style: unknown): { className: string; style: CSSProperties | undefined } {
-  const combination = combine(noStyles, style);
-  combination.resolved ??= resolve(style);
-  const [classNames, inline] = combination.resolved;
+const attributesOf = weakMapMemoize((baseClass: string, ...styles: unknown[]): Attributes => {
+  const [classNames, inline] = merge(styles);
   return { className: `${baseClass} ${classNames}`, style: inline };
+});
+
+function styled(baseClass: string, style: unknown): Attributes {
+  return attributesOf(baseClass, ...[style].flat(Number.POSITIVE_INFINITY));
 }
 
 export const Box: Elements['Box'] = ({ style, accessible: _, ...props }) => (

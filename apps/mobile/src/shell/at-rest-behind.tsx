@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { InSight } from '@/data';
 import { Box, layoutStyles } from '@/ui';
+import { WhenIdle } from './when-idle';
 
 /** A screen behind another costs nothing: it is not redrawn, and a browser neither paints it nor lets it be focused. */
 export function AtRestBehind({ children }: { readonly children: ReactNode }): ReactNode {
   const isInFront = useIsFocused();
   return (
     <Box style={[layoutStyles.fill, !isInFront && styles.behind]}>
-      <InSight when={isInFront}>{children}</InSight>
+      <WhenIdle isNeeded={isInFront}>
+        <InSight when={isInFront}>{children}</InSight>
+      </WhenIdle>
     </Box>
   );
 }

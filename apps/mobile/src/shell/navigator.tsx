@@ -19,6 +19,8 @@ import { TabBar } from './tab-bar';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
+/** `AtRestBehind` draws the other tabs ahead, so that her first visit is as quick as the next. */
+const TABBED = { ...NO_HEADER, lazy: false };
 /** On the web the stack would throw away the layout of a screen that is covered by anything else. */
 const STACKED = { ...NO_HEADER, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
 
@@ -49,7 +51,7 @@ function Tabs(): ReactNode {
     <Tab.Navigator
       initialRouteName="Dashboard"
       backBehavior="history"
-      screenOptions={NO_HEADER}
+      screenOptions={TABBED}
       tabBar={tabBar}
       screenLayout={({ children }) => <Placed inTab>{children}</Placed>}
     >

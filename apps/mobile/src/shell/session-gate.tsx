@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useOptionalProfile, useSession, WhenLoaded } from '@/data';
+import { useOptionalProfile, useSession } from '@/data';
 import { ChatWatcher } from '@/features/chat/chat-watcher';
 import { SetupScreen } from '@/features/setup/setup-screen';
 import { CannotOpenScreen, FirstSyncScreen } from '@/features/sign-in/opening-screens';
@@ -8,6 +8,7 @@ import { ReminderSchedule } from '@/features/today/reminder-schedule';
 import { page } from '@/platform/page';
 import { Shown } from '@/ui';
 import { Navigator } from './navigator';
+import { WhenIdle } from './when-idle';
 
 function SignedIn({ userId }: { readonly userId: string }): ReactNode {
   // Whoever signs in next starts at the dashboard.
@@ -16,10 +17,10 @@ function SignedIn({ userId }: { readonly userId: string }): ReactNode {
   return (
     <>
       <Navigator />
-      <ChatWatcher />
-      <WhenLoaded>
+      <WhenIdle>
+        <ChatWatcher />
         <ReminderSchedule />
-      </WhenLoaded>
+      </WhenIdle>
     </>
   );
 }

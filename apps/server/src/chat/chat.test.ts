@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { catchUp, EMPTY_THREAD, MAX_MESSAGE_LENGTH, type Thread } from '@childminder/core/chat';
+import { catchUp, EMPTY_THREAD, type Thread } from '@childminder/core/chat';
+import { MAX_NOTE_LENGTH } from '@childminder/core/fields';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../testing';
 import { serverForTest } from '../testing/test-scope';
@@ -81,7 +82,7 @@ test('what she has read holds on her other devices, and never moves back or past
 
 test('an empty or overlong message is refused', async () => {
   const anna = await server.signIn();
-  for (const body of [' \n', 'x'.repeat(MAX_MESSAGE_LENGTH + 1)]) {
+  for (const body of [' \n', 'x'.repeat(MAX_NOTE_LENGTH + 1)]) {
     expect((await ask(anna, body)).error).toMatchObject({ status: 400, field: 'body' });
   }
   expect(await bodiesOf(anna)).toEqual([]);

@@ -1,6 +1,6 @@
 import { scale } from '../amounts';
 import { type Day, monthsBetween, yearOf } from '../dates';
-import { stored } from '../fields';
+import { LAST_YEAR } from '../fields';
 import type { Expense } from '../records';
 import type { TaxTable } from '../tax';
 
@@ -91,7 +91,7 @@ export function assetYear(
 /** Each year from the purchase until it is written down or gone, for showing her the plan. */
 export function depreciationPlan(investment: Investment, table: TaxTable): (AssetYear & { year: number })[] {
   const plan: (AssetYear & { year: number })[] = [];
-  for (let year = yearOf(investment.expense.date); year <= stored.LAST_YEAR; year++) {
+  for (let year = yearOf(investment.expense.date); year <= LAST_YEAR; year++) {
     const held = assetYear(investment, year, table);
     if (held && (held.boughtCents > 0 || held.depreciationCents > 0 || held.disposal))
       plan.push({ ...held, year });

@@ -1,4 +1,4 @@
-import { stored } from '../fields';
+import { MAX_LINE_LENGTH } from '../fields';
 import type { Booking } from '../money';
 import type { BankRowRef } from '../records';
 import { closedYearAlteredBy } from '../year-closing';
@@ -22,8 +22,8 @@ function bookingOf(row: BankRow, bankRow: BankRowRef, categoryId: string, busine
     date: row.date,
     amountCents: Math.abs(row.amountCents),
     categoryId,
-    description: row.description.slice(0, stored.MAX_LINE_LENGTH),
-    ...(row.counterparty && { counterparty: row.counterparty.slice(0, stored.MAX_LINE_LENGTH) }),
+    description: row.description.slice(0, MAX_LINE_LENGTH),
+    ...(row.counterparty && { counterparty: row.counterparty.slice(0, MAX_LINE_LENGTH) }),
     bankRow,
   };
   return row.side === 'income'

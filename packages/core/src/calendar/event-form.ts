@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { type Day, daysBetween, formatTypedDay } from '../dates';
 import { typed } from '../fields';
 import { type CalendarEvent, EVENT_TYPES, type EventType } from '../records';
-
-export const MAX_EVENT_DAYS = 366;
+import { MAX_EVENT_DAYS } from './limits';
 
 export interface EventFormValues {
   readonly type: EventType;

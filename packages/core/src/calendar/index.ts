@@ -5,10 +5,10 @@ export {
   eventForm,
   eventFormValues,
   hasTimes,
-  MAX_EVENT_DAYS,
   mayBeAllDay,
   mayHaveChild,
   newEventFormValues,
 } from './event-form';
+export { MAX_EVENT_DAYS } from './limits';
 export { gridWeeks } from './month-grid';
 export { eventTypeNames, itemTitle, type Naming } from './titles';

@@ -3,7 +3,6 @@ export {
   agentReply,
   type ChatMessage,
   chatMessage,
-  MAX_MESSAGE_LENGTH,
   type NewMessage,
   newMessage,
   type ThreadPage,

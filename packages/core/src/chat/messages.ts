@@ -1,8 +1,6 @@
 import * as z from 'zod';
 import { stored } from '../fields';
 
-export const MAX_MESSAGE_LENGTH = stored.MAX_NOTE_LENGTH;
-
 /** PostgreSQL cannot store a NUL, and nobody means to send one. */
 const body = stored.note.overwrite((text) => text.replaceAll('\0', '').trim());
 

@@ -35,17 +35,14 @@ export function startOfDay(day: Day): DateTime {
 
 const DAY_MS = 86_400_000;
 
-// Counting days needs no time zone, and through luxon it would be most of the time that a week's plan takes.
+// Counting days and months needs no time zone, and through luxon it would be most of the time that a week's plan takes.
 function dayNumberOf(day: Day): number {
   return Date.UTC(yearOf(day), monthNumberOf(day) - 1, dayOfMonthOf(day)) / DAY_MS;
 }
 
-function toDay({ year, month, day }: DateTime): Day {
-  return dayOf(year, month, day);
-}
-
 export function dayAt(epochMs: number): Day {
-  return toDay(DateTime.fromMillis(epochMs, IN_AMSTERDAM));
+  const { year, month, day } = DateTime.fromMillis(epochMs, IN_AMSTERDAM);
+  return dayOf(year, month, day);
 }
 
 export function addDays(day: Day, days: number): Day {
@@ -54,7 +51,8 @@ export function addDays(day: Day, days: number): Day {
 }
 
 export function addMonths(month: Month, months: number): Month {
-  return monthOf(toDay(startOfDay(`${month}-01`).plus({ months })));
+  const first = new Date(Date.UTC(yearOf(month), monthNumberOf(month) - 1 + months));
+  return monthOf(dayOf(first.getUTCFullYear(), first.getUTCMonth() + 1, 1));
 }
 
 /** In calendar months, whatever the days: from 31 January to 1 February is one. */
@@ -85,7 +83,7 @@ export function weekRange(day: Day): DayRange {
 }
 
 export function monthRange(month: Month): DayRange {
-  return { from: `${month}-01`, to: toDay(startOfDay(`${month}-01`).endOf('month')) };
+  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
 export function yearRange(year: number): DayRange {

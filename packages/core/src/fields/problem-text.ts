@@ -1,5 +1,5 @@
 import { defineText } from '../language';
-import { FIRST_YEAR, LAST_YEAR, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from './stored';
+import { FIRST_YEAR, LAST_YEAR, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 /** The words for the problem codes that all forms share. */
 export const fieldProblemText = defineText({

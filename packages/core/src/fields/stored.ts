@@ -1,12 +1,9 @@
 import * as z from 'zod';
+import { FIRST_YEAR, LAST_YEAR, MAX_LINE_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 // A failed check's message is a problem code. The app words it in her language; the server passes it on.
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
-export const MAX_LINE_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 2000;
-export const FIRST_YEAR = 2000;
-export const LAST_YEAR = 2099;
 
 export const id = z.string().regex(/^[\w.:-]{1,100}$/, 'required');
 export const uuid = z.guid().toLowerCase();

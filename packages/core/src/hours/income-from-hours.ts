@@ -2,7 +2,7 @@ import { sumBy } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
 import { byName, hasFixedHours, payerOf } from '../children';
 import { type Day, formatMonth, type Month, monthOf, monthRange, monthsOf } from '../dates';
-import { stored } from '../fields';
+import { MAX_LINE_LENGTH } from '../fields';
 import { defineText, type Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
 import { type BilledLine, type Books, type Child, derivedId, type HourEntry, type Income } from '../records';
@@ -89,7 +89,7 @@ export function incomeFromHours(unbooked: UnbookedMonth, language: Language): In
     kind: 'income',
     date: unbooked.entries.at(-1)?.date ?? monthRange(month).to,
     categoryId: CARE_CATEGORY_ID,
-    description: description.slice(0, stored.MAX_LINE_LENGTH),
+    description: description.slice(0, MAX_LINE_LENGTH),
     ...(counterparty && { counterparty }),
     amountCents,
     expected: true,

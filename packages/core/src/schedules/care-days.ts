@@ -4,7 +4,7 @@ import { childDayKey, type EntryDraft, isPaidByTheHour, isWorked, timesOverlap }
 import { groupBy, sortedBy } from '../lists';
 import { type Books, type Child, type HourEntry, isYearClosed } from '../records';
 import { findGroupExcess, type GroupExcess } from './group-limits';
-import { carePlan, type PlanBooks, type PlannedCare } from './planned-care';
+import { type PlanBooks, type PlannedCare, unsettledCare } from './planned-care';
 
 /** How far the dashboard looks back for care that she never confirmed. The week view shows any week. */
 const WEEKS_TO_LOOK_BACK = 8;
@@ -22,13 +22,12 @@ export interface CareDay {
 
 function isOpen(care: PlannedCare, children: readonly Child[]): boolean {
   const child = children.find(({ id }) => id === care.childId);
-  if (!child || care.entry) return false;
-  return !care.absence || isPaidByTheHour(child, care.date, care.absence);
+  return child !== undefined && (!care.absence || isPaidByTheHour(child, care.date, care.absence));
 }
 
 /** The planned care that waits for her word. Nothing waits in a closed year. */
 export function openCare(books: PlanBooks & Pick<Books, 'yearClosing'>, range: DayRange): PlannedCare[] {
-  return carePlan(books, range).filter(
+  return unsettledCare(books, range).filter(
     (care) => isOpen(care, books.child) && !isYearClosed(books.yearClosing, yearOf(care.date)),
   );
 }

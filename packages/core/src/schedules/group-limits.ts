@@ -1,7 +1,5 @@
-import * as z from 'zod';
 import { ageOn } from '../children';
 import type { Day, Time } from '../dates';
-import { typed } from '../fields';
 import type { CareSpan } from '../hours';
 import { sortedBy } from '../lists';
 import type { Books } from '../records';
@@ -47,5 +45,3 @@ export function findGroupExcess(
   }
   return undefined;
 }
-
-export const ownChildForm = z.object({ birthDate: typed.day });

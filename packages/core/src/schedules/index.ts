@@ -14,8 +14,8 @@ export {
   GROUP_LIMITS,
   type GroupExcess,
   OWN_CHILDREN_COUNT_UNTIL_AGE,
-  ownChildForm,
 } from './group-limits';
+export { ownChildForm } from './own-child-form';
 export { type PlanBooks, type PlannedCare, plannedCare } from './planned-care';
 export { type ReminderForm, reminderForm, reminderMomentsMs } from './reminders';
 export { scheduleForm } from './schedule-form';

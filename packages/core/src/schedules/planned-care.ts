@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { inForceOn, isInCareOn } from '../children';
 import { type Day, type DayRange, daysIn, isWithin, weekdayOf, weekNumberOf, yearOf } from '../dates';
 import { publicHolidays } from '../holidays';
@@ -25,7 +26,10 @@ export interface PlannedCare extends CareSpan {
   readonly entry?: HourEntry;
 }
 
-function scheduledCareOn(children: readonly Child[], date: Day): PlannedCare[] {
+/** An id is a hash, which is worked out last and only for the care that is asked for. */
+type Slot = Omit<PlannedCare, 'id' | 'entry'>;
+
+function scheduledCareOn(children: readonly Child[], date: Day): Slot[] {
   const weekday = weekdayOf(date);
   const otherWeeks = weekNumberOf(date) % 2 === 0 ? 'odd' : 'even';
   return children
@@ -33,16 +37,16 @@ function scheduledCareOn(children: readonly Child[], date: Day): PlannedCare[] {
     .flatMap(({ id: childId, schedules }) =>
       (inForceOn(schedules, date)?.slots ?? [])
         .filter((slot) => slot.weekday === weekday && slot.weeks !== otherWeeks)
-        .map(({ start, end }) => ({ id: careEntryId({ childId, date, start }), childId, date, start, end })),
+        .map(({ start, end }) => ({ childId, date, start, end })),
     );
 }
 
-function careOfEvent({ id, type, childId, times }: CalendarEvent, date: Day): PlannedCare[] {
+function careOfEvent({ id, type, childId, times }: CalendarEvent, date: Day): Slot[] {
   if (type !== 'care' || !childId || !times) return [];
-  return [{ id: derivedId('care-event', id, date), eventId: id, childId, date, ...times }];
+  return [{ eventId: id, childId, date, ...times }];
 }
 
-function absenceOf(care: PlannedCare, events: readonly CalendarEvent[]): Absence | undefined {
+function absenceOf(care: Slot, events: readonly CalendarEvent[]): Absence | undefined {
   const holidays = events.filter(
     ({ type, times }) => type === 'holiday' && (!times || timesOverlap(times, care)),
   );
@@ -51,14 +55,14 @@ function absenceOf(care: PlannedCare, events: readonly CalendarEvent[]): Absence
 }
 
 /** A care event is more specific than a schedule or a holiday, so it goes before both. */
-function careOn(date: Day, books: PlanBooks, isPublicHoliday: boolean): PlannedCare[] {
+function careOn(date: Day, books: PlanBooks, isPublicHoliday: boolean): Slot[] {
   const events = books.calendarEvent.filter((event) => event.date <= date && date <= event.endDate);
   const fromEvents = events.flatMap((event) => careOfEvent(event, date));
   const scheduled = scheduledCareOn(books.child, date)
     .filter(
       (care) => !fromEvents.some((other) => other.childId === care.childId && timesOverlap(other, care)),
     )
-    .map((care): PlannedCare => {
+    .map((care): Slot => {
       const absence = isPublicHoliday ? 'own-holiday' : absenceOf(care, events);
       return absence ? { ...care, absence } : care;
     });
@@ -70,25 +74,49 @@ function publicDaysOff({ from, to }: DayRange): Set<Day> {
   return new Set(years.flatMap((year) => publicHolidays(year)).flatMap((it) => (it.dayOff ? [it.date] : [])));
 }
 
-/** All that schedules and care events plan, by date and time, including what a holiday clears. */
-export function carePlan(books: PlanBooks, range: DayRange): PlannedCare[] {
+interface Planning {
+  /** All that schedules and care events plan, by date and time, including what a holiday clears. */
+  readonly slots: readonly Slot[];
+  entryDuring(slot: Slot): HourEntry | undefined;
+  careIn(slot: Slot): PlannedCare;
+}
+
+function planning(books: PlanBooks, range: DayRange): Planning {
   const daysOff = publicDaysOff(range);
-  const entriesById = new Map(books.hourEntry.map((entry) => [entry.id, entry]));
-  const entriesByChildDay = groupBy(
-    books.hourEntry.filter(({ date }) => isWithin(date, range)),
-    childDayKey,
-  );
-  return daysIn(range)
-    .flatMap((date) => careOn(date, books, daysOff.has(date)))
-    .map((care) => {
-      const sameDay = entriesByChildDay.get(childDayKey(care));
-      const id = idForCare(care, entriesById);
-      const entry = entriesById.get(id) ?? sameDay?.find((other) => timesOverlap(other, care));
-      return { ...care, id, ...(entry && { entry }) };
-    });
+  const entries = books.hourEntry.filter(({ date }) => isWithin(date, range));
+  const entriesByChildDay = groupBy(entries, childDayKey);
+  const entryDuring = (slot: Slot): HourEntry | undefined =>
+    entriesByChildDay.get(childDayKey(slot))?.find((entry) => timesOverlap(entry, slot));
+
+  return {
+    slots: daysIn(range).flatMap((date) => careOn(date, books, daysOff.has(date))),
+    entryDuring,
+    careIn(slot): PlannedCare {
+      const entriesById = byId(books.hourEntry);
+      const firstId = slot.eventId ? derivedId('care-event', slot.eventId, slot.date) : careEntryId(slot);
+      const id = idForCare({ ...slot, id: firstId }, entriesById);
+      const entry = entriesById.get(id) ?? entryDuring(slot);
+      return { ...slot, id, ...(entry && { entry }) };
+    },
+  };
+}
+
+const byId = weakMapMemoize(
+  (entries: readonly HourEntry[]): ReadonlyMap<string, HourEntry> =>
+    new Map(entries.map((entry) => [entry.id, entry])),
+);
+
+/** The care that no entry settles yet, including what a holiday clears. */
+export function unsettledCare(books: PlanBooks, range: DayRange): PlannedCare[] {
+  const { slots, entryDuring, careIn } = planning(books, range);
+  return slots
+    .filter((slot) => !entryDuring(slot))
+    .map(careIn)
+    .filter(({ entry }) => !entry);
 }
 
 /** The care that is expected to take place. */
 export function plannedCare(books: PlanBooks, range: DayRange): PlannedCare[] {
-  return carePlan(books, range).filter(({ absence }) => absence === undefined);
+  const { slots, careIn } = planning(books, range);
+  return slots.filter(({ absence }) => absence === undefined).map(careIn);
 }

@@ -1,7 +1,7 @@
 import { parseDecimal } from '../amounts';
 import type { Side } from '../categories';
 import { originalCsvText, transactionCsvText } from '../csv-export';
-import { stored } from '../fields';
+import { MAX_LINE_LENGTH, stored } from '../fields';
 import {
   cellAt,
   cleanText,
@@ -130,7 +130,7 @@ export function readSheet(
 
   const entries = amounts.map(({ row, side, cents, isRefund }): SheetEntry => {
     const text = (role: Role): string =>
-      cleanText(originalCsvText(cellAt(row, columns[role]))).slice(0, stored.MAX_LINE_LENGTH);
+      cleanText(originalCsvText(cellAt(row, columns[role]))).slice(0, MAX_LINE_LENGTH);
     const common = {
       date: readDay(cellAt(row, columns.date), row.number),
       amountCents: cents,

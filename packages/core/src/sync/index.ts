@@ -1,3 +1,4 @@
+export { MAX_PULL_RECORDS, MAX_PUSH_RECORDS, NO_YEAR, SYNC_PROTOCOL_VERSION } from './limits';
 export {
   livingRecord,
   type Plan,
@@ -10,12 +11,8 @@ export {
   type Steps,
 } from './local-edit';
 export {
-  MAX_PULL_RECORDS,
-  MAX_PUSH_RECORDS,
-  NO_YEAR,
   type PushedRecord,
   type ServerRecord,
-  SYNC_PROTOCOL_VERSION,
   type SyncCheckpoint,
   type SyncReply,
   type SyncRequest,

@@ -1,11 +1,6 @@
 import * as z from 'zod';
 import { stored } from '../fields';
-
-export const SYNC_PROTOCOL_VERSION = 1;
-export const MAX_PUSH_RECORDS = 1000;
-export const MAX_PULL_RECORDS = 5000;
-/** Nothing is filed in this year, so its books hold the standing records alone. */
-export const NO_YEAR = 0;
+import { MAX_PULL_RECORDS, MAX_PUSH_RECORDS, NO_YEAR, SYNC_PROTOCOL_VERSION } from './limits';
 
 /** Loose, so that kinds and fields from a newer app pass through untouched. */
 export const wireRecord = z.looseObject({ id: stored.id, kind: z.string().min(1).max(50) });

@@ -1,4 +1,4 @@
-import { stored } from '../fields';
+import { FIRST_YEAR } from '../fields';
 import { sortedBy } from '../lists';
 import { type Books, type Situation, situationId } from '../records';
 import type { TaxTable } from './table';
@@ -20,7 +20,7 @@ export const SAFE_CIRCUMSTANCES: Circumstances = {
 type SituationBooks = Pick<Books, 'situation'>;
 
 /** The year under which Setup files a copy of her answers, for earlier years that she enters afterwards. */
-const BEFORE_SETUP = stored.FIRST_YEAR;
+const BEFORE_SETUP = FIRST_YEAR;
 
 /** The startersaftrek is given three times at most. */
 const MAX_STARTER_YEARS = 3;

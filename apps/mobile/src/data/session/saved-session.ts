@@ -1,14 +1,17 @@
-import * as z from 'zod';
 import type { SessionVault } from '@/platform/session-vault.types';
 
 /** Without a token, the server has ended the session and she must sign in again. */
-const savedSession = z.object({ userId: z.string(), email: z.string(), token: z.string().optional() });
-export type SavedSession = z.infer<typeof savedSession>;
+export interface SavedSession {
+  readonly userId: string;
+  readonly email: string;
+  readonly token?: string;
+}
 
 export async function readSession(vault: SessionVault): Promise<SavedSession | undefined> {
   const text = await vault.read();
   try {
-    return savedSession.parse(JSON.parse(text ?? ''));
+    const saved: SavedSession = JSON.parse(text ?? '');
+    return typeof saved.userId === 'string' && typeof saved.email === 'string' ? saved : undefined;
   } catch {
     return undefined;
   }

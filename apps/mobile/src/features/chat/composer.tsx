@@ -1,4 +1,5 @@
-import { MAX_MESSAGE_LENGTH, newMessage } from '@childminder/core/chat';
+import { newMessage } from '@childminder/core/chat';
+import { MAX_NOTE_LENGTH } from '@childminder/core/fields';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactNode, useState } from 'react';
@@ -24,7 +25,7 @@ export function Composer(): ReactNode {
   const [draft, change] = useDraft();
   const [problem, setProblem] = useState<string>();
   const { body, attachmentKey } = draft;
-  const isTooLong = body.length > MAX_MESSAGE_LENGTH;
+  const isTooLong = body.length > MAX_NOTE_LENGTH;
   const shownProblem = isTooLong ? t.tooLong : problem;
 
   const addPhoto = async (): Promise<void> => {

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH } from '@childminder/core/chat';
+import { MAX_NOTE_LENGTH } from '@childminder/core/fields';
 import { counted, defineText } from '@childminder/core/language';
 
 export const chatText = defineText({
@@ -17,7 +17,7 @@ export const chatText = defineText({
     photo: 'Foto',
     photoUnavailable: 'De foto kan nu niet worden geladen.',
     onlyPhotos: 'In de chat kun je alleen een foto of schermafbeelding sturen.',
-    tooLong: `Gebruik hooguit ${MAX_MESSAGE_LENGTH} tekens, of stuur twee berichten.`,
+    tooLong: `Gebruik hooguit ${MAX_NOTE_LENGTH} tekens, of stuur twee berichten.`,
     pending: 'Wacht op versturen',
     sent: 'Verstuurd',
     failed: 'Niet verstuurd',
@@ -44,7 +44,7 @@ export const chatText = defineText({
     photo: 'Photo',
     photoUnavailable: 'The photo cannot be loaded now.',
     onlyPhotos: 'The chat only takes a photo or a screenshot.',
-    tooLong: `Use at most ${MAX_MESSAGE_LENGTH} characters, or send two messages.`,
+    tooLong: `Use at most ${MAX_NOTE_LENGTH} characters, or send two messages.`,
     pending: 'Pending',
     sent: 'Sent',
     failed: 'Not sent',

@@ -1,8 +1,7 @@
 import { daysBetween, monthNumberOf, yearOf } from '@childminder/core/dates';
-import { yearClosingId } from '@childminder/core/records';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
-import { useRecord } from '@/data';
+import { useRecords } from '@/data';
 import { useViewYear } from '@/features/settings/year-switch';
 import { useYearReport } from '@/features/tax/use-year-report';
 import { Row, useGo, useText, useToday } from '@/ui';
@@ -35,7 +34,7 @@ function CloseYearRow({ year }: { readonly year: number }): ReactNode {
 export function ClosingWaitingRows(): ReactNode {
   const today = useToday();
   const lastYear = yearOf(today) - 1;
-  const closing = useRecord('yearClosing', yearClosingId(lastYear));
+  const closing = useRecords('yearClosing').find(({ year }) => year === lastYear);
   const isDue = closing
     ? daysBetween(closing.closedOn, today) <= DAYS_TO_WATCH_A_CLOSING
     : FILING_MONTHS.includes(monthNumberOf(today));
