@@ -53,7 +53,7 @@ export async function buildApp(services: Services): Promise<App> {
   app.setErrorHandler(answerError);
   parseBoundedJson(app);
 
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   await describeRoutes(app);
   await app.register(async (api: App) => {
     api.addHook('onRequest', async (_request, reply) => {

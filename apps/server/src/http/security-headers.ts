@@ -1,9 +1,10 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { App } from './app';
 
 /** Pages may load from and talk to this server alone. */
-export async function addSecurityHeaders(app: App): Promise<void> {
-  await app.register(helmet, {
+export function addSecurityHeaders(app: App): void {
+  // Fastify's plugin for helmet would work the policy out anew for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -22,4 +23,5 @@ export async function addSecurityHeaders(app: App): Promise<void> {
     },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

@@ -8,7 +8,7 @@ import { defineProblem, ProblemError } from '../http/problem';
 import type { Services } from '../services';
 import { openUpload } from '../uploads/find-upload';
 import { fileRefusal } from '../uploads/problems';
-import { openSandbox } from './sandbox';
+import { openSandbox, SANDBOX_LIMITS } from './sandbox';
 
 /** So that one account cannot keep everybody else waiting. */
 const MAX_READINGS_AT_ONCE = 3;
@@ -25,7 +25,8 @@ const schema = {
 };
 
 export function receiptReadingRoutes(app: App, services: Services): void {
-  const reader = openSandbox();
+  // Reading takes all the processor time that it gets, so everybody's other requests go first.
+  const reader = openSandbox({ ...SANDBOX_LIMITS, extraNiceness: 10 });
   const running = new Set<{ readonly userId: string }>();
   app.addHook('onClose', reader.close);
 

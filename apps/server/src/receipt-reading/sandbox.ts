@@ -1,13 +1,15 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { getPriority, setPriority } from 'node:os';
 import { pathToFileURL } from 'node:url';
 import { refuse } from '@childminder/core/result';
 import PQueue from 'p-queue';
 import { defineProblem, ProblemError } from '../http/problem';
 import type { TaskInput, TaskMessage, TaskName, TaskOutput } from './tasks';
 
-export const SANDBOX_LIMITS = { timeMs: 45_000, memoryBytes: 1024 ** 3, waitingTasks: 50 };
+export const SANDBOX_LIMITS = { timeMs: 45_000, memoryBytes: 1024 ** 3, waitingTasks: 50, extraNiceness: 0 };
+const MAX_NICENESS = 19;
 const IDLE_MS = 60_000;
 
 const BUSY = defineProblem(503, 'server-busy', {
@@ -27,17 +29,24 @@ export interface Sandbox {
   close(): Promise<void>;
 }
 
-function startProcess(memoryBytes: number): ChildProcess {
+function startProcess({ memoryBytes, extraNiceness }: typeof SANDBOX_LIMITS): ChildProcess {
   // The build has the script as an entry point of its own. Tests and `npm run cli` run the source.
   const isSource = import.meta.url.endsWith('.ts');
   const script = new URL(`./sandbox-process.${isSource ? 'ts' : 'js'}`, import.meta.url);
-  return fork(script, [String(memoryBytes)], {
-    execArgv: isSource ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [],
+  const loader = isSource
+    ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href]
+    : [];
+  const child = fork(script, [String(memoryBytes)], {
+    // Left alone, V8 compiles Tesseract on four threads at once.
+    execArgv: ['--v8-pool-size=1', ...loader],
     serialization: 'advanced',
     // It gets none of the server's secrets, and the libraries' chatter about a file stays out of the log.
     env: {},
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
+  // At once: on Linux only the threads that start afterwards inherit it.
+  if (child.pid) setPriority(child.pid, Math.min(getPriority() + extraNiceness, MAX_NICENESS));
+  return child;
 }
 
 export function openSandbox(limits = SANDBOX_LIMITS): Sandbox {
@@ -51,7 +60,7 @@ export function openSandbox(limits = SANDBOX_LIMITS): Sandbox {
   }
 
   const run: Run = async (name, input) => {
-    if (!child?.connected || child.killed) child = startProcess(limits.memoryBytes);
+    if (!child?.connected || child.killed) child = startProcess(limits);
     const finished = new AbortController();
     const answered = once(child, 'message', finished).then(([output]) =>
       output instanceof Error ? Promise.reject(output) : output,
