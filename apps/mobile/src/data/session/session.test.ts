@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { newEmail, pullAll, readMailedCode } from '../../../../server/src/testing';
 import { serverForTest } from '../../../../server/src/testing/test-scope';
+import { systemClock } from '../clock';
 import { defineJob } from '../queue/job';
 import { anExpense, aProfile } from '../testing/records';
 import { OFFLINE, ONLINE } from '../testing/test-device';
@@ -8,7 +9,10 @@ import { deviceForTest, householdForTest } from '../testing/test-scope';
 
 test('she signs in with the mailed code, after being told why another did not work', async () => {
   const server = await serverForTest();
-  const { session } = deviceForTest(server.url, { server: { baseUrl: server.url, getLanguage: () => 'en' } });
+  const { session } = deviceForTest(server.url, {
+    server: { baseUrl: server.url, getLanguage: () => 'en' },
+    clock: systemClock,
+  });
   const email = newEmail();
   await session.start();
   expect(session.state.status).toBe('signed-out');

@@ -1,4 +1,3 @@
-import { derivedId } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import { createRxDatabase, type RxDatabase, type RxJsonSchema } from 'rxdb/plugins/core';
 import { type DeviceRow, DeviceValues, deviceValue } from '../device-values';
@@ -65,8 +64,8 @@ export async function openDatabase(
     name: `books-${userId}`,
     storage: rxStorage,
     multiInstance: isShared,
-    // RxDB's own hash needs crypto.subtle, which Hermes lacks. It only fingerprints the schemas.
-    hashFunction: async (input) => derivedId(String(input)),
+    // RxDB's own hash needs crypto.subtle, which Hermes lacks. It only compares schemas, for which their text will do.
+    hashFunction: async (input) => String(input),
   });
   let opened: Result<Database, 'data-too-new'> | undefined;
   try {

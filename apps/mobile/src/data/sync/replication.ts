@@ -27,6 +27,8 @@ import { atStartOf, movedTo, type Progress, positionIn, syncProgress } from './p
 const MAX_PUSH_CHARACTERS = 400_000;
 /** A record that keeps meeting newer versions waits for the next run. */
 const MAX_PUSHES_PER_RUN = 5;
+/** Storing a page holds up the screen, so what comes in behind her back comes in small ones. */
+const QUIET_PULL_RECORDS = 1000;
 /** The client's time-out ends when the reply starts; this one ends a reply that stalls. */
 const ROUND_TIMEOUT_MS = 60_000;
 
@@ -119,7 +121,8 @@ export class Replication {
 
   private async send(request: Omit<SyncRequest, 'protocol' | 'limit'>): Promise<Result<SyncReply, Failure>> {
     const { api, clock } = this.parts;
-    const body = { ...request, protocol: SYNC_PROTOCOL_VERSION, limit: MAX_PULL_RECORDS };
+    const limit = request.year === undefined ? QUIET_PULL_RECORDS : MAX_PULL_RECORDS;
+    const body = { ...request, protocol: SYNC_PROTOCOL_VERSION, limit };
     const timeout = new AbortController();
     const cancelTimeout = clock.after(ROUND_TIMEOUT_MS, () => timeout.abort());
     return answerTo<SyncReply>(api.POST('/sync', { body, signal: timeout.signal })).finally(cancelTimeout);

@@ -39,9 +39,11 @@ export class SyncSchedule {
     return this.waitingRun;
   }
 
+  /** The first run lets the first screen go before it. */
   start(): void {
     this.isActive = true;
-    this.wake();
+    this.resetPauses();
+    this.runWithin(0);
   }
 
   stop(): void {
@@ -51,8 +53,7 @@ export class SyncSchedule {
 
   /** Syncs at once and begins the pauses anew. */
   wake(): void {
-    this.failures = 0;
-    this.pauseMs = SHORTEST_PAUSE_MS;
+    this.resetPauses();
     void this.now();
   }
 
@@ -88,6 +89,11 @@ export class SyncSchedule {
     this.planNextRun();
     this.changed.emit();
     return outcome.ok ? accept(undefined) : outcome;
+  }
+
+  private resetPauses(): void {
+    this.failures = 0;
+    this.pauseMs = SHORTEST_PAUSE_MS;
   }
 
   private planNextRun(): void {
