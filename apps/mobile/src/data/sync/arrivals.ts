@@ -3,7 +3,7 @@ import type { DeviceValues } from '../device-values';
 import { Signal } from '../signal';
 import { positionIn, syncProgress } from './progress';
 
-/** Which records a new device has yet, and which ones somebody waits for. Those are fetched first. */
+/** Which records a new device has so far, and which ones somebody waits for. Those are fetched first. */
 export class Arrivals {
   /** Something arrived, or somebody began to wait. */
   readonly changed = new Signal();

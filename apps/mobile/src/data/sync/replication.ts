@@ -73,7 +73,7 @@ export class Replication {
       for (const { id } of reply.value.refused) this.offeredIds.add(id);
       hadChanges ||= reply.value.changes.length > 0;
       push = this.nextPush(pushCounts);
-      if (push.length === 0 && !reply.value.hasMore) break;
+      if (push.length === 0 && !reply.value.hasMore && this.parts.arrivals.has()) break;
     }
     return accept({ hadChanges });
   }
@@ -116,7 +116,7 @@ export class Replication {
     await this.store(reply, push);
     const hasCaughtUp = positionIn(progress, year).hasCaughtUp || !reply.hasMore;
     await this.advance(progress, movedTo(progress, year, { revision, hasCaughtUp }));
-    return accept({ ...reply, hasMore: reply.hasMore || year !== undefined });
+    return answer;
   }
 
   private async send(request: Omit<SyncRequest, 'protocol' | 'limit'>): Promise<Result<SyncReply, Failure>> {

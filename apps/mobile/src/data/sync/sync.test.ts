@@ -24,10 +24,8 @@ function countRequests(device: TestDevice): { count: number } {
 /** Lets the next timer go off and its run end. Gives the pause. */
 async function waitForNextRun({ clock, account }: TestDevice): Promise<number> {
   const delayMs = clock.nextDelayMs ?? Number.NaN;
-  await new Promise<void>((resolve) => {
-    account.sync.changed.subscribe(resolve);
-    clock.advance(delayMs);
-  });
+  clock.advance(delayMs);
+  await account.sync.changed.next();
   return delayMs;
 }
 

@@ -13,6 +13,7 @@ import type { Servers } from './servers';
 import { type SimulatedDevice, World } from './world';
 
 const STEPS = 80;
+/** It joins late, and starts working before its first sync is through. */
 const STEP_OF_THIRD_DEVICE = 20;
 const MORNING_CENTS = 4125;
 
