@@ -122,3 +122,18 @@ test('her workbook is previewed, she corrects a column, and a second import adds
   await app.tap('Kosten');
   await app.see('2 regels staan al in je administratie');
 });
+
+test('a subtotal and a cost that she has already are left out of her sheet, unless she ticks them', async ({
+  open,
+}) => {
+  const app = await open({ records: [anExpense({ date: '2026-03-06', counterparty: 'Hema' })] });
+  await app.tap('Geld', 'Kosten', 'Meer geldzaken', 'Eigen spreadsheet inlezen');
+  await chooseFile(
+    app,
+    'Datum;Winkel;Kosten\n4-3-2026;Hema;12,50\n5-3-2026;Jumbo;7\n31-3-2026;Totaal maart;19,50',
+  );
+  await app.see('Je hebt al: Hema, 6 maart 2026, € 12,50', 'Lijkt een optelling', '1 regel inlezen');
+  await app.expectAccessible();
+  await app.tap('Hema', '2 regels inlezen', 'Klaar');
+  await app.see('Maart € 32,00');
+});

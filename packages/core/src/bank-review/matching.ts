@@ -1,7 +1,15 @@
 import { sumBy } from '../amounts';
+import { CARE_CATEGORY_ID } from '../categories';
 import { type Day, daysBetween, monthOf } from '../dates';
 import { groupBy, sortedBy } from '../lists';
-import { type Booking, partiesResemble, partyKey, signedCentsOf, tellingWords } from '../money';
+import {
+  type Booking,
+  MAX_SURE_INVOICE_DAYS,
+  partiesResemble,
+  partyKey,
+  signedCentsOf,
+  tellingWords,
+} from '../money';
 import type { BankRow } from './rows';
 
 /** How many days after the date in her books the bank may show the money. */
@@ -16,8 +24,6 @@ const INVOICE: Delay = { least: -7, usual: 0, most: 45 };
 /** Fixed hours may be paid ahead, and actual hours once the parent has approved them. */
 const PAYOUT: Delay = { least: -45, usual: 10, most: 100 };
 
-/** Later than this, the row may as well be next month's payment of the same amount. */
-const MAX_SURE_INVOICE_DAYS = 21;
 const ROUND_AMOUNT_CENTS = 500;
 const MAX_INCOMES_TO_COMBINE = 8;
 
@@ -37,8 +43,8 @@ interface Match {
 
 export interface Matcher {
   readonly matches: ReadonlyMap<BankRow, Match>;
-  /** The incomes that nothing has settled and that this row could be for, the likeliest first. */
-  readonly awaitedAround: (row: BankRow) => Booking[];
+  /** The expected incomes and the care money that this row could be, if nothing settled them; the likeliest first. */
+  readonly incomesAround: (row: BankRow) => Booking[];
   /** Unsettled costs of that name in those days, for another amount: a price rose, or she booked a part. */
   readonly costsAround: (row: BankRow) => Booking[];
 }
@@ -77,17 +83,6 @@ function byTellingWord(bookings: readonly Booking[]): Map<string, Booking[]> {
   return new Map([...groups].map(([word, group]) => [word, group.map(({ booking }) => booking)]));
 }
 
-/** Asks luxon once for each day, not for each pair of days. */
-function delayCounter(): (from: Day, to: Day) => number {
-  const numbers = new Map<Day, number>();
-  const numberOf = (day: Day): number => {
-    const number = numbers.get(day) ?? daysBetween('2000-01-01', day);
-    numbers.set(day, number);
-    return number;
-  };
-  return (from, to) => numberOf(to) - numberOf(from);
-}
-
 const isWithin = (days: number, { least, most }: Delay): boolean => days >= least && days <= most;
 
 /** Lower ranks are served first: by name before by amount alone, then by the nearest date. */
@@ -111,11 +106,10 @@ function judge(
 
 /** Pairs rows with bookings of exactly their amount. No booking and no row is used twice. */
 export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): Matcher {
-  const delay = delayCounter();
   const byAmount = candidatesByAmount(open);
   const pairs = rows.flatMap((row) =>
     (byAmount.get(row.amountCents) ?? []).flatMap((candidate) => {
-      const verdict = judge(row, candidate, delay(candidate.date, row.date));
+      const verdict = judge(row, candidate, daysBetween(candidate.date, row.date));
       return verdict ? [{ ...verdict, row, bookings: candidate.bookings }] : [];
     }),
   );
@@ -128,18 +122,22 @@ export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): M
     for (const booking of bookings) settled.add(booking);
   }
 
-  const awaited = open.filter((booking) => isAwaited(booking) && !settled.has(booking));
-  const awaitedAround = (row: BankRow): Booking[] =>
+  const incomes = open.filter(
+    (booking) => (isAwaited(booking) || booking.categoryId === CARE_CATEGORY_ID) && !settled.has(booking),
+  );
+  const incomesAround = (row: BankRow): Booking[] =>
     sortedBy(
-      awaited.filter(({ date }) => isWithin(delay(date, row.date), PAYOUT)),
-      ({ date }) => Math.abs(delay(date, row.date) - PAYOUT.usual),
+      incomes.filter((income) =>
+        isWithin(daysBetween(income.date, row.date), isAwaited(income) ? PAYOUT : INVOICE),
+      ),
+      ({ date }) => Math.abs(daysBetween(date, row.date) - PAYOUT.usual),
     );
   const costsByWord = byTellingWord(
     open.filter((booking) => booking.kind === 'expense' && !settled.has(booking)),
   );
   const costsAround = (row: BankRow): Booking[] => {
     const named = tellingWords(row.party).flatMap((word) => costsByWord.get(word) ?? []);
-    return [...new Set(named.filter(({ date }) => isWithin(delay(date, row.date), CARD_PAYMENT)))];
+    return [...new Set(named.filter(({ date }) => isWithin(daysBetween(date, row.date), CARD_PAYMENT)))];
   };
-  return { matches, awaitedAround, costsAround };
+  return { matches, incomesAround, costsAround };
 }

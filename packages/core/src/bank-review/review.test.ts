@@ -209,6 +209,15 @@ describe('matching a payout', () => {
     expect(outcome.matched).toHaveLength(2);
   });
 
+  test('a payout that her spreadsheet had child by child is a question, and ticking them adds nothing', () => {
+    const perChild = [4125, 3000].map((amountCents) => anIncome({ amountCents, counterparty: 'Roodkapje' }));
+    const ledger = new Ledger(...perChild);
+    expect(ledger.review(payout).items).toMatchObject([{ standing: 'check', candidates: perChild }]);
+    expect(ledger.import([payout], (item) => ({ ...item.proposal, matched: item.candidates })).added).toEqual(
+      [],
+    );
+  });
+
   test('equal months are each settled by their own payout', () => {
     const months = ['2025-12-31', '2026-01-31'].map((date) =>
       anIncome({ date, counterparty: 'Jansen', expected: true }),

@@ -1,6 +1,6 @@
 import { sumBy } from '../amounts';
 import type { BankTransaction } from '../bank';
-import type { Side } from '../categories';
+import { CARE_CATEGORY_ID, type Side } from '../categories';
 import { payerOf } from '../children';
 import { type Day, type DayRange, monthOf, yearOf } from '../dates';
 import { stored } from '../fields';
@@ -67,7 +67,9 @@ function learn({ books, privateParties }: ReviewContext): Learned {
   const fromBank = [...books.income, ...books.expense].filter(({ bankRow }) => bankRow);
   const names = [
     ...books.child.map(payerOf),
-    ...books.income.map((one) => (one.expected ? one.counterparty : undefined)),
+    ...books.income
+      .filter(({ expected, categoryId }) => expected || categoryId === CARE_CATEGORY_ID)
+      .map(({ counterparty }) => counterparty),
   ];
   return {
     latest: new Map(
@@ -103,7 +105,7 @@ function nearMisses(row: BankRow, matcher: Matcher, learned: Learned): Booking[]
   if (row.side === 'expense') return matcher.matches.has(row) ? [] : matcher.costsAround(row);
   const isPayer =
     learned.latest.has(partyId(row)) || learned.payers.some((payer) => partiesResemble(payer, row.party));
-  return isPayer || matcher.matches.has(row) ? matcher.awaitedAround(row) : [];
+  return isPayer || matcher.matches.has(row) ? matcher.incomesAround(row) : [];
 }
 
 /** Undefined for a row that cannot be in her books yet. */

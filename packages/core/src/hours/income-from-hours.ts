@@ -41,7 +41,11 @@ export function billedLines({ child, month, entries, fixedHours }: Billable): Bi
 }
 
 /** What she accepts when she says that these hours are paid already. Hours added later bring them back. */
-export function unbookedKey({ month, child, amountCents }: UnbookedMonth): string {
+export function unbookedKey({
+  month,
+  child,
+  amountCents,
+}: Omit<UnbookedMonth, 'entries' | 'fixedHours'>): string {
   return `hours ${month} ${child.id} ${amountCents}`;
 }
 

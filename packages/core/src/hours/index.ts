@@ -31,6 +31,7 @@ export { invoicedIncomeIds } from './locks';
 export {
   exactlyPaidBy,
   looksPaid,
+  mayBeFrom,
   type PayoutBooks,
   possiblePayouts,
   possiblyPaidBy,

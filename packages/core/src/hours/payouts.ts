@@ -19,7 +19,11 @@ function mayPayFor(month: Month, { categoryId, fromHours, date }: Payout): boole
 }
 
 /** A bureau may pay under a name that she has not noted, so only the name of another payer rules it out. */
-function mayBeFrom(payer: string | undefined, payout: Payout, children: readonly Child[]): boolean {
+export function mayBeFrom(
+  payer: string | undefined,
+  payout: Pick<Income, 'counterparty'>,
+  children: readonly Child[],
+): boolean {
   const key = partyKey(payout.counterparty);
   const isNamed = (name: string | undefined): boolean => partiesResemble(partyKey(name), key);
   return isNamed(payer) || !children.map(payerOf).some(isNamed);

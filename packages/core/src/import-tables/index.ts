@@ -13,4 +13,4 @@ export {
   withinPart,
 } from './file-problem';
 export { describeFileProblem } from './problem-text';
-export { cellAt, isTotalRow, MAX_PREAMBLE_ROWS, type Table, type TableRow } from './table';
+export { cellAt, isTotalRow, MAX_PREAMBLE_ROWS, namesTotal, type Table, type TableRow } from './table';

@@ -18,10 +18,13 @@ export function cellAt({ cells }: TableRow, column: number | undefined): string 
   return column === undefined ? '' : (cells[column] ?? '');
 }
 
-const TOTAL = /^(?:sub|eind|jaar|maand|grand )?tota(?:al|len|ls?)\b/i;
+const TOTAL = /^(?:sub|eind|jaar|kwartaal|maand|week|grand )?-?tota(?:al|len|ls?)\b|\btotaal:?$/i;
+
+/** `Totaal januari` or `Januari totaal`, but also `Total Zaandam`. */
+export const namesTotal = (cell: string): boolean => TOTAL.test(cell);
 
 /** A sum below a table or a month. The check on the date keeps a payment to Total, the filling station. */
 export function isTotalRow(row: TableRow, dateColumn: number | undefined): boolean {
   const date = cellAt(row, dateColumn);
-  return TOTAL.test(date) || (!/\d/.test(date) && row.cells.some((cell) => TOTAL.test(cell)));
+  return namesTotal(date) || (!/\d/.test(date) && row.cells.some(namesTotal));
 }

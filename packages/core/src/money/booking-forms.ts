@@ -52,10 +52,10 @@ export const expenseForm = z
   });
 export type ExpenseFormValues = z.input<typeof expenseForm>;
 
-/** What the cost comes to as typed so far; undefined while the amount cannot be read. */
-export function typedCostCents({ amount, vatIncluded, vatPct }: ExpenseFormValues): number | undefined {
-  const cents = bookingFields.amount.safeParse(amount).data;
-  return cents && withVatCents(cents, vatIncluded ? 0 : VAT_PCT[vatPct]);
+/** What it comes to as typed so far, with any VAT; undefined while the amount cannot be read. */
+export function typedAmountCents(values: IncomeFormValues | ExpenseFormValues): number | undefined {
+  const cents = bookingFields.amount.safeParse(values.amount).data;
+  return cents && withVatCents(cents, 'vatPct' in values && !values.vatIncluded ? VAT_PCT[values.vatPct] : 0);
 }
 
 /** Five years is the fastest that the law allows. */

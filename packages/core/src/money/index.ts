@@ -9,7 +9,7 @@ export {
   incomeForm,
   incomeFormValues,
   recurringCostForm,
-  typedCostCents,
+  typedAmountCents,
   VAT_RATES,
 } from './booking-forms';
 export { type Habit, habitsOf, partiesResemble, partyKey, suggestedHabits, tellingWords } from './party';
@@ -21,3 +21,4 @@ export {
   repeatExpense,
   settleDueCosts,
 } from './recurring-costs';
+export { MAX_SURE_INVOICE_DAYS, mayBeOnePayment } from './same-payment';

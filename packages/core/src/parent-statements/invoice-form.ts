@@ -13,6 +13,7 @@ export const invoiceForm = z.object({
   address,
   iban: typedIban,
   chamberOfCommerceNumber: typed.optional(typedChamberNumber),
+  booksHours: z.boolean(),
 });
 
 export type InvoiceDetails = z.output<typeof invoiceForm>;
@@ -22,7 +23,7 @@ export function invoiceFormValues(
   child: Child,
   profile: Profile,
   invoices: readonly Invoice[],
-): z.input<typeof invoiceForm> {
+): Omit<z.input<typeof invoiceForm>, 'booksHours'> {
   const last = inOrderOfIssue(invoices.filter(({ childId }) => childId === child.id)).at(-1);
   return {
     parentName: last?.to.name ?? child.parentName ?? '',

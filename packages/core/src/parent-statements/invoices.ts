@@ -1,5 +1,5 @@
 import { addDays, type Day, yearOf } from '../dates';
-import { incomeFromHours, unbookedMonths } from '../hours';
+import { incomeFromHours, type UnbookedMonth, unbookedMonths } from '../hours';
 import type { Language } from '../language';
 import { sortedBy } from '../lists';
 import { type Books, type Change, derivedId, type Invoice, type Profile } from '../records';
@@ -38,6 +38,17 @@ function nextSequence(invoices: readonly Invoice[], today: Day): number {
   return thisYear.reduce((highest, { sequence }) => Math.max(highest, sequence), 0) + 1;
 }
 
+/** The statement's hours that are in no income yet. */
+export function unbookedPartOf(
+  { child, month }: Statement,
+  books: Books,
+  today: Day,
+): UnbookedMonth | undefined {
+  return unbookedMonths(books, yearOf(month), today).find(
+    (unbooked) => unbooked.child.id === child.id && unbooked.month === month,
+  );
+}
+
 export interface InvoiceOrder {
   readonly statement: Statement;
   readonly details: InvoiceDetails;
@@ -47,7 +58,7 @@ export interface InvoiceOrder {
   readonly language: Language;
 }
 
-/** Also books the hours as income, which locks them, and keeps her own details for the next time. */
+/** Also books the hours as income, unless she has their payment in her books, and keeps her own details for the next time. */
 export function issueInvoice(order: InvoiceOrder): { invoice: Invoice; change: Change } {
   const { statement, details, books, profile, today, language } = order;
   const { child, month, lines } = statement;
@@ -67,9 +78,8 @@ export function issueInvoice(order: InvoiceOrder): { invoice: Invoice; change: C
     lines: [...lines],
     replacesId: earlier.at(-1)?.id,
   };
-  const incomes = unbookedMonths(books, yearOf(month), today)
-    .filter((unbooked) => unbooked.child.id === child.id && unbooked.month === month)
-    .map((unbooked) => incomeFromHours(unbooked, language));
+  const unbooked = details.booksHours && unbookedPartOf(statement, books, today);
+  const incomes = unbooked ? [incomeFromHours(unbooked, language)] : [];
   const changedProfile = { ...profile, displayName: name, address, iban, chamberOfCommerceNumber };
   return { invoice, change: { save: [invoice, ...incomes, changedProfile] } };
 }

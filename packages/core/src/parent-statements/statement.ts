@@ -1,6 +1,7 @@
 import { sumBy } from '../amounts';
+import { byName } from '../children';
 import { type Month, monthOf } from '../dates';
-import { billedLines, countedEntries, type FixedHours, fixedHoursOf } from '../hours';
+import { billedLines, countedEntries, type FixedHours, fixedHoursOf, unbookedKey } from '../hours';
 import { groupBy, sortedBy } from '../lists';
 import type { BillLine, Books, Child, HourEntry } from '../records';
 
@@ -65,7 +66,7 @@ function statementOf(child: Child, month: Month, booked: readonly HourEntry[]): 
 export function statementsOf(books: Books, month: Month): Statement[] {
   const inMonth = countedEntries(books).filter(({ date }) => monthOf(date) === month);
   const byChild = groupBy(inMonth, ({ childId }) => childId);
-  return sortedBy(books.child, ({ name, id }) => `${name.toLowerCase()} ${id}`)
+  return byName(books.child)
     .map((child) => statementOf(child, month, byChild.get(child.id) ?? []))
     .filter(({ entries, lines }) => entries.length + lines.length > 0);
 }
@@ -80,6 +81,8 @@ export function paymentStateOf({ child, month, amountCents }: Statement, books: 
     incomes.flatMap(({ fromHours }) => fromHours?.entries ?? []),
     (line) => line.amountCents,
   );
-  if (bookedCents < amountCents) return 'not-booked';
+  const restKey = unbookedKey({ child, month, amountCents: amountCents - bookedCents });
+  const isRestPaid = books.acceptedFinding.some(({ key }) => key === restKey);
+  if (bookedCents < amountCents && !isRestPaid) return 'not-booked';
   return incomes.some(({ expected }) => expected) ? 'expected' : 'received';
 }

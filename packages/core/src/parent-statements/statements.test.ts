@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { tableRows } from '../accountant-package/testing/read-back';
+import { unbookedKey } from '../hours';
 import { aChild, aContract, anEntry, bookAll } from '../hours/testing/care-records';
 import { aProfile } from '../profile/testing/profiles';
-import { type AnyRecord, booksOf, type Invoice, recordSchemas } from '../records';
+import { type AnyRecord, acceptFinding, booksOf, type Invoice, recordSchemas } from '../records';
 import { reportBody } from '../report-layout';
 import {
   hasTakenNumber,
@@ -59,6 +60,8 @@ test('a month goes from not booked to expected to received', () => {
     paymentStateOf(statementIn([...march, ...more]), booksOf([...march, ...more]));
   const incomes = bookAll(booksOf(march));
   expect(stateWith()).toBe('not-booked');
+  const markedPaid = acceptFinding(2026, unbookedKey(statementIn(march)));
+  expect(stateWith(markedPaid)).toBe('received');
   expect(stateWith(...incomes)).toBe('expected');
   expect(stateWith(...incomes.map((income) => ({ ...income, expected: false })))).toBe('received');
   expect(stateWith(...incomes, anEntry('2026-03-20 08:00-09:00', emma))).toBe('not-booked');
@@ -70,6 +73,7 @@ describe('an invoice', () => {
     parentAddress: 'Kerkstraat 2\nEde',
     address: 'Dorpsstraat 1\nEde',
     iban: 'nl91 abna 0417 1643 00',
+    booksHours: true,
   });
 
   function issue(

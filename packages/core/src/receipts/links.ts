@@ -1,14 +1,12 @@
 import { addDays, type Day, daysBetween, isWithin } from '../dates';
 import { groupBy, sortedBy } from '../lists';
-import { type Booking, partiesResemble, partyKey } from '../money';
+import { type Booking, mayBeOnePayment } from '../money';
 import type { Books, Receipt } from '../records';
 
 export type ReceiptBooks = Pick<Books, 'expense' | 'income' | 'receipt'>;
 
 /** An invoice may be paid weeks after its date. */
 export const LINK_RANGE_DAYS = 45;
-/** A card payment can reach the bank a long weekend after the till receipt. */
-const SAME_PURCHASE_DAYS = 4;
 
 export interface ReceiptLinks {
   /** Undefined for a receipt without a link, or whose booking was deleted. */
@@ -78,13 +76,12 @@ export function findSamePurchase(
   books: ReceiptBooks,
   { date, amountCents, shop }: Purchase,
 ): Booking | undefined {
-  const sameAmount = books.expense.filter((expense) => expense.amountCents === amountCents);
-  const key = partyKey(shop);
-  return linkCandidates({ ...books, expense: sameAmount, income: [] }, { date }).find((expense) => {
-    const days = Math.abs(daysBetween(date, expense.date));
-    // One that has its receipt is another purchase, unless she photographed that receipt twice.
-    if (books.receipt.some(({ linkedId }) => linkedId === expense.id) && days > 0) return false;
-    const otherKey = partyKey(expense.counterparty);
-    return days <= SAME_PURCHASE_DAYS && (!key || !otherKey || partiesResemble(key, otherKey));
-  });
+  if (amountCents === undefined) return undefined;
+  const alike = books.expense.filter((expense) =>
+    mayBeOnePayment({ date, amountCents, counterparty: shop }, expense),
+  );
+  // One that has its receipt is another purchase, unless she photographed that receipt twice.
+  return linkCandidates({ ...books, expense: alike, income: [] }, { date }).find(
+    (expense) => expense.date === date || !books.receipt.some(({ linkedId }) => linkedId === expense.id),
+  );
 }

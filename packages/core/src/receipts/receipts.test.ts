@@ -17,6 +17,11 @@ import {
 } from '.';
 import { aReceipt } from './testing/receipts';
 
+const paidByBank = {
+  date: '2026-03-24',
+  bankRow: { id: 'row', date: '2026-03-24', amountCents: -1250, account: '', party: '' },
+};
+
 describe('links', () => {
   test('a receipt whose booking is deleted counts as unlinked', () => {
     const income = anIncome();
@@ -52,6 +57,8 @@ describe('links', () => {
     ['typed without a shop', {}, true],
     ['at another shop', { counterparty: 'Etos' }, false],
     ['a week later', { date: '2026-03-17' }, false],
+    ['that the bank paid two weeks after the invoice', { ...paidByBank, counterparty: 'HEMA BV' }, true],
+    ['that the bank paid to no name, two weeks on', paidByBank, false],
     ['a cent more', { amountCents: 1251 }, false],
   ])('a cost %s is the same purchase: %j, %s', (_name, fields, isSame) => {
     const found = findSamePurchase(booksOf([anExpense(fields)]), {

@@ -1,5 +1,5 @@
 export { guessLayout, isDayOrderInDoubt } from './guess-layout';
-export { planSheetImport, type SheetPlan } from './plan-import';
+export { type Doubt, planSheetImport, type SheetPlan, type SheetRecords, sheetRecords } from './plan-import';
 export {
   bodyOf,
   CHOOSABLE_ROLES,

@@ -9,10 +9,10 @@ import {
 } from '../categories';
 import { yearOf } from '../dates';
 import { type FileProblem, refuseFile, type Table, unlessRefused } from '../import-tables';
-import { groupBy } from '../lists';
-import { type Booking, partiesResemble, partyKey } from '../money';
+import type { Booking } from '../money';
 import { type Books, type CategoryRecord, derivedId, isYearClosed, recordSchemas } from '../records';
 import type { Result } from '../result';
+import { overlapOf } from './overlap';
 import { readSheet, type SheetEntry } from './read-sheet';
 import type { SheetLayout } from './sheet-layout';
 
@@ -22,12 +22,25 @@ const MAX_NEW_CATEGORIES = 50;
 const UNNAMED_CATEGORY_ID = { ...OTHER_CATEGORY_ID, income: CARE_CATEGORY_ID };
 const DEDUCTIBILITY: Readonly<Record<string, Deductibility>> = { '80': 'limited', '0': 'none' };
 
+/** A row that probably repeats other money. It is left out unless she ticks it. */
+export type Doubt = { readonly booking: Booking } & (
+  | { readonly reason: 'total' }
+  | { readonly reason: 'booked-already'; readonly original: Booking }
+);
+
 export interface SheetPlan {
-  readonly bookings: Booking[];
-  readonly newCategories: CategoryRecord[];
+  readonly bookings: readonly Booking[];
+  readonly doubts: readonly Doubt[];
+  /** Those that any row names and that she does not have yet. */
+  readonly categories: readonly CategoryRecord[];
   readonly presentCount: number;
   readonly closedYearCount: number;
   readonly withoutAmountCount: number;
+}
+
+export interface SheetRecords {
+  readonly bookings: Booking[];
+  readonly newCategories: CategoryRecord[];
 }
 
 /** Her "Huur" is our "Huur en energie", which knows that it is not deductible. */
@@ -68,22 +81,18 @@ function categoryFinder(books: Books): { idOf: (entry: SheetEntry) => string; ma
   return { idOf, made };
 }
 
-function isSameBooking(one: Booking, other: Booking): boolean {
-  const [party, otherParty] = [partyKey(one.counterparty), partyKey(other.counterparty)];
-  return !party || !otherParty || partiesResemble(party, otherParty);
-}
-
-/** Each booking that she has accounts for one row, so two real identical payments both stay. */
-function absentFrom(books: Books, bookings: readonly Booking[]): Booking[] {
-  const present = new Map([...books.income, ...books.expense].map((booking) => [booking.id, booking]));
-  const unseen = bookings.filter(({ id }) => !present.delete(id));
-  const keyOf = ({ kind, date, amountCents }: Booking): string => `${kind} ${date} ${amountCents}`;
-  const unclaimed = groupBy(present.values(), keyOf);
-  return unseen.filter((booking) => {
-    const alike = unclaimed.get(keyOf(booking)) ?? [];
-    const position = alike.findIndex((other) => isSameBooking(booking, other));
-    if (position >= 0) alike.splice(position, 1);
-    return position < 0;
+function bookingsOf(entries: readonly SheetEntry[], categoryIdOf: (entry: SheetEntry) => string): Booking[] {
+  const occurrences = new Map<string, number>();
+  return entries.map((entry) => {
+    const { kind, date, amountCents, counterparty, description } = entry.fields;
+    const content = JSON.stringify([kind, date, amountCents, counterparty, description]);
+    const occurrence = occurrences.get(content) ?? 0;
+    occurrences.set(content, occurrence + 1);
+    const id = derivedId('sheetRow', content, occurrence);
+    return (
+      recordSchemas[kind].safeParse({ ...entry.fields, id, categoryId: categoryIdOf(entry) }).data ??
+      refuseFile('row-misshapen', entry.row.number, entry.row.cells.join(' '))
+    );
   });
 }
 
@@ -92,33 +101,31 @@ function plan(table: Table, layout: SheetLayout, books: Books): SheetPlan {
   if (entries.length === 0) refuseFile('no-bookings');
 
   const { idOf, made } = categoryFinder(books);
-  const occurrences = new Map<string, number>();
-  const all = entries.map((entry) => {
-    const { kind, date, amountCents, counterparty, description } = entry.fields;
-    const content = JSON.stringify([kind, date, amountCents, counterparty, description]);
-    const occurrence = occurrences.get(content) ?? 0;
-    occurrences.set(content, occurrence + 1);
-    const booking = {
-      ...entry.fields,
-      id: derivedId('sheetRow', content, occurrence),
-      categoryId: idOf(entry),
-    };
-    return (
-      recordSchemas[kind].safeParse(booking).data ??
-      refuseFile('row-misshapen', entry.row.number, entry.row.cells.join(' '))
-    );
-  });
-
-  const absent = absentFrom(books, all);
-  const bookings = absent.filter(({ date }) => !isYearClosed(books.yearClosing, yearOf(date)));
-  const usedIds = new Set(bookings.map(({ categoryId }) => categoryId));
+  const all = bookingsOf(entries, idOf);
+  const totals = new Set(all.filter((_, index) => entries[index]?.looksLikeTotal));
+  const { present, originals } = overlapOf(all, [...books.income, ...books.expense], books.child);
+  const absent = all.filter((booking) => !present.has(booking));
+  const open = absent.filter(({ date }) => !isYearClosed(books.yearClosing, yearOf(date)));
   return {
-    bookings,
-    newCategories: made.filter(({ id }) => usedIds.has(id)),
-    presentCount: all.length - absent.length,
-    closedYearCount: absent.length - bookings.length,
+    bookings: open.filter((booking) => !totals.has(booking) && !originals.has(booking)),
+    doubts: open.flatMap((booking): Doubt[] => {
+      const original = originals.get(booking);
+      if (original) return [{ booking, reason: 'booked-already', original }];
+      return totals.has(booking) ? [{ booking, reason: 'total' }] : [];
+    }),
+    categories: made,
+    presentCount: present.size,
+    closedYearCount: absent.length - open.length,
     withoutAmountCount,
   };
+}
+
+/** What there is to save, with the doubtful rows that she ticked. */
+export function sheetRecords(plan: SheetPlan, tickedIds: ReadonlySet<string>): SheetRecords {
+  const ticked = plan.doubts.map(({ booking }) => booking).filter(({ id }) => tickedIds.has(id));
+  const bookings = [...plan.bookings, ...ticked];
+  const usedIds = new Set(bookings.map(({ categoryId }) => categoryId));
+  return { bookings, newCategories: plan.categories.filter(({ id }) => usedIds.has(id)) };
 }
 
 /** What importing a sheet would add to her books of all years. */

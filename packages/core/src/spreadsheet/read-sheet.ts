@@ -8,6 +8,7 @@ import {
   dayReader,
   isTotalRow,
   keyword,
+  namesTotal,
   readCents,
   refuseFile,
   sideNamedBy,
@@ -22,6 +23,8 @@ import { bodyOf, type Role, type SheetLayout } from './sheet-layout';
 export interface SheetEntry {
   readonly row: TableRow;
   readonly isRefund: boolean;
+  /** It has a date, so it may also be all that she noted of that month. */
+  readonly looksLikeTotal: boolean;
   readonly categoryName: string;
   readonly deductiblePct: string;
   readonly fields: Omit<Income, 'id' | 'categoryId'> | Omit<Expense, 'id' | 'categoryId'>;
@@ -34,6 +37,7 @@ interface Amount {
 }
 
 const NO_AMOUNT = /^[€\s]*[-–]?$/;
+const BALANCE = /^(?:begin|eind|start|opening |closing )?(?:saldo|balance)\b/i;
 const EXPECTED = LANGUAGES.map((language) => keyword(transactionCsvText[language].expected));
 const OTHER_SIDE = { income: 'expense', expense: 'income' } as const;
 
@@ -73,15 +77,18 @@ function withRefundsTurned(amounts: readonly Amount[]): (Amount & { isRefund: bo
   });
 }
 
-/** A workbook stores 50% as 0.5, and so 100% as 1. */
-function shareReader(cells: readonly string[]): (cell: string, row: number) => number {
-  const hundredths = (cell: string): ReturnType<typeof parseDecimal> =>
-    parseDecimal(cell.replace('%', ''), 2);
-  const areFractions = cells.every((cell) => /^(?:0?[.,]\d+|[01](?:[.,]0+)?)?$/.test(cell));
+/** A workbook stores 50% as 0.5, and so 100% as 1. In our own CSV, 1 is 1%. */
+function sharesAreFractions(rows: readonly TableRow[], { columns }: SheetLayout): boolean {
+  const isFraction = (row: TableRow): boolean =>
+    /^(?:0?[.,]\d+|[01](?:[.,]0+)?)?$/.test(cellAt(row, columns.businessSharePct));
+  return columns.inProfit === undefined && rows.every(isFraction);
+}
+
+function shareReader(areFractions: boolean): (cell: string, row: number) => number {
   return (cell, row) => {
     if (/^(?:|ja|yes|x)$/i.test(cell)) return 100;
     if (/^(?:nee|no)$/i.test(cell)) return 0;
-    const read = hundredths(cell);
+    const read = parseDecimal(cell.replace('%', ''), 2);
     const pct = read.ok ? Math.round(read.value / (areFractions ? 1 : 100)) : undefined;
     return stored.wholePct.safeParse(pct).data ?? refuseFile('value-invalid', row, cell);
   };
@@ -125,8 +132,8 @@ export function readSheet(
     rows.flatMap((row) => amountsIn(row, layout)).filter(({ cents }) => cents !== 0),
   );
   const readDay = dayReader(layout.dayOrder);
-  const shareCells = amounts.map(({ row }) => cellAt(row, columns.businessSharePct));
-  const readShare = shareReader(columns.inProfit === undefined ? shareCells : ['100']);
+  const rowsWithAmount = [...new Set(amounts.map(({ row }) => row))];
+  const readShare = shareReader(sharesAreFractions(rowsWithAmount, layout));
 
   const entries = amounts.map(({ row, side, cents, isRefund }): SheetEntry => {
     const text = (role: Role): string =>
@@ -146,7 +153,15 @@ export function readSheet(
             businessSharePct: readShare(text('businessSharePct'), row.number),
             ...ownExtras(row, layout),
           };
-    return { row, fields, isRefund, categoryName: text('category'), deductiblePct: text('deductiblePct') };
+    const looksLikeTotal = row.cells.some((cell) => namesTotal(cell) || BALANCE.test(cell));
+    return {
+      row,
+      fields,
+      isRefund,
+      looksLikeTotal,
+      categoryName: text('category'),
+      deductiblePct: text('deductiblePct'),
+    };
   });
-  return { entries, withoutAmountCount: rows.length - new Set(amounts.map(({ row }) => row)).size };
+  return { entries, withoutAmountCount: rows.length - rowsWithAmount.length };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
 import { transactionsCsv } from '../accountant-package/transactions-csv';
+import { aChild, anEntry, bookAll } from '../hours/testing/care-records';
 import { readTables } from '../import-files';
 import { aWorkbook } from '../import-files/testing/workbook';
 import { describeFileProblem, type Table } from '../import-tables';
@@ -12,7 +13,7 @@ import { type AnyRecord, booksOf } from '../records';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { reportOf } from '../year-report/testing/reports';
 import { guessLayout, isDayOrderInDoubt } from './guess-layout';
-import { planSheetImport, type SheetPlan } from './plan-import';
+import { planSheetImport, type SheetPlan, type SheetRecords, sheetRecords } from './plan-import';
 import { type SheetLayout, withColumn } from './sheet-layout';
 
 async function tableIn(file: string | Uint8Array): Promise<Table> {
@@ -25,11 +26,11 @@ async function planOf(
   file: string | Uint8Array,
   answers: Partial<SheetLayout> = {},
   records: AnyRecord[] = [],
-): Promise<SheetPlan> {
+): Promise<SheetPlan & SheetRecords> {
   const table = await tableIn(file);
   const plan = planSheetImport(table, { ...guessLayout(table), ...answers }, booksOf(records));
   if (!plan.ok) throw new Error(describeFileProblem(plan.problem, 'en'));
-  return plan.value;
+  return { ...plan.value, ...sheetRecords(plan.value, new Set()) };
 }
 
 const figures = ({ bookings }: SheetPlan): string[] =>
@@ -104,6 +105,52 @@ test('what she already has is left out, once for each booking', async () => {
     bookings: [{ counterparty: 'Hema' }, { counterparty: 'Action' }],
   });
   expect((await planOf(file, {}, (await planOf(file)).bookings)).bookings).toEqual([]);
+});
+
+test.each(['Totaal januari', 'Januari totaal', 'Subtotaal', 'Maandtotaal:', 'Total Q1', 'Eindsaldo'])(
+  'a dated row “%s” counts only if she ticks it',
+  async (label) => {
+    const plan = await planOf(`Datum;Wat;Kosten\n4-1-2026;Verf;5\n9-1-2026;Lijm;7\n31-1-2026;${label};12`);
+    expect(figures(plan)).toEqual(['2026-01-04 expense 500', '2026-01-09 expense 700']);
+    expect(plan.doubts).toMatchObject([{ reason: 'total', booking: { amountCents: 1200 } }]);
+    expect(sheetRecords(plan, new Set([plan.doubts[0].booking.id])).bookings).toHaveLength(3);
+  },
+);
+
+const fromBank = (date: string, amountCents: number, counterparty: string) => ({
+  date,
+  amountCents,
+  counterparty,
+  bankRow: { id: date, date, amountCents, account: '', party: '' },
+});
+const [emma, noor] = [aChild({ bureau: 'Roodkapje' }), aChild({ id: 'noor', parentName: 'Jansen' })];
+const fromHours = bookAll(booksOf([emma, anEntry('2026-03-02 08:00-12:00')]));
+const payout = anIncome(fromBank('2026-04-08', 7125, 'GOB Roodkapje'));
+
+test.each<[string, string, Booking[], boolean]>([
+  [
+    'a card payment two days on',
+    '10-3-2026;Hema;;12,50',
+    [anExpense(fromBank('2026-03-12', 1250, 'HEMA 12'))],
+    true,
+  ],
+  [
+    'an invoice paid next month',
+    '20-3-2026;Heutink;;80',
+    [anExpense(fromBank('2026-04-03', 8000, 'Heutink BV'))],
+    true,
+  ],
+  ['next month’s premium', '1-3-2026;Univé;;20', [anExpense(fromBank('2026-04-01', 2000, 'Univé'))], false],
+  ['last week’s groceries', '17-3-2026;Hema;;12,50', [anExpense({ counterparty: 'Hema' })], false],
+  ['the income from its hours', '8-4-2026;Roodkapje;30;', fromHours, true],
+  ['those hours, less a fee', '8-4-2026;Roodkapje;27,50;', fromHours, true],
+  ['the hours of another payer', '8-4-2026;Jansen;30;', fromHours, false],
+  ['the hours of a later month', '20-2-2026;Roodkapje;30;', fromHours, false],
+  ['the bank’s payout for all children', '31-3-2026;Emma;30;', [payout], true],
+])('whether a row is in doubt beside %s', async (_name, row, bookings, isInDoubt) => {
+  const plan = await planOf(`Datum;Naam;Inkomsten;Kosten\n${row}`, {}, [emma, noor, ...bookings]);
+  expect(plan.doubts).toMatchObject(isInDoubt ? [{ original: bookings[0] }] : []);
+  expect(plan.bookings).toHaveLength(isInDoubt ? 0 : 1);
 });
 
 test('a cell that cannot be read stops the import and is named', async () => {

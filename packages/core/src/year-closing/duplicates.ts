@@ -1,11 +1,8 @@
-import { daysBetween } from '../dates';
 import { exactlyPaidBy, possiblyPaidBy } from '../hours';
 import { groupBy } from '../lists';
-import { type Booking, partiesResemble, partyKey } from '../money';
+import { type Booking, mayBeOnePayment } from '../money';
 import type { Books, Income } from '../records';
 
-/** A card payment can reach the bank a long weekend after the till receipt. */
-const MAX_DAYS_APART = 3;
 /** How many earlier bookings of the same amount each is compared with, which keeps the search linear. */
 const NEIGHBOURS = 4;
 
@@ -16,19 +13,14 @@ export interface Duplicate {
   readonly reason: 'entered-twice' | 'payout-of-hours';
 }
 
-function couldBeOneParty(one: Booking, other: Booking): boolean {
-  const [key, otherKey] = [partyKey(one.counterparty), partyKey(other.counterparty)];
-  return key && otherKey ? partiesResemble(key, otherKey) : one.categoryId === other.categoryId;
-}
-
 function looksTheSame(earlier: Booking, later: Booking): boolean {
-  // Two rows of a bank file are two payments, and the bank's wording says nothing about hers.
-  if (earlier.bankRow && later.bankRow) return false;
+  // The bank's wording says nothing about hers.
   const [text, laterText] = [earlier, later].map(({ description, bankRow }) =>
     bankRow ? '' : description.toLowerCase(),
   );
   if (text && laterText && text !== laterText) return false;
-  return daysBetween(earlier.date, later.date) <= MAX_DAYS_APART && couldBeOneParty(earlier, later);
+  const areNamed = Boolean(earlier.counterparty && later.counterparty);
+  return (areNamed || earlier.categoryId === later.categoryId) && mayBeOnePayment(earlier, later);
 }
 
 function enteredTwice(bookings: readonly Booking[]): Duplicate[] {

@@ -1,7 +1,7 @@
 import type { FileProblem, Table } from '@childminder/core/import-tables';
 import { type Books, booksOf } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
-import { guessLayout, hasDateAndAmount, type SheetPlan } from '@childminder/core/spreadsheet';
+import { guessLayout, hasDateAndAmount, type SheetRecords } from '@childminder/core/spreadsheet';
 import TableIcon from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '@/data';
@@ -55,7 +55,7 @@ export function SpreadsheetImportScreen(): ReactNode {
     );
   }
 
-  const add = async ({ bookings, newCategories }: SheetPlan): Promise<void> => {
+  const add = async ({ bookings, newCategories }: SheetRecords): Promise<void> => {
     const result = await store.write({ save: [...newCategories, ...bookings] });
     if (reportWrite(result) && result.ok)
       setImported({ added: bookings, matchedCount: 0, undo: result.value.undo });

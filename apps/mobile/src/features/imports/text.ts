@@ -157,6 +157,10 @@ export const sheetText = defineText({
     newCategories: (names: string) =>
       `Nieuwe categorieën: ${names}. Kijk daarna bij Categorieën of ze aftrekbaar zijn.`,
     add: (count: number) => `${counted(count, 'regel', 'regels')} inlezen`,
+    doubts: 'Telt dit dubbel?',
+    tickDoubts: 'Wat dubbel lijkt, slaan we over. Vink aan wat er toch bij moet.',
+    looksLikeTotal: 'Lijkt een optelling van andere regels.',
+    looksLike: (booking: string) => `Je hebt al: ${booking}.`,
     nextSheet: 'Nog een tabblad inlezen',
   },
   en: {
@@ -187,6 +191,10 @@ export const sheetText = defineText({
     newCategories: (names: string) =>
       `New categories: ${names}. Afterwards, check under Categories whether they are deductible.`,
     add: (count: number) => `Import ${counted(count, 'row', 'rows')}`,
+    doubts: 'Would this count twice?',
+    tickDoubts: 'What looks double is left out. Tick what should be added anyway.',
+    looksLikeTotal: 'Looks like a sum of other rows.',
+    looksLike: (booking: string) => `You already have: ${booking}.`,
     nextSheet: 'Import another sheet',
   },
 });

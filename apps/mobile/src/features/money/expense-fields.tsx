@@ -1,5 +1,5 @@
 import { yearOf } from '@childminder/core/dates';
-import { couldBeAsset, type ExpenseFormValues, typedCostCents, VAT_RATES } from '@childminder/core/money';
+import { couldBeAsset, type ExpenseFormValues, typedAmountCents, VAT_RATES } from '@childminder/core/money';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useCategories } from '@/features/categories/use-categories';
@@ -11,7 +11,7 @@ export function VatFields(): ReactNode {
   const t = useText(bookingText);
   const format = useFormat();
   const { values } = useFormikContext<ExpenseFormValues>();
-  const costCents = typedCostCents(values);
+  const costCents = typedAmountCents(values);
 
   return (
     <>
@@ -36,7 +36,7 @@ export function LastingField(): ReactNode {
   const { values } = useFormikContext<ExpenseFormValues>();
   const table = useTaxTable(yearOf(useToday()));
   const category = useCategories().of({ kind: 'expense', categoryId: values.categoryId });
-  if (!values.lasting && !couldBeAsset(typedCostCents(values) ?? 0, category, table)) return null;
+  if (!values.lasting && !couldBeAsset(typedAmountCents(values) ?? 0, category, table)) return null;
 
   const thresholdCents = table.depreciation?.investmentThresholdCents ?? 0;
   return (

@@ -19,6 +19,7 @@ import {
 import { GoneScreen } from '@/ui/gone-screen';
 import { BusinessShareField, FutureDateNotice, PartyFields, useHabits } from './booking-fields';
 import { LastingField, RepeatField, VatFields } from './expense-fields';
+import { SamePaymentNotice } from './same-payment-notice';
 import { bookingText, moneyText } from './text';
 import { useBookingForm } from './use-booking-form';
 
@@ -53,6 +54,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
       </Columns>
       <FutureDateNotice />
       <PartyFields side="expense" isNew={!record} />
+      {!record && <SamePaymentNotice side="expense" id={id} />}
       <LastingField />
       <ReceiptField field={receipts} />
       <MoreFields

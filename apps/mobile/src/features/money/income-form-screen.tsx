@@ -23,6 +23,7 @@ import {
 import { GoneScreen } from '@/ui/gone-screen';
 import { FutureDateNotice, PartyFields } from './booking-fields';
 import { PayoutField, usePayoutBooks } from './payout-field';
+import { SamePaymentNotice } from './same-payment-notice';
 import { bookingText, moneyText } from './text';
 import { useBookingForm } from './use-booking-form';
 
@@ -63,6 +64,7 @@ export function IncomeFormScreen({ route }: ScreenProps<'IncomeForm'>): ReactNod
         <SwitchField name="received" label={received} hint={t.receivedHint} />
       </Section>
       <PartyFields side="income" isNew={!record} />
+      {!record && <SamePaymentNotice side="income" id={id} />}
       <MoreFields
         names={['description']}
         startOpen={Boolean(start.description) || receipts.chosen.length > 0}

@@ -72,6 +72,8 @@ export const bookingText = defineText({
     usedBefore: 'Eerder gebruikt',
     description: 'Omschrijving',
     receivedHint: 'Ook wat je nog verwacht telt mee voor de belasting.',
+    samePayment: (day: string, amount: string, what: string) =>
+      `Op ${day} heb je al ${amount} geboekt: ${what}. Is dit hetzelfde, sla het dan niet nog eens op.`,
     payout: {
       label: 'Dit is de betaling van geboekte uren',
       hint: (names: string) => `${names}. Dat staat al bij je inkomsten en telt zo maar één keer.`,
@@ -105,6 +107,8 @@ export const bookingText = defineText({
     usedBefore: 'Used before',
     description: 'Description',
     receivedHint: 'What you still expect counts for tax too.',
+    samePayment: (day, amount, what) =>
+      `On ${day} you already booked ${amount}: ${what}. If this is the same, do not save it again.`,
     payout: {
       label: 'This pays for hours that are booked',
       hint: (names) => `${names}. That is in your income already, and this way it counts only once.`,

@@ -1,5 +1,7 @@
+import { sumBy } from '@childminder/core/amounts';
 import { businessProblemText } from '@childminder/core/business-details';
-import { yearOf } from '@childminder/core/dates';
+import { addMonths } from '@childminder/core/dates';
+import { looksPaid, possiblePayouts } from '@childminder/core/hours';
 import {
   type InvoiceDetails,
   invoiceForm,
@@ -8,11 +10,13 @@ import {
   invoiceReport,
   issueInvoice,
   statementsOf,
+  unbookedPartOf,
 } from '@childminder/core/parent-statements';
 import type { WriteResult } from '@childminder/core/records';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { useBooks, useProfile, useStore } from '@/data';
+import { useProfile, useStore } from '@/data';
+import { useBooksFor } from '@/features/hours/use-books-for';
 import {
   EmptyState,
   EntryForm,
@@ -20,6 +24,7 @@ import {
   Screen,
   type ScreenProps,
   Section,
+  SwitchField,
   showToast,
   TextField,
   useFormat,
@@ -53,7 +58,8 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>): ReactN
   const profile = useProfile();
   const sharePdf = useSharePdf();
   const month = useMonth(route.params?.month);
-  const books = useBooks(yearOf(month));
+  // December is paid in the next year.
+  const books = useBooksFor({ from: `${month}-01`, to: `${addMonths(month, 1)}-01` });
   const statement = statementsOf(books, month).find(({ child }) => child.id === route.params?.childId);
   if (!statement || statement.amountCents === 0) {
     return (
@@ -62,6 +68,10 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>): ReactN
       </Screen>
     );
   }
+
+  const unbooked = unbookedPartOf(statement, books, today);
+  const paidCents = sumBy(unbooked ? possiblePayouts(unbooked, books) : [], ({ amountCents }) => amountCents);
+  const booksHours = !unbooked || !looksPaid(unbooked, books);
 
   const save = async (details: InvoiceDetails): Promise<WriteResult> => {
     const { language } = format;
@@ -79,18 +89,21 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>): ReactN
     <EntryForm
       title={t.makeInvoice}
       submitLabel={t.makeInvoice}
-      initialValues={invoiceFormValues(statement.child, profile, books.invoice)}
+      initialValues={{ ...invoiceFormValues(statement.child, profile, books.invoice), booksHours }}
       schema={invoiceForm}
       problems={problems}
       onSave={save}
     >
-      <Section note={t.formNote}>
+      <Section note={paidCents > 0 ? undefined : t.formNote}>
         <Row
           strong
           title={statement.child.name}
           subtitle={format.month(month)}
           value={format.cents(statement.amountCents)}
         />
+        {paidCents > 0 && (
+          <SwitchField name="booksHours" label={t.booksHours} hint={t.maybePaid(format.cents(paidCents))} />
+        )}
       </Section>
       <InvoiceFields />
     </EntryForm>

@@ -23,6 +23,9 @@ export const statementsText = defineText({
     changed: (number: string): string => `De uren zijn veranderd sinds factuur ${number}.`,
     numberTaken: (number: string): string => `Nummer ${number} is op een ander apparaat ook gebruikt.`,
     formNote: 'De factuur krijgt het volgende nummer, en de uren worden geboekt als verwachte inkomsten.',
+    booksHours: 'Uren als inkomsten boeken',
+    maybePaid: (amount: string): string =>
+      `Je hebt al ${amount} aan opvang geboekt. Is dat de betaling van deze uren? Laat dit dan uit, anders telt het dubbel.`,
     parentName: 'Naam van de ouders',
     parentAddress: 'Adres van de ouders',
     name: 'Je naam',
@@ -49,6 +52,9 @@ export const statementsText = defineText({
     changed: (number) => `The hours have changed since invoice ${number}.`,
     numberTaken: (number) => `Number ${number} was also used on another device.`,
     formNote: 'The invoice gets the next number, and the hours are booked as expected income.',
+    booksHours: 'Book the hours as income',
+    maybePaid: (amount) =>
+      `You already booked ${amount} for childcare. Is that the payment for these hours? Then leave this off, or it counts twice.`,
     parentName: 'Name of the parents',
     parentAddress: 'Address of the parents',
     name: 'Your name',
