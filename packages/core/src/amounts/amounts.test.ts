@@ -36,6 +36,9 @@ test.each([
   ['1.2.3', 'number-invalid'],
   ['', 'number-invalid'],
   [',', 'number-invalid'],
+  ['12 50', 'number-invalid'],
+  ['12 euro 50', 'number-invalid'],
+  ['12€50', 'number-invalid'],
   ['1e3', 'number-invalid'],
   ['9'.repeat(30), 'number-invalid'],
 ])('"%s" is refused as %s', (text, problem) => {

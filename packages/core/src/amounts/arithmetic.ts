@@ -16,3 +16,7 @@ export function sumBy<Item>(items: Iterable<Item>, amountOf: (item: Item) => num
   for (const item of items) total += amountOf(item);
   return total;
 }
+
+export function totalCents(items: Iterable<{ readonly amountCents: number }>): number {
+  return sumBy(items, ({ amountCents }) => amountCents);
+}

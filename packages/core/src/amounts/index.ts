@@ -1,4 +1,4 @@
-export { percentOf, scale, sumBy } from './arithmetic';
+export { percentOf, scale, sumBy, totalCents } from './arithmetic';
 export {
   formatCents,
   formatKm,

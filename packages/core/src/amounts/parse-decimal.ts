@@ -3,6 +3,8 @@ import { accept, type Result, refuse } from '../result';
 export type DecimalProblem = 'number-invalid' | 'number-too-precise';
 
 const NOISE = /euro?|€|\s|'/gi;
+/** Only thousands may be parted by a space. Without its gap, `12 50` or `12 euro 50` would be 1250. */
+const GAP_BETWEEN_DIGITS = /\d(?![\s']\d{3}(?!\d))(?:euro?|€|\s|')+\d/i;
 const DUTCH_WHOLE_EUROS = /[.,][-–=]+$/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = [/^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/, /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/];
@@ -16,7 +18,7 @@ export function parseDecimal(text: string, decimals: number): Result<number, Dec
   const signed = text.replace(NOISE, '').replace(DUTCH_WHOLE_EUROS, ',00');
   const digits = signed.replace(/^[-−–+]/, '');
   const match = PLAIN.exec(digits) ?? GROUPED.map((pattern) => pattern.exec(digits)).find(Boolean);
-  if (!match || !/\d/.test(digits)) return refuse('number-invalid');
+  if (!match || !/\d/.test(digits) || GAP_BETWEEN_DIGITS.test(text)) return refuse('number-invalid');
 
   const [, whole = '', fraction = ''] = match;
   const onlyPadded = fraction.length < 3 && !/[1-9]/.test(fraction.slice(decimals));

@@ -137,8 +137,8 @@ test('an income whose hours moved to another year loses them, unless she says th
   const moved = { id: 'moved', kind: 'movedEntry', entryId: morning.id, date: morning.date } as const;
   const [question] = questions([], booksWith(aChild(), tuesday, income, moved));
   expect(wordsOf(question)).toEqual([
-    'Telt nu mee|Bedrag € 15,00|Uit uren maart 2026, 1 keer opvang|Deze houden',
-    'Zoals geboekt|Bedrag € 56,25|Uit uren maart 2026, 2 keer opvang|Er was op beide dagen opvang',
+    'Telt nu mee|Bedrag € 15,00|Uit uren maart 2026, 1 opvangmoment|Deze houden',
+    'Zoals geboekt|Bedrag € 56,25|Uit uren maart 2026, 2 opvangmomenten|Er was op beide dagen opvang',
   ]);
   expect(question?.answers.map(({ button }) => button?.plan.ids)).toEqual([[income.id], [moved.id]]);
 });

@@ -4,6 +4,7 @@ import { categoriesOf } from '../categories';
 import { formatDay, formatDuration, formatMonth, weekdayName } from '../dates';
 import type { Language } from '../language';
 import type { AnyRecord, Books } from '../records';
+import { isSetupCopy } from '../tax';
 import { recordText } from './record-text';
 
 export interface Fact {
@@ -47,6 +48,7 @@ export class RecordWords {
     const fields: Fields = record;
     const named = [NAME_FIELDS.find((field) => fields[field]), 'date' in record && 'date'];
     const kind = lookUp(this.text.kinds, record.kind) ?? this.text.otherKind;
+    if (record.kind === 'situation' && isSetupCopy(record)) return `${kind} · ${this.text.earlierYears}`;
     return [kind, ...named.flatMap((field) => (field ? this.value(field, fields[field]) : []))].join(' · ');
   }
 

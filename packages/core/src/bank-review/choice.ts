@@ -1,4 +1,4 @@
-import { sumBy } from '../amounts';
+import { totalCents } from '../amounts';
 import type { Side } from '../categories';
 import type { Booking } from '../money';
 import type { BankRow } from './rows';
@@ -54,9 +54,7 @@ export function withCategory(item: ReviewItem, choice: Choice, categoryId: strin
 
 /** How much more was paid than the matched bookings come to; negative if less. */
 export function surplusCents({ rows }: ReviewItem, { matched }: Choice): number {
-  return matched.length === 0
-    ? 0
-    : Math.abs(rows[0].amountCents) - sumBy(matched, ({ amountCents }) => amountCents);
+  return matched.length === 0 ? 0 : Math.abs(rows[0].amountCents) - totalCents(matched);
 }
 
 /** A booking is settled by one payment, so ticking it here takes it from any other. */

@@ -1,4 +1,4 @@
-import { sumBy } from '../amounts';
+import { totalCents } from '../amounts';
 import type { BankTransaction } from '../bank';
 import { CARE_CATEGORY_ID, type Side } from '../categories';
 import { payerOf } from '../children';
@@ -130,7 +130,7 @@ function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewIt
 function summaryOf(transactions: readonly BankTransaction[]): Review['file'] {
   const days = [...new Set(transactions.map(({ date }) => date))].sort();
   const [from, to] = [days[0], days.at(-1)];
-  const sumCents = sumBy(transactions, ({ amountCents }) => amountCents);
+  const sumCents = totalCents(transactions);
   return { count: transactions.length, sumCents, ...(from && to && { period: { from, to } }) };
 }
 

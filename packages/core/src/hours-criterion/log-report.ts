@@ -12,7 +12,7 @@ import { formatTimeSpan } from '../hours';
 import { defineText, type Language } from '../language';
 import { groupBy } from '../lists';
 import type { WorkActivity } from '../records';
-import { facts, fileNameOf, note, type Report, table } from '../report-layout';
+import { facts, figureColumn, fileNameOf, note, type Report, table } from '../report-layout';
 import { CRITERION_MINUTES, type HoursCriterion } from './progress';
 import type { WorkDay } from './work-log';
 
@@ -86,11 +86,7 @@ function durations(days: readonly WorkDay[], language: Language): string[] {
 /** Her proof for the tax office: the totals, and then every working day. */
 export function workLogReport(progress: HoursCriterion, { year, today, name, language }: LogOptions): Report {
   const t = text[language];
-  const figures = [t.care, t.other, t.total].map((title) => ({
-    title,
-    widthPct: 14,
-    align: 'right' as const,
-  }));
+  const figures = [t.care, t.other, t.total].map((title) => figureColumn(title, 14));
   const months = [...groupBy(progress.log, ({ date }) => monthOf(date))].map(([month, days]) =>
     table({
       heading: capitalize(formatMonth(month, language)),

@@ -1,4 +1,4 @@
-import { sumBy } from '../amounts';
+import { sumBy, totalCents } from '../amounts';
 import { groupBy, sortedBy } from '../lists';
 import type { BilledLine, Books, HourEntry, Income, MovedEntry } from '../records';
 import { incomesFromHours, invoicedIncomeIds } from './locks';
@@ -99,7 +99,7 @@ export function findMovedBookings(books: IncomeBooks): MovedBooking[] {
     const moves = lines.flatMap(({ id }) => movesByEntry.get(id) ?? []);
     if (moves.length === 0) return [];
     const entries = lines.filter(({ id }) => !movesByEntry.has(id));
-    const amountCents = sumBy(entries, (line) => line.amountCents);
+    const amountCents = totalCents(entries);
     const corrected = { ...booked, amountCents, fromHours: { ...booked.fromHours, entries } };
     return [{ booked, corrected: amountCents > 0 ? corrected : undefined, moves }];
   });

@@ -1,4 +1,4 @@
-import { sumBy } from '../amounts';
+import { totalCents } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
 import { payerOf } from '../children';
 import { type Month, monthsBetween } from '../dates';
@@ -66,8 +66,4 @@ export function settledBy(payout: Payout, books: PayoutBooks): HoursIncome[] {
     payout,
     possiblyPaidBy(payout, books).filter(({ expected }) => expected),
   );
-}
-
-function totalCents(incomes: readonly Income[]): number {
-  return sumBy(incomes, ({ amountCents }) => amountCents);
 }

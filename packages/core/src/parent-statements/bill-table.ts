@@ -1,9 +1,8 @@
-import { formatCents, scale } from '../amounts';
+import { formatCents, scale, totalCents } from '../amounts';
 import { formatDuration } from '../dates';
 import { defineText, type Language } from '../language';
 import type { BillLine } from '../records';
 import { figureColumn, type Html, note, table } from '../report-layout';
-import { totalCentsOf } from './statement';
 
 const text = defineText({
   nl: {
@@ -47,7 +46,7 @@ export function billTable(heading: string, lines: readonly BillLine[], language:
   const bill = table({
     heading,
     columns: [{ title: t.what }, ...[t.hours, t.rate, t.amount].map((title) => figureColumn(title, 16))],
-    rows: [...rows, { total: [t.total, '', '', formatCents(totalCentsOf(lines), language)] }],
+    rows: [...rows, { total: [t.total, '', '', formatCents(totalCents(lines), language)] }],
   });
   const looksOff = lines.some(
     ({ hours, amountCents }) => hours && scale(hours.minutes, hours.rateCents, 60) !== amountCents,

@@ -1,4 +1,4 @@
-import { formatCents } from '../amounts';
+import { formatCents, totalCents } from '../amounts';
 import { formatIban } from '../business-details';
 import { formatDay, formatMonth, yearOf } from '../dates';
 import { defineText, type Language } from '../language';
@@ -15,7 +15,6 @@ import {
 } from '../report-layout';
 import { billTable } from './bill-table';
 import { inOrderOfIssue, invoiceNumber } from './invoices';
-import { totalCentsOf } from './statement';
 
 const text = defineText({
   nl: {
@@ -52,7 +51,7 @@ function invoiceBlocks(invoice: Invoice, all: readonly Invoice[], language: Lang
   const { from, to, lines } = invoice;
   const number = invoiceNumber(invoice);
   const replaced = all.find(({ id }) => id === invoice.replacesId);
-  const amount = formatCents(totalCentsOf(lines), language);
+  const amount = formatCents(totalCents(lines), language);
   const unbrokenIban = formatIban(from.iban).replaceAll(' ', '\u00a0');
   return [
     table({

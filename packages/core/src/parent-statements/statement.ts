@@ -1,4 +1,4 @@
-import { sumBy } from '../amounts';
+import { sumBy, totalCents } from '../amounts';
 import { byName } from '../children';
 import { type Month, monthOf } from '../dates';
 import { billedLines, countedEntries, type FixedHours, fixedHoursOf, unbookedKey } from '../hours';
@@ -33,10 +33,6 @@ function fixedLine({ minutes, rateCents, amountCents }: FixedHours): BillLine {
   return { type: 'fixed-hours', hours: { minutes, rateCents }, amountCents };
 }
 
-export function totalCentsOf(lines: readonly BillLine[]): number {
-  return sumBy(lines, ({ amountCents }) => amountCents);
-}
-
 function statementOf(child: Child, month: Month, booked: readonly HourEntry[]): Statement {
   const fixedHours = fixedHoursOf(child, month);
   const billed = new Map(
@@ -59,7 +55,7 @@ function statementOf(child: Child, month: Month, booked: readonly HourEntry[]): 
     ),
     ...(surchargeCents > 0 ? [{ type: 'surcharge', amountCents: surchargeCents } as const] : []),
   ];
-  return { child, month, entries, lines, amountCents: totalCentsOf(lines) };
+  return { child, month, entries, lines, amountCents: totalCents(lines) };
 }
 
 /** For each child with hours or fixed hours in the month, by name. */

@@ -1,4 +1,4 @@
-import { sumBy } from '../amounts';
+import { totalCents } from '../amounts';
 import { categoriesOf } from '../categories';
 import type { Day, Month } from '../dates';
 import { formatTimeSpan } from '../hours';
@@ -73,7 +73,7 @@ function describers(books: Books, language: Language): Describers {
       shown: [invoiceNumber(invoice), invoice.to.name, invoice.childName],
       date: invoice.issuedOn,
       month: invoice.month,
-      amountCents: sumBy(invoice.lines, ({ amountCents }) => amountCents),
+      amountCents: totalCents(invoice.lines),
     }),
     recurringCost: ({ counterparty, description, amountCents }) => ({
       shown: [counterparty, description],

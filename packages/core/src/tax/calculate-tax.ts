@@ -1,4 +1,4 @@
-import { percentOf, sumBy } from '../amounts';
+import { percentOf, sumBy, totalCents } from '../amounts';
 import { type Credits, creditsOn } from './credits';
 import { type DeductionLine, deductionLines, type TaxBasis } from './deductions';
 
@@ -60,7 +60,7 @@ function zvwOn(taxableProfitCents: number, otherIncomeCents: number, { table: { 
 
 function assess(profitCents: number, deductions: readonly DeductionLine[], basis: TaxBasis): Assessment {
   const { wagesCents, pensionCents } = basis.situation;
-  const taxableProfitCents = profitCents - sumBy(deductions, ({ amountCents }) => amountCents);
+  const taxableProfitCents = profitCents - totalCents(deductions);
   const otherIncomeCents = wagesCents + pensionCents;
   const taxableIncomeCents = Math.max(0, taxableProfitCents + otherIncomeCents);
   const taxBeforeCreditsCents =

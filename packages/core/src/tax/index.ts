@@ -20,6 +20,7 @@ export {
 } from './reserve';
 export {
   firstSituations,
+  isSetupCopy,
   mileageRateFor,
   SAFE_CIRCUMSTANCES,
   type SituationSource,

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { booksOf } from '../records';
 import { aSituation, FULL_TIME } from '../year-report/testing/reports';
-import { firstSituations, situationFor, situationSource } from './situation';
+import { firstSituations, mileageRateFor, situationFor, situationSource } from './situation';
+import { tableFor } from './table-for';
 
 test('a year starts from the year before, and never from a later one', () => {
   const books = booksOf([
@@ -26,6 +27,13 @@ test('a year before Setup takes its answers but not its mileage rate, and later 
     expect(situationFor(books, 2026)).toEqual(aSituation(2026, answers));
     expect(situationSource(books, 2026)).toBe('guessed');
   }
+});
+
+test('a mileage rate of her own holds for its year alone', () => {
+  const books = booksOf([aSituation(2025, { mileageRateCents: 23 })]);
+  expect([2025, 2026].map((year) => mileageRateFor(situationFor(books, year), tableFor(year)))).toEqual([
+    23, 25,
+  ]);
 });
 
 test('being a starter is handed on for three years, unless she says so again', () => {

@@ -19,8 +19,13 @@ export const SAFE_CIRCUMSTANCES: Circumstances = {
 
 type SituationBooks = Pick<Books, 'situation'>;
 
-/** The year under which Setup files a copy of her answers, for earlier years that she enters afterwards. */
-const BEFORE_SETUP = FIRST_YEAR;
+/** Answers hold from their year on. So Setup files a copy of hers under the first year that there can be. */
+const SINCE_ALWAYS = FIRST_YEAR;
+
+/** It stands in for years before Setup that she enters afterwards, and is no year's own answers. */
+export function isSetupCopy({ year }: Situation): boolean {
+  return year === SINCE_ALWAYS;
+}
 
 /** The startersaftrek is given three times at most. */
 const MAX_STARTER_YEARS = 3;
@@ -28,12 +33,12 @@ const MAX_STARTER_YEARS = 3;
 /** With the copy, earlier years need not follow a later one, which she may still change. */
 export function firstSituations(year: number, answers: Omit<Situation, 'id' | 'kind' | 'year'>): Situation[] {
   const own: Situation = { ...answers, id: situationId(year), kind: 'situation', year };
-  return [own, { ...own, id: situationId(BEFORE_SETUP), year: BEFORE_SETUP, mileageRateCents: undefined }];
+  return [own, { ...own, id: situationId(SINCE_ALWAYS), year: SINCE_ALWAYS }];
 }
 
 /** Those that she gave for this year or an earlier one, oldest first. */
 function statedUpTo(books: SituationBooks, year: number): Situation[] {
-  const stated = books.situation.filter((each) => each.year > BEFORE_SETUP && each.year <= year);
+  const stated = books.situation.filter((each) => !isSetupCopy(each) && each.year <= year);
   return sortedBy(stated, (each) => each.year);
 }
 
@@ -52,9 +57,10 @@ export function situationSource(books: SituationBooks, year: number): SituationS
  */
 export function situationFor(books: SituationBooks, year: number): Situation {
   const stated = statedUpTo(books, year);
-  const latest = stated.at(-1) ?? books.situation.find((each) => each.year === BEFORE_SETUP);
+  const latest = stated.at(-1) ?? books.situation.find(isSetupCopy);
   if (latest?.year === year) return latest;
-  const answers = latest ?? SAFE_CIRCUMSTANCES;
+  // The statutory mileage rate changes from year to year, so her own is never handed on.
+  const answers = { ...(latest ?? SAFE_CIRCUMSTANCES), mileageRateCents: undefined };
   const starterSince = stated.find(({ isStarter }) => isStarter)?.year ?? year;
   const isStarter = answers.isStarter && year < starterSince + MAX_STARTER_YEARS;
   return { ...answers, isStarter, id: situationId(year), kind: 'situation', year };

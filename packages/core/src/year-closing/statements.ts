@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { sumBy } from '../amounts';
+import { sumBy, totalCents } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
 import { type Month, monthOf } from '../dates';
 import { stored, typed } from '../fields';
@@ -77,8 +77,6 @@ function closestName(name: string | undefined, candidates: readonly string[]): s
   );
 }
 
-const totalOf = (incomes: readonly Income[]): number => sumBy(incomes, ({ amountCents }) => amountCents);
-
 interface Evidence {
   readonly incomes: readonly Income[];
   readonly withoutPayer: readonly Income[];
@@ -88,7 +86,7 @@ interface Evidence {
 function leadsFor(differenceCents: number, { incomes, withoutPayer, unbookedCents }: Evidence): Lead[] {
   const lead = (type: Lead['type'], found: readonly Income[]): Lead => ({
     type,
-    cents: totalOf(found),
+    cents: totalCents(found),
     incomes: found,
   });
   const leads: Lead[] =
@@ -108,12 +106,12 @@ function leadsFor(differenceCents: number, { incomes, withoutPayer, unbookedCent
 }
 
 function checkStatement(statement: AnnualStatement, report: YearReport, evidence: Evidence): StatementCheck {
-  const bookedCents = totalOf(evidence.incomes);
+  const bookedCents = totalCents(evidence.incomes);
   const differenceCents = statement.amountCents - bookedCents;
   const agrees = agree(statement.amountCents, bookedCents);
   const byMonth = groupBy(evidence.incomes, ({ date }) => monthOf(date));
   const months = report.months.map(({ month }, index) => {
-    const monthCents = totalOf(byMonth.get(month) ?? []);
+    const monthCents = totalCents(byMonth.get(month) ?? []);
     const statedCents = statement.monthsCents?.[index];
     return {
       month,

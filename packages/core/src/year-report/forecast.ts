@@ -39,10 +39,15 @@ export function elapsedMonthCount(year: number, today: Day): number {
   return monthNumberOf(today) - (today === monthRange(monthOf(today)).to ? 0 : 1);
 }
 
-/** The latest months wait while they have hours but no income yet, since they would drag the pace down. */
+/** Less than half of what the hours are worth is rather a small extra than the month's income. */
+function isBooked({ careMinutes, careCents, incomeCents }: MonthRow): boolean {
+  return careMinutes === 0 || 2 * incomeCents > careCents;
+}
+
+/** The latest months wait while their hours are not income yet, since they would drag the pace down. */
 function bookedMonths(months: readonly MonthRow[], elapsedCount: number): MonthRow[] {
   const elapsed = months.slice(0, elapsedCount);
-  const last = elapsed.findLastIndex(({ careMinutes, incomeCents }) => careMinutes === 0 || incomeCents > 0);
+  const last = elapsed.findLastIndex(isBooked);
   return elapsed.slice(0, last + 1);
 }
 

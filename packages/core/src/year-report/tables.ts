@@ -1,8 +1,9 @@
-import { sumBy } from '../amounts';
+import { sumBy, totalCents } from '../amounts';
 import type { Category } from '../categories';
 import { type Month, monthOf, monthsOf } from '../dates';
 import { careMinutes } from '../hours';
 import { groupBy, sortedBy } from '../lists';
+import { mileageTotals } from '../mileage';
 import type { Child, HourEntry } from '../records';
 import type { Lines } from './lines';
 
@@ -16,6 +17,8 @@ export interface Figures {
   readonly km: number;
   /** Hours of care given, per child: two children for one hour make two. */
   readonly careMinutes: number;
+  /** What the hours add to the bill, whether or not they are income yet. */
+  readonly careCents: number;
 }
 
 export interface MonthRow extends Figures {
@@ -43,13 +46,15 @@ export interface ChildRow {
 }
 
 export function figuresOf(lines: Omit<Lines, 'assets'>, entries: readonly HourEntry[]): Figures {
+  const mileage = mileageTotals(lines.trips);
   return {
     incomeCents: sumBy(lines.incomes, ({ income }) => income.amountCents),
     spentCents: sumBy(lines.expenses, ({ expense }) => expense.amountCents),
     costsCents: sumBy(lines.expenses, ({ deductibleCents }) => deductibleCents),
-    mileageCents: sumBy(lines.trips, ({ deductibleCents }) => deductibleCents),
-    km: sumBy(lines.trips, ({ totalKm }) => Math.round(totalKm * 10)) / 10,
+    mileageCents: mileage.deductibleCents,
+    km: mileage.totalKm,
     careMinutes: careMinutes(entries),
+    careCents: totalCents(entries),
   };
 }
 
@@ -102,7 +107,7 @@ export function childRows(children: readonly Child[], entries: readonly HourEntr
       childId,
       child: childrenById.get(childId),
       careMinutes: careMinutes(group),
-      amountCents: sumBy(group, ({ amountCents }) => amountCents),
+      amountCents: totalCents(group),
     }),
   );
   return sortedBy(rows, ({ child, childId }) => `${child?.name.toLowerCase()} ${childId}`);

@@ -103,6 +103,13 @@ describe('the forecast', () => {
     expect(reportOf(firstQuarter, { today: '2026-05-02' }).projection.profitCents).toBe(3_000_000);
   });
 
+  test('nor does one in which only a small extra is booked', () => {
+    const april = [aChild(), anEntry('2026-04-07 08:00-17:00'), earned('04', 500)];
+    expect(reportOf([...firstQuarter, ...april], { today: '2026-05-02' }).projection.profitCents).toBe(
+      4_000_000,
+    );
+  });
+
   test('nor do several such months', () => {
     const hours = [aChild(), anEntry('2026-04-07 08:00-17:00'), anEntry('2026-05-07 08:00-17:00')];
     expect(reportOf([...firstQuarter, ...hours], { today: '2026-06-02' }).projection.profitCents).toBe(

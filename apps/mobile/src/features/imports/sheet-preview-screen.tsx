@@ -1,4 +1,4 @@
-import { sumBy } from '@childminder/core/amounts';
+import { totalCents } from '@childminder/core/amounts';
 import { type Categories, categoriesOf } from '@childminder/core/categories';
 import { describeFileProblem, type Table } from '@childminder/core/import-tables';
 import type { Booking } from '@childminder/core/money';
@@ -90,7 +90,7 @@ export function SheetPreviewScreen({ table, books, onAdd, children }: SheetPrevi
     return {
       key: side,
       title: shared.added[side](items.length),
-      aside: format.cents(sumBy(items, ({ amountCents }) => amountCents)),
+      aside: format.cents(totalCents(items)),
       items,
     };
   });

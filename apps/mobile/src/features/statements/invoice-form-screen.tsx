@@ -1,4 +1,4 @@
-import { sumBy } from '@childminder/core/amounts';
+import { totalCents } from '@childminder/core/amounts';
 import { businessProblemText } from '@childminder/core/business-details';
 import { addMonths } from '@childminder/core/dates';
 import { looksPaid, possiblePayouts } from '@childminder/core/hours';
@@ -70,7 +70,7 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>): ReactN
   }
 
   const unbooked = unbookedPartOf(statement, books, today);
-  const paidCents = sumBy(unbooked ? possiblePayouts(unbooked, books) : [], ({ amountCents }) => amountCents);
+  const paidCents = unbooked ? totalCents(possiblePayouts(unbooked, books)) : 0;
   const booksHours = !unbooked || !looksPaid(unbooked, books);
 
   const save = async (details: InvoiceDetails): Promise<WriteResult> => {

@@ -1,3 +1,4 @@
+import { totalCents } from '@childminder/core/amounts';
 import { payerOf } from '@childminder/core/children';
 import type { Language } from '@childminder/core/language';
 import {
@@ -8,7 +9,6 @@ import {
   paymentStateOf,
   type Statement,
   statementReport,
-  totalCentsOf,
 } from '@childminder/core/parent-statements';
 import type { Books, Invoice } from '@childminder/core/records';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -28,7 +28,7 @@ function invoiceWarning(
   language: Language,
 ): string | undefined {
   const t = statementsText[language];
-  if (totalCentsOf(invoice.lines) !== statement.amountCents) return t.changed(invoiceNumber(invoice));
+  if (totalCents(invoice.lines) !== statement.amountCents) return t.changed(invoiceNumber(invoice));
   return hasTakenNumber(invoice, all) ? t.numberTaken(invoiceNumber(invoice)) : undefined;
 }
 
