@@ -13,6 +13,18 @@ scenario('check 1: a fresh account shows zeros and a way to add to each', { isNe
   );
 });
 
+scenario('from signing in, her first hours take three fields and six taps', { isNew: true }, async (app) => {
+  await app.fill('Je uurtarief', '7,50');
+  await app.tap('Verder', 'Aan de slag', 'Kind toevoegen');
+  await app.see('Geboortedatum');
+  await app.fill('Naam', 'Emma');
+  await app.fill('Geboortedatum', '4-5-2023');
+  await app.tap('Opslaan', 'Uren toevoegen');
+  await app.see('Eindigt de volgende dag');
+  await app.tap('Opslaan');
+  await app.see('Opvanguren 9 u');
+});
+
 scenario(
   'Setup names a wrong value beside its field and keeps what she typed',
   { isNew: true },

@@ -47,7 +47,7 @@ scenario(
     records: [emma, ...['09', '16', '23', '30'].map((day) => anEntry(`2026-03-${day} 08:00-13:30`))],
   },
   async (app) => {
-    await app.tap('Uren', 'Uren als inkomsten boeken');
+    await app.tap('Uren', 'Meer over uren', 'Uren als inkomsten boeken');
     await app.see('Maart 2026 Emma € 165,00 22 u opvang');
     await app.tap('Boek € 165,00');
     await app.see('Maandag 30 maart Emma € 41,25 08:00–13:30 · 5 u 30 (330 min) Vergrendeld');

@@ -20,7 +20,7 @@ test('a child with hours is archived instead of deleted, and one without is dele
 test('a new rate leaves earlier hours alone', async ({ open }) => {
   const records = [emma, anEntry('2026-06-15 08:00-12:00'), anEntry('2026-06-17 08:00-12:00')];
   const app = await open({ records });
-  await app.tap('Uren', 'Kinderen en roosters', 'Emma');
+  await app.tap('Uren', 'Meer over uren', 'Kinderen en roosters', 'Emma');
   await app.fill('Uurtarief', '8');
   await app.fill('Nieuw tarief geldt vanaf', '16-6');
   await app.expectAccessible();
@@ -34,7 +34,7 @@ test('a schedule with odd and even weeks fills the weeks, and outlives saving th
   open,
 }) => {
   const app = await open({ records: [emma] });
-  await app.tap('Uren', 'Kinderen en roosters', 'Emma', 'Weekrooster', 'Di');
+  await app.tap('Uren', 'Meer over uren', 'Kinderen en roosters', 'Emma', 'Weekrooster', 'Di');
   await app.fill('Tot', '7');
   await app.tap('Opslaan');
   await app.see('Het einde moet na het begin liggen.');
@@ -58,7 +58,15 @@ test('fixed monthly hours are paid as one amount, with the surcharge on top', as
   const app = await open({
     records: [emma, anEntry('2026-06-15 08:00-20:00'), anEntry('2026-06-16 08:00-12:00')],
   });
-  await app.tap('Uren', 'Kinderen en roosters', 'Emma', 'Contract', 'Vaste uren per maand', 'Toeslag buiten');
+  await app.tap(
+    'Uren',
+    'Meer over uren',
+    'Kinderen en roosters',
+    'Emma',
+    'Contract',
+    'Vaste uren per maand',
+    'Toeslag buiten',
+  );
   await app.fill('Uren per maand', '100');
   await app.fill('Toeslag per uur', '2,50');
   await app.expectAccessible();
@@ -67,6 +75,6 @@ test('fixed monthly hours are paid as one amount, with the surcharge on top', as
 
   await app.goto('/hours');
   await app.see('Maandag 15 juni Emma € 5,00', 'Dinsdag 16 juni Emma Vaste uren');
-  await app.tap('Uren als inkomsten boeken');
+  await app.tap('Meer over uren', 'Uren als inkomsten boeken');
   await app.see('Emma € 755,00 100 u vaste uren');
 });

@@ -12,6 +12,7 @@ test('the dashboard charts the months of the year in her profile, and switching 
   const app = await open({ records: bookings });
   const chart = app.page.getByRole('img', { name: 'Per maand' });
   await app.see('Winst € 1.000,00');
+  await app.seeNo('Voeg je eerste rit toe');
   await expect(chart).toHaveAccessibleName(/^Per maand\. maart: Inkomsten €\s1\.200, Kosten €\s200$/);
 
   await app.tap('Meer', 'Profiel', 'Belastingjaar', '2025');

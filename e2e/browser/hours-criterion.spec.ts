@@ -27,11 +27,11 @@ test('other work takes two taps, and is printed in the log with her own clock ho
   await app.tap('Uren');
   app.taps = 0;
   await app.tap('Ander werk noteren', 'Cursus');
-  await app.see('9 van 1.225 uur');
+  await app.see('Cursus: 2 u genoteerd');
   expect(app.taps).toBe(2);
 
-  await app.tap('Urencriterium');
-  await app.see('Opvang 7 u', 'Cursus 2 u 15 jun');
+  await app.tap('Meer over uren', 'Urencriterium');
+  await app.see('9 van 1.225 uur', 'Opvang 7 u', 'Cursus 2 u 15 jun');
   await app.expectAccessible();
   const [download] = await Promise.all([
     app.page.waitForEvent('download'),

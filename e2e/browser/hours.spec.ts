@@ -75,7 +75,7 @@ test('an entry is moved, deleted and brought back', async ({ open }) => {
 
 test('deleting the income unlocks its hours', async ({ open }) => {
   const app = await open({ records: [emma, anEntry('2026-06-15 08:00-12:00')] });
-  await app.tap('Uren', 'Uren als inkomsten boeken', 'Boek € 30,00');
+  await app.tap('Uren', 'Meer over uren', 'Uren als inkomsten boeken', 'Boek € 30,00');
   await app.see('Vergrendeld');
   await app.tap('Emma', 'Bekijk de inkomsten', 'Verwijderen');
   await app.see('Deze inkomsten verwijderen?');

@@ -108,7 +108,7 @@ test('her workbook is previewed, she corrects a column, and a second import adds
     ],
   });
   const app = await open();
-  await app.tap('Geld', 'Kosten', 'Meer geldzaken', 'Eigen spreadsheet inlezen');
+  await app.tap('Geld', 'Kosten', 'Meer over geld', 'Eigen spreadsheet inlezen');
   await chooseFile(app, workbook);
   await app.see('Wat zijn deze bedragen?');
   await app.tap('Kosten', 'Kolommen', 'Naam', 'Bij wie gekocht', 'Kolommen');
@@ -117,7 +117,7 @@ test('her workbook is previewed, she corrects a column, and a second import adds
   await app.tap('2 regels inlezen', 'Klaar');
   await app.see('Maart € 19,50 Jumbo € 7,00');
 
-  await app.tap('Meer geldzaken', 'Eigen spreadsheet inlezen');
+  await app.tap('Meer over geld', 'Eigen spreadsheet inlezen');
   await chooseFile(app, workbook);
   await app.tap('Kosten');
   await app.see('2 regels staan al in je administratie');

@@ -41,6 +41,7 @@ test('an unknown address opens the dashboard, and an unknown id opens no empty f
     'hours/entry',
     'hours/other-work',
     'calendar/event',
+    'categories/category',
     'children/child',
     'tax/reserve/entry',
     'closing/statement/edit',

@@ -105,11 +105,11 @@ test('a purchase of €450 is offered as an asset, which she later sells', async
   await app.tap('Gaat langer dan een jaar mee', 'Opslaan');
   await app.see('15 jun · Investering');
 
-  await app.tap('Meer geldzaken', 'Investeringen');
+  await app.tap('Meer over geld', 'Investeringen');
   await app.see('Afschrijving in 2026 € 52,50');
   await app.tap('Bolderkar', 'Verkocht of weggedaan');
   await app.fill('Verkocht voor', '400');
-  await app.see('2026 € 7,50 Resultaat bij wegdoen: −€ 42,50');
+  await app.see('2026 € 7,50 Boekwinst of boekverlies: −€ 42,50');
   await app.tap('Opslaan');
   await app.see('Weggedaan op 15 juni 2026');
 });
@@ -118,7 +118,7 @@ test('recurring costs wait for her, and one can be skipped', async ({ open }) =>
   const first = anExpense({ counterparty: 'Univé', categoryId: 'insurance', date: '2026-04-01' });
   const app = await open({ records: [first, repeatExpense(first, 1)] });
   await app.tap('Geld', 'Kosten', '2 vaste kostenposten om te boeken', 'Univé € 12,50 1 mei', '1 boeken');
-  await app.see('Elke maand, volgende op 1 juli 2026');
+  await app.see('Elke maand, volgende op 1 jul');
   await app.seeNo('Om te boeken');
   const dates = async () => (await app.account.records('expense')).map(({ date }) => date).sort();
   await expect.poll(dates).toEqual(['2026-04-01', '2026-06-01']);
@@ -134,4 +134,7 @@ test('a favourite trip is one tap, and trips at an old rate can be recalculated'
   await app.expectAccessible();
   await app.tap('Opnieuw berekenen');
   await app.see('Aftrekbaar in 2026 € 7,50');
+
+  await app.tap('Rit toevoegen', 'School', 'Opslaan');
+  await app.see('Aftrekbaar in 2026 € 10,00 40,0 km');
 });

@@ -75,6 +75,18 @@ test('changing 2027 leaves 2026 alone', async ({ open }) => {
   await app.see('Je situatie Ondernemer', 'Geschatte belasting € 1.135', 'Aanbevolen reservering € 1.248,20');
 });
 
+test('in January the dashboard says what last year still needs, until she has set it aside', async ({
+  open,
+}) => {
+  const records = [fullTime, earned('2026-06-30', 3_000_000), anExpense({ amountCents: 200_000 })];
+  const app = await open({ now: '2027-01-06T10:00:00+01:00', records });
+  await app.tap('Zet nog € 1.248 opzij voor 2026', 'Noteer wat je opzijzet', 'Opslaan');
+  await app.see('Al opzijgezet € 1.248,00');
+  await app.tap('Terug', 'Ga naar 2027');
+  await app.see('Nu opzijzetten voor 2027');
+  await app.seeNo('Zet nog');
+});
+
 test('a year without a table is assumed, until the server has one, which is then kept', async ({ open }) => {
   const records = [profileFor(2090), earned('2090-03-01', 1_000_000)];
   const app = await open({ records, device: { serviceWorkers: 'block' } });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Box } from '@/platform/elements';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-import { RADIUS, space, typeScale, usePaints } from './theme';
+import { RADIUS, space, typeScale, useFontScale, usePaints } from './theme';
 import { Text } from './typography';
 
 interface AnswerProps {
@@ -20,8 +20,8 @@ const DIGIT_WIDTH_EM = 0.56;
 
 /** A figure must never break across lines. */
 function useSizeThatFits(value: string): keyof typeof typeScale {
-  const { width, fontScale } = useWindowDimensions();
-  const widthEm = value.length * DIGIT_WIDTH_EM * Math.min(fontScale, MAX_SCALE);
+  const { width } = useWindowDimensions();
+  const widthEm = value.length * DIGIT_WIDTH_EM * Math.min(useFontScale(), MAX_SCALE);
   const room = width - 4 * space.lg;
   return (
     (['answer', 'title'] as const).find((size) => typeScale[size].fontSize * widthEm <= room) ?? 'heading'

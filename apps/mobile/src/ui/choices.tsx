@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { CheckRow } from './row';
 import { Section } from './section';
 import { Tappable } from './tappable';
-import { RADIUS, space, useColors } from './theme';
+import { RADIUS, space, usePaints } from './theme';
 import { Text } from './typography';
 
 export interface Option<Value> {
@@ -19,81 +20,51 @@ export interface ChoiceProps<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-interface ChipProps {
-  readonly label: string;
-  readonly checked: boolean;
-  readonly onPress: () => void;
-  readonly role?: 'radio' | 'checkbox';
-}
-
-export function Chip({ label, checked, onPress, role = 'radio' }: ChipProps): ReactNode {
-  const colors = useColors();
-  const look = checked
-    ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { backgroundColor: colors.surface, borderColor: colors.outline };
-  return (
-    <Tappable role={role} aria-checked={checked} onPress={onPress} style={[styles.option, styles.chip, look]}>
-      <Text color={checked ? 'onAccent' : 'text'}>{label}</Text>
-    </Tappable>
-  );
-}
-
-export function ChipGroup({
-  label,
-  role = 'group',
-  children,
-}: {
-  readonly label: string;
-  readonly role?: 'group' | 'radiogroup';
-  readonly children: ReactNode;
-}): ReactNode {
-  return (
-    <View role={role} aria-label={label} style={styles.chips}>
-      {children}
-    </View>
-  );
-}
-
-/** One of a few short options. */
+/** One of her own few, such as her children. */
 export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const { fill, edge } = usePaints();
   return (
-    <ChipGroup role="radiogroup" label={label}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          checked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ChipGroup>
+    <Box role="radiogroup" aria-label={label} style={styles.chips}>
+      {options.map((option) => {
+        const checked = option.value === value;
+        const look = checked ? [fill.accent, edge.accent] : [fill.surface, edge.outline];
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, styles.chip, look]}
+          >
+            <Text color={checked ? 'onAccent' : 'text'}>{option.label}</Text>
+          </Tappable>
+        );
+      })}
+    </Box>
   );
 }
 
 /** Ready answers for the text field above it, on one line that scrolls sideways. */
-export function Suggestions({ label, options, value, onChange }: ChoiceProps<string>): ReactNode {
-  const colors = useColors();
+export function Suggestions<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const { fill } = usePaints();
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
-      <View role="radiogroup" aria-label={label} style={styles.suggestions}>
-        {options.map((option) => (
+      <Box role="radiogroup" aria-label={label} style={styles.suggestions}>
+        {options.map((option, place) => (
           <Tappable
-            key={option.value}
+            // biome-ignore lint/suspicious/noArrayIndexKey: they keep no state, and a value need not be text
+            key={place}
             role="radio"
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
             style={styles.suggestion}
           >
-            <Text
-              variant="small"
-              color="accent"
-              style={[styles.pill, { backgroundColor: colors.accentSoft }]}
-            >
+            <Text variant="small" color="accent" style={[styles.pill, fill.accentSoft]}>
               {option.label}
             </Text>
           </Tappable>
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }
@@ -101,7 +72,7 @@ export function Suggestions({ label, options, value, onChange }: ChoiceProps<str
 /** One of several options that are long or need a hint. */
 export function RadioList<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <Box role="radiogroup" aria-label={label}>
       <Section>
         {options.map((option) => (
           <CheckRow
@@ -114,15 +85,15 @@ export function RadioList<Value>({ label, options, value, onChange }: ChoiceProp
           />
         ))}
       </Section>
-    </View>
+    </Box>
   );
 }
 
-/** Switches between two or three views. */
+/** One of up to four short, fixed options, on one line. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
-  const colors = useColors();
+  const { fill, edge } = usePaints();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.segments, { backgroundColor: colors.surface }]}>
+    <Box role="radiogroup" aria-label={label} style={[styles.segments, fill.surface]}>
       {options.map((option) => {
         const checked = option.value === value;
         return (
@@ -131,11 +102,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             role="radio"
             aria-checked={checked}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.option,
-              styles.segment,
-              checked && { backgroundColor: colors.accentSoft, borderColor: colors.accent },
-            ]}
+            style={[styles.option, styles.segment, checked && [fill.accentSoft, edge.accent]]}
           >
             <Text variant={checked ? 'strong' : 'body'} color={checked ? 'accent' : 'quiet'} align="center">
               {option.label}
@@ -143,7 +110,35 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
           </Tappable>
         );
       })}
-    </View>
+    </Box>
+  );
+}
+
+interface TogglesProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {
+  readonly isOn: (value: Value) => boolean;
+  readonly onToggle: (value: Value) => void;
+}
+
+/** Any of up to seven very short options, on one line. */
+export function Toggles<Value>({ label, options, isOn, onToggle }: TogglesProps<Value>): ReactNode {
+  const { fill, edge } = usePaints();
+  return (
+    <Box role="group" aria-label={label} style={[styles.segments, fill.surface]}>
+      {options.map((option) => {
+        const checked = isOn(option.value);
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="checkbox"
+            aria-checked={checked}
+            onPress={() => onToggle(option.value)}
+            style={[styles.option, styles.segment, styles.toggle, edge.surface, checked && fill.accent]}
+          >
+            <Text color={checked ? 'onAccent' : 'text'}>{option.label}</Text>
+          </Tappable>
+        );
+      })}
+    </Box>
   );
 }
 
@@ -152,15 +147,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.sm,
-    paddingHorizontal: space.md,
     borderRadius: RADIUS,
     borderWidth: 1,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  chip: { maxWidth: '100%' },
+  chip: { maxWidth: '100%', paddingHorizontal: space.md },
   suggestions: { flexDirection: 'row', gap: space.sm },
   suggestion: { justifyContent: 'center', outlineOffset: -3 },
   pill: { paddingHorizontal: space.md, paddingVertical: 6, borderRadius: RADIUS, overflow: 'hidden' },
   segments: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS },
-  segment: { flexGrow: 1, borderColor: 'transparent' },
+  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs, borderColor: 'transparent' },
+  // Seven of the usual 48 do not fit on a small phone.
+  toggle: { minWidth: 44, borderWidth: 2 },
 });

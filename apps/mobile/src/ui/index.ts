@@ -4,14 +4,13 @@ export { Answer } from './answer';
 export { AddButton, Button, IconButton } from './button';
 export { MonthChart } from './charts/month-chart';
 export {
-  Chip,
-  ChipGroup,
   Chips,
   type ChoiceProps,
   type Option,
   RadioList,
   Segmented,
   Suggestions,
+  Toggles,
 } from './choices';
 export { ConfirmHost, confirm } from './confirm';
 export { Disclosure, DisclosureRow } from './disclosure';

@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { browserTextScale } from '@/platform/browser-text-scale';
 import { RADIUS, space, TOUCH_SIZE, typeScale, useColors } from './theme';
 import { Text } from './typography';
 
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.xs,
     paddingVertical: space.sm,
-    fontSize: typeScale.body.fontSize,
+    fontSize: typeScale.body.fontSize * browserTextScale,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

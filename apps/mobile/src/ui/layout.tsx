@@ -1,14 +1,15 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_WIDTH, space } from './theme';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
+import { CONTENT_WIDTH, space, useFontScale } from './theme';
 
 interface LayoutProps {
   readonly children: ReactNode;
-  readonly gap?: keyof typeof space;
+  readonly gap?: keyof typeof gaps;
 }
 
 export function Stack({ children, gap = 'md' }: LayoutProps): ReactNode {
-  return <View style={{ gap: space[gap] }}>{children}</View>;
+  return <Box style={gaps[gap]}>{children}</Box>;
 }
 
 /** Equal columns, which fall under each other when the screen is narrow or the text large. */
@@ -17,20 +18,23 @@ export function Columns({
   gap = 'md',
   minWidth = 136,
 }: LayoutProps & { readonly minWidth?: number }): ReactNode {
-  const flexBasis = minWidth * useWindowDimensions().fontScale;
+  const flexBasis = minWidth * useFontScale();
   return (
-    <View style={[styles.columns, { gap: space[gap] }]}>
-      {Children.map(
-        children,
-        (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
-      )}
-    </View>
+    <Box style={[styles.columns, gaps[gap]]}>
+      {Children.map(children, (child) => child && <Box style={[styles.column, { flexBasis }]}>{child}</Box>)}
+    </Box>
   );
 }
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
+});
+
+const gaps = StyleSheet.create({
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
 });
 
 const styles = StyleSheet.create({

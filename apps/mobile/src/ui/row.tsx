@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Box } from '@/platform/elements';
 import type { ControlProps } from '@/platform/elements.types';
 import { Icon, type IconShape } from './icon';
@@ -26,6 +26,8 @@ export interface RowProps {
   readonly badge?: ReactNode;
   /** Takes the chevron's place, such as a lock. Not for a control: see `action`. */
   readonly trailing?: ReactNode;
+  /** Stands under the value, beside the subtitle, and leaves the chevron out. */
+  readonly underValue?: ReactNode;
   /** A control of its own beside the row. */
   readonly action?: ReactNode;
   readonly onPress?: () => void;
@@ -35,12 +37,28 @@ export interface RowProps {
   >;
 }
 
-type WordsProps = Pick<RowProps, 'title' | 'subtitle' | 'subtitleColor' | 'value' | 'strong'>;
+type WordsProps = Pick<
+  RowProps,
+  'title' | 'subtitle' | 'subtitleColor' | 'value' | 'underValue' | 'strong'
+> & { readonly style: ViewStyle };
 
-function Words({ title, subtitle, subtitleColor = 'quiet', value, strong }: WordsProps): ReactNode {
+function Words({
+  title,
+  subtitle,
+  subtitleColor = 'quiet',
+  value,
+  underValue,
+  strong,
+  style,
+}: WordsProps): ReactNode {
   const variant = strong ? 'strong' : 'body';
+  const explanation = subtitle ? (
+    <Text variant="small" color={subtitleColor} style={underValue !== undefined && styles.words}>
+      {subtitle}
+    </Text>
+  ) : null;
   return (
-    <Box style={styles.words}>
+    <Box style={style}>
       {value === undefined ? (
         <Text variant={variant}>{title}</Text>
       ) : (
@@ -53,11 +71,14 @@ function Words({ title, subtitle, subtitleColor = 'quiet', value, strong }: Word
           </Text>
         </Box>
       )}
-      {subtitle ? (
-        <Text variant="small" color={subtitleColor}>
-          {subtitle}
-        </Text>
-      ) : null}
+      {underValue ? (
+        <Box style={styles.secondLine}>
+          {explanation}
+          {underValue}
+        </Box>
+      ) : (
+        explanation
+      )}
     </Box>
   );
 }
@@ -79,14 +100,22 @@ export function Row({
   useCountAsRow();
   const hasGutter = !action && trailing === undefined;
   const rule = [styles.rule, edge.hairline];
-  const style = [styles.content, hasGutter && styles.gutter, action ? styles.besideAction : rule];
+  const style = [styles.content, hasGutter && styles.gutter, action ? styles.besideExtra : rule];
   const content = (
     <>
       {icon && <Icon shape={icon} color={iconColor} />}
-      <Words {...words} />
-      {badge}
+      {badge ? (
+        <Box style={[styles.words, styles.wrapping]}>
+          <Words {...words} style={styles.besideExtra} />
+          {badge}
+        </Box>
+      ) : (
+        <Words {...words} style={styles.words} />
+      )}
       {trailing}
-      {onPress && hasGutter && <Icon shape={ChevronRight} color="outline" size={18} margins={IN_GUTTER} />}
+      {onPress && hasGutter && !words.underValue && (
+        <Icon shape={ChevronRight} color="outline" size={18} margins={IN_GUTTER} />
+      )}
     </>
   );
   const row = onPress ? (
@@ -100,7 +129,7 @@ export function Row({
   );
   if (!action) return row;
   return (
-    <Box style={[styles.withAction, rule]}>
+    <Box style={[styles.wrapping, rule]}>
       {row}
       <Box style={styles.action}>{action}</Box>
     </Box>
@@ -143,7 +172,7 @@ export function SwitchRow({ checked, onChange, disabled, ...row }: ToggleRowProp
   return (
     <Row
       {...row}
-      trailing={toggle}
+      {...(row.value === undefined ? { trailing: toggle } : { underValue: toggle })}
       onPress={() => onChange(!checked)}
       control={{ role: 'switch', 'aria-checked': checked, disabled }}
     />
@@ -183,8 +212,9 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   rule: { borderTopWidth: 1 },
-  withAction: { flexDirection: 'row', alignItems: 'center' },
-  besideAction: { flex: 1 },
+  // A badge or button that would squeeze the words goes under them.
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  besideExtra: { flexGrow: 1, flexBasis: '58%' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -197,9 +227,16 @@ const styles = StyleSheet.create({
   gutter: { paddingRight: space.xl + space.xs },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  secondLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: space.md,
+    paddingTop: space.xs,
+  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', maxWidth: '100%' },
   value: { marginLeft: 'auto', maxWidth: '100%' },
-  action: { flexDirection: 'row', paddingRight: space.sm },
+  action: { flexDirection: 'row', marginLeft: 'auto', maxWidth: '100%', paddingRight: space.sm },
   track: { width: 48, padding: 3, borderRadius: 15 },
   thumb: { width: 24, height: 24, borderRadius: 12 },
   mark: {

@@ -1,14 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, type ReactNode, type RefObject, use, useCallback, useEffect, useRef } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/platform/elements';
 import { useLanguage } from '@/platform/language';
@@ -17,14 +10,15 @@ import { IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { layoutStyles } from './layout';
 import { uiText } from './text';
-import { space, TOUCH_SIZE, useColors } from './theme';
+import { space, TOUCH_SIZE, useColors, useFontScale } from './theme';
 import { Toast } from './toast';
 import { Heading } from './typography';
 import { useText } from './use-text';
 
 /** With less room than this beside them, the actions go under the title. */
 const MIN_TITLE_WIDTH = 120;
-const MAX_TITLE_SCALE = 1.5;
+/** The header never scrolls away, and a title is large already. */
+const MAX_TITLE_SCALE = { title: 1.2, heading: 1.4 };
 
 /** Where the navigator has put a screen. */
 export const ScreenPlace = createContext<{ readonly aboveTabBar?: boolean; readonly onBack?: () => void }>(
@@ -80,7 +74,8 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
   const { aboveTabBar, onBack } = use(ScreenPlace);
   const screen = useAsPage(title);
   useBackButtonOutsideNavigator(onBack);
-  const titleWidth = MIN_TITLE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TITLE_SCALE);
+  const variant = onBack ? 'heading' : 'title';
+  const titleWidth = MIN_TITLE_WIDTH * Math.min(useFontScale(), MAX_TITLE_SCALE[variant]);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -96,8 +91,8 @@ export function ScreenFrame({ title, actions, footer, children }: ScreenFramePro
           <Box style={styles.titleLine}>
             <Heading
               level={1}
-              variant={onBack ? 'heading' : 'title'}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              variant={variant}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE[variant]}
               style={[styles.title, { flexBasis: titleWidth }, !onBack && styles.largeTitle]}
             >
               {title}
@@ -141,12 +136,20 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   titleLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginLeft: 'auto',
+    maxWidth: '100%',
+  },
   title: {
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 0,
     paddingRight: space.sm,
+    paddingVertical: space.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -10,6 +10,9 @@ import { RADIUS, space, useColors } from './theme';
 import { Text } from './typography';
 import { useText } from './use-text';
 
+/** Leaves room for the title beside it. */
+const MAX_COMPACT_SCALE = 1.3;
+
 /** One of many options, chosen in a sheet. Also serves as a filter, and `compact` in a screen's header. */
 export function Select<Value>({
   compact,
@@ -34,7 +37,12 @@ export function Select<Value>({
           !compact && [styles.boxed, { backgroundColor: colors.surface, borderColor: colors.outline }],
         ]}
       >
-        <Text variant={compact ? 'strong' : 'body'} color={compact ? 'accent' : 'text'} style={styles.shown}>
+        <Text
+          variant={compact ? 'strong' : 'body'}
+          color={compact ? 'accent' : 'text'}
+          maxFontSizeMultiplier={compact ? MAX_COMPACT_SCALE : undefined}
+          style={styles.shown}
+        >
           {shown}
         </Text>
         <Icon shape={ChevronDown} size={20} />

@@ -1,5 +1,6 @@
 import { createContext, createElement, type ReactNode, use } from 'react';
 import { type TextStyle, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
+import { browserTextScale } from '@/platform/browser-text-scale';
 
 const light = {
   ground: '#F4F1EC',
@@ -62,7 +63,7 @@ export const typeScale = {
 
 /** Each colour as a style. They keep their identity, so what is styled with them is resolved only once. */
 export interface Paints {
-  readonly fill: Record<ColorName, ViewStyle>;
+  readonly fill: Record<ColorName, Pick<ViewStyle, 'backgroundColor'>>;
   readonly edge: Record<ColorName, ViewStyle>;
   readonly ink: Record<ColorName, TextStyle>;
 }
@@ -96,6 +97,11 @@ export function useColors(): Colors {
 
 export function usePaints(): Paints {
   return use(CurrentTheme).paints;
+}
+
+/** How much larger she wants text, on her phone or in her browser. */
+export function useFontScale(): number {
+  return useWindowDimensions().fontScale * browserTextScale;
 }
 
 export function useIsWide(): boolean {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { browserTextScale } from '@/platform/browser-text-scale';
 import { PlainText } from '@/platform/elements';
 import type { PlainTextProps } from '@/platform/elements.types';
 import { type ColorName, typeScale, usePaints } from './theme';
@@ -17,12 +18,19 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
+function enlarged(variant: keyof typeof typeScale, maxScale?: number | null): TextStyle {
+  const scale = Math.min(browserTextScale, maxScale ?? browserTextScale);
+  const { fontSize, lineHeight } = typeScale[variant];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
   const { ink } = usePaints();
+  const size = browserTextScale > 1 && enlarged(variant, props.maxFontSizeMultiplier);
   return (
     <PlainText
       {...props}
-      style={[styles.text, variants[variant], align && styles[align], ink[color], style]}
+      style={[styles.text, variants[variant], size, align && styles[align], ink[color], style]}
     />
   );
 }

@@ -68,7 +68,7 @@ export function EventFields(): ReactNode {
 
   return (
     <>
-      <ChoiceField name="type" label={t.type} options={optionsOf(typeNames)} />
+      <ChoiceField name="type" label={t.type} look="segments" options={optionsOf(typeNames)} />
       {aboutChild ? <ChildField /> : <TextField name="title" label={t.title} />}
       <Columns minWidth={156}>
         <DateField name="date" label={severalDays ? t.firstDay : t.date} />

@@ -86,7 +86,7 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): Reac
       onSave={save}
     >
       {category?.system ? <Text>{category.hint?.[language]}</Text> : <TextField name="name" label={t.name} />}
-      {!category && <ChoiceField name="side" label={t.side} options={optionsOf(t.sides)} />}
+      {!category && <ChoiceField name="side" label={t.side} look="segments" options={optionsOf(t.sides)} />}
       <DeductibilityField />
       {category && (
         <Section>

@@ -63,7 +63,9 @@ function useContractValues(child: Child): ContractValues {
     ...paid,
     fromMonth: monthOf(from),
     basis: fixedMonthlyMinutes ? 'fixed' : 'actual',
-    fixedHours: fixedMonthlyMinutes ? formatTypedNumber(fixedMonthlyMinutes / 60, 2, format.language) : '',
+    fixedHours: fixedMonthlyMinutes
+      ? formatTypedNumber(fixedMonthlyMinutes / 60, fixedMonthlyMinutes % 60 ? 2 : 0, format.language)
+      : '',
     hasSurcharge: surcharge !== undefined,
     surcharge: { ...proposed, centsPerHour: format.typedCents(proposed.centsPerHour) },
   };

@@ -8,8 +8,6 @@ import {
   AddRow,
   Block,
   Button,
-  Chip,
-  ChipGroup,
   ChoiceField,
   Columns,
   DateField,
@@ -21,6 +19,7 @@ import {
   SwitchRow,
   Text,
   TimeField,
+  Toggles,
   useFormField,
   useLanguage,
   useText,
@@ -57,7 +56,12 @@ function DaySlots({
               <TimeField name={`slots.${index}.end`} label={t.end} />
             </Columns>
             {alternates && (
-              <ChoiceField name={`slots.${index}.weeks`} label={t.weeks} options={optionsOf(t.weekChoices)} />
+              <ChoiceField
+                name={`slots.${index}.weeks`}
+                label={t.weeks}
+                look="segments"
+                options={optionsOf(t.weekChoices)}
+              />
             )}
             {indexes.length > 1 && (
               <Button
@@ -101,17 +105,15 @@ function ScheduleFields(): ReactNode {
     <>
       <Text color="quiet">{t.explanation}</Text>
       <FieldFrame name="slots" label={t.days}>
-        <ChipGroup label={t.days}>
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={capitalize(weekdayName(weekday, language, 'short'))}
-              checked={comesOn(weekday)}
-              onPress={() => toggleDay(weekday)}
-            />
-          ))}
-        </ChipGroup>
+        <Toggles
+          label={t.days}
+          options={WEEKDAYS.map((value) => ({
+            value,
+            label: capitalize(weekdayName(value, language, 'short')),
+          }))}
+          isOn={comesOn}
+          onToggle={toggleDay}
+        />
       </FieldFrame>
       {slots.length > 0 && (
         <Section>

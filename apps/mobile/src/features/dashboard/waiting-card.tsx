@@ -8,6 +8,7 @@ import { ChatWaitingRows } from '@/features/chat/waiting-rows';
 import { MoneyWaitingRows } from '@/features/money/waiting-rows';
 import { ReceiptsWaitingRows } from '@/features/receipts/waiting-rows';
 import { useViewYear } from '@/features/settings/year-switch';
+import { TaxWaitingRows } from '@/features/tax/waiting-rows';
 import { HoursWaitingRows } from '@/features/today/waiting-rows';
 import { ClosingWaitingRows } from '@/features/year-closing/waiting-rows';
 import { appUpdate } from '@/platform/app-update';
@@ -29,6 +30,7 @@ export function WaitingCard(): ReactNode {
         <HoursWaitingRows />
         <MoneyWaitingRows />
         <ReceiptsWaitingRows />
+        <TaxWaitingRows />
         <ClosingWaitingRows />
       </WhenLoaded>
       {year !== thisYear && (

@@ -1,7 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Row, useGo, useText } from '@/ui';
+import { useGo, useText } from '@/ui';
+import { MenuRow } from '@/ui/menu';
 import { criterionText } from './text';
 import { useHoursCriterion } from './use-hours-criterion';
 
@@ -13,7 +14,7 @@ export function HoursCriterionRow({ onlyIfWrong = false }: { readonly onlyIfWron
   if (onlyIfWrong && !disagreement) return null;
 
   return (
-    <Row
+    <MenuRow
       icon={disagreement ? TriangleAlert : Timer}
       iconColor={disagreement && 'warning'}
       title={t.title}

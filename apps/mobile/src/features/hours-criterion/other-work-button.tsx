@@ -1,5 +1,6 @@
 import { activityText, usualMinutes } from '@childminder/core/hours-criterion';
 import { WORK_ACTIVITIES, type WorkActivity } from '@childminder/core/records';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useRecords, useStore } from '@/data';
 import { newId } from '@/platform/ids';
@@ -32,7 +33,13 @@ export function OtherWorkButton({ look }: { readonly look?: 'plain' }): ReactNod
 
   return (
     <>
-      <Button look={look} label={t.addOtherWork} onPress={() => setOpen(true)} />
+      <Button
+        look={look}
+        icon={Plus}
+        label={t.otherWork}
+        spokenLabel={t.addOtherWork}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={t.logToday} onClose={() => setOpen(false)}>
           <Section note={t.otherWorkHint}>

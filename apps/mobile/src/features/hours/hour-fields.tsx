@@ -96,7 +96,7 @@ export function HourFields({ books, isNew }: { readonly books: Books; readonly i
         title={t.more}
         startOpen={initialValues.attendance !== 'present' || initialValues.note !== ''}
       >
-        <ChoiceField name="attendance" label={t.attendance} options={optionsOf(attendance)} />
+        <ChoiceField name="attendance" label={t.attendance} look="segments" options={optionsOf(attendance)} />
         <TextField name="note" label={t.note} multiline />
       </MoreFields>
     </>

@@ -1,15 +1,11 @@
 import { addDays, isWithin, weekNumberOf, yearOf } from '@childminder/core/dates';
 import { careDays } from '@childminder/core/schedules';
 import { situationFor } from '@childminder/core/tax';
-import Baby from 'lucide-react-native/icons/baby';
-import Euro from 'lucide-react-native/icons/euro';
-import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useMemo } from 'react';
-import { HoursCriterionRow } from '@/features/hours-criterion/hours-criterion-row';
 import { OtherWorkButton } from '@/features/hours-criterion/other-work-button';
-import { ReminderRow } from '@/features/today/reminder-row';
-import { AddButton, Button, Pager, Row, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
+import { AddButton, Button, Pager, Screen, Section, useFormat, useGo, useText, useToday } from '@/ui';
 import { CopyWeekRow } from './copy-week-row';
+import { HoursMenu } from './hours-menu';
 import { NoChildrenScreen } from './no-children';
 import { hoursText } from './text';
 import { useBooksFor } from './use-books-for';
@@ -32,11 +28,14 @@ export function HoursScreen(): ReactNode {
     <Screen
       title={t.title}
       actions={
-        isThisWeek ? (
-          isEntrepreneur && <OtherWorkButton look="plain" />
-        ) : (
-          <Button look="plain" label={t.thisWeek} onPress={() => showWeekOf(today)} />
-        )
+        <>
+          {isThisWeek ? (
+            isEntrepreneur && <OtherWorkButton look="plain" />
+          ) : (
+            <Button look="plain" label={t.thisWeek} onPress={() => showWeekOf(today)} />
+          )}
+          <HoursMenu />
+        </>
       }
       footer={
         <AddButton
@@ -55,11 +54,6 @@ export function HoursScreen(): ReactNode {
       <WeekDays days={days} books={books} />
       <Section>
         <CopyWeekRow week={week} />
-        <Row icon={Euro} title={t.income.title} onPress={() => go.to('IncomeFromHours')} />
-        <Row icon={FileText} title={t.statements} onPress={() => go.to('Statements')} />
-        <Row icon={Baby} title={t.children} onPress={() => go.to('Children')} />
-        <HoursCriterionRow />
-        <ReminderRow />
       </Section>
     </Screen>
   );

@@ -32,7 +32,7 @@ scenario(
     ];
     hand.picks = { name: 'kasboek.xlsx', bytes: aWorkbook({ Uitleg: notes, Kosten: costs }) };
 
-    await app.tap('Geld', 'Meer geldzaken', 'Eigen spreadsheet inlezen', 'Bestand kiezen');
+    await app.tap('Geld', 'Meer over geld', 'Eigen spreadsheet inlezen', 'Bestand kiezen');
     await app.see('Nieuwe kosten: 1 € 12,50');
   },
 );

@@ -10,14 +10,18 @@ import { IconButton, Row, reportWrite, Section, useFormat, useText, useToday } f
 import { mileageText } from './text';
 import { useMileageRate } from './use-mileage-rate';
 
+export function useFavouriteTrips(): Trip[] {
+  const trips = useRecentRecords('trip');
+  return useMemo(() => favouriteTrips(trips), [trips]);
+}
+
 export function FavouriteTrips(): ReactNode {
   const t = useText(mileageText);
   const format = useFormat();
   const store = useStore();
   const today = useToday();
   const rateCents = useMileageRate()(yearOf(today));
-  const trips = useRecentRecords('trip');
-  const favourites = useMemo(() => favouriteTrips(trips), [trips]);
+  const favourites = useFavouriteTrips();
   if (favourites.length === 0) return null;
 
   const driveAgain = async (trip: Trip): Promise<boolean> =>

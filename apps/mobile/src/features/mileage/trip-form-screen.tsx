@@ -22,6 +22,8 @@ import {
   type SaveOutcome,
   type ScreenProps,
   Section,
+  Stack,
+  Suggestions,
   SwitchField,
   TextField,
   useFormat,
@@ -31,6 +33,7 @@ import {
 } from '@/ui';
 import { GoneScreen } from '@/ui/gone-screen';
 import { reportSave } from '@/ui/report-save';
+import { useFavouriteTrips } from './favourite-trips';
 import { mileageText } from './text';
 import { useMileageRate } from './use-mileage-rate';
 
@@ -52,6 +55,27 @@ function Price({
       strong
       title={t.atRate(format.km(totalKm), format.cents(rateCents))}
       value={format.cents(deductibleCents)}
+    />
+  );
+}
+
+/** One tap fills in all but the date. */
+function UsualTrips(): ReactNode {
+  const t = useText(mileageText);
+  const language = useLanguage();
+  const { values, setValues } = useFormikContext<TripFormValues>();
+  const trips = useFavouriteTrips();
+  if (trips.length === 0) return null;
+
+  return (
+    <Suggestions
+      label={t.usual}
+      options={trips.map((trip) => ({
+        value: trip,
+        label: trip.from === t.home ? trip.to : t.route(trip.from, trip.to),
+      }))}
+      value={trips.find(({ from, to }) => from === values.from && to === values.to)}
+      onChange={(trip) => setValues({ ...tripFormValues(trip, language), date: values.date })}
     />
   );
 }
@@ -82,10 +106,13 @@ export function TripFormScreen({ route }: ScreenProps<'TripForm'>): ReactNode {
       onSave={save}
       onDelete={trip && (async () => reportWrite(await write({ remove: [id] }), t.deleted))}
     >
-      <Columns>
-        <TextField name="from" label={t.from} />
-        <TextField name="to" label={t.to} />
-      </Columns>
+      <Stack gap="xs">
+        <Columns>
+          <TextField name="from" label={t.from} />
+          <TextField name="to" label={t.to} />
+        </Columns>
+        {!trip && <UsualTrips />}
+      </Stack>
       <Columns minWidth={150}>
         <NumberField name="km" label={t.km} suffix="km" />
         <DateField name="date" label={t.date} />

@@ -22,6 +22,7 @@ export function VatFields(): ReactNode {
         <ChoiceField
           name="vatPct"
           label={t.vatRate}
+          look="segments"
           hint={costCents ? t.costWithVat(format.cents(costCents)) : undefined}
           options={VAT_RATES.map((value) => ({ value, label: `${value}%` }))}
         />
@@ -53,5 +54,7 @@ export function RepeatField({
 }): ReactNode {
   const { every } = useText(recurringText);
   const options = intervals.map((value) => ({ value, label: every[value] }));
-  return <ChoiceField name="everyMonths" label={useText(bookingText).repeat} options={options} />;
+  return (
+    <ChoiceField name="everyMonths" label={useText(bookingText).repeat} look="segments" options={options} />
+  );
 }

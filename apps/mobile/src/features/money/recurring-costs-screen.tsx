@@ -71,7 +71,7 @@ export function RecurringCostsScreen(): ReactNode {
             <Row
               key={cost.id}
               title={titleOf(cost)}
-              subtitle={`${t.every[cost.everyMonths]}, ${t.next(format.day(nextDateOf(cost, today)))}`}
+              subtitle={`${t.every[cost.everyMonths]}, ${t.next(format.shortDay(nextDateOf(cost, today)))}`}
               value={format.cents(cost.amountCents)}
               onPress={() => go.to('RecurringCostForm', { id: cost.id })}
             />

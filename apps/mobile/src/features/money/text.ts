@@ -29,7 +29,7 @@ export const moneyText = defineText({
     bankImport: 'Bankbestand inlezen',
     spreadsheetImport: 'Eigen spreadsheet inlezen',
     mileage: 'Kilometers',
-    more: 'Meer geldzaken',
+    more: 'Meer over geld',
   },
   en: {
     title: 'Money',

@@ -33,9 +33,11 @@ export function ReserveScreen(): ReactNode {
       empty={<EmptyState icon={PiggyBank} title={t.empty} text={t.emptyText} />}
       footer={<AddButton label={reserveText.record} onPress={() => go.to('ReserveForm')} />}
     >
-      <Text variant="small" color="quiet">
-        {t.note}
-      </Text>
+      {reserve.entries.length > 0 && (
+        <Text variant="small" color="quiet">
+          {t.note}
+        </Text>
+      )}
     </ListScreen>
   );
 }

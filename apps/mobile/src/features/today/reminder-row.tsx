@@ -2,7 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useDeviceValue } from '@/data';
 import { reminders } from '@/platform/reminders';
-import { Row, useGo, useText } from '@/ui';
+import { useGo, useText } from '@/ui';
+import { MenuRow } from '@/ui/menu';
 import { reminderTime } from './reminder-schedule';
 import { todayText } from './text';
 
@@ -12,7 +13,12 @@ export function ReminderRow(): ReactNode {
   const time = useDeviceValue(reminderTime);
   return (
     reminders.isSupported && (
-      <Row icon={Bell} title={t.title} value={time ? t.at(time) : t.off} onPress={() => go.to('Reminder')} />
+      <MenuRow
+        icon={Bell}
+        title={t.title}
+        value={time ? t.at(time) : t.off}
+        onPress={() => go.to('Reminder')}
+      />
     )
   );
 }

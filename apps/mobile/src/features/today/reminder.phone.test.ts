@@ -20,13 +20,12 @@ scenario(
   { records: [twoMondays] },
   async (app) => {
     mockPhone.allowed = false;
-    await app.tap('Uren', 'Herinnering', 'Herinner mij aan mijn uren', 'Opslaan');
+    await app.tap('Uren', 'Meer over uren', 'Herinnering', 'Herinner mij aan mijn uren', 'Opslaan');
     await app.see('Instellingen openen', 'De app mag geen meldingen sturen');
     expect(mockPhone.scheduled).toEqual([]);
 
     mockPhone.allowed = true;
     await app.tap('Opslaan');
-    await app.see('Herinnering Om 18:30');
     await app.until(() => mockPhone.scheduled.length === 2, 'a reminder on both Mondays');
 
     await app.tap('Bevestig 1 opvangmoment');
@@ -36,6 +35,8 @@ scenario(
       date: Date.parse('2026-06-22T18:30+02:00'),
     });
 
+    await app.tap('Meer over uren');
+    await app.see('Herinnering Om 18:30');
     await app.tap('Herinnering', 'Herinner mij aan mijn uren', 'Opslaan');
     await app.until(() => mockPhone.scheduled.length === 0, 'all reminders to go');
   },

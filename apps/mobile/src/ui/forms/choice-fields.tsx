@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
-import { Chips, type Option, RadioList } from '../choices';
+import { Chips, type Option, RadioList, Segmented } from '../choices';
 import { DisclosureRow } from '../disclosure';
 import { SwitchRow } from '../row';
 import { Section } from '../section';
@@ -9,11 +9,11 @@ import { uiText } from '../text';
 import { useText } from '../use-text';
 import { FieldFrame, type FieldProps, useFormField } from './field-frame';
 
-const CONTROLS = { chips: Chips, list: RadioList, select: Select };
+const CONTROLS = { segments: Segmented, chips: Chips, list: RadioList, select: Select };
 
 interface ChoiceFieldProps<Value> extends FieldProps {
   readonly options: readonly Option<Value>[];
-  /** `chips` for a few short options, `list` where each needs a hint, `select` for many. */
+  /** `segments` for up to four short options, `chips` for more, `list` where each needs a hint, `select` for many. */
   readonly look?: keyof typeof CONTROLS;
   readonly onChange?: (value: Value) => void;
 }

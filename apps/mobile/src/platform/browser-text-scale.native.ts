@@ -1,0 +1,2 @@
+/** A phone enlarges text by itself. */
+export const browserTextScale: number = 1;
