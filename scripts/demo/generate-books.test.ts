@@ -15,7 +15,7 @@ test.each(['2027-01-01', '2028-02-29', '2026-07-04', '2026-12-31'])(
     expect(records.filter((record) => !recordSchemas[record.kind].safeParse(record).success)).toEqual([]);
     expect(new Set(records.map(({ id }) => id)).size).toBe(records.length);
     expect([...books.expense, ...books.income, ...books.trip].filter(({ date }) => date > today)).toEqual([]);
-    expect([...findOverlaps(books), ...findDoubleBookings(books)]).toEqual([]);
+    expect([...findOverlaps(books), ...findDoubleBookings(books.income)]).toEqual([]);
     expect(books.child.filter(({ archived }) => !archived)).toHaveLength(5);
     expect(plannedCare(books, yearRange(year)).filter(({ date, entry }) => date < today && !entry)).toEqual(
       [],

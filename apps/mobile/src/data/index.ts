@@ -5,6 +5,7 @@ export { InSight } from './hooks/in-sight';
 export {
   useBooks,
   useEditing,
+  useKinds,
   useOptionalProfile,
   useProfile,
   useRecord,

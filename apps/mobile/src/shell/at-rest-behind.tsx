@@ -9,7 +9,7 @@ import { WhenIdle } from './when-idle';
 export function AtRestBehind({ children }: { readonly children: ReactNode }): ReactNode {
   const isInFront = useIsFocused();
   return (
-    <Box style={[layoutStyles.fill, !isInFront && styles.behind]}>
+    <Box style={[layoutStyles.fill, styles.screen, !isInFront && styles.behind]}>
       <WhenIdle isNeeded={isInFront}>
         <InSight when={isInFront}>{children}</InSight>
       </WhenIdle>
@@ -18,6 +18,8 @@ export function AtRestBehind({ children }: { readonly children: ReactNode }): Re
 }
 
 const styles = StyleSheet.create({
+  // The navigator switches this off behind, and a browser would restyle everything that inherits it.
+  screen: Platform.select({ web: { pointerEvents: 'auto' }, default: {} }),
   // Unlike `display: none`, this keeps the layout and the scroll position for when she comes back.
   behind: Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle, default: {} }),
 });

@@ -94,7 +94,7 @@ function overlapItems(books: CareBooks): AttentionItem[] {
 }
 
 function bookedTwiceItems(books: CareBooks): AttentionItem[] {
-  return findDoubleBookings(books).map(({ kept, extra }) => {
+  return findDoubleBookings(books.income).map(({ kept, extra }) => {
     const repeatsItself = kept.id === extra.id;
     return {
       type: 'booked-twice',

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { sumBy, totalCents } from '../amounts';
 import { groupBy, sortedBy } from '../lists';
 import type { BilledLine, Books, HourEntry, Income, MovedEntry } from '../records';
@@ -5,6 +6,7 @@ import { incomesFromHours, invoicedIncomeIds } from './locks';
 import { childDayKey, timesOverlap } from './time-span';
 
 // One device refuses all of this, but two that are offline cannot see each other's work.
+// Every report and list asks, so the two searches run once for each version of the records.
 
 type HoursBooks = Pick<Books, 'hourEntry' | 'income'>;
 type IncomeBooks = HoursBooks & Pick<Books, 'movedEntry'>;
@@ -22,23 +24,30 @@ export interface DoubleBooking {
   readonly doubleCents: number;
 }
 
-/** Entries of one child at the same time. A locked one is kept first, and then the longer one. */
-export function findOverlaps(books: HoursBooks): Overlap[] {
-  const locks = invoicedIncomeIds(books.income);
-  const overlaps: Overlap[] = [];
-  for (const sameDay of groupBy(books.hourEntry, childDayKey).values()) {
-    if (sameDay.length === 1) continue;
-    const counted: HourEntry[] = [];
-    const ranked = sortedBy(sameDay, ({ id }) => id).sort(
-      (one, other) => Number(locks.has(other.id)) - Number(locks.has(one.id)) || other.minutes - one.minutes,
-    );
-    for (const entry of ranked) {
-      const kept = counted.find((other) => timesOverlap(entry, other));
-      if (kept) overlaps.push({ kept, extra: entry });
-      else counted.push(entry);
+const overlapsAmong = weakMapMemoize(
+  (entries: readonly HourEntry[], incomes: readonly Income[]): readonly Overlap[] => {
+    const locks = invoicedIncomeIds(incomes);
+    const overlaps: Overlap[] = [];
+    for (const sameDay of groupBy(entries, childDayKey).values()) {
+      if (sameDay.length === 1) continue;
+      const counted: HourEntry[] = [];
+      const ranked = sortedBy(sameDay, ({ id }) => id).sort(
+        (one, other) =>
+          Number(locks.has(other.id)) - Number(locks.has(one.id)) || other.minutes - one.minutes,
+      );
+      for (const entry of ranked) {
+        const kept = counted.find((other) => timesOverlap(entry, other));
+        if (kept) overlaps.push({ kept, extra: entry });
+        else counted.push(entry);
+      }
     }
-  }
-  return overlaps;
+    return overlaps;
+  },
+);
+
+/** Entries of one child at the same time. A locked one is kept first, and then the longer one. */
+export function findOverlaps(books: HoursBooks): readonly Overlap[] {
+  return overlapsAmong(books.hourEntry, books.income);
 }
 
 /** The entries that count: all but the extra one of each overlap. */
@@ -57,11 +66,11 @@ function sameTime({ span }: BilledLine, { span: other }: BilledLine): boolean {
 }
 
 /** Incomes with hours that an earlier one has claimed: the same entry, or the same child at the same time. */
-export function findDoubleBookings(books: Pick<Books, 'income'>): DoubleBooking[] {
+export const findDoubleBookings = weakMapMemoize((incomes: readonly Income[]): readonly DoubleBooking[] => {
   const claimsById = new Map<string, Claim>();
   const claimsByChildDay = new Map<string, Claim[]>();
 
-  return incomesFromHours(books.income).flatMap((income) => {
+  return incomesFromHours(incomes).flatMap((income) => {
     const { childId, month, entries } = income.fromHours;
     const doubles = entries.flatMap((line): Claim[] => {
       const key = childDayKey({ childId, date: line.span?.date ?? month });
@@ -78,7 +87,7 @@ export function findDoubleBookings(books: Pick<Books, 'income'>): DoubleBooking[
     );
     return doubles[0] ? [{ kept: doubles[0].income, extra: income, doubleCents }] : [];
   });
-}
+});
 
 export interface MovedBooking {
   readonly booked: Income;
@@ -108,9 +117,12 @@ export function findMovedBookings(books: IncomeBooks): MovedBooking[] {
 /** The incomes with the amounts that count. One that only repeats hours of elsewhere is left out. */
 export function countedIncomes(books: IncomeBooks): Income[] {
   const moved = new Map(findMovedBookings(books).map((found) => [found.booked, found.corrected]));
-  const incomes = books.income.flatMap((income) => (moved.has(income) ? (moved.get(income) ?? []) : income));
+  const incomes =
+    moved.size === 0
+      ? books.income
+      : books.income.flatMap((income) => (moved.has(income) ? (moved.get(income) ?? []) : income));
   const doubleCents = new Map(
-    findDoubleBookings({ income: incomes }).map((double) => [double.extra.id, double.doubleCents]),
+    findDoubleBookings(incomes).map((double) => [double.extra.id, double.doubleCents]),
   );
   return incomes.flatMap((income) => {
     const cents = doubleCents.get(income.id);

@@ -93,7 +93,7 @@ describe('two offline phones', () => {
       ...bookAll(booksWith(emma, one)),
       ...bookAll(booksWith(emma, other)),
     );
-    expect(findDoubleBookings(books)).toMatchObject([{ doubleCents: 4125 }]);
+    expect(findDoubleBookings(books.income)).toMatchObject([{ doubleCents: 4125 }]);
     expect(countedCents(books)).toBe(4125);
     expect(countedCents({ ...books, hourEntry: [one] }), 'also after one of the entries is deleted').toBe(
       4125,
@@ -118,8 +118,8 @@ describe('two offline phones', () => {
         );
         const records = [emma, ...march, ...incomes.values()];
         expect(countedCents(booksOf(records))).toBe(new Set(seenPerPhone.flat()).size * 4125);
-        expect(findDoubleBookings(booksOf([...records].reverse()))).toEqual(
-          findDoubleBookings(booksOf(records)),
+        expect(findDoubleBookings(booksOf([...records].reverse()).income)).toEqual(
+          findDoubleBookings(booksOf(records).income),
         );
       }),
     );

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { sortedBy } from '../lists';
 import type { Income } from '../records';
 
@@ -10,7 +11,7 @@ export function incomesFromHours(incomes: readonly Income[]): HoursIncome[] {
 }
 
 /** The income in which each entry is booked, by entry id. An entry that is in here is locked. */
-export function invoicedIncomeIds(incomes: readonly Income[]): ReadonlyMap<string, string> {
+export const invoicedIncomeIds = weakMapMemoize((incomes: readonly Income[]): ReadonlyMap<string, string> => {
   const incomeIds = new Map<string, string>();
   for (const income of incomesFromHours(incomes)) {
     for (const { id } of income.fromHours.entries) {
@@ -18,4 +19,4 @@ export function invoicedIncomeIds(incomes: readonly Income[]): ReadonlyMap<strin
     }
   }
   return incomeIds;
-}
+});

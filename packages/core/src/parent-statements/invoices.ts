@@ -2,9 +2,9 @@ import { addDays, type Day, yearOf } from '../dates';
 import { incomeFromHours, type UnbookedMonth, unbookedMonths } from '../hours';
 import type { Language } from '../language';
 import { sortedBy } from '../lists';
-import { type Books, type Change, derivedId, type Invoice, type Profile } from '../records';
+import { type Change, derivedId, type Invoice, type Profile } from '../records';
 import type { InvoiceDetails } from './invoice-form';
-import type { Statement } from './statement';
+import type { Statement, StatementBooks } from './statement';
 
 const PAYMENT_TERM_DAYS = 14;
 
@@ -41,7 +41,7 @@ function nextSequence(invoices: readonly Invoice[], today: Day): number {
 /** The statement's hours that are in no income yet. */
 export function unbookedPartOf(
   { child, month }: Statement,
-  books: Books,
+  books: StatementBooks,
   today: Day,
 ): UnbookedMonth | undefined {
   return unbookedMonths(books, yearOf(month), today).find(
@@ -52,7 +52,7 @@ export function unbookedPartOf(
 export interface InvoiceOrder {
   readonly statement: Statement;
   readonly details: InvoiceDetails;
-  readonly books: Books;
+  readonly books: StatementBooks;
   readonly profile: Profile;
   readonly today: Day;
   readonly language: Language;

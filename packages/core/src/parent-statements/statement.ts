@@ -5,6 +5,11 @@ import { billedLines, countedEntries, type FixedHours, fixedHoursOf, unbookedKey
 import { groupBy, sortedBy } from '../lists';
 import type { BillLine, Books, Child, HourEntry } from '../records';
 
+export type StatementBooks = Pick<
+  Books,
+  'child' | 'hourEntry' | 'movedEntry' | 'income' | 'acceptedFinding' | 'invoice' | 'yearClosing'
+>;
+
 /** One child's month, priced exactly as its income is. */
 export interface Statement {
   readonly child: Child;
@@ -59,7 +64,7 @@ function statementOf(child: Child, month: Month, booked: readonly HourEntry[]): 
 }
 
 /** For each child with hours or fixed hours in the month, by name. */
-export function statementsOf(books: Books, month: Month): Statement[] {
+export function statementsOf(books: StatementBooks, month: Month): Statement[] {
   const inMonth = countedEntries(books).filter(({ date }) => monthOf(date) === month);
   const byChild = groupBy(inMonth, ({ childId }) => childId);
   return byName(books.child)
@@ -69,7 +74,10 @@ export function statementsOf(books: Books, month: Month): Statement[] {
 
 export type PaymentState = 'not-booked' | 'expected' | 'received';
 
-export function paymentStateOf({ child, month, amountCents }: Statement, books: Books): PaymentState {
+export function paymentStateOf(
+  { child, month, amountCents }: Statement,
+  books: StatementBooks,
+): PaymentState {
   const incomes = books.income.filter(
     ({ fromHours }) => fromHours?.childId === child.id && fromHours.month === month,
   );

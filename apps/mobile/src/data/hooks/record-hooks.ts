@@ -9,6 +9,7 @@ import {
   type WriteResult,
 } from '@childminder/core/records';
 import { use, useMemo, useRef, useSyncExternalStore } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { type Library, NOT_LOADED } from '../books/library';
 import { LOADED } from '../books/loading';
 import { useRecordChanges } from './in-sight';
@@ -48,6 +49,18 @@ export function useYear(): number {
 
 export function useBooks(year: number): Books {
   return useFromBooks(year, (books) => books);
+}
+
+const pickKinds = weakMapMemoize((kinds: readonly Kind[], ...lists: unknown[]): unknown =>
+  Object.fromEntries(kinds.map((kind, index) => [kind, lists[index]])),
+);
+
+/** Part of a year's books, which keeps its identity while other kinds change. `kinds` must be a constant. */
+export function useKinds<K extends Kind>(kinds: readonly K[], year: number): Pick<Books, K> {
+  return useFromBooks(
+    year,
+    (books) => pickKinds(kinds, ...kinds.map((kind) => books[kind])) as Pick<Books, K>,
+  );
 }
 
 /** Without a range: those in the books of the year in view. A range may touch two years at most. */

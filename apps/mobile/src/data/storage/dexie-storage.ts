@@ -1,6 +1,5 @@
 import type { DexieSettings, PreparedQuery, RxStorageQueryResult } from 'rxdb/plugins/core';
 import {
-  fromDexieToStorage,
   getKeyRangeByQueryPlan,
   getRxStorageDexie,
   type RxStorageInstanceDexie,
@@ -27,7 +26,9 @@ function readRangesAtOnce<Doc>(instance: RxStorageInstanceDexie<Doc>, keyRanges:
       .where(`[${prepared.queryPlan.index.join('+')}]`)
       .between(range.lower, range.upper, !range.lowerOpen, !range.upperOpen)
       .toArray();
-    return { documents: rows.map((row) => fromDexieToStorage<Doc>(booleanIndexes, row)) };
+    // RxDB would copy each row in depth to restore keys that start with a pipe. Ours have none.
+    for (const row of rows) row._deleted = row._deleted === '1';
+    return { documents: rows };
   };
 }
 

@@ -2,7 +2,7 @@ import { activeChildren, areSiblings } from '@childminder/core/children';
 import { parseDay } from '@childminder/core/dates';
 import type { hourForm } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
-import type { Books, Child } from '@childminder/core/records';
+import type { Child } from '@childminder/core/records';
 import { usualCare } from '@childminder/core/schedules';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useRef } from 'react';
@@ -24,6 +24,7 @@ import {
 import { optionsOf } from '@/ui/options-of';
 import { HourPreview } from './hour-preview';
 import { hoursText } from './text';
+import type { HoursBooks } from './use-books-for';
 
 export type HourValues = z.input<typeof hourForm>;
 
@@ -45,7 +46,7 @@ function TogetherWith({ others }: { readonly others: readonly Child[] }): ReactN
 }
 
 /** Another child brings its own usual times, for as long as she has not typed any. */
-function useUsualTimes(books: Books): (childId: string) => void {
+function useUsualTimes(books: HoursBooks): (childId: string) => void {
   const { values, initialValues, setValues } = useFormikContext<HourValues>();
   const proposed = useRef<Pick<HourValues, 'start' | 'end'>>(initialValues);
   return (childId) => {
@@ -65,7 +66,13 @@ function useUsualTimes(books: Books): (childId: string) => void {
   };
 }
 
-export function HourFields({ books, isNew }: { readonly books: Books; readonly isNew: boolean }): ReactNode {
+export function HourFields({
+  books,
+  isNew,
+}: {
+  readonly books: HoursBooks;
+  readonly isNew: boolean;
+}): ReactNode {
   const { form: t, attendance } = useText(hoursText);
   const { values, initialValues } = useFormikContext<HourValues>();
   const proposeTimes = useUsualTimes(books);

@@ -8,7 +8,7 @@ import {
   hourForm,
   invoicedIncomeIds,
 } from '@childminder/core/hours';
-import { ABSENCES, type Books, type HourEntry } from '@childminder/core/records';
+import { ABSENCES, type HourEntry } from '@childminder/core/records';
 import { refuse } from '@childminder/core/result';
 import { usualCare } from '@childminder/core/schedules';
 import { type ReactNode, useState } from 'react';
@@ -34,6 +34,7 @@ import { HourFields, type HourValues } from './hour-fields';
 import { NoChildrenScreen } from './no-children';
 import type { HourFormParams } from './routes';
 import { hoursText } from './text';
+import type { HoursBooks } from './use-books-for';
 import { loadBooksFor, useBooksFor } from './use-books-for';
 import { useCareWords } from './use-care-words';
 import { useWeekInView } from './week-in-view';
@@ -45,7 +46,7 @@ const DAYS_OF_HABIT = 28;
 function proposedCare(
   params: HourFormParams,
   date: string,
-  books: Books,
+  books: HoursBooks,
 ): Omit<EntryDraft, 'id'> | undefined {
   const named = books.child.filter(({ id }) => id === params.childId);
   const usual = usualCare(books, date, named.length > 0 ? named : activeChildren(books.child));

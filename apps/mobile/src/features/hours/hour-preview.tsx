@@ -2,11 +2,12 @@ import { sumBy } from '@childminder/core/amounts';
 import { hasFixedHours } from '@childminder/core/children';
 import { changeOfHourForm, clockChangeMinutes, hourForm, isPaidByTheHour } from '@childminder/core/hours';
 import { groupBy } from '@childminder/core/lists';
-import type { Books, Child, HourEntry } from '@childminder/core/records';
+import type { Child, HourEntry } from '@childminder/core/records';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { Notice, Row, Section, useFormat, useText } from '@/ui';
 import { hoursText } from './text';
+import type { HoursBooks } from './use-books-for';
 import { useCareWords } from './use-care-words';
 
 interface PriceRowProps {
@@ -41,7 +42,7 @@ function PriceRow({ child, entries, named }: PriceRowProps): ReactNode {
 }
 
 /** What she is about to save, while she types. Overlaps are checked when she saves. */
-export function HourPreview({ books }: { readonly books: Books }): ReactNode {
+export function HourPreview({ books }: { readonly books: HoursBooks }): ReactNode {
   const t = useText(hoursText).form;
   const form = hourForm.safeParse(useFormikContext().values).data;
   const change =

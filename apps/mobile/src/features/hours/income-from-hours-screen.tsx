@@ -11,7 +11,7 @@ import {
   unbookedMonths,
 } from '@childminder/core/hours';
 import { groupBy } from '@childminder/core/lists';
-import { acceptFinding, type Books } from '@childminder/core/records';
+import { acceptFinding } from '@childminder/core/records';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useStore, useYear } from '@/data';
@@ -32,6 +32,7 @@ import {
   useToday,
 } from '@/ui';
 import { hoursText } from './text';
+import type { HoursBooks } from './use-books-for';
 import { useBooksFor } from './use-books-for';
 
 const keyOf = ({ month, child }: UnbookedMonth): string => `${month} ${child.id}`;
@@ -56,7 +57,7 @@ function MonthRow({
 
 interface PayoutWarningProps {
   readonly unbooked: readonly UnbookedMonth[];
-  readonly books: Books;
+  readonly books: HoursBooks;
 }
 
 function PayoutWarning({ unbooked, books }: PayoutWarningProps): ReactNode {

@@ -1,12 +1,12 @@
 import { sumBy } from '@childminder/core/amounts';
-import { addMonths, capitalize, monthName, monthOf, yearOf } from '@childminder/core/dates';
+import { addMonths, capitalize, monthName, monthOf, yearOf, yearRange } from '@childminder/core/dates';
 import { overdueMonths } from '@childminder/core/hours';
 import { isYearClosed } from '@childminder/core/records';
 import Euro from 'lucide-react-native/icons/euro';
 import { type ReactNode, useMemo } from 'react';
-import { useBooks } from '@/data';
 import { Row, useFormat, useGo, useText, useToday } from '@/ui';
 import { hoursText } from './text';
+import { useBooksFor } from './use-books-for';
 
 /** Finished months that are not income yet. In January those are last year's. */
 export function UnbookedHoursRow(): ReactNode {
@@ -15,7 +15,7 @@ export function UnbookedHoursRow(): ReactNode {
   const go = useGo();
   const today = useToday();
   const year = yearOf(addMonths(monthOf(today), -1));
-  const books = useBooks(year);
+  const books = useBooksFor(yearRange(year));
   const due = useMemo(() => overdueMonths(books, year, today), [books, year, today]);
   if (due.length === 0 || isYearClosed(books.yearClosing, year)) return null;
 

@@ -1,13 +1,13 @@
 import { makePossibleEntries } from '@childminder/core/hours';
-import type { Books } from '@childminder/core/records';
 import type { PlannedCare } from '@childminder/core/schedules';
 import { useStore } from '@/data';
 import { reportWrite, useText } from '@/ui';
 import { hoursText } from './text';
+import type { HoursBooks } from './use-books-for';
 
-/** Books planned care as it was planned, in one write that she can undo as a whole. */
+/** HoursBooks planned care as it was planned, in one write that she can undo as a whole. */
 export function useConfirmCare(
-  books: Books,
+  books: HoursBooks,
 ): (open: readonly PlannedCare[], doneText?: string) => Promise<void> {
   const t = useText(hoursText);
   const store = useStore();

@@ -1,7 +1,6 @@
 import { sumBy } from '@childminder/core/amounts';
 import { weekdayOf } from '@childminder/core/dates';
 import { careMinutes, countedEntries, invoicedIncomeIds } from '@childminder/core/hours';
-import type { Books } from '@childminder/core/records';
 import type { CareDay, PlannedCare } from '@childminder/core/schedules';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useMemo } from 'react';
@@ -9,6 +8,7 @@ import { Button, EmptyState, Row, Section, Stack, useFormat, useGo, useText, use
 import { EntryRow, formParamsOf, PlannedRow } from './care-rows';
 import { GroupWarning } from './group-warning';
 import { hoursText } from './text';
+import type { HoursBooks } from './use-books-for';
 import { useCareWords } from './use-care-words';
 import { useConfirmCare } from './use-confirm-care';
 
@@ -48,7 +48,7 @@ function DueButtons({
   books,
 }: {
   readonly due: readonly PlannedCare[];
-  readonly books: Books;
+  readonly books: HoursBooks;
 }): ReactNode {
   const t = useText(hoursText);
   const today = useToday();
@@ -71,7 +71,7 @@ export function WeekDays({
   books,
 }: {
   readonly days: readonly CareDay[];
-  readonly books: Books;
+  readonly books: HoursBooks;
 }): ReactNode {
   const t = useText(hoursText);
   const format = useFormat();

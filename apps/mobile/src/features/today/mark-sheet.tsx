@@ -1,6 +1,5 @@
 import { timeAt } from '@childminder/core/dates';
 import { type EntryDraft, formatTimeSpan, makeEntries } from '@childminder/core/hours';
-import type { Books } from '@childminder/core/records';
 import { markCare, QUICK_MARKS, type QuickMark, siblingCare } from '@childminder/core/schedules';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -10,6 +9,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useStore } from '@/data';
 import { formParamsOf } from '@/features/hours/care-rows';
+import type { HoursBooks } from '@/features/hours/use-books-for';
 import { useCareWords } from '@/features/hours/use-care-words';
 import { Row, reportWrite, Section, Sheet, showToast, useGo, useText } from '@/ui';
 import { todayText } from './text';
@@ -20,7 +20,7 @@ interface MarkSheetProps {
   readonly care: EntryDraft;
   readonly booked: boolean;
   readonly allCare: readonly EntryDraft[];
-  readonly books: Books;
+  readonly books: HoursBooks;
   readonly onClose: () => void;
 }
 

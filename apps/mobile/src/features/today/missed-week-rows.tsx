@@ -15,12 +15,7 @@ export function MissedWeekRows(): ReactNode {
   const go = useGo();
   const today = useToday();
   const books = useBooksFor(lookBackRange(today));
-  const { child, ownChild, hourEntry, calendarEvent, yearClosing } = books;
-  // Planning eight weeks is the dashboard's heaviest sum, and saving a cost need not repeat it.
-  const missed = useMemo(
-    () => missedWeeks({ child, ownChild, hourEntry, calendarEvent, yearClosing }, today),
-    [child, ownChild, hourEntry, calendarEvent, yearClosing, today],
-  );
+  const missed = useMemo(() => missedWeeks(books, today), [books, today]);
   const confirmCare = useConfirmCare(books);
   const [, showWeekOf] = useWeekInView();
 

@@ -1,19 +1,19 @@
 import { activeChildren } from '@childminder/core/children';
 import { type EntryDraft, formatTimeSpan } from '@childminder/core/hours';
-import type { Books } from '@childminder/core/records';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { type ReactNode, useState } from 'react';
 import { GroupWarning } from '@/features/hours/group-warning';
 import { hoursText } from '@/features/hours/text';
+import type { HoursBooks } from '@/features/hours/use-books-for';
 import { useCareWords } from '@/features/hours/use-care-words';
 import { Row, Section, Stack, useFormat, useGo, useText } from '@/ui';
 import { MarkSheet } from './mark-sheet';
 import { todayText } from './text';
 import { useCareToday } from './use-care-today';
 
-function ScheduleInvitation({ books }: { readonly books: Books }): ReactNode {
+function ScheduleInvitation({ books }: { readonly books: HoursBooks }): ReactNode {
   const t = useText(todayText);
   const go = useGo();
   const [first] = activeChildren(books.child);

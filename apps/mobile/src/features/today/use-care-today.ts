@@ -1,17 +1,15 @@
-import { yearOf } from '@childminder/core/dates';
-import type { Books } from '@childminder/core/records';
 import { type CareDay, careDays } from '@childminder/core/schedules';
-import { useMemo } from 'react';
-import { useBooks } from '@/data';
+import type { HoursBooks } from '@/features/hours/use-books-for';
+import { useBooksFor } from '@/features/hours/use-books-for';
 import { useConfirmCare } from '@/features/hours/use-confirm-care';
 import { type Action, useText, useToday } from '@/ui';
 import { todayText } from './text';
 
 /** Whichever year is in view. */
-export function useCareToday(): { books: Books; day: CareDay | undefined } {
+export function useCareToday(): { books: HoursBooks; day: CareDay | undefined } {
   const today = useToday();
-  const books = useBooks(yearOf(today));
-  return useMemo(() => ({ books, day: careDays(books, { from: today, to: today })[0] }), [books, today]);
+  const books = useBooksFor({ from: today, to: today });
+  return { books, day: careDays(books, { from: today, to: today })[0] };
 }
 
 /** The dashboard's main action, for as long as some of today's care is not booked. */

@@ -1,6 +1,6 @@
 import { formatNumber } from '@childminder/core/amounts';
 import { monthName, monthsOf } from '@childminder/core/dates';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { Box } from '@/platform/elements';
@@ -74,6 +74,8 @@ function Chart({ title, series }: MonthChartProps): ReactNode {
   const colors = useColors();
   const format = useFormat();
   const [width, setWidth] = useState(0);
+  // The bars take longer to draw than all the figures around them, which need not wait.
+  const drawnSeries = useDeferredValue(series);
   const spoken = MONTHS.flatMap((month, index) =>
     series.some(({ cents }) => cents[index])
       ? `${monthName(month, format.language)}: ${series.map(({ label, cents }) => `${label} ${format.wholeEuros(cents[index] ?? 0)}`).join(', ')}`
@@ -88,7 +90,7 @@ function Chart({ title, series }: MonthChartProps): ReactNode {
       onLayout={({ nativeEvent }) => setWidth((shown) => nativeEvent.layout.width || shown)}
     >
       <Box aria-hidden style={styles.plot}>
-        {width > 0 && <Bars series={series} width={width} />}
+        {width > 0 && <Bars series={drawnSeries} width={width} />}
       </Box>
       <Box aria-hidden style={styles.months}>
         {MONTHS.map((month) => (
