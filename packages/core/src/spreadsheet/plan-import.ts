@@ -8,7 +8,7 @@ import {
   type Side,
 } from '../categories';
 import { yearOf } from '../dates';
-import { type FileProblem, refuseFile, type Table, unlessRefused } from '../import-tables';
+import { type FileProblem, keyword, refuseFile, type Table, unlessRefused } from '../import-tables';
 import type { Booking } from '../money';
 import { type Books, type CategoryRecord, derivedId, isYearClosed, recordSchemas } from '../records';
 import type { Result } from '../result';
@@ -45,13 +45,10 @@ export interface SheetRecords {
 
 /** Her "Huur" is our "Huur en energie", which knows that it is not deductible. */
 function knownCategoryId(categories: Categories, side: Side, name: string): string | undefined {
-  const opensWithName = (ours: string): boolean =>
-    ours
-      .toLowerCase()
-      .split(/,| en | and /)
-      .some((part) => part === name.toLowerCase());
+  const isPartOf = (ours: string): boolean =>
+    [ours, ...ours.split(/,| en | and /)].some((part) => keyword(part) === keyword(name));
   const similar = categories.all.find(
-    (one) => one.system && one.side === side && Object.values(one.name).some(opensWithName),
+    (one) => one.system && one.side === side && Object.values(one.name).some(isPartOf),
   );
   return (categoryNamed(categories, side, name) ?? similar)?.id;
 }

@@ -86,7 +86,7 @@ test('slashes that read two ways are asked about', async () => {
 
 test('her categories become ours where the name fits, and her own otherwise', async () => {
   const plan = await planOf(
-    'Datum;Soort;Kosten;Zakelijk\n1-3-2026;huur;5;0,25\n2-3-2026;Konijn;6;1\n3-3-2026;konijn;7;',
+    'Datum;Soort;Kosten;Zakelijk\n1-3-2026;huur.;5;0,25\n2-3-2026;Konijn;6;1\n3-3-2026;konijn;7;',
   );
   const [rabbit] = plan.newCategories;
   expect(plan.newCategories).toMatchObject([{ name: 'Konijn' }]);
