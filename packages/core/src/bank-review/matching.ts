@@ -49,7 +49,7 @@ export interface Matcher {
   readonly costsAround: (row: BankRow) => Booking[];
 }
 
-const isAwaited = (booking: Booking): boolean =>
+export const isAwaited = (booking: Booking): boolean =>
   booking.kind === 'income' && (booking.expected === true || booking.fromHours !== undefined);
 
 /** A bureau pays a month for all its children at once, or for some of them. */

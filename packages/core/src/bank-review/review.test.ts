@@ -218,6 +218,15 @@ describe('matching a payout', () => {
     );
   });
 
+  test('what another parent paid her in cash raises no question', () => {
+    const ledger = new Ledger(
+      emma,
+      aChild({ id: 'noor', parentName: 'Jansen' }),
+      anIncome({ counterparty: 'Jansen' }),
+    );
+    expect(ledger.review(payout).items).toMatchObject([{ standing: 'new' }]);
+  });
+
   test('equal months are each settled by their own payout', () => {
     const months = ['2025-12-31', '2026-01-31'].map((date) =>
       anIncome({ date, counterparty: 'Jansen', expected: true }),

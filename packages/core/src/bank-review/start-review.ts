@@ -4,13 +4,13 @@ import { CARE_CATEGORY_ID, type Side } from '../categories';
 import { payerOf } from '../children';
 import { type Day, type DayRange, monthOf, yearOf } from '../dates';
 import { stored } from '../fields';
-import { countedIncomes, incomeFromHours, unbookedMonths } from '../hours';
+import { countedIncomes, incomeFromHours, mayBeFrom, unbookedMonths } from '../hours';
 import type { Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
 import { type Booking, habitsOf, partiesResemble, partyKey } from '../money';
 import { type Books, type Income, isYearClosed } from '../records';
 import { type Choice, PRIVATE, type ReviewItem } from './choice';
-import { type Matcher, matchRows } from './matching';
+import { isAwaited, type Matcher, matchRows } from './matching';
 import { type BankRow, bankRows, importedBefore } from './rows';
 
 export interface ReviewContext {
@@ -61,6 +61,7 @@ interface Learned {
   readonly typed: Record<Side, ReturnType<typeof habitsOf>>;
   readonly privateParties: ReadonlySet<string>;
   readonly payers: readonly string[];
+  readonly children: Books['child'];
 }
 
 function learn({ books, privateParties }: ReviewContext): Learned {
@@ -81,6 +82,7 @@ function learn({ books, privateParties }: ReviewContext): Learned {
     typed: { income: habitsOf(books.income), expense: habitsOf(books.expense) },
     privateParties: new Set(privateParties),
     payers: [...new Set(names)].map(partyKey),
+    children: books.child,
   };
 }
 
@@ -105,7 +107,10 @@ function nearMisses(row: BankRow, matcher: Matcher, learned: Learned): Booking[]
   if (row.side === 'expense') return matcher.matches.has(row) ? [] : matcher.costsAround(row);
   const isPayer =
     learned.latest.has(partyId(row)) || learned.payers.some((payer) => partiesResemble(payer, row.party));
-  return isPayer || matcher.matches.has(row) ? matcher.incomesAround(row) : [];
+  if (!isPayer && !matcher.matches.has(row)) return [];
+  return matcher
+    .incomesAround(row)
+    .filter((income) => isAwaited(income) || mayBeFrom(row.counterparty, income, learned.children));
 }
 
 /** Undefined for a row that cannot be in her books yet. */

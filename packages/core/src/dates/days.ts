@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { IN_AMSTERDAM } from './amsterdam-zone';
+import { DAY_MS } from './durations';
 
 /** `YYYY-MM-DD` in Amsterdam, whatever the device's zone. Days sort and compare as text. */
 export type Day = string;
@@ -32,8 +33,6 @@ export function startOfDay(day: Day): DateTime {
     IN_AMSTERDAM,
   );
 }
-
-const DAY_MS = 86_400_000;
 
 // Counting days and months needs no time zone, and through luxon it would be most of the time that a week's plan takes.
 function dayNumberOf(day: Day): number {

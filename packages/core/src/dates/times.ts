@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { IN_AMSTERDAM } from './amsterdam-zone';
 import { type Day, startOfDay, twoDigits } from './days';
+import { MINUTE_MS } from './durations';
 
 /** `HH:mm` on the Amsterdam wall clock. `24:00` is the end of the day. */
 export type Time = string;
@@ -22,5 +23,5 @@ export function epochMsOf(day: Day, time: Time): number {
 
 /** Real elapsed time, so an hour less or more on the two nights that the clocks change. */
 export function minutesBetween(day: Day, start: Time, end: Time): number {
-  return (epochMsOf(day, end) - epochMsOf(day, start)) / 60_000;
+  return (epochMsOf(day, end) - epochMsOf(day, start)) / MINUTE_MS;
 }

@@ -106,9 +106,9 @@ function plan(table: Table, layout: SheetLayout, books: Books): SheetPlan {
   return {
     bookings: open.filter((booking) => !totals.has(booking) && !originals.has(booking)),
     doubts: open.flatMap((booking): Doubt[] => {
+      if (totals.has(booking)) return [{ booking, reason: 'total' }];
       const original = originals.get(booking);
-      if (original) return [{ booking, reason: 'booked-already', original }];
-      return totals.has(booking) ? [{ booking, reason: 'total' }] : [];
+      return original ? [{ booking, reason: 'booked-already', original }] : [];
     }),
     categories: made,
     presentCount: present.size,

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { aChild, anEntry } from '../hours/testing/care-records';
 import { anExpense, anIncome } from '../money/testing/bookings';
+import { aReceipt } from '../receipts/testing/receipts';
 import { type AnnualStatement, type AnyRecord, acceptFinding, booksOf, type Income } from '../records';
 import { aSituation, reportOf } from '../year-report/testing/reports';
 import { closingChecklist, findingKey } from './checklist';
@@ -8,15 +9,6 @@ import { annualStatementForm } from './statements';
 
 const checklistOf = (records: AnyRecord[], today = '2027-01-06') =>
   closingChecklist(booksOf(records), reportOf(records, { today }));
-
-const receipt = (id: string, linkedId?: string): AnyRecord => ({
-  id,
-  kind: 'receipt',
-  date: '2026-03-10',
-  mimeType: 'image/png',
-  sizeBytes: 1,
-  linkedId,
-});
 
 const fromHours = (childId: string, fields: Partial<Income> = {}) =>
   anIncome({ counterparty: 'De Zon', fromHours: { childId, month: '2026-03', entries: [] }, ...fields });
@@ -32,9 +24,9 @@ test('it finds deducted costs without a receipt, and receipts without a booking'
     proven,
     unproven,
     anExpense({ categoryId: 'personal' }),
-    receipt('a', proven.id),
-    receipt('b'),
-    receipt('c', 'deleted'),
+    aReceipt({ id: 'a', linkedId: proven.id }),
+    aReceipt({ id: 'b' }),
+    aReceipt({ id: 'c', linkedId: 'deleted' }),
   ]);
   expect(found.costsWithoutReceipt).toEqual([unproven]);
   expect(found.unlinkedReceipts.map(({ id }) => id)).toEqual(['b', 'c']);
