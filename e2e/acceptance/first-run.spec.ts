@@ -22,7 +22,7 @@ scenario('from signing in, her first hours take three fields and six taps', { is
   await app.tap('Opslaan', 'Uren toevoegen');
   await app.see('Eindigt de volgende dag');
   await app.tap('Opslaan');
-  await app.see('Opvanguren 9 u');
+  await app.see('Opvanguren 9 u', 'Zodra je inkomsten boekt');
 });
 
 scenario(

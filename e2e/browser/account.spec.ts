@@ -3,6 +3,7 @@ import { anImage, upload } from '../../apps/server/src/uploads/testing/files';
 import { aChild } from '../../packages/core/src/hours/testing/care-records';
 import { expect, test } from '../support/browser';
 import type { BrowserDriver } from '../support/browser-driver';
+import { downloadBy } from '../support/downloads';
 
 /** Everything that the browser stores for the app, as text. */
 async function storedBy({ page }: BrowserDriver) {
@@ -48,9 +49,7 @@ test('she downloads her books, and deleting then leaves nothing in either browse
 
   await app.tap('Terug', 'Account verwijderen');
   await app.expectAccessible();
-  const downloading = app.page.waitForEvent('download');
-  await app.tap('Alles downloaden');
-  expect((await downloading).suggestedFilename()).toMatch(/\.zip$/);
+  expect((await downloadBy(app, () => app.tap('Alles downloaden'))).name).toMatch(/\.zip$/);
   await app.fill('Typ DELETE om te bevestigen', 'delete ');
   await app.tap('Verwijder alles definitief');
 

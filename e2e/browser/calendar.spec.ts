@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { eventOn, noor } from '../../packages/core/src/calendar/testing/events';
 import { expect, test } from '../support/browser';
+import { downloadBy } from '../support/downloads';
 
 const records = [
   noor,
@@ -35,11 +35,9 @@ test('the calendar follows an event to its day, and the year leaves as an .ics f
   await app.tap('Opslaan');
   await app.see('Dinsdag 1 september VOG; nieuw, digitaal Hele dag');
 
-  const downloading = app.page.waitForEvent('download');
-  await app.tap('Zet 2026 in een andere agenda');
-  const download = await downloading;
-  const file = await readFile(await download.path(), 'utf8');
-  expect(download.suggestedFilename()).toBe('Agenda-2026.ics');
+  const { name, bytes } = await downloadBy(app, () => app.tap('Zet 2026 in een andere agenda'));
+  const file = Buffer.from(bytes).toString();
+  expect(name).toBe('Agenda-2026.ics');
   expect(file).toContain('DTEND;VALUE=DATE:20260902\r\nSUMMARY:VOG\\; nieuw\\, digitaal\r\n');
   expect(file).toContain('SUMMARY:Opvang Noor');
 });

@@ -6,11 +6,8 @@ import type { BrowserDriver } from '../support/browser-driver';
 // The server's clock is the real one, and how often the app looks depends on a message's age.
 const start = () => ({ now: new Date().toISOString() });
 
-async function attach(app: BrowserDriver, bytes: Uint8Array) {
-  const choosing = app.page.waitForEvent('filechooser');
-  await app.tap('Foto toevoegen');
-  await (await choosing).setFiles({ name: 'foto.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(bytes) });
-}
+const attach = (app: BrowserDriver, bytes: Uint8Array) =>
+  app.chooseFile('Foto toevoegen', bytes, { name: 'foto.jpg', mimeType: 'image/jpeg' });
 
 /** On the device's clock, which it moves on in steps. */
 async function minutesUntilItLooks(app: BrowserDriver) {

@@ -7,13 +7,8 @@ import type { BrowserDriver } from '../support/browser-driver';
 import { downloadBy, pagesOf } from '../support/downloads';
 import { addReceipt, addReceipts, herYear } from '../support/her-year';
 
-async function load(app: BrowserDriver, bytes: Uint8Array): Promise<void> {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tap('Download terugzetten'),
-  ]);
-  await chooser.setFiles({ name: 'download.zip', mimeType: 'application/zip', buffer: Buffer.from(bytes) });
-}
+const load = (app: BrowserDriver, bytes: Uint8Array) =>
+  app.chooseFile('Download terugzetten', bytes, { name: 'download.zip', mimeType: 'application/zip' });
 
 test('her download can be read without the app, and brings an empty account back', async ({
   open,

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { type Situation, situationId } from '@childminder/core/records';
 import { SAFE_CIRCUMSTANCES } from '@childminder/core/tax';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { aChild, anEntry } from '../../packages/core/src/hours/testing/care-records';
 import { expect, test } from '../support/browser';
+import { downloadBy, pagesOf } from '../support/downloads';
 
 const noor = aChild({ id: 'noor', name: 'Noor' });
 const claimsIt: Situation = {
@@ -33,13 +32,7 @@ test('other work takes two taps, and is printed in the log with her own clock ho
   await app.tap('Meer over uren', 'Urencriterium');
   await app.see('9 van 1.225 uur', 'Opvang 7 u', 'Cursus 2 u 15 jun');
   await app.expectAccessible();
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.tap('Urenregistratie als PDF'),
-  ]);
-  const pdf = await getDocument({ data: new Uint8Array(await readFile(await download.path())) }).promise;
-  const { items } = await (await pdf.getPage(1)).getTextContent();
-  const text = items.map((item) => ('str' in item ? item.str : '')).join(' ');
+  const [text] = await pagesOf((await downloadBy(app, () => app.tap('Urenregistratie als PDF'))).bytes);
   expect(text).toMatch(/Totaal\s+9\s+u.*Opvang\s+08:00–\s*15:00.*Cursus/);
 });
 

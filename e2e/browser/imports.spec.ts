@@ -7,14 +7,8 @@ import { anExpense } from '../../packages/core/src/money/testing/bookings';
 import { expect, test } from '../support/browser';
 import type { BrowserDriver } from '../support/browser-driver';
 
-async function chooseFile(app: BrowserDriver, content: string | Uint8Array, name = 'download') {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap('Bestand kiezen');
-  await (await chooser).setFiles({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
+async function chooseFile(app: BrowserDriver, content: string | Uint8Array) {
+  await app.chooseFile('Bestand kiezen', content);
   app.taps = 0;
 }
 
@@ -127,7 +121,7 @@ test('a subtotal and a cost that she has already are left out of her sheet, unle
   open,
 }) => {
   const app = await open({ records: [anExpense({ date: '2026-03-06', counterparty: 'Hema' })] });
-  await app.tap('Geld', 'Kosten', 'Meer geldzaken', 'Eigen spreadsheet inlezen');
+  await app.tap('Geld', 'Kosten', 'Meer over geld', 'Eigen spreadsheet inlezen');
   await chooseFile(
     app,
     'Datum;Winkel;Kosten\n4-3-2026;Hema;12,50\n5-3-2026;Jumbo;7\n31-3-2026;Totaal maart;19,50',

@@ -45,10 +45,10 @@ test('a file that cannot be a receipt gets its reason, and nothing is stored', a
   for (const [bytes, reason] of [
     [Buffer.concat([photo], MAX_RECEIPT_BYTES + 1), 'groter dan 15 MB'],
     [photo.subarray(0, photo.length / 2), 'beschadigd'],
-    [Buffer.from('Datum;Bedrag\n'), 'Dit soort bestand kan niet'],
+    [Buffer.from('Datum;Bedrag\n'), 'Dit soort bestand is niet te gebruiken'],
     [pdf.subarray(0, pdf.length / 2), 'beschadigd'],
     [await aPdf(undefined, 'geheim'), 'heeft een wachtwoord'],
-    [Buffer.alloc(0), 'Dit soort bestand kan niet'],
+    [Buffer.alloc(0), 'Dit soort bestand is niet te gebruiken'],
     [await anImage(8100, 8000).png().toBuffer(), 'meer dan 64 megapixels'],
   ] as const) {
     await chooseFile(app, bytes);

@@ -88,8 +88,28 @@ test('what is fine can be ticked off, and brought back', async ({ open }) => {
   await app.see('In orde');
   await app.tap('Terug');
   await app.see('4 punten');
+  await app.tap('Kosten zonder bon', 'Alles afvinken', 'Terug');
+  await app.see('3 punten');
   await app.tap('Toon afgevinkte punten weer');
   await app.see('6 punten');
+});
+
+test('search opens a jaaropgave of a year that is not in view', async ({ open }) => {
+  const stated = {
+    id: 'zon',
+    kind: 'annualStatement',
+    year: 2026,
+    bureau: 'De Zon',
+    amountCents: 60_000,
+  } as const;
+  const app = await open({
+    now: NOW,
+    records: [...records.filter(({ kind }) => kind !== 'profile'), stated],
+  });
+  await app.tap('Meer', 'Zoeken');
+  await app.fill('Zoek in al je jaren', 'jaaropgave');
+  await app.tap('De Zon');
+  await app.see('Jaaropgave 2026', 'Klopt met je administratie');
 });
 
 test('a closed year that another device changed says so on the dashboard', async ({ open }) => {

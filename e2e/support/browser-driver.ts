@@ -79,6 +79,16 @@ export class BrowserDriver extends Driver {
     await this.page.getByRole('heading', { level: 1 }).and(this.page.locator(':not([data-left])')).waitFor();
   }
 
+  /** Taps a control that asks for a file, and picks this one. */
+  async chooseFile(
+    control: string,
+    content: string | Uint8Array,
+    { name = 'download', mimeType = 'application/octet-stream' } = {},
+  ): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(control)]);
+    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  }
+
   /** Everything that this browser keeps in IndexedDB. */
   async storedRowCount() {
     const { origins } = await this.page.context().storageState({ indexedDB: true });

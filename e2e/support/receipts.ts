@@ -2,8 +2,7 @@ import type { BrowserDriver } from './browser-driver';
 
 /** Whatever it holds, the file claims to be a JPEG. */
 export async function chooseFile(app: BrowserDriver, bytes: Uint8Array) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Bestand kiezen')]);
-  await chooser.setFiles({ name: 'bon.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(bytes) });
+  await app.chooseFile('Bestand kiezen', bytes, { name: 'bon.jpg', mimeType: 'image/jpeg' });
 }
 
 /** The picture that the open viewer shows for a page. */

@@ -225,7 +225,7 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   gutter: { paddingRight: space.xl + space.xs },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   secondLine: {
     flexDirection: 'row',

@@ -4,7 +4,8 @@ export const questionText = defineText({
   nl: {
     explanations: {
       'both-changed': 'Dit is op twee plekken anders ingevuld. Welke versie klopt?',
-      'changed-and-deleted': 'Dit is op de ene plek verwijderd en op de andere gewijzigd. Wat wil je ermee?',
+      'changed-and-deleted':
+        'Dit is op de ene plek verwijderd en op de andere gewijzigd. Wat moet ermee gebeuren?',
       overlap: 'Voor dit kind staan op hetzelfde moment twee keer uren. Welke kloppen? De andere verdwijnen.',
       'booked-twice':
         'Dezelfde uren zijn twee keer als inkomsten geboekt. Ze tellen maar één keer mee. Uren die na je keuze overblijven, kun je opnieuw boeken.',
@@ -50,7 +51,7 @@ export const questionText = defineText({
       'hours-moved':
         'Hours in this income were moved to another year in another place. You book them in that year, so they no longer count here.',
       'child-deleted':
-        'There are hours for a child that was deleted in another place. Like this they cannot be booked as income.',
+        'There are hours for a child that was deleted in another place. Until it is back, they cannot be booked as income.',
       refused: 'The server could not store this, so it is only on this device.',
     },
     refusals: {

@@ -16,7 +16,7 @@ const taxDeadlineTitles = defineText({
     'extension-ends': (year: number): string => `Laatste dag voor aangifte ${year} met uitstel`,
   },
   en: {
-    'annual-statement': (year) => `Your bureau’s annual statement for ${year} is due`,
+    'annual-statement': (year) => `Your agency’s annual statement for ${year} is due`,
     'filing-opens': (year) => `Filing opens for ${year}`,
     'filing-due': (year) => `Last day to file for ${year} or ask for an extension`,
     'extension-ends': (year) => `Last day to file for ${year} with an extension`,

@@ -123,7 +123,7 @@ const EXPENSE = [
   },
   {
     id: 'bureau-fees',
-    name: { nl: 'Gastouderbureau', en: 'Bureau fees' },
+    name: { nl: 'Gastouderbureau', en: 'Agency fees' },
     hint: {
       nl: 'Alleen de bureaukosten die je zelf betaalt.',
       en: 'Only the agency fees that you pay yourself.',
@@ -174,10 +174,10 @@ const EXPENSE = [
   },
   {
     id: 'other-costs',
-    name: { nl: 'Overige kosten', en: 'Other costs' },
+    name: { nl: 'Overige kosten', en: 'Other expenses' },
     hint: {
       nl: 'Andere kosten die je alleen voor de opvang maakt.',
-      en: 'Other costs that you have only for your childcare.',
+      en: 'Other expenses that are only for your childcare.',
     },
   },
   {
@@ -202,7 +202,7 @@ const EXPENSE = [
     id: 'fuel-parking',
     name: { nl: 'Brandstof en parkeren', en: 'Fuel and parking' },
     hint: {
-      nl: 'Zit al in het bedrag per kilometer. Schrijf de rit op.',
+      nl: 'Zit al in het bedrag per kilometer. Noteer de rit.',
       en: 'Already covered by the rate per kilometre. Log the trip.',
     },
     deductibility: 'none',

@@ -33,7 +33,7 @@ export const statementText = defineText({
     child: 'Child',
     birthDate: 'Date of birth',
     parent: 'Parent',
-    bureau: 'Bureau',
+    bureau: 'Agency',
     placementNo: 'Placement number',
     bill: 'This month',
     days: 'By day',

@@ -10,7 +10,8 @@ const MAX_ACCOUNT_GB = MAX_ACCOUNT_FILE_BYTES / 1024 ** 3;
 export const fileProblemText = defineText<Record<FileProblem, string>>({
   nl: {
     'file-too-large': `Dit bestand is groter dan ${MAX_MB} MB. Kies een kleiner bestand of maak een foto.`,
-    'file-type-unsupported': 'Dit soort bestand kan niet. Kies een foto (JPEG of PNG) of een PDF.',
+    'file-type-unsupported':
+      'Dit soort bestand is niet te gebruiken. Kies een foto (JPEG of PNG) of een PDF.',
     'file-damaged':
       'Dit bestand is beschadigd en kan niet worden geopend. Download of fotografeer het opnieuw.',
     'file-password-locked':
@@ -29,7 +30,7 @@ export const fileProblemText = defineText<Record<FileProblem, string>>({
     'file-type-unsupported': 'This kind of file cannot be used. Choose a photo (JPEG or PNG) or a PDF.',
     'file-damaged': 'This file is damaged and cannot be opened. Download or photograph it again.',
     'file-password-locked': 'This PDF has a password. Open it, print it as a PDF and choose that file.',
-    'file-too-complex': 'This file is too heavy to open. Take a photo or a screenshot of it.',
+    'file-too-complex': 'This file is too complex to open. Take a photo or a screenshot of it.',
     'file-unreadable': 'The file could not be fetched. Please try again.',
     'heic-unsupported':
       'This is a HEIC photo, which does not open here. Save it as JPEG or take a new photo.',

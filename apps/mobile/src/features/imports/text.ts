@@ -192,7 +192,7 @@ export const sheetText = defineText({
       `New categories: ${names}. Afterwards, check under Categories whether they are deductible.`,
     add: (count: number) => `Import ${counted(count, 'row', 'rows')}`,
     doubts: 'Would this count twice?',
-    tickDoubts: 'What looks double is left out. Tick what should be added anyway.',
+    tickDoubts: 'What looks like a duplicate is left out. Tick what should be added anyway.',
     looksLikeTotal: 'Looks like a sum of other rows.',
     looksLike: (booking: string) => `You already have: ${booking}.`,
     nextSheet: 'Import another sheet',

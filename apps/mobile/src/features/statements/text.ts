@@ -32,7 +32,7 @@ export const statementsText = defineText({
     address: 'Je adres',
     iban: 'Je rekeningnummer (IBAN)',
     chamberNumber: 'KvK-nummer, als je dat hebt',
-    made: (number: string): string => `Factuur ${number} is gemaakt.`,
+    made: (number: string): string => `Factuur ${number} is gemaakt`,
     share: 'Delen',
   },
   en: {
@@ -47,8 +47,8 @@ export const statementsText = defineText({
     statement: 'Statement',
     forChild: (action, name) => `${action}, ${name}`,
     invoice: (number) => `Invoice ${number}`,
-    makeInvoice: 'Make invoice',
-    newInvoice: 'Make a new invoice',
+    makeInvoice: 'Create invoice',
+    newInvoice: 'Create a new invoice',
     changed: (number) => `The hours have changed since invoice ${number}.`,
     numberTaken: (number) => `Number ${number} was also used on another device.`,
     formNote: 'The invoice gets the next number, and the hours are booked as expected income.',
@@ -61,7 +61,7 @@ export const statementsText = defineText({
     address: 'Your address',
     iban: 'Your account number (IBAN)',
     chamberNumber: 'Chamber of Commerce number, if you have one',
-    made: (number) => `Invoice ${number} was made.`,
+    made: (number) => `Invoice ${number} created`,
     share: 'Share',
   },
 });

@@ -8,12 +8,12 @@ import { useYearReport } from './use-year-report';
 
 type AnswerText = (typeof taxText)['nl']['answer'];
 
-function advice({ reserve, isEmpty }: YearReport, t: AnswerText, { wholeEuros }: Format): string | undefined {
+function advice({ reserve, totals }: YearReport, t: AnswerText, { wholeEuros }: Format): string | undefined {
   const nowCents = roundToEuros(reserve.recommendedCents);
   const monthlyCents = roundToEuros(reserve.monthlyCents);
   if (nowCents > 0) return monthlyCents > 0 ? t.monthly(wholeEuros(monthlyCents)) : undefined;
   if (monthlyCents > 0) return t.coveredThen(wholeEuros(monthlyCents));
-  if (isEmpty) return t.nothingBooked;
+  if (totals.incomeCents === 0) return t.nothingBooked;
   return reserve.coveredCents > 0 ? t.covered : t.nothingDue;
 }
 

@@ -25,13 +25,13 @@ interface Finding {
   readonly row: ReactNode;
 }
 
-function AcceptButton({ check, subject }: { readonly check: Check; readonly subject: string }): ReactNode {
+function useAccept(check: Check, year: number): (subjects: readonly string[]) => Promise<boolean> {
   const t = useText(closingText);
   const store = useStore();
-  const year = useYear();
-  const accept = async (): Promise<boolean> =>
-    reportWrite(await store.write({ save: [acceptFinding(year, findingKey(check, subject))] }), t.accepted);
-  return <Button look="plain" label={t.accept} onPress={accept} />;
+  return async (subjects) => {
+    const save = subjects.map((subject) => acceptFinding(year, findingKey(check, subject)));
+    return reportWrite(await store.write({ save }), t.accepted(save.length));
+  };
 }
 
 /** Each row leads to the screen that puts it right. */
@@ -39,7 +39,10 @@ function useFindings(checklist: Checklist, check: Check, year: number): Finding[
   const t = useText(closingText);
   const format = useFormat();
   const go = useGo();
-  const accept = (subject: string): ReactNode => <AcceptButton check={check} subject={subject} />;
+  const tickOff = useAccept(check, year);
+  const accept = (subject: string): ReactNode => (
+    <Button look="plain" label={t.accept} onPress={() => tickOff([subject])} />
+  );
   switch (check) {
     case 'unbookedHours':
       return checklist.unbookedHours.map(({ child, month, amountCents }) => ({
@@ -102,6 +105,9 @@ export function FindingsScreen({ route }: ScreenProps<'ClosingFindings'>): React
   const year = useYear();
   const check = CHECKS.find((known) => known === route.params?.check) ?? CHECKS[0];
   const findings = useFindings(useChecklist(year), check, year);
+  const tickOff = useAccept(check, year);
+  // A year of bank rows has hundreds of these. The other checks change her profit, so each gets its own look.
+  const acceptsAll = check === 'costsWithoutReceipt' && findings.length > 1;
 
   return (
     <ListScreen
@@ -109,6 +115,15 @@ export function FindingsScreen({ route }: ScreenProps<'ClosingFindings'>): React
       sections={[{ key: check, items: findings }]}
       renderItem={({ row }) => row}
       empty={<EmptyState icon={CircleCheck} title={t.fine} />}
+      footer={
+        acceptsAll && (
+          <Button
+            look="secondary"
+            label={t.acceptAll}
+            onPress={() => tickOff(findings.map(({ id }) => id))}
+          />
+        )
+      }
     >
       {findings.length > 0 && <Text color="quiet">{t.checks[check].hint}</Text>}
     </ListScreen>

@@ -2,6 +2,8 @@ import { filingText } from '@childminder/core/filing-sheet';
 import { yearClosingId } from '@childminder/core/records';
 import { CHECKS, type Checklist, closeYear, reopenYear } from '@childminder/core/year-closing';
 import type { YearReport } from '@childminder/core/year-report';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useRecord, useStore, useYear } from '@/data';
 import { useViewYear, YearSwitch } from '@/features/settings/year-switch';
@@ -135,8 +137,18 @@ export function YearClosingScreen(): ReactNode {
       {!isClosed && <ChecklistSection checklist={checklist} year={year} />}
       <StatementsSection {...checklist.statements} isClosed={isClosed} />
       <Section title={t.next}>
-        <Row title={filingTitle} onPress={() => go.to('FilingSheet')} />
-        <Row title={t.overview} onPress={() => go.to('AnnualOverview')} />
+        <Row
+          icon={FileText}
+          title={filingTitle}
+          subtitle={t.filingHint}
+          onPress={() => go.to('FilingSheet')}
+        />
+        <Row
+          icon={Send}
+          title={t.overview}
+          subtitle={t.overviewHint}
+          onPress={() => go.to('AnnualOverview')}
+        />
       </Section>
     </Screen>
   );
