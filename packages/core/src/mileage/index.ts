@@ -1,11 +1,8 @@
+export { type Journey, type TripFormValues, tripForm, tripFormValues } from './trip-form';
 export {
   favouriteTrips,
-  type Journey,
   makeTrip,
   mileageTotals,
   priceJourney,
   repricedTrips,
-  type TripFormValues,
-  tripForm,
-  tripFormValues,
 } from './trips';

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import type { Trip } from '../records';
-import { favouriteTrips, type Journey, makeTrip, mileageTotals, repricedTrips, tripForm } from './trips';
+import { type Journey, tripForm } from './trip-form';
+import { favouriteTrips, makeTrip, mileageTotals, repricedTrips } from './trips';
 
 const values = { date: '10-03-2026', from: 'Thuis', to: 'School', purpose: '', km: '12,5', returnTrip: true };
 const aTrip = (id: string, fields: Partial<Journey> = {}, rateCents = 23): Trip =>

@@ -1,31 +1,8 @@
-import * as z from 'zod';
-import { formatTypedNumber, scale, sumBy } from '../amounts';
-import { formatTypedDay } from '../dates';
-import { stored, typed } from '../fields';
-import type { Language } from '../language';
+import { scale, sumBy } from '../amounts';
 import { groupBy } from '../lists';
 import { newestFirst } from '../money';
-import { type Trip, trip } from '../records';
-
-export const tripForm = z.object({
-  date: typed.day,
-  from: typed.text(stored.requiredLine),
-  to: typed.text(stored.requiredLine),
-  purpose: typed.text(),
-  km: z
-    .string()
-    .transform((text) => text.replace(/km\s*$/i, ''))
-    .pipe(typed.number(1, trip.shape.km)),
-  returnTrip: z.boolean(),
-});
-export type TripFormValues = z.input<typeof tripForm>;
-export type Journey = z.output<typeof tripForm>;
-
-export function tripFormValues(journey: Partial<Journey>, language: Language): TripFormValues {
-  const { date, from = '', to = '', purpose = '', km, returnTrip = false } = journey;
-  const typedKm = km === undefined ? '' : formatTypedNumber(km, 1, language);
-  return { date: formatTypedDay(date), from, to, purpose, km: typedKm, returnTrip };
-}
+import type { Trip } from '../records';
+import type { Journey } from './trip-form';
 
 /** Tenths of a kilometre are whole numbers, so they add and multiply exactly. */
 const tenthsOf = (km: number): number => Math.round(km * 10);
