@@ -56,7 +56,9 @@ test('a month’s bank file with known names is booked in two taps, offline, and
   expect(sent.join()).not.toMatch(/visser|consult/i);
 });
 
-test('a bad bank file names its row, and a good one is undone as a whole', async ({ open }) => {
+test('a bad bank file names its row, and a good one is undone as a whole, at once or later', async ({
+  open,
+}) => {
   const file = ingCsv(monthOfPayments('2026-04'));
   const app = await open();
   await app.tap('Geld', 'Bankbestand inlezen');
@@ -71,6 +73,15 @@ test('a bad bank file names its row, and a good one is undone as a whole', async
 
   await app.tap('2 betalingen boeken', 'Klaar', 'Kosten');
   await app.see('April € 4,98');
+
+  const askToUndo = () => app.page.getByRole('button', { name: /2 boekingen/ }).click();
+  await app.goto('/money/bank');
+  await askToUndo();
+  await app.tap('Alles ongedaan maken');
+  await expect.poll(() => app.account.records('expense')).toEqual([]);
+  await app.tap('Ongedaan maken');
+  await expect.poll(() => app.account.records('expense')).toHaveLength(2);
+  await askToUndo();
 });
 
 const SAMPLES = new URL('../../../shared/samples/bank/', import.meta.url);

@@ -16,12 +16,14 @@ import { EmptyState, Notice, reportWrite, useGo, useLanguage, useText, useToday 
 import { BankReviewScreen } from './bank-review-screen';
 import { ChooseFileScreen } from './choose-file-screen';
 import { ImportDoneScreen, type Imported } from './import-done-screen';
+import { writeImport } from './past-imports';
 import { bankText } from './text';
 
 /** Whom she pays privately is nobody's business, so this never syncs. */
 const privateParties = deviceValue<readonly string[]>('private-parties', []);
 
 interface OpenFile {
+  readonly name: string;
   readonly review: Review;
   readonly context: ReviewContext;
   readonly warnings: readonly string[];
@@ -37,20 +39,22 @@ export function BankImportScreen(): ReactNode {
   const [choices, setChoices] = useState<Choices>(new Map());
   const [imported, setImported] = useState<Imported>();
 
-  const read = async ({ bytes }: PickedFile, books: Books): Promise<Result<OpenFile, FileProblem>> => {
+  const read = async ({ name, bytes }: PickedFile, books: Books): Promise<Result<OpenFile, FileProblem>> => {
     const { describeBankWarning, readBankFile } = await import('@/platform/file-tools');
     const bank = await readBankFile(bytes);
     if (!bank.ok) return bank;
 
     const context = { books, privateParties: store.device.get(privateParties), today, language };
     const warnings = bank.value.warnings.map((warning) => describeBankWarning(warning, language));
-    return accept({ review: startReview(bank.value.transactions, context), context, warnings });
+    return accept({ name, review: startReview(bank.value.transactions, context), context, warnings });
   };
 
-  const book = async ({ review, context }: OpenFile): Promise<void> => {
+  const book = async ({ name, review, context }: OpenFile): Promise<void> => {
     const { added, matched, privateParties: learned } = applyReview(review.items, choices, context);
-    const basedOn = [...context.books.income, ...context.books.expense];
-    const result = await store.write({ save: [...added, ...matched], basedOn });
+    const result = await writeImport(
+      { name, day: today, save: [...added, ...matched], books: context.books },
+      store,
+    );
     if (!reportWrite(result) || !result.ok) return;
 
     await store.device.set(privateParties, learned);

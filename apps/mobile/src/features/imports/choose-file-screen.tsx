@@ -6,6 +6,7 @@ import { useStore } from '@/data';
 import { pickFile } from '@/platform/pick-file';
 import type { PickedFile } from '@/platform/pick-file.types';
 import { Button, Notice, Screen, useLanguage, useText } from '@/ui';
+import { PastImportRows } from './past-import-rows';
 import { importText } from './text';
 
 interface ChooseFileScreenProps<Value> {
@@ -53,6 +54,7 @@ export function ChooseFileScreen<Value>({
     <Screen title={title} footer={<Button label={isReading ? t.reading : t.chooseFile} onPress={choose} />}>
       {problem && <Notice tone="danger" text={problem} />}
       {children}
+      <PastImportRows />
     </Screen>
   );
 }

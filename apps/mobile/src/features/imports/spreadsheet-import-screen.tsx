@@ -6,13 +6,15 @@ import TableIcon from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '@/data';
 import type { PickedFile } from '@/platform/pick-file.types';
-import { Button, EmptyState, reportWrite, Select, useText } from '@/ui';
+import { Button, EmptyState, reportWrite, Select, useText, useToday } from '@/ui';
 import { ChooseFileScreen } from './choose-file-screen';
 import { ImportDoneScreen, type Imported } from './import-done-screen';
+import { writeImport } from './past-imports';
 import { SheetPreviewScreen } from './sheet-preview-screen';
 import { sheetText } from './text';
 
 interface OpenFile {
+  readonly name: string;
   readonly tables: readonly Table[];
   readonly books: Books;
 }
@@ -20,6 +22,7 @@ interface OpenFile {
 export function SpreadsheetImportScreen(): ReactNode {
   const t = useText(sheetText);
   const store = useStore();
+  const today = useToday();
   const [file, setFile] = useState<OpenFile>();
   const [sheet, setSheet] = useState(0);
   const [imported, setImported] = useState<Imported>();
@@ -33,7 +36,7 @@ export function SpreadsheetImportScreen(): ReactNode {
     const tables = read.value
       .filter(({ rows }) => rows.length > 0)
       .map((one) => ({ ...one, name: one.name ?? name }));
-    return tables.length > 0 ? accept({ tables, books }) : refuse({ code: 'file-empty' });
+    return tables.length > 0 ? accept({ name, tables, books }) : refuse({ code: 'file-empty' });
   };
 
   const open = (opened: OpenFile): void => {
@@ -56,7 +59,9 @@ export function SpreadsheetImportScreen(): ReactNode {
   }
 
   const add = async ({ bookings, newCategories }: SheetRecords): Promise<void> => {
-    const result = await store.write({ save: [...newCategories, ...bookings] });
+    const save = [...newCategories, ...bookings];
+    const name = [...new Set([file.name, table.name])].join(', ');
+    const result = await writeImport({ name, day: today, save, books: file.books }, store);
     if (reportWrite(result) && result.ok)
       setImported({ added: bookings, matchedCount: 0, undo: result.value.undo });
   };

@@ -1,0 +1,1 @@
+export { type ImportTrace, takeBack, traceOf } from './import-trace';
