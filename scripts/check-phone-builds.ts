@@ -71,7 +71,7 @@ function checkIos(project: string): void {
 async function checkNativeProjects(): Promise<void> {
   const project = await mkdtemp(join(tmpdir(), 'childminder-prebuild-'));
   try {
-    for (const name of ['app.json', 'app.config.js', 'package.json', 'assets'])
+    for (const name of ['app.json', 'app.config.ts', 'package.json', 'assets'])
       await cp(join('apps/mobile', name), join(project, name), { recursive: true });
     await symlink(resolve('node_modules'), join(project, 'node_modules'), 'junction');
     await expo(['prebuild', project, '--no-install']);
