@@ -31,13 +31,13 @@ function Page({
   useEffect(() => {
     Image.getSize(uri, (pixelsWide, pixelsHigh) => setAspectRatio(pixelsWide / pixelsHigh));
   }, [uri]);
-  // Android would otherwise decode it at its first size, and zooming in would show no more.
+  // Android would otherwise decode a large photo at half its size or less, and zooming in would show no more.
   return (
     <Image
       alt={label}
       accessibilityLabel={label}
       source={{ uri }}
-      resizeMethod="scale"
+      resizeMethod="none"
       resizeMode="contain"
       style={{ width, aspectRatio }}
     />

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useJobContext } from '@/data';
 import { newId } from '@/platform/ids';
 import { pickFile } from '@/platform/pick-file';
+import { untilNothingCloses } from '@/platform/presenting';
 import { openSettings } from '@/platform/viewfinder';
 import { Button, Notice, useProblemText, useText, useToday } from '@/ui';
 import { type CameraProblem, CameraView } from './camera-view';
@@ -71,6 +72,8 @@ export function useCapture(onAdded: (receipt: Receipt) => void, startWithCamera 
   async function add(bytes: Uint8Array): Promise<void> {
     setStep('saving');
     const added = await addReceipt(bytes);
+    // iOS leaves a sheet on screen that is closed while the camera above it is still closing.
+    await untilNothingCloses();
     if (added.ok) onAdded(added.value);
     else setStep(added.problem);
   }
