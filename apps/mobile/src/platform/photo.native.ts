@@ -3,10 +3,9 @@ import { accept, refuse } from '@childminder/core/result';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { PhotoOptions, PhotoResult } from './photo.types';
+import type { PhotoOptions, PhotoResult, PreparePhoto } from './photo.types';
 
-/** Draws an image afresh as an upright JPEG, which leaves its location and other metadata behind. */
-export async function preparePhoto(bytes: Uint8Array, options: PhotoOptions): Promise<PhotoResult> {
+export const preparePhoto: PreparePhoto = async (bytes, options) => {
   const source = new File(Paths.cache, `photo-${randomUUID()}`);
   source.create();
   try {
@@ -15,7 +14,7 @@ export async function preparePhoto(bytes: Uint8Array, options: PhotoOptions): Pr
   } finally {
     source.delete();
   }
-}
+};
 
 async function redraw(source: File, { maxPixels, quality }: PhotoOptions): Promise<PhotoResult> {
   // Both platforms apply the EXIF or HEIC orientation while loading.

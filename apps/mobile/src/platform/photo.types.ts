@@ -13,3 +13,9 @@ export interface PhotoOptions {
 }
 
 export type PhotoResult = Result<Photo, 'file-damaged'>;
+
+/**
+ * Draws an image afresh as an upright JPEG, which leaves its location and other metadata behind. It takes `bytes`
+ * over, so do not read them afterwards.
+ */
+export type PreparePhoto = (bytes: Uint8Array, options: PhotoOptions) => Promise<PhotoResult>;

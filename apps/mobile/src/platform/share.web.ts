@@ -36,6 +36,8 @@ export const shareFile: Sharing['shareFile'] = async (outgoing) => {
 };
 
 export const sendParcel: Sharing['sendParcel'] = async ({ files, zipped, mail }) => {
+  // Copying a full package takes a while, so the screen draws first.
+  await new Promise((resume) => setTimeout(resume));
   const data = { files: await Promise.all(files.map(toBrowserFile)), title: mail?.subject, text: mail?.body };
   return (await openSheet(data)) ?? download(await toBrowserFile(zipped()));
 };

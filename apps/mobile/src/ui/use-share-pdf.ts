@@ -39,7 +39,7 @@ export function useSharePdf(): (report: Report) => Promise<void> {
   const share = useShareFile();
   return (report) =>
     share(async () => {
-      const { reportPdf } = await import('@/platform/file-tools');
-      return { name: report.fileName, mimeType: 'application/pdf', content: await reportPdf(report) };
+      const { pdfs } = await import('@/platform/file-tools');
+      return { name: report.fileName, mimeType: 'application/pdf', content: await pdfs.reportPdf(report) };
     });
 }

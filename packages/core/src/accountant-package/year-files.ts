@@ -26,7 +26,7 @@ export interface YearFiles {
   readonly overview: Report;
   readonly receipts: readonly NumberedReceipt[];
   /** The transactions and, once her tax number is known, the audit file, which cannot do without. */
-  readonly textFiles: readonly TextFile[];
+  readonly textFiles: () => TextFile[];
   readonly zipName: string;
 }
 
@@ -36,14 +36,13 @@ export function yearFiles({ report, books, profile, language, appVersion }: Year
   const { receipts, numbersOf } = numberReceipts(books, report.year);
   const named = (word: string, extension: string): string => fileNameOf([word, report.year, name], extension);
 
-  const textFiles: TextFile[] = [
-    {
+  function textFiles(): TextFile[] {
+    const csv = {
       name: named(t.transactionsFile, 'csv'),
       mimeType: 'text/csv',
       content: transactionsCsv(report, numbersOf, language),
-    },
-  ];
-  if (taxNumber) {
+    };
+    if (!taxNumber) return [csv];
     const content = auditFile({
       report,
       name,
@@ -52,7 +51,7 @@ export function yearFiles({ report, books, profile, language, appVersion }: Year
       appVersion,
       receiptNumbersOf: numbersOf,
     });
-    textFiles.push({ name: named(t.auditFile, 'xaf'), mimeType: 'application/xml', content });
+    return [csv, { name: named(t.auditFile, 'xaf'), mimeType: 'application/xml', content }];
   }
   return {
     overview: overviewReport(report, profile, language),

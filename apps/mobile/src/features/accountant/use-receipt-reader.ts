@@ -1,11 +1,11 @@
 import { useUploads } from '@/features/receipts';
-import type { ReceiptBookOrder } from '@/platform/pdf/receipt-book-pdf';
+import type { ReceiptSource } from '@/platform/exports/gather-receipts';
 
 /** On a dead connection each fetch waits for its time-out, which hundreds of receipts must not all do. */
 const MAX_FAILURES_IN_A_ROW = 3;
 
 /** Makes the reader for one export: from the device, else from the server for as long as that answers. */
-export function useReceiptReader(): () => ReceiptBookOrder['readFile'] {
+export function useReceiptReader(): () => ReceiptSource['readFile'] {
   const uploads = useUploads();
   return () => {
     let failures = 0;

@@ -2,7 +2,6 @@ import {
   type FileProblem,
   isCutShort,
   MAX_IMAGE_PIXELS,
-  MAX_PDF_PAGES,
   type ReceiptMimeType,
 } from '@childminder/core/receipts';
 import { MAX_RECEIPT_BYTES } from '@childminder/core/records';
@@ -22,20 +21,10 @@ interface PreparedFile {
 
 type Prepared = Result<PreparedFile, FileProblem>;
 
-/** Opens it as the receipt book will. A PDF that only forbids editing opens with an empty password. */
 async function checkPdf(bytes: Uint8Array): Promise<Prepared> {
-  if (isCutShort(bytes, 'pdf')) return refuse('file-damaged');
-  const { PDFDocument, ParseSpeeds } = await import('@/platform/file-tools');
-  try {
-    const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast };
-    const pageCount = (await PDFDocument.load(bytes, options)).getPageCount();
-    if (pageCount > MAX_PDF_PAGES) return refuse('pdf-too-many-pages');
-    return pageCount > 0 ? accept({ bytes, mimeType: 'application/pdf' }) : refuse('file-damaged');
-  } catch (error) {
-    return refuse(
-      /needs password|password incorrect/i.test(String(error)) ? 'file-password-locked' : 'file-damaged',
-    );
-  }
+  const { pdfs } = await import('@/platform/file-tools');
+  const checked = await pdfs.checkPdf(bytes);
+  return checked.ok ? accept({ bytes, mimeType: 'application/pdf' }) : checked;
 }
 
 function readImageHeader(bytes: Uint8Array): Result<ImageMeta, FileProblem> {

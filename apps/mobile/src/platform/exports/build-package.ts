@@ -1,11 +1,12 @@
 import { type YearFiles, type YearFilesInput, yearFiles } from '@childminder/core/accountant-package';
 import type { NumberedReceipt } from '@childminder/core/receipt-book';
 import { writeZip } from '@childminder/core/zip';
-import { type ReceiptBookOrder, receiptBookPdf } from '../pdf/receipt-book-pdf';
-import { reportPdf } from '../pdf/report-pdf';
+import { pdfs } from '../pdf/pdfs';
+import type { ReceiptWithFile } from '../pdf/receipt-book-pdf';
 import type { OutgoingFile } from '../share.types';
+import { gatherReceipts, type ReceiptSource } from './gather-receipts';
 
-export type PackageOrder = YearFilesInput & Pick<ReceiptBookOrder, 'readFile' | 'onProgress'>;
+export type PackageOrder = YearFilesInput & ReceiptSource;
 
 interface BuiltFile extends OutgoingFile {
   readonly content: Uint8Array;
@@ -22,7 +23,7 @@ export interface BuiltPackage extends Pick<BuiltPdf, 'gaps'> {
   readonly zipped: () => OutgoingFile;
 }
 
-/** The rest of the bar is for the index and for saving. */
+/** The rest of the bar is for making the book's pages. */
 const RECEIPTS_SHARE = 0.9;
 
 const pdfFile = (name: string, content: Uint8Array): BuiltFile => ({
@@ -32,37 +33,49 @@ const pdfFile = (name: string, content: Uint8Array): BuiltFile => ({
 });
 
 async function overviewOf({ overview }: YearFiles): Promise<BuiltFile> {
-  return pdfFile(overview.fileName, await reportPdf(overview));
+  return pdfFile(overview.fileName, await pdfs.reportPdf(overview));
 }
 
-async function receiptBookOf({ receipts }: YearFiles, order: PackageOrder): Promise<BuiltPdf> {
-  const { report, profile, language, readFile, onProgress } = order;
-  const { fileName, bytes, gaps } = await receiptBookPdf({
-    cover: { year: report.year, name: profile.displayName, language },
-    receipts,
+function receiptsOf(
+  { receipts }: YearFiles,
+  { readFile, onProgress }: ReceiptSource,
+): Promise<ReceiptWithFile[]> {
+  return gatherReceipts(receipts, {
     readFile,
     onProgress: (fraction) => onProgress(fraction * RECEIPTS_SHARE),
   });
+}
+
+async function receiptBookOf(receipts: readonly ReceiptWithFile[], order: PackageOrder): Promise<BuiltPdf> {
+  const cover = { year: order.report.year, name: order.profile.displayName, language: order.language };
+  const { fileName, bytes, gaps } = await pdfs.receiptBookPdf({ cover, receipts });
   return { file: pdfFile(fileName, bytes), gaps };
+}
+
+async function figuresOf(planned: YearFiles): Promise<[overview: BuiltFile, ...textFiles: BuiltFile[]]> {
+  const overview = await overviewOf(planned);
+  const encoder = new TextEncoder();
+  return [
+    overview,
+    ...planned.textFiles().map((text) => ({ ...text, content: encoder.encode(text.content) })),
+  ];
 }
 
 export async function buildOverview(order: PackageOrder): Promise<BuiltPdf> {
   return { file: await overviewOf(yearFiles(order)), gaps: [] };
 }
 
-export function buildReceiptBook(order: PackageOrder): Promise<BuiltPdf> {
-  return receiptBookOf(yearFiles(order), order);
+export async function buildReceiptBook(order: PackageOrder): Promise<BuiltPdf> {
+  return receiptBookOf(await receiptsOf(yearFiles(order), order), order);
 }
 
 export async function buildPackage(order: PackageOrder): Promise<BuiltPackage> {
   const planned = yearFiles(order);
-  // One after the other, since the typesetter and the photos each take much memory.
-  const overview = await overviewOf(planned);
-  const { file, gaps } = await receiptBookOf(planned, order);
-  const textFiles = planned.textFiles.map((text) => ({
-    ...text,
-    content: new TextEncoder().encode(text.content),
-  }));
+  const [[overview, ...textFiles], receipts] = await Promise.all([
+    figuresOf(planned),
+    receiptsOf(planned, order),
+  ]);
+  const { file, gaps } = await receiptBookOf(receipts, order);
   const files = [overview, file, ...textFiles];
   const entries = files.map(({ name, content }) => ({ path: name, content }));
   return {

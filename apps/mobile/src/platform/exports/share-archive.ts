@@ -18,12 +18,12 @@ import { type TaxTable, tableFor } from '@childminder/core/tax';
 import { yearReport } from '@childminder/core/year-report';
 import { writeZip, type ZipEntry } from '@childminder/core/zip';
 import { APP_VERSION } from '../app-version';
-import type { ReceiptBookOrder } from '../pdf/receipt-book-pdf';
-import { reportPdf } from '../pdf/report-pdf';
+import { pdfs } from '../pdf/pdfs';
 import { shareFile } from '../share';
 import type { Handover } from '../share.types';
+import type { ReceiptSource } from './gather-receipts';
 
-interface ArchiveOrder extends Pick<ReceiptBookOrder, 'readFile' | 'onProgress'> {
+interface ArchiveOrder extends ReceiptSource {
   readonly records: readonly AnyRecord[];
   readonly profile: Profile;
   readonly fetchedTables: readonly TaxTable[];
@@ -43,9 +43,9 @@ function filesOf(year: number, books: Books, order: ArchiveOrder): YearFiles {
 async function* reportEntries(year: number, books: Books, files: YearFiles): AsyncGenerator<ZipEntry> {
   const { overview, textFiles } = files;
   for (const report of [overview, yearInvoicesReport(books.invoice, year, overview.language)]) {
-    if (report) yield { path: `${year}/${report.fileName}`, content: await reportPdf(report) };
+    if (report) yield { path: `${year}/${report.fileName}`, content: await pdfs.reportPdf(report) };
   }
-  for (const { name, content } of textFiles) yield { path: `${year}/${name}`, content };
+  for (const { name, content } of textFiles()) yield { path: `${year}/${name}`, content };
   yield hoursEntry(books, year, overview.language);
 }
 

@@ -1,5 +1,6 @@
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { type Report, reportBody } from '@childminder/core/report-layout';
+import { accept } from '@childminder/core/result';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test, vi } from 'vitest';
 import { type ReceiptBook, receiptBookPdf } from './receipt-book-pdf';
@@ -7,7 +8,6 @@ import { type ReceiptBook, receiptBookPdf } from './receipt-book-pdf';
 const INDEX_PAGES = 2;
 const printed: Report[] = [];
 
-vi.mock('../photo', () => ({}));
 vi.mock('./print-report', () => ({
   async printReport(report: Report) {
     printed.push(report);
@@ -28,13 +28,12 @@ function bookOf(files: readonly Uint8Array[]): Promise<ReceiptBook> {
   const receipt = { kind: 'receipt', date: '2026-03-04', mimeType: 'application/pdf', sizeBytes: 1 } as const;
   return receiptBookPdf({
     cover: { year: 2026, name: 'Anna', language: 'en' },
-    receipts: files.map((_, index) => ({
+    receipts: files.map((file, index) => ({
       number: `B${index}`,
       receipt: { ...receipt, id: String(index) },
       booking: undefined,
+      file: accept(file),
     })),
-    readFile: async ({ id }) => files[Number(id)],
-    onProgress() {},
   });
 }
 

@@ -1,57 +1,39 @@
-import { PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import { PDFDocument, type PDFPage, waitForTick } from '@cantoo/pdf-lib';
 import type { Language } from '@childminder/core/language';
 import {
   type BookCover,
   type Gap,
   type NumberedReceipt,
-  type PhotoBudget,
   type PlacedReceipt,
-  photoBudget,
   receiptBookText,
   receiptCaption,
   receiptIndex,
 } from '@childminder/core/receipt-book';
 import type { Receipt } from '@childminder/core/records';
 import { accept, type Result, refuse } from '@childminder/core/result';
-import { preparePhoto } from '../photo';
 import { ReceiptPages } from './receipt-pages';
 import { finishPdf, openReport } from './report-pdf';
 
-/** Decoding runs outside the screen's thread, so a few at once is faster. Each takes some 20 MB. */
-const RECEIPTS_AT_ONCE = 4;
+/** A phone has one thread, which draws the screen between two batches. */
+const RECEIPTS_PER_BATCH = 10;
 
 const INDEX_ROWS_PER_PAGE = 41;
 const INDEX_OPENING_ROWS = 5;
 
-export interface ReceiptBookOrder {
+export interface ReceiptWithFile extends NumberedReceipt {
+  /** A PDF or an upright JPEG. */
+  readonly file: Result<Uint8Array, Gap>;
+}
+
+interface ReceiptBookOrder {
   readonly cover: BookCover;
-  readonly receipts: readonly NumberedReceipt[];
-  /** Undefined when the file is neither on this device nor within reach. */
-  readonly readFile: (receipt: Receipt) => Promise<Uint8Array | undefined>;
-  /** Throw from it to stop. */
-  readonly onProgress: (fraction: number) => void;
+  readonly receipts: readonly ReceiptWithFile[];
 }
 
 export interface ReceiptBook {
   readonly fileName: string;
   readonly bytes: Uint8Array;
   readonly gaps: readonly NumberedReceipt[];
-}
-
-async function prepareFile(
-  receipt: Receipt,
-  order: ReceiptBookOrder,
-  budget: PhotoBudget,
-): Promise<Result<Uint8Array, Gap>> {
-  const bytes = await order.readFile(receipt);
-  if (!bytes) return refuse('missing');
-  if (receipt.mimeType === 'application/pdf') return accept(bytes);
-
-  // Always redrawn: pdf-lib ignores a JPEG's orientation, and takes seconds for one PNG.
-  const photo = await preparePhoto(bytes, budget.next());
-  if (!photo.ok) return refuse('unreadable');
-  budget.spend(photo.value);
-  return accept(photo.value.bytes);
 }
 
 async function addFile(
@@ -70,8 +52,7 @@ async function addFile(
 
 async function placeReceipt(
   pages: ReceiptPages,
-  numbered: NumberedReceipt,
-  file: Result<Uint8Array, Gap>,
+  { file, ...numbered }: ReceiptWithFile,
   language: Language,
 ): Promise<PlacedReceipt> {
   const t = receiptBookText[language];
@@ -85,34 +66,22 @@ async function placeReceipt(
   return { ...numbered, pageOffset, gap: added.ok ? undefined : added.problem };
 }
 
-async function placeReceipts(book: PDFDocument, order: ReceiptBookOrder): Promise<PlacedReceipt[]> {
-  const { receipts, cover, onProgress } = order;
-  const pages = new ReceiptPages(book);
-  const budget = photoBudget(receipts.map(({ receipt }) => receipt));
-  const placed: PlacedReceipt[] = [];
-  const preparing: Promise<Result<Uint8Array, Gap>>[] = [];
-  for (const [index, numbered] of receipts.entries()) {
-    for (const { receipt } of receipts.slice(index + preparing.length, index + RECEIPTS_AT_ONCE)) {
-      preparing.push(prepareFile(receipt, order, budget).catch(() => refuse('unreadable')));
-    }
-    const file = await (preparing.shift() as (typeof preparing)[number]);
-    placed.push(await placeReceipt(pages, numbered, file, cover.language));
-    onProgress(placed.length / receipts.length);
-  }
-  return placed;
-}
-
 /** The index, then every page of every receipt. A file that cannot be shown leaves a labelled gap. */
-export async function receiptBookPdf(order: ReceiptBookOrder): Promise<ReceiptBook> {
+export async function receiptBookPdf({ cover, receipts }: ReceiptBookOrder): Promise<ReceiptBook> {
   const book = await PDFDocument.create({ updateMetadata: false });
-  const placed = await placeReceipts(book, order);
+  const pages = new ReceiptPages(book);
+  const placed: PlacedReceipt[] = [];
+  for (const receipt of receipts) {
+    placed.push(await placeReceipt(pages, receipt, cover.language));
+    if (placed.length % RECEIPTS_PER_BATCH === 0) await waitForTick();
+  }
 
   // The index gives page numbers, which depend on its own length. A wrong guess prints it twice.
   const guessedPages = Math.ceil((placed.length + INDEX_OPENING_ROWS) / INDEX_ROWS_PER_PAGE);
-  let report = receiptIndex(order.cover, placed, guessedPages);
+  let report = receiptIndex(cover, placed, guessedPages);
   let index = await openReport(report);
   if (index.getPageCount() !== guessedPages) {
-    report = receiptIndex(order.cover, placed, index.getPageCount());
+    report = receiptIndex(cover, placed, index.getPageCount());
     index = await openReport(report);
   }
   const indexPages = await book.copyPages(index, index.getPageIndices());

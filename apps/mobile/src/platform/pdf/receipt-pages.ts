@@ -1,6 +1,7 @@
-import { degrees, PDFDocument, type PDFFont, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
+import { degrees, type PDFDocument, type PDFFont, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 import type { PixelSize } from '@childminder/core/receipts';
 import { PAGE } from '@childminder/core/report-layout';
+import { openReceiptPdf } from './check-pdf';
 
 const PAGE_SIZE: [number, number] = [PAGE.width, PAGE.height];
 const CAPTION_Y = PAGE.height - PAGE.margin;
@@ -68,8 +69,7 @@ export class ReceiptPages {
 
   /** Throws on a damaged or locked PDF, and then leaves the book as it was. */
   async addPdf(bytes: Uint8Array): Promise<PDFPage[]> {
-    // The empty password opens a PDF that is only locked against editing.
-    const source = await PDFDocument.load(bytes, { password: '', updateMetadata: false });
+    const source = await openReceiptPdf(bytes);
     const originals = [...source.getPages()];
     if (originals.length === 0) throw new Error('The PDF has no pages');
     // What was filled in on a form lies on top of its page, and would not be drawn with it.

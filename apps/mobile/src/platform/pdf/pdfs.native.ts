@@ -1,0 +1,1 @@
+export { pdfTools as pdfs } from './pdf-tools';
