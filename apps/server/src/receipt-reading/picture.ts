@@ -6,8 +6,15 @@ export interface Picture extends PixelSize {
   readonly pixels: Uint8Array;
 }
 
+/** From `top` up to `bottom`, in pixels. */
+export interface Rows {
+  readonly top: number;
+  readonly bottom: number;
+}
+
 const WHITE = 255;
 const SOFT_STEP = 0.04;
+const LIGHT_CELL = 4;
 const INK_BELOW = 150;
 const MAX_SKEW_DEGREES = 15;
 const SKEW_STEP_DEGREES = 0.25;
@@ -26,8 +33,18 @@ export function shrink(picture: Picture, maxPixels: number): Promise<Picture> {
   return toPicture(edit(picture).resize({ ...fitPixels(picture, maxPixels), fit: 'fill' }));
 }
 
-export function turn(picture: Picture, degrees: number): Promise<Picture> {
-  return toPicture(edit(picture).rotate(degrees, { background: 'white' }));
+export async function turn(picture: Picture, degrees: number): Promise<Picture> {
+  return degrees === 0 ? picture : toPicture(edit(picture).rotate(degrees, { background: 'white' }));
+}
+
+/** Whitens the `erased` rows, except where they overlap the `kept` ones. */
+export function eraseRows(picture: Picture, erased: readonly Rows[], kept: readonly Rows[]): Picture {
+  const { width } = picture;
+  const pixels = new Uint8Array(picture.pixels);
+  for (const { top, bottom } of erased) pixels.fill(WHITE, top * width, bottom * width);
+  for (const { top, bottom } of kept)
+    pixels.set(picture.pixels.subarray(top * width, bottom * width), top * width);
+  return { ...picture, pixels };
 }
 
 /** The picture as if nothing were printed on it, and small. */
@@ -40,22 +57,29 @@ async function withoutPrint(picture: Picture): Promise<Picture & { readonly brig
 /** The paper is the brightest part and all that it shades into: a shadow's edge is soft and the paper's is not. */
 export async function cropToPaper(picture: Picture): Promise<Picture> {
   const { pixels, width, height, brightest } = await withoutPrint(picture);
-  const paper = new Set(pixels.keys());
-  for (const index of paper) if ((pixels[index] ?? 0) < brightest * 0.9) paper.delete(index);
+  const paper = [...pixels.keys()].filter((index) => (pixels[index] ?? 0) >= brightest * 0.9);
+  const isPaper = new Uint8Array(pixels.length);
+  for (const index of paper) isPaper[index] = 1;
+
+  function spreadTo(index: number, fromGrey: number): void {
+    if (isPaper[index] !== 0 || Math.abs((pixels[index] ?? 0) - fromGrey) > fromGrey * SOFT_STEP) return;
+    isPaper[index] = 1;
+    paper.push(index);
+  }
 
   const box = { left: width, top: height, right: 0, bottom: 0 };
   for (const index of paper) {
-    const [x, y, grey] = [index % width, Math.floor(index / width), pixels[index] ?? 0];
-    [box.left, box.right] = [Math.min(box.left, x), Math.max(box.right, x + 1)];
-    [box.top, box.bottom] = [Math.min(box.top, y), Math.max(box.bottom, y + 1)];
-    for (const next of [
-      x > 0 ? index - 1 : -1,
-      x + 1 < width ? index + 1 : -1,
-      index - width,
-      index + width,
-    ]) {
-      if (Math.abs((pixels[next] ?? Number.NaN) - grey) <= grey * SOFT_STEP) paper.add(next);
-    }
+    const x = index % width;
+    const y = (index - x) / width;
+    const grey = pixels[index] ?? 0;
+    box.left = Math.min(box.left, x);
+    box.right = Math.max(box.right, x + 1);
+    box.top = Math.min(box.top, y);
+    box.bottom = Math.max(box.bottom, y + 1);
+    if (x > 0) spreadTo(index - 1, grey);
+    if (x + 1 < width) spreadTo(index + 1, grey);
+    spreadTo(index - width, grey);
+    spreadTo(index + width, grey);
   }
 
   const [scaleX, scaleY] = [picture.width / width, picture.height / height];
@@ -73,30 +97,36 @@ export async function cropToPaper(picture: Picture): Promise<Picture> {
 export async function evenOut(picture: Picture): Promise<Picture> {
   const { width, height } = picture;
   const plain = await withoutPrint(picture);
-  const paper = await toPicture(edit(plain).resize({ width, height, fit: 'fill' }));
+  // Enlarging is slow, and light changes little from one pixel to the next.
+  const coarse = { width: Math.ceil(width / LIGHT_CELL), height: Math.ceil(height / LIGHT_CELL) };
+  const light = (await toPicture(edit(plain).resize({ ...coarse, fit: 'fill' }))).pixels;
+  const darkest = plain.brightest * 0.35;
 
-  const pixels = new Uint8Array(width * height);
-  for (let index = 0; index < pixels.length; index++) {
-    const paperGrey = paper.pixels[index] ?? WHITE;
-    const share = paperGrey < plain.brightest * 0.35 ? 1 : (picture.pixels[index] ?? WHITE) / paperGrey;
-    pixels[index] = WHITE * Math.min(1, Math.max(0, (share - 0.2) / 0.7));
+  const pixels = new Uint8ClampedArray(picture.pixels);
+  for (let y = 0; y < height; y++) {
+    const lightRow = Math.floor(y / LIGHT_CELL) * coarse.width;
+    for (let x = 0; x < width; x++) {
+      const paperGrey = light[lightRow + Math.floor(x / LIGHT_CELL)] ?? WHITE;
+      const share = paperGrey < darkest ? 1 : (pixels[y * width + x] ?? WHITE) / paperGrey;
+      pixels[y * width + x] = (share - 0.2) * (WHITE / 0.7);
+    }
   }
-  return { pixels, width, height };
+  return { pixels: new Uint8Array(pixels.buffer), width, height };
 }
 
 /** Lines of print are level at the angle where the ink piles up in the fewest rows. */
 export async function straighten(picture: Picture): Promise<Picture> {
   const { pixels, width, height } = await shrink(picture, 500_000);
-  const ink: number[] = [];
-  pixels.forEach((grey, index) => {
-    if (grey < INK_BELOW) ink.push(index);
-  });
+  const ink: { x: number; y: number }[] = [];
+  for (let index = 0; index < pixels.length; index++) {
+    if ((pixels[index] ?? WHITE) < INK_BELOW) ink.push({ x: index % width, y: Math.floor(index / width) });
+  }
 
   function pileUp(degrees: number): number {
     const slope = Math.tan((degrees * Math.PI) / 180);
     const rows = new Float64Array(height + 2 * width);
-    for (const index of ink) {
-      const row = Math.round(Math.floor(index / width) - (index % width) * slope) + width;
+    for (const { x, y } of ink) {
+      const row = Math.floor(y - x * slope + 0.5) + width;
       rows[row] = (rows[row] ?? 0) + 1;
     }
     return rows.reduce((sum, count) => sum + count * count, 0);
@@ -113,5 +143,7 @@ export async function straighten(picture: Picture): Promise<Picture> {
 /** Closes the gaps that a worn till printer leaves in its letters. */
 export async function thickenPrint(picture: Picture, letterHeight: number): Promise<Picture> {
   const blurred = await toPicture(edit(picture).blur(Math.max(0.3, letterHeight * 0.04)));
-  return { ...blurred, pixels: blurred.pixels.map((grey) => (grey * grey) / WHITE) };
+  const { pixels } = blurred;
+  for (let index = 0; index < pixels.length; index++) pixels[index] = (pixels[index] ?? WHITE) ** 2 / WHITE;
+  return blurred;
 }

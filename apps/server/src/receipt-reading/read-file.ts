@@ -6,14 +6,13 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { readingsOf } from './ocr';
 import { openHeic, openImage } from './open-image';
-import { hasInvisibleText, pagePicture, pageText, withPdf } from './pdf-pages';
 import type { Picture } from './picture';
 
 const PICTURE_PIXELS = 8_000_000;
 const MAX_TEXT_PAGES = 10;
 const MAX_SCANNED_PAGES = 2;
 /** After this it goes by the readings that it has, well before the sandbox would stop it. */
-const READING_TIME_MS = 20_000;
+const READING_TIME_MS = 30_000;
 
 const IMAGE_OPENERS: Partial<Record<string, typeof openImage>> = {
   'image/jpeg': openImage,
@@ -31,7 +30,7 @@ interface Job {
 async function readPicture(picture: Picture, job: Job, scannerText = ''): Promise<Proposal> {
   const ballot = new Ballot(job.today);
   // A scanner's own text counts as a fairly sure reading.
-  ballot.add([scannerText, scannerText]);
+  if (scannerText) ballot.add([scannerText, scannerText]);
   for await (const texts of readingsOf(picture)) {
     ballot.add(texts);
     if (ballot.isSettled || Date.now() > job.deadlineMs) break;
@@ -40,6 +39,8 @@ async function readPicture(picture: Picture, job: Job, scannerText = ''): Promis
 }
 
 async function readPdf(pdf: PDFDocumentProxy, job: Job): Promise<Proposal> {
+  // Loading pdf.js takes half a second, which a photo can do without.
+  const { hasInvisibleText, pagePicture, pageText } = await import('./pdf-pages');
   const pageNumbers = Array.from({ length: Math.min(pdf.numPages, MAX_TEXT_PAGES) }, (_, index) => index + 1);
   const pages = await Promise.all(pageNumbers.map((pageNumber) => pdf.getPage(pageNumber)));
   const texts = await Promise.all(pages.map(pageText));
@@ -60,7 +61,8 @@ async function readPdf(pdf: PDFDocumentProxy, job: Job): Promise<Proposal> {
 export async function readFile(bytes: Uint8Array, today: Day): Promise<Result<Proposal, FileProblem>> {
   const job = { today, deadlineMs: Date.now() + READING_TIME_MS };
   const mimeType = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? '';
-  if (mimeType === 'application/pdf') return withPdf(bytes, (pdf) => readPdf(pdf, job));
+  if (mimeType === 'application/pdf')
+    return (await import('./pdf-pages')).withPdf(bytes, (pdf) => readPdf(pdf, job));
 
   const picture = await IMAGE_OPENERS[mimeType]?.(bytes, PICTURE_PIXELS);
   if (!picture) return refuse('file-type-unsupported');

@@ -1,16 +1,16 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { readReceiptText } from '@childminder/core/receipt-text';
 import fc from 'fast-check';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { runCommand } from '../testing';
+import { folderForTest } from '../testing/test-scope';
 import { anImage, aPdf } from '../uploads/testing/files';
 import { openSandbox, SANDBOX_LIMITS, type Sandbox } from './sandbox';
 import { photograph } from './testing/photograph';
-import { printedReceipt } from './testing/printed-receipts';
+import { type PrintedReceipt, printedReceipt } from './testing/printed-receipts';
 import { labelledSamples, score } from './testing/score';
 
 const SAMPLES = fileURLToPath(new URL('../../../../../shared/samples/receipts', import.meta.url));
@@ -32,7 +32,7 @@ test('the text of any generated receipt gives its date, total and shop', () => {
 });
 
 test('a photo is read, also when it is sideways, tilted and half in shadow', SLOW, async () => {
-  const [{ lines, date, totalCents }] = fc.sample(printedReceipt, { seed: 7, numRuns: 1 });
+  const { lines, date, totalCents } = fc.sample(printedReceipt, { seed: 7, numRuns: 1 })[0] as PrintedReceipt;
   const scene = {
     font: 1,
     table: '#a67c52',
@@ -81,8 +81,7 @@ test('a full line of waiting files turns the next away at once', async () => {
 });
 
 test('inspect receipt prints JSON, or one line and exits 1', SLOW, async () => {
-  const folder = await mkdtemp(join(tmpdir(), 'receipt-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
+  const folder = await folderForTest();
   const pages = [['Heutink B.V.', 'Factuurdatum: 3 april 2026'], ['Te betalen 1.234,56']];
   await writeFile(join(folder, 'open.pdf'), await aPdf(pages));
   await writeFile(join(folder, 'locked.pdf'), await aPdf(pages, 'geheim'));

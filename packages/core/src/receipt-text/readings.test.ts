@@ -117,6 +117,13 @@ describe('several readings', () => {
     expect([ballotOf(reading).isSettled, ballotOf(reading, reading).isSettled]).toEqual([false, true]);
   });
 
+  test('three that find neither a date nor a total settle it too', () => {
+    const [nothing, dateOnly] = [sure('Tot ziens'), unsure('1-6-2026')];
+    expect(ballotOf(nothing, nothing).isSettled).toBe(false);
+    expect(ballotOf(nothing, nothing, nothing).isSettled).toBe(true);
+    expect(ballotOf(nothing, nothing, dateOnly).isSettled).toBe(false);
+  });
+
   test('a sure one beats an unsure one', () => {
     expect(ballotOf(unsure('Totaal 6,83'), sure('Totaal 8,83')).outcome.totalCents).toBe(883);
   });

@@ -9,6 +9,7 @@ import { findTotal } from './total';
 /** A sure reading gives a value three votes and an unsure one gives it one. */
 const LEAD_TO_SETTLE = 5;
 const LEAD_TO_PROPOSE = 2;
+const READINGS_TO_GIVE_UP = 3;
 
 /** What one text says. */
 export function readReceiptText(text: string, today: Day): Proposal {
@@ -23,6 +24,7 @@ export function readReceiptText(text: string, today: Day): Proposal {
 /** A picture can be read in several ways, each with mistakes of its own. This counts what they say. */
 export class Ballot {
   private readonly votes: Proposal[] = [];
+  private readingCount = 0;
 
   constructor(private readonly today: Day) {}
 
@@ -36,11 +38,14 @@ export class Ballot {
       totalCents: totalCents === whole.totalCents ? totalCents : null,
       shop: shop === whole.shop ? shop : null,
     }));
+    this.readingCount++;
     this.votes.push(whole, ...confirmations);
   }
 
   /** Whether reading once more could hardly change the date or the total. */
   get isSettled(): boolean {
+    const hasFoundNothing = this.votes.every(({ date, totalCents }) => date === null && totalCents === null);
+    if (hasFoundNothing) return this.readingCount >= READINGS_TO_GIVE_UP;
     return this.leader('date', LEAD_TO_SETTLE) !== null && this.leader('totalCents', LEAD_TO_SETTLE) !== null;
   }
 
