@@ -1,4 +1,5 @@
 import { randomBytes, randomInt, scrypt } from 'node:crypto';
+import { MINUTE_MS } from '@childminder/core/dates';
 import type { Database } from '../database/database';
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -22,7 +23,7 @@ export async function issueCode(db: Database, email: string, nowMs: number): Pro
     salt,
     code_hash: await hashCode(code, salt),
     tries: 0,
-    expires_at_ms: nowMs + CODE_LIFETIME_MINUTES * 60_000,
+    expires_at_ms: nowMs + CODE_LIFETIME_MINUTES * MINUTE_MS,
   };
   await db
     .insertInto('sign_in_codes')

@@ -1,14 +1,14 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { HOUR_MS } from '@childminder/core/dates';
+import { DAY_MS, HOUR_MS } from '@childminder/core/dates';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import type { Role } from '../accounts/tables';
 import type { Database } from '../database/database';
 
-const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * 24 * HOUR_MS, agent: 12 * HOUR_MS };
+const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * DAY_MS, agent: 12 * HOUR_MS };
 /** Noting every request would turn each read into a write. */
 const LAST_SEEN_PRECISION_MS = HOUR_MS;
 /** How long a device that has gone quiet can still be told that its account was deleted. */
-const KEEP_ENDED_SESSION_MS = 730 * 24 * HOUR_MS;
+const KEEP_ENDED_SESSION_MS = 730 * DAY_MS;
 
 export interface Session {
   readonly id: string;

@@ -154,6 +154,18 @@ describe('limits', () => {
     await expect(server.signIn('anna@example.nl')).resolves.toHaveProperty('token');
   });
 
+  test('a stranger who keeps guessing does not lock her out', async () => {
+    const server = await serverForTest({ ...REAL_LIMITS, TRUST_PROXY: 'loopback' });
+    const statuses = [];
+    for (let guess = 0; guess < 25; guess++) {
+      statuses.push(
+        (await verify(server, 'anna@example.nl', '0', { 'x-forwarded-for': '192.0.2.1' })).status,
+      );
+    }
+    expect(statuses.indexOf(429)).toBe(15);
+    await expect(server.signIn('anna@example.nl')).resolves.toHaveProperty('token');
+  });
+
   test('right codes use up no guesses', async () => {
     const server = await serverForTest();
     const tokens = new Set<string>();
