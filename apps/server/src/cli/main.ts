@@ -9,9 +9,6 @@ import { describeFailure } from './terminal';
 
 // A command's action imports its code, so that no command waits for another's libraries.
 
-// The S3 client is bundled, so what its later versions need of Node is nothing that an operator can act on.
-process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
-
 // Her books are for the server's user alone, also in a data or backup folder that others may enter.
 process.umask(0o077);
 

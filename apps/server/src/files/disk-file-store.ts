@@ -3,10 +3,11 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { HOUR_MS } from '@childminder/core/dates';
 import { checkedKey, checkedPrefix, type FileStore, type ListedFile, type StoredFile } from './file-store';
 
 const PARTIAL_FOLDER = '.partial/';
-const ABANDONED_AFTER_MS = 60 * 60 * 1000;
+const ABANDONED_AFTER_MS = HOUR_MS;
 
 function unlessAbsent(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;

@@ -22,6 +22,8 @@ export interface S3Settings {
 }
 
 function connect({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings): S3Client {
+  // The client is bundled, so what its later versions need of Node is nothing that an operator can act on.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   return new S3Client({
     // With these four given, the SDK asks no metadata address and talks to the endpoint alone.
     endpoint,
