@@ -1,24 +1,11 @@
 // Writes the OpenAPI document and the client's types from the server's routes. With --check, only compares.
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { readSettings } from '../apps/server/src/settings/settings';
-import { startServer } from '../apps/server/src/start-server';
+import { readFile, writeFile } from 'node:fs/promises';
+import { call, startTestServer } from '../apps/server/src/testing';
 import { renderTypes } from '../packages/api/scripts/render-types';
 
-async function describeApi(): Promise<string> {
-  const dataDir = await mkdtemp(join(tmpdir(), 'childminder-'));
-  const settings = readSettings({ DATA_DIR: dataDir, PORT: '0' });
-  const server = await startServer(settings, { nowMs: Date.now, print: console.log });
-  try {
-    return `${JSON.stringify(server.app.swagger(), null, 2)}\n`;
-  } finally {
-    await server.stop();
-    await rm(dataDir, { recursive: true });
-  }
-}
-
-const document = await describeApi();
+const server = await startTestServer();
+const { text } = await call(`${server.url}/openapi.json`).finally(server.stop);
+const document = `${JSON.stringify(JSON.parse(text), null, 2)}\n`;
 const generated = { 'openapi.json': document, 'src/schema.generated.ts': await renderTypes(document) };
 
 for (const [name, content] of Object.entries(generated)) {

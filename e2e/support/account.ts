@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AnyRecord } from '@childminder/core/records';
-import { SYNC_PROTOCOL_VERSION, type SyncReply } from '@childminder/core/sync';
+import { type ServerRecord, SYNC_PROTOCOL_VERSION, type SyncReply } from '@childminder/core/sync';
 import { readMailedCode } from '../../apps/server/src/testing/outbox';
 import { aProfile } from '../../packages/core/src/profile/testing/profiles';
 import { pushRecords } from '../../scripts/demo/push-records';
@@ -35,22 +35,28 @@ export class Account {
 
   constructor(readonly server: ServerAddress) {}
 
-  static async create(server: ServerAddress, { now = DEFAULT_NOW, records = [], isNew }: Start) {
+  static async create(
+    server: ServerAddress,
+    { now = DEFAULT_NOW, records = [], isNew }: Start,
+  ): Promise<Account> {
     const account = new Account(server);
     await account.post('/auth/start', { email: account.email });
     account.token = (
-      await account.post('/auth/verify', { email: account.email, code: await account.mailedCode() })
+      await account.post<{ token: string }>('/auth/verify', {
+        email: account.email,
+        code: await account.mailedCode(),
+      })
     ).token;
     const hasProfile = isNew || records.some(({ kind }) => kind === 'profile');
     await account.add(hasProfile ? records : [profileFor(Number(now.slice(0, 4))), ...records]);
     return account;
   }
 
-  mailedCode() {
+  mailedCode(): Promise<string> {
     return readMailedCode(this.server.dataDir, this.email);
   }
 
-  async post(path: string, body: object) {
+  async post<Reply>(path: string, body: object): Promise<Reply> {
     const headers = { 'content-type': 'application/json', authorization: `Bearer ${this.token}` };
     const response = await fetch(this.server.url + path, {
       method: 'POST',
@@ -62,12 +68,12 @@ export class Account {
     return text && JSON.parse(text);
   }
 
-  async add(records: readonly AnyRecord[]) {
+  async add(records: readonly AnyRecord[]): Promise<void> {
     await pushRecords(records, (request) => this.post('/sync', request));
   }
 
-  async records(kind: string) {
-    const { changes }: SyncReply = await this.post('/sync', { protocol: SYNC_PROTOCOL_VERSION });
+  async records(kind: string): Promise<ServerRecord['record'][]> {
+    const { changes } = await this.post<SyncReply>('/sync', { protocol: SYNC_PROTOCOL_VERSION });
     return changes
       .filter(({ record, deleted }) => record.kind === kind && !deleted)
       .map(({ record }) => record);

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Account } from './account';
 import { CONTROL_ROLES, Driver, plain } from './driver';
 
@@ -16,12 +16,12 @@ export class BrowserDriver extends Driver {
     super(account);
   }
 
-  private async front() {
+  private async front(): Promise<Locator> {
     const sheet = this.page.locator('[aria-modal=true]').last();
     return (await sheet.count()) > 0 ? sheet : this.page.locator('#root');
   }
 
-  protected async press(name: RegExp) {
+  protected async press(name: RegExp): Promise<boolean> {
     const front = await this.front();
     const control = CONTROL_ROLES.map((role) => front.getByRole(role, { name }))
       .reduce((all, next) => all.or(next))
@@ -31,7 +31,7 @@ export class BrowserDriver extends Driver {
     return true;
   }
 
-  async text() {
+  async text(): Promise<string> {
     const parts = await (await this.front()).evaluateAll((roots) => {
       const read = (node: Node): string[] => {
         if (!(node instanceof Element)) return [];
@@ -44,30 +44,30 @@ export class BrowserDriver extends Driver {
     return plain(parts.join(' '));
   }
 
-  field(label: string) {
+  field(label: string): Locator {
     return this.page.getByRole('textbox', { name: label, exact: true }).last();
   }
 
-  fill(label: string, text: string) {
+  fill(label: string, text: string): Promise<void> {
     return this.field(label).fill(text);
   }
 
-  valueOf(label: string) {
+  valueOf(label: string): Promise<string> {
     return this.field(label).inputValue();
   }
 
-  async setOnline(online: boolean) {
+  async setOnline(online: boolean): Promise<void> {
     // Going offline before the app has installed itself would test a first visit, not her daily use.
     if (!online) await this.page.waitForFunction(() => navigator.serviceWorker.controller);
     await this.page.context().setOffline(!online);
   }
 
-  async goto(path: string) {
+  async goto(path: string): Promise<void> {
     await this.page.goto(this.account.server.url + path);
   }
 
   /** Goes to an address as the browser's back button does, without loading the app again. */
-  async visit(path: string) {
+  async visit(path: string): Promise<void> {
     await this.page.evaluate((address) => {
       const isThere = location.pathname + location.search === address;
       for (const title of document.querySelectorAll('h1'))
@@ -90,7 +90,7 @@ export class BrowserDriver extends Driver {
   }
 
   /** Everything that this browser keeps in IndexedDB. */
-  async storedRowCount() {
+  async storedRowCount(): Promise<number> {
     const { origins } = await this.page.context().storageState({ indexedDB: true });
     return (origins as unknown as StoredOrigin[])
       .flatMap(({ indexedDB }) => indexedDB)
@@ -99,7 +99,7 @@ export class BrowserDriver extends Driver {
   }
 
   /** What axe finds, by all its rules or only these. */
-  async accessibilityFaults(rules?: readonly string[]) {
+  async accessibilityFaults(rules?: readonly string[]): Promise<string[]> {
     // Legacy mode saves opening a second page, which only frames need.
     const axe = new AxeBuilder({ page: this.page }).setLegacyMode().options({ resultTypes: ['violations'] });
     const { violations } = await (rules ? axe.withRules([...rules]) : axe).analyze();
@@ -108,7 +108,7 @@ export class BrowserDriver extends Driver {
     );
   }
 
-  async expectAccessible() {
+  async expectAccessible(): Promise<void> {
     expect(await this.accessibilityFaults()).toEqual([]);
   }
 }

@@ -1,54 +1,41 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { AS_BUILT, spawnServer } from '../../apps/server/src/testing/server-process';
+import { makeTestPlace } from '../../apps/server/src/testing/test-place';
 
-async function serve(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['dist/server/main.js', 'serve'], {
-    env: { PATH: process.env.PATH, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', (line) => {
-      const address = /http:\/\/\S+/.exec(line)?.[0];
-      if (address) resolve(new URL(address).origin);
-    });
-    exited.then(() => reject(new Error('The server did not start. Run `npm run build` first.')));
-  });
-  return {
-    url,
-    async stop() {
-      child.kill();
-      await exited;
-    },
-  };
+export interface BuiltServer {
+  readonly url: string;
+  readonly dataDir: string;
+  /** Stops, does `meanwhile`, and starts on the same address and data. */
+  restart(meanwhile?: () => Promise<void>): Promise<void>;
+  /** Also removes its data. */
+  stop(): Promise<void>;
 }
 
 /** The built server, as `npm start` runs it, on a free port and an empty data folder. */
-export async function startBuiltServer(settings: Record<string, string> = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'childminder-'));
-  const env = { DATA_DIR: dataDir, RATE_LIMIT_FACTOR: '100000', PORT: '0', ...settings };
-  let running = await serve(env);
-  const { url } = running;
+export async function startBuiltServer(settings: Record<string, string> = {}): Promise<BuiltServer> {
+  const place = await makeTestPlace({ sqliteOnly: true });
+  const env = { ...place.env, ...settings };
+  let running = await spawnServer(env, { command: AS_BUILT });
+  const { url, dataDir } = running;
+
+  async function endProcess(): Promise<void> {
+    await running.kill('SIGTERM');
+    process.stderr.write(running.output.stderr);
+  }
 
   return {
     url,
     dataDir,
-    async restart(meanwhile?: () => Promise<void>) {
-      await running.stop();
+    async restart(meanwhile): Promise<void> {
+      await endProcess();
       try {
         await meanwhile?.();
       } finally {
-        running = await serve({ ...env, PORT: new URL(url).port });
+        running = await spawnServer({ ...env, PORT: new URL(url).port }, { command: AS_BUILT });
       }
     },
-    async stop() {
-      await running.stop();
-      await rm(dataDir, { recursive: true, force: true });
+    async stop(): Promise<void> {
+      await endProcess();
+      await place.remove();
     },
   };
 }
-
-export type BuiltServer = Awaited<ReturnType<typeof startBuiltServer>>;

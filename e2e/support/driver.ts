@@ -41,7 +41,7 @@ export abstract class Driver {
   abstract valueOf(label: string): Promise<string>;
   abstract setOnline(online: boolean): Promise<void>;
 
-  async until(isSo: () => Promise<boolean> | boolean, wanted: string) {
+  async until(isSo: () => Promise<boolean> | boolean, wanted: string): Promise<void> {
     const deadline = performance.now() + PATIENCE_MS;
     while (!(await isSo())) {
       if (performance.now() > deadline)
@@ -51,7 +51,7 @@ export abstract class Driver {
   }
 
   /** Taps each control in turn. */
-  async tap(...names: (string | RegExp)[]) {
+  async tap(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) {
       await this.until(async () => {
         for (const pattern of namePatterns(name)) if (await this.press(pattern)) return true;
@@ -61,22 +61,22 @@ export abstract class Driver {
     }
   }
 
-  private async shows(text: string | RegExp) {
+  private async shows(text: string | RegExp): Promise<boolean> {
     const shown = await this.text();
     return typeof text === 'string' ? shown.includes(plain(text)) : text.test(shown);
   }
 
   /** A row reads as its title, value and subtitle: `see('Winst € 28.000')`. */
-  async see(...texts: (string | RegExp)[]) {
+  async see(...texts: (string | RegExp)[]): Promise<void> {
     for (const text of texts) await this.until(() => this.shows(text), `"${text}"`);
   }
 
   /** First `see` something that proves that the right screen is up. */
-  async seeNo(text: string | RegExp) {
+  async seeNo(text: string | RegExp): Promise<void> {
     await this.until(async () => !(await this.shows(text)), `"${text}" to go`);
   }
 
-  async signIn(account = this.account) {
+  async signIn(account = this.account): Promise<void> {
     await this.fill('E-mailadres', account.email);
     await this.tap('Stuur mij een code');
     await this.see('Vul je code in');
@@ -84,7 +84,7 @@ export abstract class Driver {
     await this.tap('Inloggen');
   }
 
-  async begin({ isNew }: Start) {
+  async begin({ isNew }: Start): Promise<void> {
     await this.signIn();
     await this.see(isNew ? 'Stap 1 van 2' : 'Uren Geld Agenda');
     this.taps = 0;

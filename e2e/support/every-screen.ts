@@ -19,7 +19,7 @@ export const fullRecords: AnyRecord[] = [
     sizeBytes: 1,
   },
 ];
-const lastId = (kind: string, having = 'id') =>
+const lastId = (kind: string, having = 'id'): string | undefined =>
   fullRecords.findLast((it: Record<string, unknown>) => it.kind === kind && it[having] && !it.archived)?.id;
 const lastEntry = fullRecords.findLast((it) => it.kind === 'hourEntry');
 
@@ -41,6 +41,6 @@ const QUERIES: Record<string, string> = {
 };
 
 /** The link that opens this screen on one of `fullRecords`. */
-export function linkWithRecord({ name, path }: { name: string; path: string }) {
+export function linkWithRecord({ name, path }: { name: string; path: string }): string {
   return name in QUERIES ? `${path}?${QUERIES[name]}` : path;
 }

@@ -1,19 +1,15 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { yearOf } from '@childminder/core/dates';
 import { receiptLinks } from '@childminder/core/receipts';
 import { type AnyRecord, booksOf } from '@childminder/core/records';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { bodiesOf } from '../../apps/server/src/chat/testing/talk';
 import { pullAll } from '../../apps/server/src/testing';
-import { serverForTest } from '../../apps/server/src/testing/test-scope';
+import { folderForTest, serverForTest } from '../../apps/server/src/testing/test-scope';
 import { DEMO_EMAIL, prepareDemoFolder } from './prepare-folder';
 
 test('the demo account holds years of books, receipts and a chat, and a new account nothing', async () => {
-  const parent = await mkdtemp(join(tmpdir(), 'childminder-demo-'));
-  onTestFinished(() => rm(parent, { recursive: true }));
-  const folder = join(parent, 'data');
+  const folder = join(await folderForTest(), 'data');
   await prepareDemoFolder(folder);
   const server = await serverForTest({ DATA_DIR: folder });
   const demo = await server.signIn(DEMO_EMAIL);

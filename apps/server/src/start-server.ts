@@ -1,7 +1,6 @@
 import { buildApp } from './build-app';
 import { openDatabase } from './database/open-database';
 import { openFileStore } from './files';
-import type { App } from './http/app';
 import { closeGracefully } from './http/close-gracefully';
 import { keepTidy } from './keep-tidy';
 import { openMailer } from './mail/open-mailer';
@@ -10,7 +9,6 @@ import type { Settings } from './settings/settings';
 
 export interface RunningServer {
   readonly url: string;
-  readonly app: App;
   readonly services: Services;
   /** Finishes the running requests first. */
   stop(): Promise<void>;
@@ -37,7 +35,7 @@ export async function startServer(
       files.close();
       await db.destroy();
     };
-    return { url, app, services, stop };
+    return { url, services, stop };
   } catch (error) {
     await db.destroy();
     throw error;

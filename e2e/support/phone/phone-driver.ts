@@ -27,7 +27,7 @@ function wordsIn(node: ReactTestInstance | string): string {
 
 const frontModal = () => screen.UNSAFE_root.findAll((node) => node.type === 'Modal').at(-1);
 
-function shown(matches: (node: ReactTestInstance) => boolean) {
+function shown(matches: (node: ReactTestInstance) => boolean): ReactTestInstance[] {
   const front = frontModal() ?? screen.UNSAFE_root;
   const cache = new WeakMap();
   // A Modal has a window of its own, so hiding the screen behind it from a screen reader leaves it be.
@@ -39,7 +39,7 @@ function shown(matches: (node: ReactTestInstance) => boolean) {
 }
 
 export class PhoneDriver extends Driver {
-  protected async press(name: RegExp) {
+  protected async press(name: RegExp): Promise<boolean> {
     // iOS takes no taps while a sheet closes, and the next sheet opens right after.
     await untilNothingCloses();
     const [control] = shown(
@@ -53,7 +53,7 @@ export class PhoneDriver extends Driver {
     return control !== undefined;
   }
 
-  async text() {
+  async text(): Promise<string> {
     return plain(
       shown((node) => node.type === 'Text')
         .map(wordsIn)
@@ -61,41 +61,41 @@ export class PhoneDriver extends Driver {
     );
   }
 
-  private async field(label: string) {
+  private async field(label: string): Promise<ReactTestInstance> {
     const find = () => shown((node) => node.type === 'TextInput' && computeAriaLabel(node) === label).at(-1);
     await this.until(() => find() !== undefined, `a field named "${label}"`);
     return find();
   }
 
-  async fill(label: string, text: string) {
+  async fill(label: string, text: string): Promise<void> {
     await fireEventAsync.changeText(await this.field(label), text);
   }
 
-  async valueOf(label: string) {
+  async valueOf(label: string): Promise<string> {
     return (await this.field(label)).props.value;
   }
 
   /** Starts the app, or starts it again on what the device holds. */
-  async launch() {
+  async launch(): Promise<void> {
     await cleanupAsync();
     await renderAsync(createElement(App));
   }
 
   /** As when she taps a `childminder://` link. */
-  async openLink(path: string) {
+  async openLink(path: string): Promise<void> {
     const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
     await act(async () => onLink({ url: `childminder://${path}` }));
   }
 
   /** Android's back button. It goes to an open Modal, and else to the newest listener that takes it. */
-  async pressBack() {
+  async pressBack(): Promise<void> {
     const modal = frontModal();
     await act(async () =>
       modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),
     );
   }
 
-  async setOnline(online: boolean) {
+  async setOnline(online: boolean): Promise<void> {
     device.setOnline(online);
   }
 }

@@ -7,16 +7,12 @@ import { uploadKey } from '../files/file-store';
 import { readSettings } from '../settings/settings';
 import { isOnPostgres, newExpense, pullAll, runCommand, sync, type TestServer } from '../testing';
 import { download, newPhoto, upload } from '../testing/receipt-files';
-import { placeForTest, serverForTest } from '../testing/test-scope';
+import { folderForTest, placeForTest, serverForTest } from '../testing/test-scope';
 import { backUp } from './back-up';
 import { restore } from './restore';
 
-async function emptyFolder(): Promise<string> {
-  return (await placeForTest({ sqliteOnly: true })).dataDir;
-}
-
 async function backUpNow({ services }: TestServer): Promise<string> {
-  const folder = await emptyFolder();
+  const folder = await folderForTest();
   await backUp(services.settings, folder, new Date());
   return folder;
 }
@@ -38,7 +34,7 @@ async function fillAccount(server: TestServer) {
 test('a backup taken during writes is one moment, and comes back whole on an empty machine', async () => {
   const server = await serverForTest();
   const { anna, receiptId, photo } = await fillAccount(server);
-  const folder = await emptyFolder();
+  const folder = await folderForTest();
   let isDone = false;
   const backingUp = runCommand(['backup', folder], server.env).finally(() => {
     isDone = true;
@@ -135,7 +131,7 @@ test('a backup goes only into an empty folder, and only from a place that has da
   await expect(backUp(server.services.settings, await backUpNow(server), new Date())).rejects.toThrow(
     'not empty',
   );
-  await expect(backUp({ dataDir: await emptyFolder() }, await emptyFolder(), new Date())).rejects.toThrow(
+  await expect(backUp({ dataDir: await folderForTest() }, await folderForTest(), new Date())).rejects.toThrow(
     'DATA_DIR',
   );
 });

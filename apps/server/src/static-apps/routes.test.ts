@@ -3,13 +3,13 @@ import { dirname, join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { call } from '../testing';
-import { placeForTest, serverForTest } from '../testing/test-scope';
+import { folderForTest, serverForTest } from '../testing/test-scope';
 
 const SCRIPT = '_expo/static/js/web/index-0123456789abcdef0123456789abcdef.js';
 const AS_PAGE = { headers: { accept: 'text/html' } };
 
 async function serveFiles(files: Record<string, string | Buffer>): Promise<string> {
-  const { dataDir: appsDir } = await placeForTest({ sqliteOnly: true });
+  const appsDir = await folderForTest();
   for (const [name, content] of Object.entries(files)) {
     await mkdir(dirname(join(appsDir, name)), { recursive: true });
     await writeFile(join(appsDir, name), content);

@@ -18,7 +18,7 @@ interface Row {
 }
 
 /** Gives each living record its year, a few at a time. */
-export async function fileStoredRecords(db: Kysely<unknown>): Promise<void> {
+export async function fileStoredRecords<Tables>(db: Kysely<Tables>): Promise<void> {
   for (let after = ['', '']; ; ) {
     const { rows } = await sql<Row>`
       select user_id, id, body from records

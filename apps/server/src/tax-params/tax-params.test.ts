@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { bundledTable } from '@childminder/core/tax';
 import { expect, test } from 'vitest';
 import { call, runCommand } from '../testing';
-import { placeForTest, serverForTest } from '../testing/test-scope';
+import { folderForTest, serverForTest } from '../testing/test-scope';
 
 test('a year gets its whole table, or a problem that names the year', async () => {
   const server = await serverForTest();
@@ -15,7 +15,7 @@ test('a year gets its whole table, or a problem that names the year', async () =
 });
 
 test('inspect tax reads a file from where npm was started, also with a byte order mark', async () => {
-  const { dataDir } = await placeForTest({ sqliteOnly: true });
+  const dataDir = await folderForTest();
   await writeFile(join(dataDir, 'cases.json'), '\uFEFF{"cases": []}');
   const npmRun = { npm_lifecycle_event: 'cli', INIT_CWD: dataDir };
   expect(await runCommand(['inspect', 'tax', 'cases.json'], npmRun)).toEqual({

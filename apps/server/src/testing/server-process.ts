@@ -1,10 +1,10 @@
 import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import type { Environment } from '../settings/settings';
 
-const REPOSITORY = fileURLToPath(new URL('../../../..', import.meta.url));
+// Tests, scripts and benchmarks all run from the repository's root.
 const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'apps/server/src/cli/main.ts'];
+export const AS_BUILT = [process.execPath, 'dist/server/main.js'];
 
 interface Launched {
   readonly child: ChildProcessWithoutNullStreams;
@@ -14,10 +14,7 @@ interface Launched {
 
 /** Takes nothing from this process's settings, so that a test cannot reach a real installation. */
 function launch([program = '', ...args]: readonly string[], env: Environment): Launched {
-  const child = spawn(program, args, {
-    cwd: REPOSITORY,
-    env: { PATH: process.env.PATH, ...env },
-  });
+  const child = spawn(program, args, { env: { PATH: process.env.PATH, ...env } });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {
     child[name].setEncoding('utf8').on('data', (text: string) => {

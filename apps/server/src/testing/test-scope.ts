@@ -18,6 +18,10 @@ export async function placeForTest(options?: { sqliteOnly: boolean }): Promise<T
   return place;
 }
 
+export async function folderForTest(): Promise<string> {
+  return (await placeForTest({ sqliteOnly: true })).dataDir;
+}
+
 export async function processForTest(env: Environment, options?: LaunchOptions): Promise<ServerProcess> {
   const server = await spawnServer(env, options);
   onTestFinished(async () => void (await server.kill('SIGKILL')));
