@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 /** What sticks out of its box or button, and fields too narrow for their date, time or amount. */
-export function findClipped(page: Page) {
+export function findClipped(page: Page): Promise<string[]> {
   return page.locator('span, h1, h2, h3, button, input, textarea').evaluateAll((elements) => {
-    const sticksOut = (element: Element) => {
+    const sticksOut = (element: Element): boolean => {
       const { left, right } = element.getBoundingClientRect();
       for (let box = element.parentElement; box; box = box.parentElement) {
         const { overflowX, overflowY } = getComputedStyle(box);
@@ -14,7 +14,7 @@ export function findClipped(page: Page) {
       }
       return false;
     };
-    const hidesDigits = (element: Element) =>
+    const hidesDigits = (element: Element): boolean =>
       element.matches('input[inputmode=decimal]') && element.scrollWidth > element.clientWidth + 1;
 
     return elements
@@ -28,7 +28,7 @@ export function findClipped(page: Page) {
  * Words and figures that are squeezed onto two lines. Addresses may be, and so may compounds of more than
  * 13 letters: at twice the size those can be wider than a small phone.
  */
-export function findBrokenWords(page: Page) {
+export function findBrokenWords(page: Page): Promise<string[]> {
   return page.locator('span, h1, h2, h3').evaluateAll((elements) =>
     elements.flatMap(({ firstChild: text }) => {
       if (!(text instanceof Text) || text.data.includes('@')) return [];
