@@ -7,6 +7,9 @@ import { ScreenFrame, type ScreenFrameProps } from './screen';
 import { SectionHeading } from './section';
 import { RADIUS, space, usePaints } from './theme';
 
+/** As on a phone. The web's default is twice this, and every drawn row is measured at each step of a scroll. */
+const DRAW_DISTANCE = 250;
+
 interface ListSection<Item> {
   readonly key: string;
   readonly title?: string;
@@ -63,7 +66,7 @@ export function ListScreen<Item extends { readonly id: string }>({
         )}
       </Box>
     ) : (
-      <Box style={[styles.item, line.first && styles.first, line.last && styles.last, fill.surface]}>
+      <Box style={[line.first && styles.first, line.last && styles.last, fill.surface]}>
         <Box style={line.first && styles.hideHairline}>{renderItem(line.item)}</Box>
       </Box>
     );
@@ -73,6 +76,7 @@ export function ListScreen<Item extends { readonly id: string }>({
       <FlashList
         data={lines}
         keyExtractor={(line) => line.key}
+        drawDistance={DRAW_DISTANCE}
         getItemType={(line) => line.type}
         renderItem={({ item }) => <Box style={layoutStyles.readable}>{renderLine(item)}</Box>}
         ListHeaderComponent={<Box style={[layoutStyles.readable, styles.header]}>{children}</Box>}
@@ -89,8 +93,7 @@ const styles = StyleSheet.create({
   content: { paddingBottom: space.xl },
   header: { gap: space.lg, paddingTop: space.xs },
   heading: { paddingTop: space.lg },
-  item: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  first: { overflow: 'hidden', borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   hideHairline: { marginTop: -1 },
 });
