@@ -1,3 +1,4 @@
+import { pause } from './pause';
 import type { Handover, OutgoingFile, Sharing } from './share.types';
 
 const DOWNLOAD_GRACE_MS = 60_000;
@@ -37,7 +38,7 @@ export const shareFile: Sharing['shareFile'] = async (outgoing) => {
 
 export const sendParcel: Sharing['sendParcel'] = async ({ files, zipped, mail }) => {
   // Copying a full package takes a while, so the screen draws first.
-  await new Promise((resume) => setTimeout(resume));
+  await pause();
   const data = { files: await Promise.all(files.map(toBrowserFile)), title: mail?.subject, text: mail?.body };
   return (await openSheet(data)) ?? download(await toBrowserFile(zipped()));
 };

@@ -38,8 +38,9 @@ function filesOf(
   });
 }
 
-const csvOf = ({ textFiles }: YearFiles): Record<string, string>[] => csvRows(textFiles()[0]?.content ?? '');
-const xafOf = ({ textFiles }: YearFiles): string => textFiles()[1]?.content ?? '';
+const csvOf = ({ textFiles }: YearFiles): Record<string, string>[] =>
+  csvRows([...textFiles()][0]?.content ?? '');
+const xafOf = ({ textFiles }: YearFiles): string => [...textFiles()][1]?.content ?? '';
 const debitCents = (lines: readonly AuditLine[]): number =>
   sumBy(lines, ({ amnt, amntTp }) => centsIn(amnt) * (amntTp === 'D' ? 1 : -1));
 
@@ -132,7 +133,7 @@ describe('for any books', () => {
   test('the order of entry changes no file', () => {
     const contentsOf = (records: readonly AnyRecord[]): object => {
       const files = filesOf(records);
-      return { ...files, textFiles: files.textFiles() };
+      return { ...files, textFiles: [...files.textFiles()] };
     };
     fc.assert(
       fc.property(arbitraryRecords, (records) => {
@@ -163,7 +164,7 @@ test('a receipt has one number in the receipt book, the CSV and the audit file',
 
 test('the files and the headers follow her language', () => {
   const files = filesOf([anExpense({ date: '2026-01-01' })], 'en');
-  expect([files.overview.fileName, ...files.textFiles().map(({ name }) => name)]).toEqual([
+  expect([files.overview.fileName, ...[...files.textFiles()].map(({ name }) => name)]).toEqual([
     'Annual-overview-2026-Ayse-Dogan.pdf',
     'Transactions-2026-Ayse-Dogan.csv',
     'Audit-file-2026-Ayse-Dogan.xaf',
@@ -181,11 +182,8 @@ test('an empty year says "no records"', () => {
 });
 
 test('without her tax number only the audit file is left out, and no number is invented', () => {
-  expect(
-    filesOf([anIncome()], 'nl', aProfile())
-      .textFiles()
-      .map(({ mimeType }) => mimeType),
-  ).toEqual(['text/csv']);
+  const { textFiles } = filesOf([anIncome()], 'nl', aProfile());
+  expect([...textFiles()].map(({ mimeType }) => mimeType)).toEqual(['text/csv']);
   const company = auditCompany(xafOf(filesOf([anIncome()], 'nl', aProfile({ taxNumber: '111222333' }))));
   expect([company.taxRegIdent, company.Commercenr]).toEqual(['111222333', undefined]);
 });

@@ -25,8 +25,8 @@ interface TextFile {
 export interface YearFiles {
   readonly overview: Report;
   readonly receipts: readonly NumberedReceipt[];
-  /** The transactions and, once her tax number is known, the audit file, which cannot do without. */
-  readonly textFiles: () => TextFile[];
+  /** Writes the transactions and, once her tax number is known, the audit file, which cannot do without. */
+  readonly textFiles: () => Iterable<TextFile>;
   readonly zipName: string;
 }
 
@@ -36,14 +36,11 @@ export function yearFiles({ report, books, profile, language, appVersion }: Year
   const { receipts, numbersOf } = numberReceipts(books, report.year);
   const named = (word: string, extension: string): string => fileNameOf([word, report.year, name], extension);
 
-  function textFiles(): TextFile[] {
-    const csv = {
-      name: named(t.transactionsFile, 'csv'),
-      mimeType: 'text/csv',
-      content: transactionsCsv(report, numbersOf, language),
-    };
-    if (!taxNumber) return [csv];
-    const content = auditFile({
+  function* textFiles(): Generator<TextFile> {
+    const csv = transactionsCsv(report, numbersOf, language);
+    yield { name: named(t.transactionsFile, 'csv'), mimeType: 'text/csv', content: csv };
+    if (!taxNumber) return;
+    const xaf = auditFile({
       report,
       name,
       taxNumber,
@@ -51,7 +48,7 @@ export function yearFiles({ report, books, profile, language, appVersion }: Year
       appVersion,
       receiptNumbersOf: numbersOf,
     });
-    return [csv, { name: named(t.auditFile, 'xaf'), mimeType: 'application/xml', content }];
+    yield { name: named(t.auditFile, 'xaf'), mimeType: 'application/xml', content: xaf };
   }
   return {
     overview: overviewReport(report, profile, language),

@@ -1,6 +1,7 @@
 import { type YearFiles, type YearFilesInput, yearFiles } from '@childminder/core/accountant-package';
 import type { NumberedReceipt } from '@childminder/core/receipt-book';
 import { writeZip } from '@childminder/core/zip';
+import { pause } from '../pause';
 import { pdfs } from '../pdf/pdfs';
 import type { ReceiptWithFile } from '../pdf/receipt-book-pdf';
 import type { OutgoingFile } from '../share.types';
@@ -23,7 +24,7 @@ export interface BuiltPackage extends Pick<BuiltPdf, 'gaps'> {
   readonly zipped: () => OutgoingFile;
 }
 
-/** The rest of the bar is for making the book's pages. */
+/** The rest of the bar is for the overview and the book's pages. */
 const RECEIPTS_SHARE = 0.9;
 
 const pdfFile = (name: string, content: Uint8Array): BuiltFile => ({
@@ -52,13 +53,13 @@ async function receiptBookOf(receipts: readonly ReceiptWithFile[], order: Packag
   return { file: pdfFile(fileName, bytes), gaps };
 }
 
-async function figuresOf(planned: YearFiles): Promise<[overview: BuiltFile, ...textFiles: BuiltFile[]]> {
-  const overview = await overviewOf(planned);
-  const encoder = new TextEncoder();
-  return [
-    overview,
-    ...planned.textFiles().map((text) => ({ ...text, content: encoder.encode(text.content) })),
-  ];
+async function textFilesOf({ textFiles }: YearFiles): Promise<BuiltFile[]> {
+  const files: BuiltFile[] = [];
+  for (const text of textFiles()) {
+    await pause();
+    files.push({ ...text, content: new TextEncoder().encode(text.content) });
+  }
+  return files;
 }
 
 export async function buildOverview(order: PackageOrder): Promise<BuiltPdf> {
@@ -71,10 +72,9 @@ export async function buildReceiptBook(order: PackageOrder): Promise<BuiltPdf> {
 
 export async function buildPackage(order: PackageOrder): Promise<BuiltPackage> {
   const planned = yearFiles(order);
-  const [[overview, ...textFiles], receipts] = await Promise.all([
-    figuresOf(planned),
-    receiptsOf(planned, order),
-  ]);
+  // The photos go first and alone: they and the typesetter each take much memory.
+  const receipts = await receiptsOf(planned, order);
+  const [overview, textFiles] = await Promise.all([overviewOf(planned), textFilesOf(planned)]);
   const { file, gaps } = await receiptBookOf(receipts, order);
   const files = [overview, file, ...textFiles];
   const entries = files.map(({ name, content }) => ({ path: name, content }));

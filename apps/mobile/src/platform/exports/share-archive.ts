@@ -18,6 +18,7 @@ import { type TaxTable, tableFor } from '@childminder/core/tax';
 import { yearReport } from '@childminder/core/year-report';
 import { writeZip, type ZipEntry } from '@childminder/core/zip';
 import { APP_VERSION } from '../app-version';
+import { pause } from '../pause';
 import { pdfs } from '../pdf/pdfs';
 import { shareFile } from '../share';
 import type { Handover } from '../share.types';
@@ -45,7 +46,11 @@ async function* reportEntries(year: number, books: Books, files: YearFiles): Asy
   for (const report of [overview, yearInvoicesReport(books.invoice, year, overview.language)]) {
     if (report) yield { path: `${year}/${report.fileName}`, content: await pdfs.reportPdf(report) };
   }
-  for (const { name, content } of textFiles()) yield { path: `${year}/${name}`, content };
+  for (const { name, content } of textFiles()) {
+    await pause();
+    yield { path: `${year}/${name}`, content };
+  }
+  await pause();
   yield hoursEntry(books, year, overview.language);
 }
 
@@ -56,6 +61,7 @@ async function* archiveEntries(order: ArchiveOrder, missingPaths: string[]): Asy
   const paths: Record<string, string> = {};
   let done = 0;
   for (const { year, books } of years) {
+    await pause();
     const files = filesOf(year, books, order);
     yield* reportEntries(year, books, files);
     done += STEPS_PER_YEAR;
