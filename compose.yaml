@@ -36,7 +36,8 @@ services:
   s3:
     image: chrislusf/seaweedfs:4.18
     restart: unless-stopped
-    command: server -dir=/data -s3 -master.telemetry=false -master.volumeSizeLimitMB=1024 -volume.max=0
+    # The image would reserve a gigabyte for each volume, also for an empty one.
+    command: server -dir=/data -s3 -master.telemetry=false -master.volumePreallocate=false -volume.max=0
     environment:
       AWS_ACCESS_KEY_ID: childminder
       AWS_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?set it in .env}
