@@ -10,15 +10,13 @@ import { IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { layoutStyles } from './layout';
 import { uiText } from './text';
-import { space, TOUCH_SIZE, useColors, useFontScale } from './theme';
+import { MAX_TITLE_SCALE, space, TOUCH_SIZE, useColors, useFontScale } from './theme';
 import { Toast } from './toast';
 import { Heading } from './typography';
 import { useText } from './use-text';
 
 /** With less room than this beside them, the actions go under the title. */
 const MIN_TITLE_WIDTH = 120;
-/** The header never scrolls away, and a title is large already. */
-const MAX_TITLE_SCALE = { title: 1.2, heading: 1.4 };
 
 /** Where the navigator has put a screen. */
 export const ScreenPlace = createContext<{ readonly aboveTabBar?: boolean; readonly onBack?: () => void }>(

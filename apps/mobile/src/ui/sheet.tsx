@@ -6,7 +6,7 @@ import { IconButton } from './button';
 import { FieldScroller } from './field-scroller';
 import { Overlay } from './overlay';
 import { uiText } from './text';
-import { RADIUS, space, useColors, useIsWide } from './theme';
+import { MAX_TITLE_SCALE, RADIUS, space, useColors, useIsWide } from './theme';
 import { Heading } from './typography';
 import { useText } from './use-text';
 
@@ -46,7 +46,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           ]}
         >
           <View style={styles.header}>
-            <Heading style={styles.title}>{title}</Heading>
+            <Heading maxFontSizeMultiplier={MAX_TITLE_SCALE.heading} style={styles.title}>
+              {title}
+            </Heading>
             <IconButton icon={X} label={t.close} onPress={onClose} />
           </View>
           <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>

@@ -61,6 +61,9 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
+/** A header never scrolls away, and its title is large already. */
+export const MAX_TITLE_SCALE = { title: 1.2, heading: 1.4 };
+
 /** Each colour as a style. They keep their identity, so what is styled with them is resolved only once. */
 export interface Paints {
   readonly fill: Record<ColorName, Pick<ViewStyle, 'backgroundColor'>>;

@@ -13,13 +13,13 @@ import { useBookingTitle } from '@/features/money/use-booking-title';
 import {
   Button,
   CheckRow,
-  Chips,
   DisclosureRow,
   Notice,
   RadioList,
   Row,
   Section,
   SectionHeading,
+  Segmented,
   Sheet,
   Stack,
   useFormat,
@@ -138,7 +138,7 @@ function Share({ choice, onChange }: Omit<PartProps, 'item'>): ReactNode {
   return (
     <Stack gap="xs">
       <SectionHeading title={businessShare} />
-      <Chips
+      <Segmented
         label={businessShare}
         options={options}
         value={choice.businessSharePct}

@@ -217,7 +217,7 @@ export const recurringText = defineText({
   },
   en: {
     title: 'Recurring expenses',
-    every: { 0: 'No', 1: 'Every month', 3: 'Every quarter', 12: 'Every year' },
+    every: { 0: 'No', 1: 'Monthly', 3: 'Quarterly', 12: 'Yearly' },
     next: (day: string) => `next on ${day}`,
     due: 'To book',
     dueNote: 'Remove the tick to skip one.',
