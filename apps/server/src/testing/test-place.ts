@@ -27,12 +27,16 @@ export async function makeTestPlace({ sqliteOnly = false } = {}): Promise<TestPl
   };
 }
 
+export async function runOnPostgres(url: string, statement: string): Promise<void> {
+  const { Client } = await import('pg');
+  const client = new Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
 async function makeRemotePlace(adminUrl: string): Promise<Environment> {
   const name = `test${randomUUID().replaceAll('-', '')}`;
-  const { Client } = await import('pg');
-  const admin = new Client(adminUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`).finally(() => admin.end());
+  await runOnPostgres(adminUrl, `create database ${name}`);
   return {
     DATABASE_URL: new URL(`/${name}`, adminUrl).href,
     S3_ENDPOINT: TEST_S3_ENDPOINT,
