@@ -51,7 +51,8 @@ const config: KnipConfig = ({ production }) => ({
       project: ['src/**/*.{ts,tsx,mts}!', '!src/**/testing/**!'],
       // Knip cannot follow a Jest set-up outside the workspace, so its files are entries of the root.
       jest: { config: [] },
-      ignoreDependencies: ['jest-expo'],
+      // Metro's config puts lucide-react in the place of lucide-react-native on the web.
+      ignoreDependencies: ['jest-expo', 'lucide-react'],
     },
   },
   ignoreIssues: {

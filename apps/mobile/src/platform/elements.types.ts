@@ -3,7 +3,7 @@ import type { PressableProps, StyleProp, TextProps, ViewProps, ViewStyle } from 
 
 type Labelled = Pick<ViewProps, 'role' | 'aria-label' | 'aria-hidden' | 'aria-live'>;
 
-export interface BoxProps extends Labelled, Pick<ViewProps, 'accessible' | 'children' | 'style'> {}
+interface BoxProps extends Labelled, Pick<ViewProps, 'accessible' | 'children' | 'style'> {}
 
 export interface PlainTextProps
   extends Labelled,

@@ -4,7 +4,7 @@ import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Columns, type Go, Icon, RADIUS, space, Tappable, Text, useColors, useGo, useText } from '@/ui';
+import { Columns, type Go, Icon, RADIUS, space, Tappable, Text, useGo, usePaints, useText } from '@/ui';
 import { dashboardText } from './text';
 
 const SHORTCUTS = [
@@ -16,7 +16,7 @@ const SHORTCUTS = [
 
 export function QuickAdd(): ReactNode {
   const t = useText(dashboardText);
-  const colors = useColors();
+  const { fill } = usePaints();
   const go = useGo();
 
   return (
@@ -26,7 +26,7 @@ export function QuickAdd(): ReactNode {
           key={label}
           aria-label={t.add(t[label])}
           onPress={() => open(go)}
-          style={[styles.shortcut, { backgroundColor: colors.surface }]}
+          style={[styles.shortcut, fill.surface]}
         >
           <Icon shape={icon} size={24} />
           <Text variant="small">{t[label]}</Text>
