@@ -23,8 +23,6 @@ export {
 export { isReadable } from './readable';
 export {
   afterEdit,
-  afterReceiving,
-  afterRefusal,
   afterServerRestore,
   type Refusal,
   type Replica,

@@ -117,6 +117,13 @@ describe('a copy on a device', () => {
     expect(merged.rivals).toEqual([{ record: EXPENSE, fields: ['counterparty'] }]);
   });
 
+  test('after a restore, an undo is not overruled by an edit of the value that it took back', () => {
+    const undone = afterEdit(synced, living({ amountCents: 200 }), 'b');
+    const mine = afterReceiving(afterServerRestore(afterEdit(undone, living(), 'b')), onServer(synced, 1));
+    const merged = afterReceiving(mine, onServer(afterEdit(undone, living({ amountCents: 300 }), 'c'), 2));
+    expect(merged).toMatchObject({ record: { amountCents: 300 }, rivals: [{ record: EXPENSE }] });
+  });
+
   test('after a restore the later version wins without a question, whichever side holds it', () => {
     const later = afterReceiving(synced, onServer(afterEdit(synced, living({ amountCents: 200 }), 'b'), 9));
     const kept = afterReceiving(afterServerRestore(later), onServer(synced, 1));

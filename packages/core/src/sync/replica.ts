@@ -1,11 +1,12 @@
+import { dequal } from 'dequal';
 import { merge, unknownBase } from './merge';
 import type { PushedRecord, ServerRecord } from './protocol';
 import {
   type Content,
+  commonEdits,
   fromWire,
   includesEdits,
   joinEdits,
-  shareEdits,
   toWire,
   type Version,
   versionOf,
@@ -46,11 +47,13 @@ export function toPushed(replica: Replica): PushedRecord {
 }
 
 function reconcile(mine: Version, ancestors: readonly Version[], theirs: Version): Content {
-  const base = ancestors.filter((ancestor) => includesEdits(theirs.edits, ancestor.edits)).pop();
+  const common = commonEdits(mine.edits, theirs.edits);
+  // Against an earlier version than the last common one, going back to an old value would look like no edit.
+  const base = ancestors.filter(({ edits }) => dequal(edits, common)).pop();
   if (base) return merge(base, theirs, mine);
   if (includesEdits(mine.edits, theirs.edits)) return mine;
   // Two devices each made this record, or a restore took their common version away.
-  return merge(unknownBase(theirs, mine, { didExist: shareEdits(mine.edits, theirs.edits) }), theirs, mine);
+  return merge(unknownBase(theirs, mine, { didExist: Object.keys(common).length > 0 }), theirs, mine);
 }
 
 /** The copy after hearing how the server holds the record. Old news gives the same copy back. */

@@ -34,8 +34,9 @@ export function includesEdits(edits: Edits, other: Edits): boolean {
   return Object.entries(other).every(([writer, count]) => (edits[writer] ?? 0) >= count);
 }
 
-export function shareEdits(edits: Edits, other: Edits): boolean {
-  return Object.keys(other).some((writer) => writer in edits);
+export function commonEdits(edits: Edits, other: Edits): Edits {
+  const shared = Object.entries(other).filter(([writer]) => writer in edits);
+  return Object.fromEntries(shared.map(([writer, count]) => [writer, Math.min(count, edits[writer] ?? 0)]));
 }
 
 export function joinEdits(edits: Edits, other: Edits): Edits {

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import type { Expense } from '@childminder/core/records';
 import {
   afterEdit,
-  afterReceiving,
   afterServerRestore,
   livingRecord,
   type Plan,
@@ -16,6 +15,7 @@ import {
   toPushed,
 } from '@childminder/core/sync';
 import { test } from 'vitest';
+import { afterReceiving } from '../../../../../../packages/core/src/sync/replica';
 import { type Chance, seededChance } from '../../../../../../scripts/demo/chance';
 import { anExpense } from '../records';
 import { FIELDS, Model, type Shown } from './model';
@@ -56,7 +56,8 @@ class Struggle {
     const device = this.chance.pick(this.devices);
     const { standing } = shownOn(device);
     const roll = this.chance.between(1, 100);
-    if (roll <= 30) this.sync(device);
+    if (roll <= 20) this.sync(device);
+    else if (roll <= 30) this.pull(device);
     else if (roll <= 40) this.push(device);
     else if (roll <= 55) this.choose(device);
     else if (roll <= 60) this.backUpOrRestore();
@@ -66,12 +67,17 @@ class Struggle {
   }
 
   sync(device: Device): void {
-    if (device.epoch !== this.epoch) device.replica &&= afterServerRestore(device.replica);
-    device.epoch = this.epoch;
     do {
       this.push(device);
-      if (this.held) device.replica = afterReceiving(device.replica, this.held);
+      this.pull(device);
     } while (device.replica?.unsent);
+  }
+
+  /** On its own, this is a sync that is cut off after one round. */
+  private pull(device: Device): void {
+    if (device.epoch !== this.epoch) device.replica &&= afterServerRestore(device.replica);
+    device.epoch = this.epoch;
+    if (this.held) device.replica = afterReceiving(device.replica, this.held);
   }
 
   /** On its own, this is a request whose reply gets lost. */
