@@ -2,16 +2,8 @@ import { expect, test } from 'vitest';
 import { aChild, anEntry, bookAll, booksWith } from '../hours/testing/care-records';
 import { LANGUAGES } from '../language';
 import { type AnyRecord, type Books, KINDS, recordSchemas } from '../records';
-import {
-  afterEdit,
-  afterReceiving,
-  afterRefusal,
-  contentOf,
-  type Plan,
-  planChange,
-  type Replica,
-  toPushed,
-} from '../sync';
+import { afterEdit, contentOf, type Plan, planChange, type Replica, toPushed } from '../sync';
+import { afterReceiving, afterRefusal } from '../sync/replica';
 import { attentionItems, type Question, questionFor } from '.';
 import { recordText } from './record-text';
 
