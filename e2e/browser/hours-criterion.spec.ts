@@ -1,6 +1,6 @@
 import { type Situation, situationId } from '@childminder/core/records';
-import { SAFE_CIRCUMSTANCES } from '@childminder/core/tax';
 import { aChild, anEntry } from '../../packages/core/src/hours/testing/care-records';
+import { SAFE_CIRCUMSTANCES } from '../../packages/core/src/tax/situation';
 import { expect, test } from '../support/browser';
 import { downloadBy, pagesOf } from '../support/downloads';
 

@@ -1,6 +1,6 @@
 import { aChild, anEntry, bookAll, booksWith } from '../../packages/core/src/hours/testing/care-records';
 import { makeTrip } from '../../packages/core/src/mileage';
-import { repeatExpense } from '../../packages/core/src/money';
+import { repeatExpense } from '../../packages/core/src/money/recurring-costs';
 import { anExpense } from '../../packages/core/src/money/testing/bookings';
 import { expect, test } from '../support/browser';
 

@@ -10,7 +10,7 @@ import {
   type Situation,
   situationId,
 } from '@childminder/core/records';
-import { SAFE_CIRCUMSTANCES } from '@childminder/core/tax';
+import { SAFE_CIRCUMSTANCES } from '../../packages/core/src/tax/situation';
 import { type Chance, seededChance } from './chance';
 import { BUREAU, generateChildren, rateCentsIn } from './children';
 import { generateCosts, generatePurchases, generateTrips } from './costs';

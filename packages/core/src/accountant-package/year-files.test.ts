@@ -9,7 +9,7 @@ import { overviewText } from '../overview-report';
 import { aProfile } from '../profile/testing/profiles';
 import { aReceipt } from '../receipts/testing/receipts';
 import { type AnyRecord, booksOf, type Profile } from '../records';
-import { reportBody } from '../report-layout';
+import { reportBody } from '../report-layout/report';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { reportOf } from '../year-report/testing/reports';
 import { type YearFiles, yearFiles } from '.';

@@ -9,7 +9,8 @@ import { accept, type Result, refuse } from '../result';
 import { arbitraryRecords } from '../year-report/testing/arbitrary-books';
 import { aSituation, reportOf } from '../year-report/testing/reports';
 import { fileOf, zipOf } from '../zip/testing/in-memory';
-import { ARCHIVE_VERSION, type Archive, archivedYears, openArchive, recordsEntry, restoreArchive } from '.';
+import { archivedYears, recordsEntry, restoreArchive } from '.';
+import { ARCHIVE_VERSION, type Archive, openArchive } from './archive-format';
 
 const fixture = (version: number): Uint8Array =>
   readFileSync(new URL(`fixtures/version-${version}.zip`, import.meta.url));

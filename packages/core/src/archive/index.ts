@@ -1,9 +1,3 @@
-export {
-  ARCHIVE_VERSION,
-  type Archive,
-  MAX_ARCHIVE_RECEIPT_BYTES,
-  openArchive,
-  recordsEntry,
-} from './archive-format';
+export { MAX_ARCHIVE_RECEIPT_BYTES, recordsEntry } from './archive-format';
 export { archivedYears, archiveFileName, hoursEntry, readMeEntry, receiptPath } from './readable-files';
 export { type RestoreProblem, restoreArchive } from './restore';

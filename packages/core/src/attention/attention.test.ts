@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { aChild, anEntry, bookAll, booksWith } from '../hours/testing/care-records';
 import { LANGUAGES } from '../language';
-import { type AnyRecord, type Books, KINDS, recordSchemas } from '../records';
+import { type AnyRecord, type Books, recordSchemas } from '../records';
+import { KINDS } from '../records/kind-names';
 import { afterEdit, contentOf, type Plan, planChange, type Replica, toPushed } from '../sync';
 import { afterReceiving, afterRefusal } from '../sync/replica';
 import { attentionItems, type Question, questionFor } from '.';

@@ -5,7 +5,6 @@ export {
   type Choices,
   choiceFor,
   choose,
-  PRIVATE,
   type ReviewItem,
   STANDINGS,
   surplusCents,

@@ -10,12 +10,12 @@ import {
   minutesBetween,
   parseDay,
   parseTime,
-  startOfDay,
   weekdayOf,
   weekNumberOf,
   weekRange,
 } from '.';
 import { IN_AMSTERDAM } from './amsterdam-zone';
+import { startOfDay } from './days';
 
 test('our zone agrees with Europe/Amsterdam around every clock change of 2015 to 2040', () => {
   const official = IANAZone.create('Europe/Amsterdam');

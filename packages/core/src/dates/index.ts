@@ -16,7 +16,6 @@ export {
   monthRange,
   monthsBetween,
   monthsOf,
-  startOfDay,
   WEEKDAYS,
   weekdayOf,
   weekNumberOf,

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { daysIn, timeOf, weekdayOf } from '../dates';
 import { aChild, anEntry, booksWith } from '../hours/testing/care-records';
 import type { HourEntry, OtherWork } from '../records';
-import { reportBody } from '../report-layout';
+import { reportBody } from '../report-layout/report';
 import { disagreementWith, hoursCriterion, usualMinutes, workLogReport } from '.';
 
 const noor = aChild({ id: 'noor' });

@@ -1,3 +1,2 @@
-export { readCsv } from './csv';
 export { type FilePart, openFile } from './open-file';
 export { readTables, tableOf } from './read-tables';

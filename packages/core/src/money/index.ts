@@ -13,12 +13,5 @@ export {
   VAT_RATES,
 } from './booking-forms';
 export { type Habit, habitsOf, partiesResemble, partyKey, suggestedHabits, tellingWords } from './party';
-export {
-  type DueCost,
-  dueCosts,
-  isCostOf,
-  nextDateOf,
-  repeatExpense,
-  settleDueCosts,
-} from './recurring-costs';
+export { type DueCost, dueCosts, isCostOf, nextDateOf, settleDueCosts } from './recurring-costs';
 export { MAX_SURE_INVOICE_DAYS, mayBeOnePayment } from './same-payment';

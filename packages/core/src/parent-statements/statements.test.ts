@@ -4,7 +4,7 @@ import { unbookedKey } from '../hours';
 import { aChild, aContract, anEntry, bookAll } from '../hours/testing/care-records';
 import { aProfile } from '../profile/testing/profiles';
 import { type AnyRecord, acceptFinding, booksOf, type Invoice, recordSchemas } from '../records';
-import { reportBody } from '../report-layout';
+import { reportBody } from '../report-layout/report';
 import {
   hasTakenNumber,
   invoiceForm,

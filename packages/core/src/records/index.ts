@@ -2,7 +2,7 @@ export { type Books, booksOf, filingDay, recordsWithin } from './books';
 export type { Change, StorageProblem, WriteProblem, WriteResult } from './change';
 export { checkRecord } from './check-record';
 export { derivedId } from './derived-id';
-export { isKnownKind, KINDS } from './kind-names';
+export { isKnownKind } from './kind-names';
 export { type CalendarEvent, EVENT_TYPES, type EventType } from './kinds/calendar-event';
 export {
   ABSENCES,

@@ -4,17 +4,11 @@ export {
   lookBackRange,
   markCare,
   missedWeeks,
-  openCare,
   QUICK_MARKS,
   type QuickMark,
   siblingCare,
 } from './care-days';
-export {
-  findGroupExcess,
-  GROUP_LIMITS,
-  type GroupExcess,
-  OWN_CHILDREN_COUNT_UNTIL_AGE,
-} from './group-limits';
+export { GROUP_LIMITS, type GroupExcess, OWN_CHILDREN_COUNT_UNTIL_AGE } from './group-limits';
 export { ownChildForm } from './own-child-form';
 export { type PlanBooks, type PlannedCare, plannedCare } from './planned-care';
 export { type ReminderForm, reminderForm, reminderMomentsMs } from './reminders';

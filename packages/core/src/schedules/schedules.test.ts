@@ -3,17 +3,9 @@ import { weekRange } from '../dates';
 import { type EntryDraft, makePossibleEntries } from '../hours';
 import { aChild, aContract, aDraft, anEntry, booksWith } from '../hours/testing/care-records';
 import type { AnyRecord, CalendarEvent, Child, ScheduleSlot } from '../records';
-import {
-  careDays,
-  findGroupExcess,
-  markCare,
-  missedWeeks,
-  openCare,
-  plannedCare,
-  scheduleForm,
-  siblingCare,
-  usualCare,
-} from '.';
+import { careDays, markCare, missedWeeks, plannedCare, scheduleForm, siblingCare, usualCare } from '.';
+import { openCare } from './care-days';
+import { findGroupExcess } from './group-limits';
 
 const monday: ScheduleSlot = { weekday: 1, weeks: 'every', start: '08:00', end: '17:00' };
 const scheduled = (slots: ScheduleSlot[], fields: Partial<Child> = {}): Child =>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readCsv } from '../import-files';
+import { readCsv } from '../import-files/csv';
 import { guessLayout } from './guess-layout';
 
 test.each([

@@ -22,7 +22,6 @@ export {
   firstSituations,
   isSetupCopy,
   mileageRateFor,
-  SAFE_CIRCUMSTANCES,
   type SituationSource,
   situationFor,
   situationSource,

@@ -1,8 +1,9 @@
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
-import { type Report, reportBody } from '@childminder/core/report-layout';
+import type { Report } from '@childminder/core/report-layout';
 import { accept } from '@childminder/core/result';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test, vi } from 'vitest';
+import { reportBody } from '../../../../../packages/core/src/report-layout/report';
 import { type ReceiptBook, receiptBookPdf } from './receipt-book-pdf';
 
 const INDEX_PAGES = 2;

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import Papa from 'papaparse';
-import { type Report, reportBody } from '../../report-layout';
+import type { Report } from '../../report-layout';
+import { reportBody } from '../../report-layout/report';
 
 /** Of an amount that is printed with two decimals, in any notation. */
 export function centsIn(printed = ''): number {

@@ -1,5 +1,6 @@
 import { type AnyRecord, booksOf, type Situation, situationId } from '../../records';
-import { SAFE_CIRCUMSTANCES, tableFor } from '../../tax';
+import { tableFor } from '../../tax';
+import { SAFE_CIRCUMSTANCES } from '../../tax/situation';
 import { type ReportInput, type YearReport, yearReport } from '../year-report';
 
 export function aSituation(year: number, fields: Partial<Situation> = {}): Situation {
