@@ -3,7 +3,7 @@ import {
   CELL_PADDING,
   INK,
   PAGE,
-  reportBody,
+  reportPage,
   TABLE_GAP,
   TEXT_STYLES,
 } from '@childminder/core/report-layout';
@@ -63,7 +63,7 @@ const OPTIONS = {
 export const printReport: PrintReport = (report) => {
   const pdf = pdfmake.createPdf({
     // The published types lack `customTag` and the `null` that removes a default style.
-    content: htmlToPdfmake(`<html><body>${reportBody(report)}</body></html>`, OPTIONS as object) as Content,
+    content: htmlToPdfmake(reportPage(report), OPTIONS as object) as Content,
     pageSize: { width: PAGE.width, height: PAGE.height },
     pageMargins: PAGE.margin,
     defaultStyle: BODY_STYLE,
