@@ -5,14 +5,6 @@ import { PHONE, writePhones } from './phones';
 const TODAY = '2026-06-16';
 const records = generateBooks({ userId: 'seeded', today: TODAY, years: 1 });
 
-/** Each picture's screens. */
-const PICTURES = {
-  day: ['/', '/hours/entry', '/money/expense'],
-  month: ['/hours/income', '/money?side=expense', '/tax'],
-  year: ['/closing', '/overview', '/tax/filing-sheet'],
-};
-const FOR_THE_README = ['/', '/money?side=expense', '/overview'];
-
 for (const language of ['nl', 'en']) {
   test(`the guide's pictures in ${language}`, async ({ open }) => {
     const app = await open({
@@ -32,7 +24,12 @@ for (const language of ['nl', 'en']) {
       }
       await writePhones(screenshots, `docs/pictures/${name}.png`);
     };
-    for (const [name, paths] of Object.entries(PICTURES)) await take(paths, `${name}.${language}`);
-    if (language === 'en') await take(FOR_THE_README, 'app');
+    if (language === 'en') await take(['/', '/money?side=expense', '/overview'], 'app');
+    await take(['/', '/hours/entry', '/money/expense'], `day.${language}`);
+    await take(['/hours/income', '/money?side=expense', '/tax'], `month.${language}`);
+
+    await app.tap(/^(Belastingjaar|Tax year)/, '2025');
+    await app.see(/(voor|for) 2025/);
+    await take(['/closing', '/overview', '/tax/filing-sheet'], `year.${language}`);
   });
 }
