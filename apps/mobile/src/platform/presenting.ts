@@ -19,8 +19,20 @@ export async function untilNothingCloses(): Promise<void> {
   while (closing) await closing;
 }
 
+let held = Promise.resolve();
+
+/** Keeps the system's sheets from opening until it is released, since nothing of ours can cover those. */
+export function holdBackSheets(): () => void {
+  let release = (): void => {};
+  held = new Promise((resolve) => {
+    release = resolve;
+  });
+  return release;
+}
+
 /** For the system's own pickers and sheets, which may answer before they are gone. */
 export async function presentAlone<Answer>(present: () => Promise<Answer>): Promise<Answer> {
+  await held;
   await untilNothingCloses();
   try {
     return await present();

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { AppState, type AppStateStatus, Platform, Text } from 'react-native';
 import { device } from '../../../../../e2e/support/phone/device';
 import { scenario } from '../../../../../e2e/support/phone/scenario';
+import { presentAlone } from '../../platform/presenting';
 import { AppLock } from './app-lock';
 
 jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
@@ -63,8 +64,14 @@ scenario(
     becomes('active');
     await app.see(new RegExp(`^${LOCKED} Ontgrendelen$`));
 
+    const shareSheet = jest.fn(async () => {});
+    void presentAlone(shareSheet);
+    await app.see(LOCKED);
+    expect(shareSheet).not.toHaveBeenCalled();
+
     phoneAnswers();
     await app.tap('Ontgrendelen');
+    await app.until(() => shareSheet.mock.calls.length === 1, 'the share sheet that waited');
     expect(await app.valueOf('Omschrijving')).toBe('Half af');
 
     // A sheet floats above the app, so it needs a cover of its own.

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { ownerCheck } from '@/platform/owner-check';
+import { holdBackSheets } from '@/platform/presenting';
 import { EmptyState, useText } from '@/ui';
 import { Cover, Coverable } from '@/ui/cover';
 import { isLockEnabled } from './lock-preference';
@@ -50,11 +51,15 @@ export function AppLock({ children }: { readonly children: ReactNode }): ReactNo
     void unlock();
   }, [guard, unlock]);
 
+  // A long export can end while the app is locked.
+  const isOpen = guard === 'open';
+  useEffect(() => (isOpen ? undefined : holdBackSheets()), [isOpen]);
+
   const content = guard === 'locked' && (
     <EmptyState icon={Lock} title={t.locked} action={{ label: t.unlock, onPress: unlock }} />
   );
   return (
-    <Cover value={guard === 'open' ? undefined : { content }}>
+    <Cover value={isOpen ? undefined : { content }}>
       <Coverable>{children}</Coverable>
     </Cover>
   );
