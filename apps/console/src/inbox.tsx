@@ -1,4 +1,5 @@
 import type { paths } from '@childminder/api';
+import { uniqueById } from '@childminder/core/lists';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Moment } from './moment';
@@ -53,9 +54,7 @@ export function Inbox({ openThreadId }: InboxProps): ReactNode {
     refetchInterval: POLL_MS,
   });
   // A thread that moved between two requests can be on two pages.
-  const threads = [
-    ...new Map(inbox.data?.pages.flatMap((page) => page.threads).map((it) => [it.id, it])).values(),
-  ];
+  const threads = uniqueById(inbox.data?.pages.flatMap((page) => page.threads) ?? []);
 
   return (
     <nav className="inbox" aria-label={t.title}>

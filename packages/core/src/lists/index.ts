@@ -17,3 +17,8 @@ export function sortedBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => str
     .sort((one, other) => Number(one.key > other.key) - Number(one.key < other.key))
     .map(({ item }) => item);
 }
+
+/** Each once, where it first stood and as it last was. */
+export function uniqueById<Item extends { readonly id: string }>(items: readonly Item[]): Item[] {
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

@@ -1,4 +1,5 @@
 import { type Day, type DayRange, yearOf } from '../dates';
+import { uniqueById } from '../lists';
 import { KINDS } from './kind-names';
 import type { AnyRecord, Kind, RecordOf } from './record-kinds';
 
@@ -30,5 +31,5 @@ export function recordsWithin<Dated extends AnyRecord>(
     'date' in record &&
     record.date <= to &&
     (record.kind === 'calendarEvent' ? record.endDate : record.date) >= from;
-  return [...new Map(records.filter(touches).map((record) => [record.id, record])).values()];
+  return uniqueById(records.filter(touches));
 }

@@ -1,4 +1,5 @@
 import { type DayRange, yearOf } from '@childminder/core/dates';
+import { uniqueById } from '@childminder/core/lists';
 import type { AnyRecord, Books } from '@childminder/core/records';
 import { weakMapMemoize } from 'reselect';
 import { type Store, useKinds } from '@/data';
@@ -25,7 +26,7 @@ const joinBooks = weakMapMemoize((one: HoursBooks, other: HoursBooks): HoursBook
   if (one === other) return one;
   const joined = HOURS_KINDS.map((kind) => {
     const records: AnyRecord[] = [...one[kind], ...other[kind]];
-    return [kind, [...new Map(records.map((record) => [record.id, record])).values()]];
+    return [kind, uniqueById(records)];
   });
   return Object.fromEntries(joined);
 });

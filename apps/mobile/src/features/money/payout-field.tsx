@@ -1,4 +1,5 @@
 import { type PayoutBooks, possiblyPaidBy, settledBy } from '@childminder/core/hours';
+import { uniqueById } from '@childminder/core/lists';
 import { type IncomeFormValues, incomeForm } from '@childminder/core/money';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { useRecentRecords } from './use-recent-records';
 /** With last year's while this one is young: December is paid in January. */
 export function usePayoutBooks(): PayoutBooks {
   const incomes = [...useRecords('income'), ...useRecentRecords('income')];
-  return { child: useRecords('child'), income: [...new Map(incomes.map((it) => [it.id, it])).values()] };
+  return { child: useRecords('child'), income: uniqueById(incomes) };
 }
 
 /** On a new income that may be the payment for hours that are income already. */
