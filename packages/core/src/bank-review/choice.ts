@@ -23,7 +23,8 @@ export interface ReviewItem {
   readonly standing: Standing;
   readonly side: Side;
   readonly rows: readonly [BankRow, ...BankRow[]];
-  readonly candidates: readonly Booking[];
+  /** What the payment may settle, listed only when she opens it. */
+  readonly candidates: () => Booking[];
   readonly proposal: Choice;
 }
 

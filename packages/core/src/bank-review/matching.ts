@@ -1,53 +1,70 @@
 import { sumBy } from '../amounts';
-import { CARE_CATEGORY_ID } from '../categories';
 import { type Day, daysBetween, monthOf } from '../dates';
 import { groupBy, sortedBy } from '../lists';
 import {
   type Booking,
   MAX_SURE_INVOICE_DAYS,
-  partiesResemble,
+  marksOf,
+  marksSoughtBy,
   partyKey,
   signedCentsOf,
-  tellingWords,
 } from '../money';
+import {
+  type ByDay,
+  byLabelAndDay,
+  CARD_PAYMENT,
+  type Delay,
+  dayNumberOf,
+  INVOICE,
+  isWithin,
+  PAYOUT,
+} from './delays';
 import type { BankRow } from './rows';
-
-/** How many days after the date in her books the bank may show the money. */
-interface Delay {
-  readonly least: number;
-  readonly usual: number;
-  readonly most: number;
-}
-
-const CARD_PAYMENT: Delay = { least: -4, usual: 0, most: 5 };
-const INVOICE: Delay = { least: -7, usual: 0, most: 45 };
-/** Fixed hours may be paid ahead, and actual hours once the parent has approved them. */
-const PAYOUT: Delay = { least: -45, usual: 10, most: 100 };
 
 const ROUND_AMOUNT_CENTS = 500;
 const MAX_INCOMES_TO_COMBINE = 8;
 
 /** Bookings that one payment could settle together. */
 interface Candidate {
+  /** Of two that are as near, the lower is taken. */
+  readonly position: number;
   readonly bookings: readonly Booking[];
+  readonly cents: number;
   readonly date: Day;
   readonly parties: readonly string[];
   readonly isPayout: boolean;
 }
 
-interface Match {
+export interface Match {
   readonly bookings: readonly Booking[];
   /** False when it could be chance: she is asked, and nothing is ticked. */
   readonly isSure: boolean;
 }
 
-export interface Matcher {
-  readonly matches: ReadonlyMap<BankRow, Match>;
-  /** The expected incomes and the care money that this row could be, if nothing settled them; the likeliest first. */
-  readonly incomesAround: (row: BankRow) => Booking[];
-  /** Unsettled costs of that name in those days, for another amount: a price rose, or she booked a part. */
-  readonly costsAround: (row: BankRow) => Booking[];
+/** One way to pair. A row and a candidate of one amount fit when they share a mark. */
+interface Round {
+  readonly marksOfCandidate: (candidate: Candidate) => string[];
+  readonly marksOfRow: (row: BankRow) => string[];
+  /** For all but payouts. */
+  readonly delay: Delay;
+  readonly isSure: (row: BankRow, candidate: Candidate) => boolean;
 }
+
+const BY_NAME: Round = {
+  marksOfCandidate: ({ parties }) => parties.flatMap(marksOf),
+  marksOfRow: ({ party }) => marksSoughtBy(party),
+  delay: INVOICE,
+  isSure: (row, { isPayout, date }) => isPayout || daysBetween(date, row.date) <= MAX_SURE_INVOICE_DAYS,
+};
+
+const BY_AMOUNT_ALONE: Round = {
+  marksOfCandidate: () => [''],
+  marksOfRow: () => [''],
+  delay: CARD_PAYMENT,
+  // A bureau pays under a name that she may not have noted, but a cost under another name may be a private one.
+  isSure: ({ amountCents }, { isPayout, parties }) =>
+    (isPayout || !parties.some(Boolean)) && amountCents % ROUND_AMOUNT_CENTS !== 0,
+};
 
 export const isAwaited = (booking: Booking): boolean =>
   booking.kind === 'income' && (booking.expected === true || booking.fromHours !== undefined);
@@ -62,82 +79,94 @@ function combinations(incomes: readonly Booking[]): Booking[][] {
   return subsets;
 }
 
-function candidatesByAmount(open: readonly Booking[]): Map<number, Candidate[]> {
-  const parties = new Map(open.map((booking) => [booking, partyKey(booking.counterparty)]));
+function candidatesFor(rows: readonly BankRow[], open: readonly Booking[]): Candidate[] {
+  const amounts = new Set(rows.map(({ amountCents }) => amountCents));
   const months = [...groupBy(open.filter(isAwaited), ({ date }) => monthOf(date)).values()];
   const together = months.flatMap(combinations).filter((bookings) => bookings.length > 1);
-  const candidates = [...open.map((booking) => [booking]), ...together].map((bookings) => ({
-    bookings,
-    date: sortedBy(bookings, ({ date }) => date).at(-1)?.date ?? '',
-    parties: bookings.map((booking) => parties.get(booking) ?? ''),
-    isPayout: bookings.every(isAwaited),
+  return [...open.map((booking) => [booking]), ...together]
+    .map((bookings) => ({ bookings, cents: sumBy(bookings, signedCentsOf) }))
+    .filter(({ cents }) => amounts.has(cents))
+    .map(({ bookings, cents }, position) => ({
+      position,
+      bookings,
+      cents,
+      date: sortedBy(bookings, ({ date }) => date).at(-1)?.date ?? '',
+      parties: bookings.map(({ counterparty }) => partyKey(counterparty)),
+      isPayout: bookings.every(isAwaited),
+    }));
+}
+
+/** A row, and where the candidates that fit it are. Each day's are a stack, with the lowest position on top. */
+interface Search {
+  readonly row: BankRow;
+  readonly day: number;
+  readonly places: readonly { readonly stacks: ByDay<Candidate>; readonly delay: Delay }[];
+}
+
+function searchesIn(round: Round, rows: readonly BankRow[], candidates: readonly Candidate[]): Search[] {
+  const amounts = new Set(candidates.map(({ cents }) => cents));
+  const kinds = [true, false].map((isPayout) => ({
+    delay: isPayout ? PAYOUT : round.delay,
+    filed: byLabelAndDay(candidates.filter((one) => one.isPayout === isPayout).reverse(), (one) =>
+      round.marksOfCandidate(one).map((mark) => `${one.cents} ${mark}`),
+    ),
   }));
-  return groupBy(candidates, ({ bookings }) => sumBy(bookings, signedCentsOf));
+  return rows
+    .filter(({ amountCents }) => amounts.has(amountCents))
+    .flatMap((row) => {
+      const labels = round.marksOfRow(row).map((mark) => `${row.amountCents} ${mark}`);
+      const places = kinds.flatMap(({ delay, filed }) =>
+        labels.flatMap((label) => filed.get(label) ?? []).map((stacks) => ({ stacks, delay })),
+      );
+      return places.length > 0 ? [{ row, day: dayNumberOf(row.date), places }] : [];
+    });
 }
 
-function byTellingWord(bookings: readonly Booking[]): Map<string, Booking[]> {
-  const pairs = bookings.flatMap((booking) =>
-    tellingWords(partyKey(booking.counterparty)).map((word) => ({ word, booking })),
-  );
-  const groups = groupBy(pairs, ({ word }) => word);
-  return new Map([...groups].map(([word, group]) => [word, group.map(({ booking }) => booking)]));
+type IsFree = (candidate: Candidate) => boolean;
+
+/** Drops what is settled, so that no other row has to look at it. */
+function freeTop(stack: Candidate[] | undefined, isFree: IsFree): Candidate | undefined {
+  let top = stack?.at(-1);
+  for (; top && !isFree(top); top = stack?.at(-1)) stack?.pop();
+  return top;
 }
 
-const isWithin = (days: number, { least, most }: Delay): boolean => days >= least && days <= most;
-
-/** Lower ranks are served first: by name before by amount alone, then by the nearest date. */
-function judge(
-  row: BankRow,
-  candidate: Candidate,
-  days: number,
-): { rank: number; isSure: boolean } | undefined {
-  if (!isWithin(days, candidate.isPayout ? PAYOUT : INVOICE)) return undefined;
-  const isNamed = candidate.parties.some((party) => partiesResemble(party, row.party));
-  if (!isNamed && !candidate.isPayout && !isWithin(days, CARD_PAYMENT)) return undefined;
-
-  const distance = Math.abs(days - (candidate.isPayout ? PAYOUT : INVOICE).usual);
-  // A bureau pays under a name that she may not have noted, but a cost under another name may be a private one.
-  const isNameless = candidate.isPayout || !candidate.parties.some(Boolean);
-  const isSure = isNamed
-    ? candidate.isPayout || days <= MAX_SURE_INVOICE_DAYS
-    : isNameless && row.amountCents % ROUND_AMOUNT_CENTS !== 0;
-  return { rank: (isNamed ? 0 : 1000) + distance, isSure };
+/** The first that is exactly this many days off the usual delay. */
+function firstAt(distance: number, { day, places }: Search, isFree: IsFree): Candidate | undefined {
+  let first: Candidate | undefined;
+  for (const { stacks, delay } of places) {
+    for (const days of [delay.usual - distance, delay.usual + distance]) {
+      const top = isWithin(days, delay) ? freeTop(stacks.get(day - days), isFree) : undefined;
+      if (top && (!first || top.position < first.position)) first = top;
+    }
+  }
+  return first;
 }
 
-/** Pairs rows with bookings of exactly their amount. No booking and no row is used twice. */
-export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): Matcher {
-  const byAmount = candidatesByAmount(open);
-  const pairs = rows.flatMap((row) =>
-    (byAmount.get(row.amountCents) ?? []).flatMap((candidate) => {
-      const verdict = judge(row, candidate, daysBetween(candidate.date, row.date));
-      return verdict ? [{ ...verdict, row, bookings: candidate.bookings }] : [];
-    }),
-  );
+const reachOf = ({ least, usual, most }: Delay): number => Math.max(usual - least, most - usual);
 
+/**
+ * Pairs rows with bookings of exactly their amount: by name before by amount alone, then by the nearest date,
+ * then in the order given. No booking and no row is used twice.
+ */
+export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): Map<BankRow, Match> {
+  const candidates = candidatesFor(rows, open);
   const matches = new Map<BankRow, Match>();
   const settled = new Set<Booking>();
-  for (const { row, bookings, isSure } of sortedBy(pairs, ({ rank }) => rank)) {
-    if (matches.has(row) || bookings.some((booking) => settled.has(booking))) continue;
-    matches.set(row, { bookings, isSure });
-    for (const booking of bookings) settled.add(booking);
-  }
+  const isFree: IsFree = ({ bookings }) => !bookings.some((booking) => settled.has(booking));
 
-  const incomes = open.filter(
-    (booking) => (isAwaited(booking) || booking.categoryId === CARE_CATEGORY_ID) && !settled.has(booking),
-  );
-  const incomesAround = (row: BankRow): Booking[] =>
-    sortedBy(
-      incomes.filter((income) =>
-        isWithin(daysBetween(income.date, row.date), isAwaited(income) ? PAYOUT : INVOICE),
-      ),
-      ({ date }) => Math.abs(daysBetween(date, row.date) - PAYOUT.usual),
-    );
-  const costsByWord = byTellingWord(
-    open.filter((booking) => booking.kind === 'expense' && !settled.has(booking)),
-  );
-  const costsAround = (row: BankRow): Booking[] => {
-    const named = tellingWords(row.party).flatMap((word) => costsByWord.get(word) ?? []);
-    return [...new Set(named.filter(({ date }) => isWithin(daysBetween(date, row.date), CARD_PAYMENT)))];
-  };
-  return { matches, incomesAround, costsAround };
+  for (const round of [BY_NAME, BY_AMOUNT_ALONE]) {
+    const unmatched = rows.filter((row) => !matches.has(row));
+    let waiting = searchesIn(round, unmatched, candidates.filter(isFree));
+    for (let distance = 0; waiting.length > 0; distance++) {
+      waiting = waiting.filter((search) => {
+        const found = firstAt(distance, search, isFree);
+        if (!found) return search.places.some(({ delay }) => distance < reachOf(delay));
+        matches.set(search.row, { bookings: found.bookings, isSure: round.isSure(search.row, found) });
+        for (const booking of found.bookings) settled.add(booking);
+        return false;
+      });
+    }
+  }
+  return matches;
 }

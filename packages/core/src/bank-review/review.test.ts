@@ -39,6 +39,10 @@ class Ledger {
   }
 }
 
+/** For each payment that she is asked about, what it may be. */
+const questionsOf = ({ items }: Review): Booking[][] =>
+  items.filter(({ standing }) => standing === 'check').map(({ candidates }) => candidates());
+
 const asToys = (item: ReviewItem): Choice => withCategory(item, item.proposal, 'toys');
 const sweets = aPayment('2026-03-04', -249, 'Kruidvat 7001');
 
@@ -162,8 +166,8 @@ describe('matching a cost', () => {
   test('another amount at that shop in those days is a question, and matching it adds nothing', () => {
     const ledger = new Ledger(typed);
     const dearer = { ...sweets, amountCents: -4000 };
-    expect(ledger.review(dearer).items).toMatchObject([{ standing: 'check', candidates: [typed] }]);
-    const outcome = ledger.import([dearer], (item) => ({ ...item.proposal, matched: item.candidates }));
+    expect(questionsOf(ledger.review(dearer))).toEqual([[typed]]);
+    const outcome = ledger.import([dearer], (item) => ({ ...item.proposal, matched: item.candidates() }));
     expect(outcome).toMatchObject({ added: [], matched: [{ amountCents: 249 }] });
   });
 
@@ -204,7 +208,7 @@ describe('matching a payout', () => {
     const ledger = new Ledger(...hours, ...incomes);
     const more = { ...payout, amountCents: 7625 };
     expect(ledger.review(more).items).toMatchObject([{ standing: 'check', proposal: { matched: [] } }]);
-    const outcome = ledger.import([more], (item) => ({ ...item.proposal, matched: item.candidates }));
+    const outcome = ledger.import([more], (item) => ({ ...item.proposal, matched: item.candidates() }));
     expect(outcome.added).toMatchObject([{ kind: 'income', amountCents: 500 }]);
     expect(outcome.matched).toHaveLength(2);
   });
@@ -212,10 +216,10 @@ describe('matching a payout', () => {
   test('a payout that her spreadsheet had child by child is a question, and ticking them adds nothing', () => {
     const perChild = [4125, 3000].map((amountCents) => anIncome({ amountCents, counterparty: 'Roodkapje' }));
     const ledger = new Ledger(...perChild);
-    expect(ledger.review(payout).items).toMatchObject([{ standing: 'check', candidates: perChild }]);
-    expect(ledger.import([payout], (item) => ({ ...item.proposal, matched: item.candidates })).added).toEqual(
-      [],
-    );
+    expect(questionsOf(ledger.review(payout))).toEqual([perChild]);
+    expect(
+      ledger.import([payout], (item) => ({ ...item.proposal, matched: item.candidates() })).added,
+    ).toEqual([]);
   });
 
   test('what another parent paid her in cash raises no question', () => {
@@ -240,7 +244,7 @@ describe('matching a payout', () => {
       { ...payout, amountCents: 100 },
       { ...payout, amountCents: 200 },
     );
-    const tickAll = (item: ReviewItem): Choice => ({ ...item.proposal, matched: item.candidates });
+    const tickAll = (item: ReviewItem): Choice => ({ ...item.proposal, matched: item.candidates() });
     const choices = items.reduce(
       (made, item) => choose(items, made, item.id, tickAll(item)),
       new Map() as ReadonlyMap<string, Choice>,

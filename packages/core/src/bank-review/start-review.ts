@@ -4,13 +4,14 @@ import { CARE_CATEGORY_ID, type Side } from '../categories';
 import { payerOf } from '../children';
 import { type Day, type DayRange, monthOf, yearOf } from '../dates';
 import { stored } from '../fields';
-import { countedIncomes, incomeFromHours, mayBeFrom, unbookedMonths } from '../hours';
+import { countedIncomes, incomeFromHours, unbookedMonths } from '../hours';
 import type { Language } from '../language';
 import { groupBy, sortedBy } from '../lists';
-import { type Booking, habitsOf, partiesResemble, partyKey } from '../money';
+import { type Booking, habitsOf, partyKey, resemblesAnyOf } from '../money';
 import { type Books, type Income, isYearClosed } from '../records';
 import { type Choice, PRIVATE, type ReviewItem } from './choice';
-import { isAwaited, type Matcher, matchRows } from './matching';
+import { type Match, matchRows } from './matching';
+import { type NearMisses, nearbyCosts, nearbyIncomes } from './near-misses';
 import { type BankRow, bankRows, importedBefore } from './rows';
 
 export interface ReviewContext {
@@ -60,8 +61,7 @@ interface Learned {
   readonly latest: ReadonlyMap<string, Booking>;
   readonly typed: Record<Side, ReturnType<typeof habitsOf>>;
   readonly privateParties: ReadonlySet<string>;
-  readonly payers: readonly string[];
-  readonly children: Books['child'];
+  readonly isPayer: (party: string) => boolean;
 }
 
 function learn({ books, privateParties }: ReviewContext): Learned {
@@ -81,8 +81,7 @@ function learn({ books, privateParties }: ReviewContext): Learned {
     ),
     typed: { income: habitsOf(books.income), expense: habitsOf(books.expense) },
     privateParties: new Set(privateParties),
-    payers: [...new Set(names)].map(partyKey),
-    children: books.child,
+    isPayer: resemblesAnyOf([...new Set(names)].map(partyKey)),
   };
 }
 
@@ -91,7 +90,7 @@ function partyItem(id: string, rows: ReviewItem['rows'], learned: Learned): Revi
   const latest = learned.latest.get(id);
   const habit = latest ?? learned.typed[side].get(party);
   const wasPrivate = learned.privateParties.has(id);
-  const item = { id, side, rows, candidates: [] };
+  const item = { id, side, rows, candidates: (): Booking[] => [] };
   if (!habit) return { ...item, standing: wasPrivate ? 'private' : 'new', proposal: PRIVATE };
 
   const businessSharePct = 'businessSharePct' in habit ? habit.businessSharePct : 100;
@@ -102,24 +101,40 @@ function partyItem(id: string, rows: ReviewItem['rows'], learned: Learned): Revi
     : { ...item, standing: 'sometimes', proposal: { ...proposal, privateRows: new Set(rows) } };
 }
 
-/** What the row may be for although the amounts differ. */
-function nearMisses(row: BankRow, matcher: Matcher, learned: Learned): Booking[] {
-  if (row.side === 'expense') return matcher.matches.has(row) ? [] : matcher.costsAround(row);
-  const isPayer =
-    learned.latest.has(partyId(row)) || learned.payers.some((payer) => partiesResemble(payer, row.party));
-  if (!isPayer && !matcher.matches.has(row)) return [];
-  return matcher
-    .incomesAround(row)
-    .filter((income) => isAwaited(income) || mayBeFrom(row.counterparty, income, learned.children));
+/** What her open bookings have for a row. */
+interface Findings {
+  readonly match: Match | undefined;
+  readonly nearMisses: NearMisses | undefined;
+}
+
+function finderFor(
+  rows: readonly BankRow[],
+  context: ReviewContext,
+  learned: Learned,
+): (row: BankRow) => Findings {
+  const open = openBookings(rows, context);
+  const matches = matchRows(rows, open);
+  const settled = new Set([...matches.values()].flatMap(({ bookings }) => bookings));
+  const unsettled = open.filter((booking) => !settled.has(booking));
+  const costsNear = nearbyCosts(unsettled);
+  const incomesNear = nearbyIncomes(unsettled, context.books.child);
+  return (row) => {
+    const match = matches.get(row);
+    if (row.side === 'expense') return { match, nearMisses: match ? undefined : costsNear(row) };
+    const isFromPayer = match || learned.latest.has(partyId(row)) || learned.isPayer(row.party);
+    return { match, nearMisses: isFromPayer ? incomesNear(row) : undefined };
+  };
 }
 
 /** Undefined for a row that cannot be in her books yet. */
-function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewItem | undefined {
-  const match = matcher.matches.get(row);
-  const candidates = [...(match?.bookings ?? []), ...nearMisses(row, matcher, learned)];
+function paymentItem(
+  row: BankRow,
+  { match, nearMisses }: Findings,
+  learned: Learned,
+): ReviewItem | undefined {
   const latest = row.side === 'income' ? learned.latest.get(partyId(row)) : undefined;
   const paysForHours = latest?.kind === 'income' && latest.fromHours !== undefined;
-  if (candidates.length === 0 && !paysForHours) return undefined;
+  if (!match && !nearMisses && !paysForHours) return undefined;
 
   const matched = match && (match.isSure || paysForHours) ? match.bookings : [];
   return {
@@ -127,7 +142,7 @@ function paymentItem(row: BankRow, matcher: Matcher, learned: Learned): ReviewIt
     standing: matched.length > 0 ? 'matched' : 'check',
     side: row.side,
     rows: [row],
-    candidates,
+    candidates: () => [...(match?.bookings ?? []), ...(nearMisses?.() ?? [])],
     proposal: { ...PRIVATE, matched },
   };
 }
@@ -147,14 +162,14 @@ export function startReview(transactions: readonly BankTransaction[], context: R
   );
   const imported = importedBefore(rows, [...income, ...expense]);
   const fresh = rows.filter((row) => !imported.has(row));
-  const matcher = matchRows(fresh, openBookings(fresh, context));
   const learned = learn(context);
+  const findingsFor = finderFor(fresh, context, learned);
 
   const payments: ReviewItem[] = [];
   const others: BankRow[] = [];
   const bookable = fresh.filter(({ date }) => !isYearClosed(yearClosing, yearOf(date)));
   for (const row of bookable) {
-    const item = paymentItem(row, matcher, learned);
+    const item = paymentItem(row, findingsFor(row), learned);
     if (item) payments.push(item);
     else others.push(row);
   }

@@ -11,6 +11,25 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
+/** For items that belong to several groups, or to none. */
+export function groupByEach<Item, Key>(
+  items: readonly Item[],
+  keysOf: (item: Item) => readonly Key[],
+): Map<Key, Item[]> {
+  const pairs = items.flatMap((item) => [...new Set(keysOf(item))].map((key) => ({ key, item })));
+  return mapValues(
+    groupBy(pairs, ({ key }) => key),
+    (group) => group.map(({ item }) => item),
+  );
+}
+
+export function mapValues<Key, Value, Mapped>(
+  map: ReadonlyMap<Key, Value>,
+  change: (value: Value) => Mapped,
+): Map<Key, Mapped> {
+  return new Map(Array.from(map, ([key, value]) => [key, change(value)]));
+}
+
 /** A copy in rising order. Text compares by code unit, which is the same on every device. */
 export function sortedBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string | number): Item[] {
   return Array.from(items, (item) => ({ item, key: keyOf(item) }))

@@ -12,6 +12,16 @@ export {
   typedAmountCents,
   VAT_RATES,
 } from './booking-forms';
-export { type Habit, habitsOf, partiesResemble, partyKey, suggestedHabits, tellingWords } from './party';
+export {
+  type Habit,
+  habitsOf,
+  marksOf,
+  marksSoughtBy,
+  partiesResemble,
+  partyKey,
+  resemblesAnyOf,
+  suggestedHabits,
+  tellingWords,
+} from './party';
 export { type DueCost, dueCosts, isCostOf, nextDateOf, settleDueCosts } from './recurring-costs';
 export { MAX_SURE_INVOICE_DAYS, mayBeOnePayment } from './same-payment';

@@ -28,16 +28,34 @@ export function tellingWords(key: string): string[] {
   return key.split(' ').filter((word) => word.length > 2 && !TELLS_NOTHING.has(word));
 }
 
-function isShortFor(short: string, key: string): boolean {
-  return short.length > 1 && short.length < 4 && short === key.replace(/(\S)\S* ?/g, '$1');
+const mayBeInitials = ({ length }: string): boolean => length > 1 && length < 4;
+
+/** `ah` resembles `albert heijn`, but `anna hoek` does not, so initials have a mark for either end. */
+function marks(key: string, asShort: string, asFull: string): string[] {
+  if (!key) return [];
+  const words = key.split(' ');
+  const initials = words.map((word) => word.charAt(0)).join('');
+  const found = [`=${words.join('')}`, ...tellingWords(key)];
+  if (mayBeInitials(key)) found.push(asShort + key);
+  if (mayBeInitials(initials)) found.push(asFull + initials);
+  return found;
 }
 
-/** Whether two keys share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
+/** What to file a key under, so that those that resemble it find it without trying every name. */
+export const marksOf = (key: string): string[] => marks(key, '<', '>');
+/** Where the keys that resemble this one are filed. */
+export const marksSoughtBy = (key: string): string[] => marks(key, '>', '<');
+
+/** Whether two keys are spelled alike or share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
 export function partiesResemble(a: string, b: string): boolean {
-  if (!a || !b) return false;
-  const words = b.split(' ');
-  const isSpelledAlike = a.replaceAll(' ', '') === words.join('') || isShortFor(a, b) || isShortFor(b, a);
-  return isSpelledAlike || tellingWords(a).some((word) => words.includes(word));
+  const filed = marksOf(a);
+  return marksSoughtBy(b).some((mark) => filed.includes(mark));
+}
+
+/** `partiesResemble` for many keys at once. */
+export function resemblesAnyOf(keys: readonly string[]): (key: string) => boolean {
+  const filed = new Set(keys.flatMap(marksOf));
+  return (key) => marksSoughtBy(key).some((mark) => filed.has(mark));
 }
 
 /** How she last booked a counterparty, which is the best guess for the next time. */

@@ -101,7 +101,7 @@ function Candidates({ item, choice, onChange }: PartProps): ReactNode {
   return (
     <>
       <Section title={t.belongsTo}>
-        {item.candidates.map((booking) => (
+        {item.candidates().map((booking) => (
           <CheckRow
             key={booking.id}
             title={titleOf(booking)}
@@ -154,7 +154,7 @@ export function ReviewSheet({ onClose, ...part }: PartProps & { readonly onClose
   const { done } = useText(importText);
   const { item, choice, onChange } = part;
   const categories = useCategoryOptions(item.side, choice.categoryId);
-  const hasCandidates = item.candidates.length > 0;
+  const hasCandidates = item.candidates().length > 0;
   const isMatched = choice.matched.length > 0;
   const isPrivate = item.rows.length === 1 && businessRows(item, choice).length === 0;
   const label = hasCandidates ? t.orBookAs : t.bookAs;

@@ -1,0 +1,69 @@
+import { weakMapMemoize } from 'reselect';
+import { CARE_CATEGORY_ID } from '../categories';
+import { daysBetween } from '../dates';
+import { mayBeFrom } from '../hours';
+import { sortedBy } from '../lists';
+import { type Booking, marksOf, marksSoughtBy, partyKey, tellingWords } from '../money';
+import type { Child } from '../records';
+import { type ByDay, byLabelAndDay, CARD_PAYMENT, type Delay, dayNumberOf, INVOICE, PAYOUT } from './delays';
+import { isAwaited } from './matching';
+import type { BankRow } from './rows';
+
+/** Lists what a row may be for although the amounts differ. Many rows may share a long list, so it is made on demand. */
+export type NearMisses = () => Booking[];
+type Finder = (row: BankRow) => NearMisses | undefined;
+
+/** A day at a time, which is enough to tell whether there are any. */
+function* daysAround(row: BankRow, filed: ByDay<Booking> | undefined, delay: Delay): Generator<Booking[]> {
+  if (!filed) return;
+  const day = dayNumberOf(row.date);
+  for (let days = delay.least; days <= delay.most; days++) {
+    const bookings = filed.get(day - days);
+    if (bookings) yield bookings;
+  }
+}
+
+type Place = Parameters<typeof daysAround>;
+
+const hasAny = (place: Place): boolean => !daysAround(...place).next().done;
+
+function bookingsAt(places: readonly Place[], all: readonly Booking[]): Booking[] {
+  const found = new Set(places.flatMap((place) => [...daysAround(...place)].flat()));
+  return all.filter((booking) => found.has(booking));
+}
+
+/** Costs of that name in those days: a price rose, or she booked a part. */
+export function nearbyCosts(unsettled: readonly Booking[]): Finder {
+  const costs = unsettled.filter(({ kind }) => kind === 'expense');
+  const byWord = byLabelAndDay(costs, ({ counterparty }) => tellingWords(partyKey(counterparty)));
+  return (row) => {
+    const places = tellingWords(row.party).map((word): Place => [row, byWord.get(word), CARD_PAYMENT]);
+    if (!places.some(hasAny)) return undefined;
+    return () => [...new Set(places.flatMap((place) => bookingsAt([place], costs)))];
+  };
+}
+
+// No mark of a name has a space.
+const AWAITED = ' awaited';
+const FROM_ANYONE = ' anyone';
+
+/** The expected incomes, and the care money that may be from this payer; the likeliest first. */
+export function nearbyIncomes(unsettled: readonly Booking[], children: readonly Child[]): Finder {
+  const incomes = unsettled.filter((one) => isAwaited(one) || one.categoryId === CARE_CATEGORY_ID);
+  const labelsOfName = weakMapMemoize((counterparty: string | undefined) =>
+    mayBeFrom(undefined, { counterparty }, children) ? [FROM_ANYONE] : marksOf(partyKey(counterparty)),
+  );
+  const filed = byLabelAndDay(incomes, (one) =>
+    isAwaited(one) ? [AWAITED] : labelsOfName(one.counterparty),
+  );
+  return (row) => {
+    const places = [AWAITED, FROM_ANYONE, ...marksSoughtBy(partyKey(row.counterparty))].map(
+      (label): Place => [row, filed.get(label), label === AWAITED ? PAYOUT : INVOICE],
+    );
+    if (!places.some(hasAny)) return undefined;
+    return () =>
+      sortedBy(bookingsAt(places, incomes), ({ date }) =>
+        Math.abs(daysBetween(date, row.date) - PAYOUT.usual),
+      );
+  };
+}
