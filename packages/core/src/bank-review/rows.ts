@@ -1,8 +1,8 @@
 import type { BankTransaction } from '../bank';
 import type { Side } from '../categories';
-import { groupBy } from '../lists';
 import { type Booking, partiesResemble, partyKey } from '../money';
 import { type BankRowRef, derivedId } from '../records';
+import { stockOf } from '../stock';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -64,13 +64,12 @@ export function importedBefore(rows: readonly BankRow[], bookings: readonly Book
   const suspects = refs.size === 0 ? [] : rows.filter((row) => days.has(keyOf(row)));
 
   const imported = new Set(suspects.filter((row) => refs.delete(refOf(row).id)));
-  const unclaimed = groupBy(refs.values(), keyOf);
+  const unclaimed = stockOf([...refs.values()], {
+    likenessOf: (ref) => JSON.stringify([keyOf(ref), ref.account, ref.party]),
+    labelsOf: (ref) => [keyOf(ref)],
+  });
   for (const row of suspects.filter((suspect) => !imported.has(suspect))) {
-    const sameDay = unclaimed.get(keyOf(row)) ?? [];
-    const position = sameDay.findIndex((ref) => isWordedDifferently(ref, row));
-    if (position < 0) continue;
-    sameDay.splice(position, 1);
-    imported.add(row);
+    if (unclaimed.take([keyOf(row)], (ref) => isWordedDifferently(ref, row))) imported.add(row);
   }
   return imported;
 }

@@ -1,9 +1,10 @@
+import { weakMapMemoize } from 'reselect';
 import { CARE_CATEGORY_ID, SYSTEM_CATEGORIES } from '../categories';
 import { type Day, monthsBetween } from '../dates';
 import { mayBeFrom } from '../hours';
-import { groupBy } from '../lists';
-import { type Booking, mayBeOnePayment } from '../money';
+import { type Booking, mayBeOnePayment, partyKey } from '../money';
 import type { Child } from '../records';
+import { pairUp, type Rule } from './pair-up';
 
 const monthIndexOf = (day: Day): number => monthsBetween('2000-01', day);
 
@@ -20,23 +21,41 @@ function monthsInSheet(income: Booking): number[] {
   return income.bankRow && mayBeCareMoney(income) ? [month - 1, month] : [];
 }
 
-/** Each of her bookings accounts for one row, so two real identical payments both stay. */
-function pairUp(
-  rows: readonly Booking[],
-  unclaimed: Set<Booking>,
-  isSame: (row: Booking, booking: Booking) => boolean,
-): Map<Booking, Booking> {
-  const keyOf = ({ kind, amountCents, date }: Booking, monthsOff = 0): string =>
-    `${kind} ${amountCents} ${monthIndexOf(date) + monthsOff}`;
-  const alike = groupBy(unclaimed, (booking) => keyOf(booking));
-  const pairs = new Map<Booking, Booking>();
-  for (const row of rows) {
-    const original = [0, -1, 1]
-      .flatMap((monthsOff) => alike.get(keyOf(row, monthsOff)) ?? [])
-      .find((booking) => unclaimed.has(booking) && isSame(row, booking));
-    if (original && unclaimed.delete(original)) pairs.set(row, original);
-  }
-  return pairs;
+const isNameless = ({ counterparty }: Booking): boolean => !partyKey(counterparty);
+const dayPlaces = ({ kind, amountCents, date }: Booking): string[] => [`${kind} ${amountCents} ${date}`];
+const monthPlace = ({ kind, amountCents, date }: Booking, monthsOff: number): string =>
+  `${kind} ${amountCents} ${monthIndexOf(date) + monthsOff}`;
+
+const ON_ITS_DAY: Rule = {
+  isSame: mayBeOnePayment,
+  placesOfBooking: dayPlaces,
+  placesOfRow: dayPlaces,
+  fitsOtherNames: isNameless,
+};
+
+/** A payout for several children, or less a fee, has no booking of its own amount. */
+function sameCareRule(children: readonly Child[]): Rule {
+  const mayBeFromAnyone = weakMapMemoize((counterparty: string | undefined) =>
+    mayBeFrom(undefined, { counterparty }, children),
+  );
+  return {
+    isSame: (row, income) =>
+      monthsInSheet(income).includes(monthIndexOf(row.date)) &&
+      mayBeCareMoney(row) &&
+      (mayBeFrom(income.counterparty, row, children) || mayBeFrom(row.counterparty, income, children)),
+    placesOfBooking: (income) => monthsInSheet(income).map(String),
+    placesOfRow: (row) => (mayBeCareMoney(row) ? [String(monthIndexOf(row.date))] : []),
+    fitsOtherNames: ({ kind, counterparty }) => kind === 'income' && mayBeFromAnyone(counterparty),
+  };
+}
+
+function sameAmountRule(sameCare: Rule): Rule {
+  return {
+    isSame: (row, booking) => mayBeOnePayment(row, booking) || sameCare.isSame(row, booking),
+    placesOfBooking: (booking) => [monthPlace(booking, 0)],
+    placesOfRow: (row) => [0, -1, 1].map((monthsOff) => monthPlace(row, monthsOff)),
+    fitsOtherNames: (one) => isNameless(one) || sameCare.fitsOtherNames(one),
+  };
 }
 
 interface Overlap {
@@ -56,28 +75,14 @@ export function overlapOf(
   const present = new Set(rows.filter(({ id }) => byId.delete(id)));
   const unclaimed = new Set(byId.values());
   const absent = (): Booking[] => rows.filter((row) => !present.has(row));
-  const isOnItsDay = (row: Booking, booking: Booking): boolean =>
-    row.date === booking.date && mayBeOnePayment(row, booking);
-  for (const row of pairUp(absent(), unclaimed, isOnItsDay).keys()) present.add(row);
-
-  const isSameCare = (row: Booking, income: Booking): boolean =>
-    monthsInSheet(income).includes(monthIndexOf(row.date)) &&
-    mayBeCareMoney(row) &&
-    (mayBeFrom(income.counterparty, row, children) || mayBeFrom(row.counterparty, income, children));
-  const originals = pairUp(
-    absent(),
-    unclaimed,
-    (row, one) => mayBeOnePayment(row, one) || isSameCare(row, one),
-  );
-
-  // A payout for several children, or less a fee, has no booking of its own amount.
-  const careByMonth = groupBy(
-    [...unclaimed].flatMap((income) => monthsInSheet(income).map((month) => ({ month, income }))),
-    ({ month }) => month,
-  );
-  for (const row of absent().filter((one) => one.kind === 'income' && !originals.has(one))) {
-    const found = careByMonth.get(monthIndexOf(row.date))?.find(({ income }) => isSameCare(row, income));
-    if (found) originals.set(row, found.income);
+  for (const [row, booking] of pairUp(absent(), [...unclaimed], ON_ITS_DAY, 'take')) {
+    present.add(row);
+    unclaimed.delete(booking);
   }
-  return { present, originals };
+
+  const sameCare = sameCareRule(children);
+  const sameAmounts = pairUp(absent(), [...unclaimed], sameAmountRule(sameCare), 'take');
+  for (const booking of sameAmounts.values()) unclaimed.delete(booking);
+  const rest = absent().filter((row) => !sameAmounts.has(row));
+  return { present, originals: new Map([...sameAmounts, ...pairUp(rest, [...unclaimed], sameCare, 'find')]) };
 }
