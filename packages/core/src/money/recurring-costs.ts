@@ -8,9 +8,9 @@ import {
   monthRange,
   monthsBetween,
 } from '../dates';
-import { sortedBy } from '../lists';
+import { groupBy, groupByEach, sortedBy } from '../lists';
 import { type Change, derivedId, type Expense, type RecurringCost } from '../records';
-import { partiesResemble, partyKey } from './party';
+import { marksOf, marksSoughtBy, partiesResemble, partyKey } from './party';
 
 /** A direct debit shifts by a few days around weekends and holidays. */
 const DEBIT_SLACK_DAYS = 7;
@@ -54,21 +54,45 @@ export function isCostOf(cost: RecurringCost, expense: Expense): boolean {
   return partiesResemble(partyKey(expense.counterparty), partyKey(cost.counterparty));
 }
 
+function datesToHandle(cost: RecurringCost, today: Day): DueCost[] {
+  const found: DueCost[] = [];
+  for (let date = nextDateOf(cost, cost.handledThrough); date <= today; date = nextDateOf(cost, date)) {
+    found.push({ cost, date });
+  }
+  return found;
+}
+
+/** `isCostOf` needs the amount or the name, so no other expense has to be tried. */
+function suspectsAmong(expenses: readonly Expense[]): (cost: RecurringCost) => Expense[][] {
+  const byAmount = groupBy(expenses, ({ amountCents }) => amountCents);
+  const byName = groupBy(expenses, ({ counterparty }) => counterparty);
+  const byMark = groupByEach([...byName], ([name]) => marksOf(partyKey(name)));
+  return ({ amountCents, counterparty }) => [
+    byAmount.get(amountCents) ?? [],
+    ...marksSoughtBy(partyKey(counterparty))
+      .flatMap((mark) => byMark.get(mark) ?? [])
+      .map(([, named]) => named),
+  ];
+}
+
 /** Oldest first. One that she has since typed in or imported from the bank is not due. */
 export function dueCosts(
   costs: readonly RecurringCost[],
   expenses: readonly Expense[],
   today: Day,
 ): DueCost[] {
-  const due: DueCost[] = [];
-  for (const cost of costs) {
-    for (let date = nextDateOf(cost, cost.handledThrough); date <= today; date = nextDateOf(cost, date)) {
-      const around = { from: addDays(date, -DEBIT_SLACK_DAYS), to: addDays(date, DEBIT_SLACK_DAYS) };
-      const isBooked = expenses.some((expense) => isWithin(expense.date, around) && isCostOf(cost, expense));
-      if (!isBooked) due.push({ cost, date });
-    }
-  }
-  return sortedBy(due, ({ date }) => date);
+  const open = sortedBy(
+    costs.flatMap((cost) => datesToHandle(cost, today)),
+    ({ date }) => date,
+  );
+  if (!open[0]) return [];
+  const earliest = addDays(open[0].date, -DEBIT_SLACK_DAYS);
+  const suspectsFor = suspectsAmong(expenses.filter(({ date }) => date >= earliest));
+  return open.filter(({ cost, date }) => {
+    const around = { from: addDays(date, -DEBIT_SLACK_DAYS), to: addDays(date, DEBIT_SLACK_DAYS) };
+    const isIt = (expense: Expense): boolean => isWithin(expense.date, around) && isCostOf(cost, expense);
+    return !suspectsFor(cost).some((suspects) => suspects.some(isIt));
+  });
 }
 
 function expenseOf({ cost, date }: DueCost): Expense {

@@ -1,7 +1,8 @@
+import { weakMapMemoize } from 'reselect';
 import { addDays, type Day, yearOf } from '../dates';
 import { incomeFromHours, type UnbookedMonth, unbookedMonths } from '../hours';
 import type { Language } from '../language';
-import { sortedBy } from '../lists';
+import { groupBy, sortedBy } from '../lists';
 import { type Change, derivedId, type Invoice, type Profile } from '../records';
 import type { InvoiceDetails } from './invoice-form';
 import type { Statement, StatementBooks } from './statement';
@@ -21,16 +22,20 @@ export function inOrderOfIssue(invoices: readonly Invoice[]): Invoice[] {
   );
 }
 
+// Each child's statement asks, so these are grouped once for each version of the records.
+const byChildMonth = weakMapMemoize((invoices: readonly Invoice[]) =>
+  groupBy(invoices, ({ childId, month }) => `${month} ${childId}`),
+);
+const byNumber = weakMapMemoize((invoices: readonly Invoice[]) => groupBy(invoices, invoiceNumber));
+
 /** The month's invoices, oldest first. The last one stands, and replaces those before it. */
 export function invoicesFor({ child, month }: Statement, invoices: readonly Invoice[]): Invoice[] {
-  return inOrderOfIssue(
-    invoices.filter((invoice) => invoice.childId === child.id && invoice.month === month),
-  );
+  return inOrderOfIssue(byChildMonth(invoices).get(`${month} ${child.id}`) ?? []);
 }
 
 /** Two devices that are offline can both take the next number. The one to renumber is the same on each. */
 export function hasTakenNumber(invoice: Invoice, invoices: readonly Invoice[]): boolean {
-  return invoices.some((other) => other.id < invoice.id && invoiceNumber(other) === invoiceNumber(invoice));
+  return (byNumber(invoices).get(invoiceNumber(invoice)) ?? []).some(({ id }) => id < invoice.id);
 }
 
 function nextSequence(invoices: readonly Invoice[], today: Day): number {

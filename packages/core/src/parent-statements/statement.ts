@@ -1,9 +1,10 @@
+import { weakMapMemoize } from 'reselect';
 import { sumBy, totalCents } from '../amounts';
 import { byName } from '../children';
 import { type Month, monthOf } from '../dates';
 import { billedLines, countedEntries, type FixedHours, fixedHoursOf, unbookedKey } from '../hours';
 import { groupBy, sortedBy } from '../lists';
-import type { BillLine, Books, Child, HourEntry } from '../records';
+import type { BillLine, Books, Child, HourEntry, Income } from '../records';
 
 export type StatementBooks = Pick<
   Books,
@@ -74,13 +75,16 @@ export function statementsOf(books: StatementBooks, month: Month): Statement[] {
 
 export type PaymentState = 'not-booked' | 'expected' | 'received';
 
+// Each child's statement asks, so they are grouped once for each version of the records.
+const byChildMonth = weakMapMemoize((incomes: readonly Income[]) =>
+  groupBy(incomes, ({ fromHours }) => fromHours && `${fromHours.month} ${fromHours.childId}`),
+);
+
 export function paymentStateOf(
   { child, month, amountCents }: Statement,
   books: StatementBooks,
 ): PaymentState {
-  const incomes = books.income.filter(
-    ({ fromHours }) => fromHours?.childId === child.id && fromHours.month === month,
-  );
+  const incomes = byChildMonth(books.income).get(`${month} ${child.id}`) ?? [];
   const bookedCents = sumBy(
     incomes.flatMap(({ fromHours }) => fromHours?.entries ?? []),
     (line) => line.amountCents,

@@ -80,8 +80,9 @@ export function findSamePurchase(
   const alike = books.expense.filter((expense) =>
     mayBeOnePayment({ date, amountCents, counterparty: shop }, expense),
   );
+  const linkedIds = new Set(books.receipt.map(({ linkedId }) => linkedId));
   // One that has its receipt is another purchase, unless she photographed that receipt twice.
   return linkCandidates({ ...books, expense: alike, income: [] }, { date }).find(
-    (expense) => expense.date === date || !books.receipt.some(({ linkedId }) => linkedId === expense.id),
+    (expense) => expense.date === date || !linkedIds.has(expense.id),
   );
 }

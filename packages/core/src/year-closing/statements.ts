@@ -5,8 +5,9 @@ import { type Month, monthOf } from '../dates';
 import { stored, typed } from '../fields';
 import type { UnbookedMonth } from '../hours';
 import { groupBy, sortedBy } from '../lists';
-import { partiesResemble, partyKey } from '../money';
+import { marksOf, marksSoughtBy, partyKey } from '../money';
 import type { AnnualStatement, Books, Income } from '../records';
+import { stockOf } from '../stock';
 import type { YearReport } from '../year-report';
 
 /** Statements often give whole euros. */
@@ -69,12 +70,13 @@ export interface StatementChecks {
 }
 
 /** The same spelling wins over a shared word, so each name belongs to one of the candidates at most. */
-function closestName(name: string | undefined, candidates: readonly string[]): string | undefined {
-  const key = partyKey(name);
-  return (
-    candidates.find((candidate) => key !== '' && partyKey(candidate) === key) ??
-    candidates.find((candidate) => partiesResemble(partyKey(candidate), key))
-  );
+function closestAmong(candidates: readonly string[]): (name: string | undefined) => string | undefined {
+  const bySpelling = groupBy(candidates, partyKey);
+  const stock = stockOf(candidates, { likenessOf: partyKey, labelsOf: (name) => marksOf(partyKey(name)) });
+  return (name) => {
+    const key = partyKey(name);
+    return key ? (bySpelling.get(key)?.[0] ?? stock.find(marksSoughtBy(key), () => true)) : undefined;
+  };
 }
 
 interface Evidence {
@@ -140,34 +142,29 @@ export function checkStatements(
     books.annualStatement.filter(({ year }) => year === report.year),
     ({ bureau, id }) => `${bureau.toLowerCase()} ${id}`,
   );
-  const stated = statements.map(({ bureau }) => bureau);
-  const childBureaus = [...new Set(books.child.flatMap(({ bureau }) => bureau ?? []))].sort();
+  const statedBureauOf = closestAmong(statements.map(({ bureau }) => bureau));
+  const childBureauOf = closestAmong([...new Set(books.child.flatMap(({ bureau }) => bureau ?? []))].sort());
   const bureauOfChild = new Map(books.child.map(({ id, bureau }) => [id, bureau]));
   const byPayer = groupBy(
     report.incomes.map(({ income }) => income),
     (income) => income.counterparty || bureauOfChild.get(income.fromHours?.childId ?? ''),
   );
-  const payers = [...byPayer].map(([name, incomes]) => ({
-    name,
-    incomes,
-    bureau: closestName(name, stated),
-  }));
+  const payersByBureau = groupBy(byPayer, ([name]) => statedBureauOf(name));
+  const unbookedByBureau = groupBy(unbooked, ({ child }) => statedBureauOf(child.bureau));
   const withoutPayer = (byPayer.get(undefined) ?? []).filter(
     ({ categoryId }) => categoryId === CARE_CATEGORY_ID,
   );
 
-  const awaited = report.elapsedMonths === 12 ? payers.filter(({ bureau }) => !bureau) : [];
+  const awaited = report.elapsedMonths === 12 ? (payersByBureau.get(undefined) ?? []) : [];
 
   return {
     checks: statements.map((statement) =>
       checkStatement(statement, report, {
-        incomes: payers.flatMap(({ bureau, incomes }) => (bureau === statement.bureau ? incomes : [])),
+        incomes: (payersByBureau.get(statement.bureau) ?? []).flatMap(([, incomes]) => incomes),
         withoutPayer,
-        unbookedCents: sumBy(unbooked, ({ child, amountCents }) =>
-          closestName(child.bureau, stated) === statement.bureau ? amountCents : 0,
-        ),
+        unbookedCents: totalCents(unbookedByBureau.get(statement.bureau) ?? []),
       }),
     ),
-    missingBureaus: [...new Set(awaited.flatMap(({ name }) => closestName(name, childBureaus) ?? []))],
+    missingBureaus: [...new Set(awaited.flatMap(([name]) => childBureauOf(name) ?? []))],
   };
 }
