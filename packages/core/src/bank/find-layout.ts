@@ -1,4 +1,12 @@
-import { cellAt, keyword, MAX_PREAMBLE_ROWS, refuseFile, type Table, type TableRow } from '../import-tables';
+import {
+  cellAt,
+  keyword,
+  MAX_PREAMBLE_ROWS,
+  mayBeFigure,
+  refuseFile,
+  type Table,
+  type TableRow,
+} from '../import-tables';
 import { sortedBy } from '../lists';
 import {
   DIRECTION_HEADINGS,
@@ -92,7 +100,7 @@ function findPositional({ rows }: Table): FoundLayout | undefined {
     if (!first) continue;
     // Only a row without an amount can be a title: a damaged first transaction must not vanish.
     const isTitle = (row: TableRow): boolean =>
-      row.number < first.number && !/\d/.test(cellAt(row, layout.columns.amount));
+      row.number < first.number && !mayBeFigure(cellAt(row, layout.columns.amount));
     return { ...layout, fits, rows: rows.filter((row) => !isTitle(row)) };
   }
   return undefined;

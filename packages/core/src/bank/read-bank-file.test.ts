@@ -204,6 +204,7 @@ test.each([
     { code: 'date-ambiguous', row: 2 },
   ],
   ['an amount that reads two ways', ing.replace('1234,56', '1.234'), { code: 'amount-ambiguous', row: 3 }],
+  ['a failed formula', ing.replace('1234,56', '#WAARDE!'), { code: 'formula-error', row: 3 }],
   ['a shifted row', ing.replace('"12,50"', '12;50'), { code: 'row-misshapen', row: 2 }],
   [
     'a damaged first row without headings',

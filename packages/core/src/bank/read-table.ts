@@ -5,6 +5,7 @@ import {
   dayReader,
   isTotalRow,
   keyword,
+  mayBeFigure,
   parseCentsCell,
   plainNumber,
   readCents,
@@ -12,6 +13,7 @@ import {
   sideNamedBy,
   type Table,
   type TableRow,
+  wordsAt,
 } from '../import-tables';
 import { groupBy } from '../lists';
 import { type Details, splitDetails } from './details';
@@ -40,7 +42,7 @@ function amountCentsOf(row: TableRow, { columns }: FoundLayout): number {
 function descriptionOf(row: TableRow, { description, quotedDescription }: FoundLayout): string {
   const quoted =
     quotedDescription && /^'(.*?)'(?:, |$)/s.exec(row.cells.slice(description[0]).join(', '))?.[1];
-  return quoted ?? description.map((column) => cellAt(row, column)).join(' ');
+  return quoted ?? description.map((column) => wordsAt(row, column)).join(' ');
 }
 
 function detailsOf(row: TableRow, layout: FoundLayout): Details {
@@ -48,7 +50,7 @@ function detailsOf(row: TableRow, layout: FoundLayout): Details {
   const details = layout.packedDescription
     ? splitDetails(text)
     : { counterparty: '', description: cleanText(text) };
-  const counterparty = cleanText(cellAt(row, layout.columns.counterparty)) || details.counterparty;
+  const counterparty = cleanText(wordsAt(row, layout.columns.counterparty)) || details.counterparty;
   return { counterparty, description: details.description };
 }
 
@@ -65,9 +67,8 @@ function formOneChain(steps: readonly BalanceStep[]): boolean {
   return steps.filter(({ beforeCents }) => !ends.get(beforeCents)?.pop()).length <= 1;
 }
 
-/** Units, repeated headings and notes hold no digit; every transaction does. */
 function transactionRows({ rows, columns }: FoundLayout): TableRow[] {
-  return rows.filter((row) => row.cells.some((cell) => /\d/.test(cell)) && !isTotalRow(row, columns.date));
+  return rows.filter((row) => row.cells.some(mayBeFigure) && !isTotalRow(row, columns.date));
 }
 
 /** Undefined when the table is no bank's. */

@@ -1,4 +1,5 @@
 import { accept, type Result, refuse } from '../result';
+import { isFormulaError } from './formula-error';
 
 export const MAX_IMPORT_MB = 50;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MB * 1024 * 1024;
@@ -28,7 +29,8 @@ export type FileProblemCode =
   | 'amount-ambiguous'
   | 'amount-too-large'
   | 'side-unknown'
-  | 'value-invalid';
+  | 'value-invalid'
+  | 'formula-error';
 
 /** Why a file is refused. Nothing of it is imported. */
 export interface FileProblem {
@@ -50,8 +52,9 @@ export class FileRefusal extends Error {
   }
 }
 
+/** Where the value is a formula's error, that is the cause, whatever its column should have held. */
 export function refuseFile(code: FileProblemCode, row?: number, value?: string): never {
-  throw new FileRefusal({ code, row, value });
+  throw new FileRefusal({ code: isFormulaError(value ?? '') ? 'formula-error' : code, row, value });
 }
 
 export function refusalOf(error: unknown): Result<never, FileProblem> {

@@ -12,5 +12,15 @@ export {
   unlessRefused,
   withinPart,
 } from './file-problem';
+export { isFormulaError } from './formula-error';
 export { describeFileProblem } from './problem-text';
-export { cellAt, isTotalRow, MAX_PREAMBLE_ROWS, namesTotal, type Table, type TableRow } from './table';
+export {
+  cellAt,
+  isTotalRow,
+  MAX_PREAMBLE_ROWS,
+  mayBeFigure,
+  namesTotal,
+  type Table,
+  type TableRow,
+  wordsAt,
+} from './table';

@@ -45,6 +45,8 @@ const text = defineText<Words>({
     'amount-too-large': (value) => `Het bedrag ${value} is hoger dan €\u00a01.000.000.`,
     'side-unknown': (value) => `Aan ${value} is niet te zien of het geld erbij komt of eraf gaat.`,
     'value-invalid': (value) => `De waarde ${value} past niet in zijn kolom.`,
+    'formula-error': (value) =>
+      `Een formule geeft de fout ${value}. Herstel de formule of typ de waarde in de cel.`,
   },
   en: {
     row: 'Row',
@@ -75,6 +77,8 @@ const text = defineText<Words>({
     'amount-too-large': (value) => `The amount ${value} is more than €1,000,000.`,
     'side-unknown': (value) => `${value} does not say whether the money comes in or goes out.`,
     'value-invalid': (value) => `The value ${value} does not fit its column.`,
+    'formula-error': (value) =>
+      `A formula gives the error ${value}. Fix the formula or type the value into the cell.`,
   },
 });
 

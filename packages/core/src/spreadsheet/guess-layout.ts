@@ -2,6 +2,7 @@ import { transactionCsvText } from '../csv-export';
 import {
   cellAt,
   dayOrderOf,
+  isFormulaError,
   isTotalRow,
   keyword,
   MAX_PREAMBLE_ROWS,
@@ -10,6 +11,7 @@ import {
   sideNamedBy,
   type Table,
   type TableRow,
+  wordsAt,
 } from '../import-tables';
 import { LANGUAGES } from '../language';
 import { sortedBy } from '../lists';
@@ -79,7 +81,8 @@ function findHeader({ rows }: Table): TableRow | undefined {
   const first = rows
     .slice(0, MAX_PREAMBLE_ROWS)
     .findIndex(({ cells }) => cells.some(isDay) && cells.some(isAmount));
-  return first > 0 && !rows[first - 1]?.cells.some(isAmount) ? rows[first - 1] : undefined;
+  const above = rows[first - 1];
+  return above?.cells.some((cell) => isAmount(cell) || isFormulaError(cell)) ? undefined : above;
 }
 
 /** Fills in by their content the columns that no heading gave away. */
@@ -87,7 +90,7 @@ function completed(named: Columns, sample: readonly TableRow[]): Columns {
   const columns = { ...named };
   const width = columnCountOf(sample);
   const mostly = (column: number | undefined, test: (cell: string) => unknown): boolean => {
-    const filled = sample.map((row) => cellAt(row, column)).filter(Boolean);
+    const filled = sample.map((row) => wordsAt(row, column)).filter(Boolean);
     return filled.filter(test).length > filled.length / 2;
   };
   const claim = (role: Role, test: (cell: string) => unknown): void => {

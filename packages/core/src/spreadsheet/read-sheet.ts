@@ -8,12 +8,14 @@ import {
   dayReader,
   isTotalRow,
   keyword,
+  mayBeFigure,
   namesTotal,
   readCents,
   refuseFile,
   sideNamedBy,
   type Table,
   type TableRow,
+  wordsAt,
 } from '../import-tables';
 import { LANGUAGES } from '../language';
 import type { Expense, Income } from '../records';
@@ -124,9 +126,8 @@ export function readSheet(
 ): { entries: SheetEntry[]; withoutAmountCount: number } {
   const { header, columns } = layout;
   const isHeaderAgain = (row: TableRow): boolean => header?.cells.join() === row.cells.join();
-  const hasDigits = ({ cells }: TableRow): boolean => cells.some((cell) => /\d/.test(cell));
   const rows = bodyOf(table, header).filter(
-    (row) => hasDigits(row) && !isTotalRow(row, columns.date) && !isHeaderAgain(row),
+    (row) => row.cells.some(mayBeFigure) && !isTotalRow(row, columns.date) && !isHeaderAgain(row),
   );
   const amounts = withRefundsTurned(
     rows.flatMap((row) => amountsIn(row, layout)).filter(({ cents }) => cents !== 0),
@@ -137,7 +138,7 @@ export function readSheet(
 
   const entries = amounts.map(({ row, side, cents, isRefund }): SheetEntry => {
     const text = (role: Role): string =>
-      cleanText(originalCsvText(cellAt(row, columns[role]))).slice(0, MAX_LINE_LENGTH);
+      cleanText(originalCsvText(wordsAt(row, columns[role]))).slice(0, MAX_LINE_LENGTH);
     const common = {
       date: readDay(cellAt(row, columns.date), row.number),
       amountCents: cents,
@@ -150,7 +151,7 @@ export function readSheet(
         : {
             ...common,
             kind: side,
-            businessSharePct: readShare(text('businessSharePct'), row.number),
+            businessSharePct: readShare(cleanText(cellAt(row, columns.businessSharePct)), row.number),
             ...ownExtras(row, layout),
           };
     const looksLikeTotal = row.cells.some((cell) => namesTotal(cell) || BALANCE.test(cell));

@@ -159,6 +159,47 @@ test('a cell that cannot be read stops the import and is named', async () => {
   );
 });
 
+test.each(['#DIV/0!', '#N/A', '#NAME?', '#NULL!', '#NUM!', '#REF!', '#VALUE!'])(
+  'a workbook with %s for an amount is refused for that formula',
+  async (error) => {
+    const file = aWorkbook({
+      Blad1: [
+        ['Datum', 'Kosten'],
+        ['1-3-2026', 5],
+        ['2-3-2026', { error }],
+      ],
+    });
+    await expect(planOf(file)).rejects.toThrow(`Row 3: A formula gives the error “${error}”.`);
+  },
+);
+
+test.each([
+  ['an amount', 'Datum;Kosten\n1-3-2026;5\n2-3-2026;#DEEL/0!', 3, '#DEEL/0!'],
+  ['a date', 'Datum;Kosten\n1-3-2026;5\nErr:502;6', 3, 'Err:502'],
+  ['a share', 'Datum;Kosten;Zakelijk\n1-3-2026;5;#WAARDE!', 2, '#WAARDE!'],
+  ['both date and amount', 'Datum;Kosten\n1-3-2026;5\n#VERW!;#VERW!', 3, '#VERW!'],
+  ['the date of a payment to Total', 'Datum;Winkel;Kosten\n1-3-2026;Hema;5\n#N/B;Total;6', 3, '#N/B'],
+  ['the first amount under no headings', '1-3-2026;Verf;#NAAM?\n2-3-2026;Lijm;-5,00', 1, '#NAAM?'],
+])('a failed formula for %s in a CSV file is named', async (_name, file, row, error) => {
+  await expect(planOf(file)).rejects.toThrow(`Row ${row}: A formula gives the error “${error}”.`);
+});
+
+test('a failed formula in a total, a name or a column that is not read stops nothing', async () => {
+  const failed = { error: '#N/A' };
+  const file = aWorkbook({
+    Blad1: [
+      ['Datum', 'Winkel', 'Soort', 'Kosten', 'Saldo'],
+      ['1-3-2026', failed, failed, 5, failed],
+      ['Totaal', '', '', failed],
+    ],
+  });
+  const { bookings, newCategories } = await planOf(file);
+  expect(bookings.map(({ amountCents, counterparty }) => [amountCents, counterparty])).toEqual([
+    [500, undefined],
+  ]);
+  expect(newCategories).toEqual([]);
+});
+
 test('correcting a column frees it of its other role', async () => {
   const layout = guessLayout(await tableIn('Datum;Inkomsten;Kosten\n1-3-2026;5;6'));
   expect(withColumn(layout, 'amount', 2).columns).toEqual({ date: 0, amount: 2 });

@@ -1,14 +1,15 @@
 import { strToU8, zipSync } from 'fflate';
 
-type Cell = string | number | { readonly serialDay: number };
+type Cell = string | number | { readonly serialDay: number } | { readonly error: string };
 
 const MAIN = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 function cellXml(cell: Cell, address: string): string {
   if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
-  return typeof cell === 'number'
-    ? `<c r="${address}"><v>${cell}</v></c>`
+  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  return 'error' in cell
+    ? `<c r="${address}" s="1" t="e"><f>1/0</f><v>${cell.error}</v></c>`
     : `<c r="${address}" s="1"><v>${cell.serialDay}</v></c>`;
 }
 
