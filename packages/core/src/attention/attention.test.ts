@@ -133,7 +133,49 @@ test('an income whose hours moved to another year loses them, unless she says th
     'Telt nu mee|Bedrag € 15,00|Uit uren maart 2026, 1 opvangmoment|Deze houden',
     'Zoals geboekt|Bedrag € 56,25|Uit uren maart 2026, 2 opvangmomenten|Er was op beide dagen opvang',
   ]);
-  expect(question?.answers.map(({ button }) => button?.plan.ids)).toEqual([[income.id], [moved.id]]);
+  expect(question?.answers.map(({ button }) => button?.plan.ids)).toEqual([
+    [income.id],
+    [moved.id, morning.id],
+  ]);
+});
+
+test('an income whose hours were deleted counts in full, until she puts them back or takes them out', () => {
+  const noted = { ...anEntry('2026-03-03 08:00-10:00'), note: 'Speeltuin' };
+  const [income] = bookAll(booksWith(aChild(), morning, noted));
+  const [question, ...others] = questions([], booksWith(aChild(), morning, income));
+  expect(others).toEqual([]);
+  expect(wordsOf(question)).toEqual([
+    'Telt nu mee|Bedrag € 56,25|Uit uren maart 2026, 2 opvangmomenten|Uren terugzetten',
+    'Zonder die uren|Bedrag € 41,25|Uit uren maart 2026, 1 opvangmoment|Deze houden',
+  ]);
+  const [putBack, takeOut] = question?.answers.map(({ button }) => button?.plan) ?? [];
+  expect(outcomeOf(putBack, afterEdit(undefined, contentOf(noted, true), 'a'))).toEqual([
+    contentOf(noted, false),
+  ]);
+  expect(outcomeOf(takeOut, afterEdit(undefined, contentOf(income, false), 'a'))).toMatchObject([
+    { record: { amountCents: 4125, fromHours: { entries: [{ id: morning.id }] } } },
+  ]);
+});
+
+test('deleted hours that a loaded download no longer holds are made anew from their income', () => {
+  const [question] = questions([], booksWith(aChild(), ...bookAll(booksWith(aChild(), morning))));
+  expect(wordsOf(question)?.[1]).toBe('Zonder deze inkomsten|Verwijderen');
+  expect(question?.answers[0].button?.plan.stepsFrom(new Map())).toMatchObject({
+    value: [{ to: contentOf(morning, false) }],
+  });
+});
+
+test('fixed hours, which have no entry, do not pass for deleted', () => {
+  const contract = {
+    paysSickDays: false,
+    paysDaysOff: false,
+    paysOwnHolidays: false,
+    fixedMonthlyMinutes: 600,
+  };
+  const child = aChild({ contracts: [{ from: '2026-01-01', ...contract }] });
+  const incomes = bookAll(booksWith(child));
+  expect(incomes).not.toEqual([]);
+  expect(questions([], booksWith(child, ...incomes))).toEqual([]);
 });
 
 test('hours for a child that another device deleted bring the child back, or go', () => {

@@ -6,7 +6,7 @@ import {
   invoicedIncomeIds,
 } from '../hours';
 import { groupBy, sortedBy } from '../lists';
-import { type AnyRecord, type Books, isKnownKind } from '../records';
+import { type AnyRecord, type Books, type Income, isKnownKind } from '../records';
 import {
   contentOf,
   livingRecord,
@@ -14,11 +14,13 @@ import {
   planChange,
   planChoice,
   planPuttingBack,
+  planTogether,
   planUndo,
   type Refusal,
   type Replica,
   recordWithRival,
 } from '../sync';
+import { findDeletedBookings, planHoursBack } from './deleted-hours';
 
 type AttentionBooks = CareBooks & Pick<Books, 'movedEntry'>;
 
@@ -38,6 +40,7 @@ export interface AttentionItem {
     | 'overlap'
     | 'booked-twice'
     | 'hours-moved'
+    | 'hours-deleted'
     | 'child-deleted';
   readonly key: string;
   readonly subject: AnyRecord;
@@ -106,13 +109,33 @@ function bookedTwiceItems(books: CareBooks): AttentionItem[] {
   });
 }
 
+function withoutHours(booked: Income, corrected: Income | undefined): Side {
+  return { record: corrected, choose: corrected ? planChange({ save: [corrected] }) : removing(booked) };
+}
+
 function movedHoursItems(books: AttentionBooks): AttentionItem[] {
   return findMovedBookings(books).map(({ booked, corrected, moves }) => ({
     type: 'hours-moved',
     key: `hours-moved ${booked.id}`,
     subject: booked,
-    first: { record: corrected, choose: corrected ? planChange({ save: [corrected] }) : removing(booked) },
-    second: { record: booked, choose: planChange({ remove: moves.map(({ id }) => id) }) },
+    first: withoutHours(booked, corrected),
+    second: {
+      record: booked,
+      choose: planTogether([
+        planChange({ remove: moves.map(({ id }) => id) }),
+        planHoursBack(booked, moves, books),
+      ]),
+    },
+  }));
+}
+
+function deletedHoursItems(books: AttentionBooks): AttentionItem[] {
+  return findDeletedBookings(books).map(({ booked, corrected, moves }) => ({
+    type: 'hours-deleted',
+    key: `hours-deleted ${booked.id}`,
+    subject: booked,
+    first: { record: booked, choose: planHoursBack(booked, moves, books) },
+    second: withoutHours(booked, corrected),
   }));
 }
 
@@ -149,6 +172,7 @@ export function attentionItems(troubled: readonly Replica[], books: AttentionBoo
     ...known.flatMap(rivalItems),
     ...movedHoursItems(books),
     ...bookedTwiceItems(books),
+    ...deletedHoursItems(books),
     ...overlapItems(books),
     ...deletedChildItems(books),
   ];

@@ -11,6 +11,8 @@ export const questionText = defineText({
         'Dezelfde uren zijn twee keer als inkomsten geboekt. Ze tellen maar één keer mee. Uren die na je keuze overblijven, kun je opnieuw boeken.',
       'hours-moved':
         'Uren in deze inkomsten zijn op een andere plek naar een ander jaar verplaatst. Je boekt ze in dat jaar, dus hier tellen ze niet meer mee.',
+      'hours-deleted':
+        'Uren in deze inkomsten zijn op een andere plek verwijderd. Tot je kiest, telt het hele bedrag mee.',
       'child-deleted':
         'Er staan uren voor een kind dat op een andere plek is verwijderd. Zo kun je ze niet als inkomsten boeken.',
       refused: 'De server kon dit niet opslaan, dus het staat alleen op dit apparaat.',
@@ -28,6 +30,8 @@ export const questionText = defineText({
     onServer: 'Op de server',
     notThere: 'Staat er niet',
     withoutIt: 'Zonder deze inkomsten',
+    withoutHours: 'Zonder die uren',
+    restoreHours: 'Uren terugzetten',
     asBooked: 'Zoals geboekt',
     bothDays: 'Er was op beide dagen opvang',
     locked: 'Al als inkomsten geboekt',
@@ -50,6 +54,8 @@ export const questionText = defineText({
         'The same hours were booked as income twice. They count only once. Hours that are left after your choice can be booked again.',
       'hours-moved':
         'Hours in this income were moved to another year in another place. You book them in that year, so they no longer count here.',
+      'hours-deleted':
+        'Hours in this income were deleted in another place. Until you choose, the whole amount counts.',
       'child-deleted':
         'There are hours for a child that was deleted in another place. Until it is back, they cannot be booked as income.',
       refused: 'The server could not store this, so it is only on this device.',
@@ -67,6 +73,8 @@ export const questionText = defineText({
     onServer: 'On the server',
     notThere: 'Not there',
     withoutIt: 'Without this income',
+    withoutHours: 'Without those hours',
+    restoreHours: 'Put the hours back',
     asBooked: 'As booked',
     bothDays: 'There was care on both days',
     locked: 'Already booked as income',

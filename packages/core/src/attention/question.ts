@@ -39,6 +39,8 @@ function labelsOf({ type, first, second }: AttentionItem, t: Text): readonly [La
       return [[t.counts, t.keep], second.record ? other : [t.withoutIt, t.remove]];
     case 'hours-moved':
       return [first.record ? [t.counts, t.keep] : [t.withoutIt, t.remove], [t.asBooked, t.bothDays]];
+    case 'hours-deleted':
+      return [[t.counts, t.restoreHours], second.record ? [t.withoutHours, t.keep] : [t.withoutIt, t.remove]];
     case 'child-deleted':
       return [
         [t.childComes, t.restoreChild],

@@ -5,6 +5,7 @@ export {
   planChange,
   planChoice,
   planPuttingBack,
+  planTogether,
   planUndo,
   recordWithRival,
   type Step,

@@ -90,12 +90,26 @@ export function planUndo(steps: readonly Step[]): Plan {
   };
 }
 
-/** Brings a deleted record back as it last was. */
-export function planPuttingBack(id: string): Plan {
+/** One action of several plans, each for other records. */
+export function planTogether(plans: readonly Plan[]): Plan {
+  return {
+    ids: plans.flatMap(({ ids }) => ids),
+    stepsFrom(stored): Steps {
+      const planned = plans.map((plan) => plan.stepsFrom(stored));
+      return (
+        planned.find(({ ok }) => !ok) ?? accept(planned.flatMap((steps) => (steps.ok ? steps.value : [])))
+      );
+    },
+  };
+}
+
+/** Brings a deleted record back as it last was or, where nothing is left of it, as `standIn`. */
+export function planPuttingBack(id: string, standIn?: AnyRecord): Plan {
   return {
     ids: [id],
     stepsFrom(stored): Steps {
       const from = stored.get(id);
+      if (!from && standIn) return planSave(standIn);
       if (from && !fitsItsKind(from.record)) return refuse('record-invalid');
       return accept(from ? stepsBetween(from, contentOf(from.record, false, from.rivals)) : []);
     },
