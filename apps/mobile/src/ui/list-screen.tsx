@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/platform/elements';
+import { LongList } from '@/platform/long-list';
 import { layoutStyles } from './layout';
 import { ScreenFrame, type ScreenFrameProps } from './screen';
 import { SectionHeading } from './section';
 import { RADIUS, space, usePaints } from './theme';
-
-/** As on a phone. The web's default is twice this, and every drawn row is measured at each step of a scroll. */
-const DRAW_DISTANCE = 250;
 
 interface ListSection<Item> {
   readonly key: string;
@@ -47,7 +44,7 @@ function linesOf<Item extends { readonly id: string }>(section: ListSection<Item
   return items.length > 0 ? [{ type: 'heading', key: `heading:${section.key}`, section }, ...items] : [];
 }
 
-/** A screen with a list of any length, of which only the visible rows are drawn. `children` scroll above it. */
+/** A screen with a list of any length. `children` scroll above it. */
 export function ListScreen<Item extends { readonly id: string }>({
   sections,
   renderItem,
@@ -73,17 +70,12 @@ export function ListScreen<Item extends { readonly id: string }>({
 
   return (
     <ScreenFrame {...frame}>
-      <FlashList
-        data={lines}
-        keyExtractor={(line) => line.key}
-        drawDistance={DRAW_DISTANCE}
-        getItemType={(line) => line.type}
-        renderItem={({ item }) => <Box style={layoutStyles.readable}>{renderLine(item)}</Box>}
-        ListHeaderComponent={<Box style={[layoutStyles.readable, styles.header]}>{children}</Box>}
-        ListEmptyComponent={<Box style={layoutStyles.readable}>{empty}</Box>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+      <LongList
+        lines={lines}
+        renderLine={(line) => <Box style={layoutStyles.readable}>{renderLine(line)}</Box>}
+        header={<Box style={[layoutStyles.readable, styles.header]}>{children}</Box>}
+        empty={<Box style={layoutStyles.readable}>{empty}</Box>}
+        contentStyle={styles.content}
       />
     </ScreenFrame>
   );

@@ -1,0 +1,16 @@
+import { FlashList } from '@shopify/flash-list';
+import type { LongListComponent } from './long-list.types';
+
+export const LongList: LongListComponent = ({ lines, renderLine, header, empty, contentStyle }) => (
+  <FlashList
+    data={lines}
+    keyExtractor={(line) => line.key}
+    getItemType={(line) => line.type}
+    renderItem={({ item }) => renderLine(item)}
+    ListHeaderComponent={header}
+    ListEmptyComponent={empty}
+    maintainVisibleContentPosition={{ disabled: true }}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={contentStyle}
+  />
+);
