@@ -1,7 +1,7 @@
 export { answerTo, type Failure } from './connection';
 export { deviceValue } from './device-values';
 export { useDeviceValue, useJobs } from './hooks/device-hooks';
-export { InSight } from './hooks/in-sight';
+export { InSight, useWithoutRedraw } from './hooks/in-sight';
 export {
   useBooks,
   useEditing,

@@ -37,10 +37,12 @@
   overflow-wrap: break-word;
 }
 
-.control:is(:active, :disabled) {
-  opacity: 0.55;
+/* A tint only needs painting. Dimming would lay the screen out twice for each tap. */
+.control:active {
+  background-image: linear-gradient(#8884, #8884);
 }
 
 .control:disabled {
+  opacity: 0.55;
   cursor: default;
 }

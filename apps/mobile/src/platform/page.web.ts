@@ -12,7 +12,8 @@ document.addEventListener('focusin', ({ target }) => {
 export const page: Page = {
   describe(title, language): void {
     document.title = `${title} · Childminder Admin`;
-    document.documentElement.lang = language;
+    // Setting it restyles the whole page, also when it stays the same.
+    if (document.documentElement.lang !== language) document.documentElement.lang = language;
   },
   focusWithin(screen): void {
     if (!(screen instanceof HTMLElement) || screen.contains(document.activeElement)) return;

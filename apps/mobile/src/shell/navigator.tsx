@@ -1,59 +1,84 @@
-import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
+  useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { WhenLoaded } from '@/data';
+import { InSight, useWithoutRedraw, WhenLoaded } from '@/data';
 import { Box, isTab, layoutStyles, openTab, ScreenPlace, useColors, useIsWide } from '@/ui';
-import { AtRestBehind } from './at-rest-behind';
 import { CrashBoundary } from './crash-boundary';
 import { linking } from './linking';
+import { Scenes, type ScenesProps } from './scenes';
 import { screens } from './screens';
 import { TabBar } from './tab-bar';
+import { WhenIdle } from './when-idle';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 /** `AtRestBehind` draws the other tabs ahead, so that her first visit is as quick as the next. */
 const TABBED = { ...NO_HEADER, lazy: false };
-/** On the web the stack would throw away the layout of a screen that is covered by anything else. */
-const STACKED = { ...NO_HEADER, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' } as const;
+
+function screensOf({ children, ...navigator }: ScenesProps & { readonly children: ReactNode }): ReactNode {
+  return <Box style={layoutStyles.fill}>{Platform.OS === 'web' ? <Scenes {...navigator} /> : children}</Box>;
+}
+
+/** A screen behind another is not redrawn, and is first drawn when there is time. */
+function AtRestBehind({ children }: { readonly children: ReactNode }): ReactNode {
+  const isInFront = useIsFocused();
+  return (
+    <WhenIdle isNeeded={isInFront}>
+      <InSight when={isInFront}>{children}</InSight>
+    </WhenIdle>
+  );
+}
 
 function Placed({ inTab, children }: { readonly inTab: boolean; readonly children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const wide = useIsWide();
+  const withoutRedraw = useWithoutRedraw();
   const place = useMemo(
-    () => (inTab ? { aboveTabBar: !wide } : { onBack: () => navigation.goBack() }),
-    [inTab, wide, navigation],
+    () => (inTab ? { aboveTabBar: !wide } : { onBack: () => navigation.goBack(), withoutRedraw }),
+    [inTab, wide, navigation, withoutRedraw],
   );
   return (
     <ScreenPlace value={place}>
-      <AtRestBehind>
-        <CrashBoundary>
-          <WhenLoaded>{children}</WhenLoaded>
-        </CrashBoundary>
-      </AtRestBehind>
+      <CrashBoundary>
+        <WhenLoaded>{children}</WhenLoaded>
+      </CrashBoundary>
     </ScreenPlace>
   );
 }
 
 function Tabs(): ReactNode {
   const wide = useIsWide();
-  const tabBar = ({ state, navigation }: BottomTabBarProps): ReactNode =>
-    !wide && <TabBar active={state.routeNames[state.index]} onSelect={(name) => navigation.navigate(name)} />;
-
   return (
     <Tab.Navigator
       initialRouteName="Dashboard"
       backBehavior="history"
       screenOptions={TABBED}
-      tabBar={tabBar}
-      screenLayout={({ children }) => <Placed inTab>{children}</Placed>}
+      tabBar={() => null}
+      layout={({ navigation, ...tabs }) => (
+        <Box style={layoutStyles.fill}>
+          {screensOf(tabs)}
+          {!wide && (
+            <TabBar
+              active={tabs.state.routeNames[tabs.state.index]}
+              onSelect={(name) => navigation.navigate(name)}
+            />
+          )}
+        </Box>
+      )}
+      screenLayout={({ children }) => (
+        <AtRestBehind>
+          <Placed inTab>{children}</Placed>
+        </AtRestBehind>
+      )}
     >
       {screens
         .filter(({ name }) => isTab(name))
@@ -75,24 +100,25 @@ export function Navigator(): ReactNode {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={STACKED}
-        screenLayout={({ route, children }) =>
-          route.name === 'Tabs' ? (
-            <AtRestBehind>{children}</AtRestBehind>
-          ) : (
-            <Placed inTab={false}>{children}</Placed>
-          )
-        }
-        layout={({ state: { routes }, navigation, children }) => (
+        screenOptions={NO_HEADER}
+        screenLayout={({ route, children }) => (
+          <AtRestBehind>
+            {route.name === 'Tabs' ? children : <Placed inTab={false}>{children}</Placed>}
+          </AtRestBehind>
+        )}
+        layout={({ navigation, ...stack }) => (
           <Box style={styles.besideRail}>
             {wide && (
               <TabBar
                 rail
-                active={(routes[0] && getFocusedRouteNameFromRoute(routes[0])) ?? 'Dashboard'}
+                active={
+                  (stack.state.routes[0] && getFocusedRouteNameFromRoute(stack.state.routes[0])) ??
+                  'Dashboard'
+                }
                 onSelect={(name) => navigation.dispatch(openTab(name))}
               />
             )}
-            <Box style={layoutStyles.fill}>{children}</Box>
+            {screensOf(stack)}
           </Box>
         )}
       >

@@ -18,10 +18,15 @@ import { useText } from './use-text';
 /** With less room than this beside them, the actions go under the title. */
 const MIN_TITLE_WIDTH = 120;
 
+interface Place {
+  readonly aboveTabBar?: boolean;
+  readonly onBack?: () => void;
+  /** For a write after which the screen closes, and so need not be redrawn. */
+  readonly withoutRedraw?: <Value>(work: () => Promise<Value>) => Promise<Value>;
+}
+
 /** Where the navigator has put a screen. */
-export const ScreenPlace = createContext<{ readonly aboveTabBar?: boolean; readonly onBack?: () => void }>(
-  {},
-);
+export const ScreenPlace = createContext<Place>({});
 
 export interface ScreenFrameProps {
   readonly title: string;

@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type FormikValues, useFormikContext } from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { page } from '@/platform/page';
 import { IconButton } from '../button';
 import { confirm } from '../confirm';
 import { useGo } from '../navigation';
-import { Screen } from '../screen';
+import { Screen, ScreenPlace } from '../screen';
 import { uiText } from '../text';
 import { hideToast } from '../toast';
 import { useText } from '../use-text';
@@ -21,29 +21,24 @@ interface EntryFormProps<Values extends FormikValues, Parsed> extends FormProps<
   readonly onDone?: () => void;
 }
 
-function LeaveGuard({ done, onDone }: { readonly done: boolean; readonly onDone: () => void }): null {
+function LeaveGuard({ isDone }: { readonly isDone: () => boolean }): null {
   const t = useText(uiText);
   const navigation = useNavigation();
   const { dirty } = useFormikContext();
-  const unsaved = dirty && !done;
 
-  useEffect(() => (unsaved ? page.guardUnload() : undefined), [unsaved]);
-  usePreventRemove(unsaved, async ({ data }) => {
-    const leave = await confirm({
-      title: t.leaveTitle,
-      text: t.leaveText,
-      confirmLabel: t.leave,
-      cancelLabel: t.stay,
-      destructive: true,
-    });
+  useEffect(() => (dirty ? page.guardUnload() : undefined), [dirty]);
+  usePreventRemove(dirty, async ({ data }) => {
+    const leave =
+      isDone() ||
+      (await confirm({
+        title: t.leaveTitle,
+        text: t.leaveText,
+        confirmLabel: t.leave,
+        cancelLabel: t.stay,
+        destructive: true,
+      }));
     if (leave) navigation.dispatch(data.action);
   });
-
-  // Leaving waits for the render in which the guard above is off.
-  // biome-ignore lint/correctness/useExhaustiveDependencies: it must leave once, whatever onDone's identity
-  useEffect(() => {
-    if (done) onDone();
-  }, [done]);
   return null;
 }
 
@@ -59,20 +54,28 @@ export function EntryForm<Values extends FormikValues, Parsed>({
 }: EntryFormProps<Values, Parsed>): ReactNode {
   const t = useText(uiText);
   const go = useGo();
-  const [done, setDone] = useState(false);
+  const navigation = useNavigation();
+  const { withoutRedraw } = use(ScreenPlace);
+  const done = useRef(false);
   useEffect(hideToast, []);
+
+  const leave = (): void => {
+    done.current = true;
+    // She may have left already, during a slow write.
+    if (navigation.isFocused()) (onDone ?? go.back)();
+  };
 
   const save = async (parsed: Parsed): Promise<SaveOutcome> => {
     // A second tap can land while the screen slides away.
-    if (done) return { ok: true, value: undefined };
+    if (done.current) return { ok: true, value: undefined };
     const outcome = await onSave(parsed);
-    setDone(outcome.ok);
+    if (outcome.ok) leave();
     return outcome;
   };
 
   return (
-    <Form {...form} onSave={save}>
-      <LeaveGuard done={done} onDone={onDone ?? go.back} />
+    <Form {...form} onSave={(parsed) => withoutRedraw?.(() => save(parsed)) ?? save(parsed)}>
+      <LeaveGuard isDone={() => done.current} />
       <Screen
         title={title}
         actions={
@@ -81,7 +84,7 @@ export function EntryForm<Values extends FormikValues, Parsed>({
               icon={Trash}
               color="danger"
               label={t.remove}
-              onPress={async () => setDone(await onDelete())}
+              onPress={async () => (await onDelete()) && leave()}
             />
           )
         }
