@@ -1,5 +1,6 @@
 module.exports = {
-  presets: ['babel-preset-expo'],
+  // On the web a module first runs when it is first used: see metro.config.js.
+  presets: [['babel-preset-expo', { web: { lazyImports: (name) => name !== 'expo' } }]],
   // Redraws only what changed. Not for src/data, whose hooks read objects that change in place.
   overrides: [
     {

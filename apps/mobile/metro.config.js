@@ -3,8 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // A module first runs when it is first used, so that starting the app only pays for the dashboard.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// Metro's way misses default imports, which is all of react-native-web, so there Babel's `lazyImports` does it.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {
