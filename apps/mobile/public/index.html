@@ -10,6 +10,7 @@
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <script src="/warm-up.js" async></script>
     <style>
       html, body, #root { height: 100%; }
       body { overflow: hidden; background: light-dark(#f4f1ec, #121616); }

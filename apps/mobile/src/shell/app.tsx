@@ -32,10 +32,11 @@ function Ground({ children }: { readonly children: ReactNode }): ReactNode {
 
 export function App(): ReactNode {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="auto" />
-      <ThemeProvider>
-        <SessionProvider extensions={extensions}>
+    // Outermost, so that her records are read while the rest is first laid out.
+    <SessionProvider extensions={extensions}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <ThemeProvider>
           <AppLock>
             <Ground>
               <CrashBoundary>
@@ -44,8 +45,8 @@ export function App(): ReactNode {
               <ConfirmHost />
             </Ground>
           </AppLock>
-        </SessionProvider>
-      </ThemeProvider>
-    </SafeAreaProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </SessionProvider>
   );
 }

@@ -131,16 +131,15 @@ export class Library {
 
   private async readYear(year: number): Promise<void> {
     const { from, to } = yearRange(year);
-    const shelf = new Shelf(year);
     const arrived = this.arrivals.waitFor(year);
-    const read = async (): Promise<RecordRow[]> => [
-      ...(await this.table.select(['day'], { day: { $eq: STANDING } })),
-      ...(await this.table.select(['day'], { day: { $gte: from, $lte: to } })),
-    ];
-    await this.table.load(read, (rows) => {
-      shelf.apply(rows);
-      this.shelves.set(year, shelf);
-    });
+    await this.table.load(
+      () => this.table.select(['day'], { day: { $gte: from, $lte: to } }),
+      (rows) => {
+        const shelf = new Shelf(year, this.standing);
+        shelf.apply(rows);
+        this.shelves.set(year, shelf);
+      },
+    );
     await arrived;
     this.changed.emit();
   }

@@ -1,14 +1,18 @@
+import { mapValues } from '@childminder/core/lists';
 import { type AnyRecord, type Books, booksOf, isKnownKind, type Kind } from '@childminder/core/records';
 import { dequal } from 'dequal';
 import { type RecordRow, STANDING } from '../storage/record-row';
 
 /** One year's books in memory. A kind's array is replaced only when a record of that kind changes. */
 export class Shelf {
-  books: Books = booksOf([]);
-  private readonly byKind = new Map<Kind, Map<string, AnyRecord>>();
+  books: Books;
+  private readonly byKind: Map<Kind, Map<string, AnyRecord>>;
   private readonly dayPrefix: string;
 
-  constructor(year: number) {
+  /** Starts with the records that belong to every year. */
+  constructor(year: number, standing?: Shelf) {
+    this.books = standing?.books ?? booksOf([]);
+    this.byKind = mapValues(standing?.byKind ?? new Map(), (records) => new Map(records));
     this.dayPrefix = `${year}-`;
   }
 
@@ -23,7 +27,8 @@ export class Shelf {
       const records = this.recordsOf(kind);
       if (day === STANDING || day.startsWith(this.dayPrefix)) {
         // Syncing rewrites a row without changing its record, which must not redraw anything.
-        if (dequal(records.get(id), record)) continue;
+        const known = records.get(id);
+        if (known && dequal(known, record)) continue;
         records.set(id, record as AnyRecord);
       } else if (!records.delete(id)) continue;
       changed.set(kind, records);

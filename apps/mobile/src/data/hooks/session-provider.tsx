@@ -3,7 +3,7 @@ import {
   createContext,
   type ReactNode,
   use,
-  useEffect,
+  useLayoutEffect,
   useMemo,
   useState,
   useSyncExternalStore,
@@ -57,7 +57,7 @@ export function SessionProvider({ extensions, children }: SessionProviderProps):
   const state = useSyncExternalStore(session.changed.subscribe, () => session.state);
   const account = useSyncExternalStore(session.changed.subscribe, () => session.account);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const started = previousSessionClosed.then(session.start);
     const stopWatchingVault = sessionVault.watch(session.start);
     const stopWatchingPresence = watchPresence((event) => session.noticePresence(event));

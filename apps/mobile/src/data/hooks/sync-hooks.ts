@@ -1,9 +1,10 @@
 import { type AttentionItem, attentionItems } from '@childminder/core/attention';
 import type { WriteResult } from '@childminder/core/records';
 import type { Plan } from '@childminder/core/sync';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+import { weakMapMemoize } from 'reselect';
 import type { Failure } from '../connection';
-import { useRecords } from './record-hooks';
+import { useKinds, useYear } from './record-hooks';
 import { useAccount } from './session-provider';
 
 /** Waiting does not mend these; any other failure passes by itself. */
@@ -16,6 +17,9 @@ const LASTING_FAILURES = [
   'data-too-new',
   'invalid-request',
 ];
+
+const ATTENTION_KINDS = ['child', 'hourEntry', 'movedEntry', 'income'] as const;
+const sharedItems = weakMapMemoize(attentionItems);
 
 export type SyncStatus = 'saved' | 'waiting' | 'attention';
 
@@ -39,14 +43,7 @@ export function useAttention(): Attention {
     LASTING_FAILURES.includes(sync.failure?.code ?? '') ? sync.failure : undefined,
   );
   const hasRefusedJobs = useSyncExternalStore(store.queue.changed.subscribe, () => store.queue.hasRefused);
-  const hourEntry = useRecords('hourEntry');
-  const movedEntry = useRecords('movedEntry');
-  const income = useRecords('income');
-  const child = useRecords('child');
-  const items = useMemo(
-    () => attentionItems(troubled, { child, hourEntry, movedEntry, income }),
-    [troubled, child, hourEntry, movedEntry, income],
-  );
+  const items = sharedItems(troubled, useKinds(ATTENTION_KINDS, useYear()));
 
   return {
     items,

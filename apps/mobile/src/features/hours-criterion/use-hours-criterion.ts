@@ -8,7 +8,7 @@ import {
 } from '@childminder/core/hours-criterion';
 import type { Situation } from '@childminder/core/records';
 import { situationFor } from '@childminder/core/tax';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useBooks, useYear } from '@/data';
 import { useLanguage, useText, useToday } from '@/ui';
 import { criterionText } from './text';
@@ -30,10 +30,11 @@ export function useHoursCriterion(): CriterionInView {
   const year = useYear();
   const books = useBooks(year);
   const { hourEntry, otherWork } = books;
-  const progress = useMemo(
-    () => hoursCriterion({ hourEntry, otherWork }, year, today),
-    [hourEntry, otherWork, year, today],
+  // Going through the year's hours can wait until the result of her tap is drawn.
+  const asked = useDeferredValue(
+    useMemo(() => [{ hourEntry, otherWork }, year, today] as const, [hourEntry, otherWork, year, today]),
   );
+  const progress = useMemo(() => hoursCriterion(...asked), [asked]);
   const situation = situationFor(books, year);
   const wholeHours = (minutes: number): string => formatNumber(Math.floor(minutes / 60), 0, language);
   return {

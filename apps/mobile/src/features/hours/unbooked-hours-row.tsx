@@ -3,7 +3,7 @@ import { addMonths, capitalize, monthName, monthOf, yearOf, yearRange } from '@c
 import { overdueMonths } from '@childminder/core/hours';
 import { isYearClosed } from '@childminder/core/records';
 import Euro from 'lucide-react-native/icons/euro';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { Row, useFormat, useGo, useText, useToday } from '@/ui';
 import { hoursText } from './text';
 import { useBooksFor } from './use-books-for';
@@ -15,7 +15,8 @@ export function UnbookedHoursRow(): ReactNode {
   const go = useGo();
   const today = useToday();
   const year = yearOf(addMonths(monthOf(today), -1));
-  const books = useBooksFor(yearRange(year));
+  // Going through the year's hours can wait until the result of her tap is drawn.
+  const books = useDeferredValue(useBooksFor(yearRange(year)));
   const due = useMemo(() => overdueMonths(books, year, today), [books, year, today]);
   if (due.length === 0 || isYearClosed(books.yearClosing, year)) return null;
 

@@ -1,73 +1,24 @@
-import { formatNumber } from '@childminder/core/amounts';
-import { monthName, monthsOf } from '@childminder/core/dates';
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { monthName } from '@childminder/core/dates';
+import { lazy, memo, type ReactNode, Suspense, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { Box } from '@/platform/elements';
-import { space, typeScale, useColors } from '../theme';
+import { space, useColors } from '../theme';
 import { Text } from '../typography';
 import { useFormat } from '../use-format';
-
-interface Series {
-  readonly label: string;
-  /** January to December. */
-  readonly cents: readonly number[];
-}
+import { AXIS_WIDTH, HEIGHT, MONTHS, type SeriesPair } from './month-plot';
 
 interface MonthChartProps {
   readonly title: string;
-  readonly series: readonly [Series, Series];
+  readonly series: SeriesPair;
 }
 
-const MONTHS = monthsOf(2000);
-const HEIGHT = 132;
-const AXIS_WIDTH = 44;
-const SECTIONS = 2;
-
-/** The lowest round number of euros that the bars fit under. */
-function axisTop(highestEuros: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(highestEuros, 100)));
-  return Math.max(1, Math.ceil(highestEuros / magnitude)) * magnitude;
-}
-
-function Bars({ series, width }: Pick<MonthChartProps, 'series'> & { readonly width: number }): ReactNode {
-  const colors = useColors();
-  const { language } = useFormat();
-  const monthWidth = (width - AXIS_WIDTH) / MONTHS.length;
-  const barWidth = monthWidth * 0.34;
-  const bars = MONTHS.flatMap((_, month) =>
-    series.map(({ cents }, index) => ({
-      value: Math.max(0, cents[month] ?? 0) / 100,
-      frontColor: index === 0 ? colors.accent : colors.chartSecond,
-      spacing: index === 0 ? 1 : monthWidth - 2 * barWidth - 1,
-    })),
-  );
-
-  return (
-    <BarChart
-      data={bars}
-      height={HEIGHT}
-      width={width - AXIS_WIDTH}
-      barWidth={barWidth}
-      initialSpacing={(monthWidth - 2 * barWidth) / 2}
-      endSpacing={0}
-      maxValue={axisTop(Math.max(...bars.map((bar) => bar.value)))}
-      noOfSections={SECTIONS}
-      barBorderTopLeftRadius={2}
-      barBorderTopRightRadius={2}
-      yAxisLabelWidth={AXIS_WIDTH}
-      yAxisThickness={0}
-      yAxisTextStyle={{ ...typeScale.caption, color: colors.quiet }}
-      formatYLabel={(label) => formatNumber(Number(label), 0, language)}
-      xAxisColor={colors.outline}
-      xAxisLabelsHeight={0}
-      rulesType="solid"
-      rulesColor={colors.hairline}
-      disableScroll
-      disablePress
-    />
-  );
-}
+/** The chart library is a script of its own. If that cannot be fetched, the screen around the chart still works. */
+const Bars = lazy(() =>
+  import('./month-bars').then(
+    ({ MonthBars }) => ({ default: MonthBars }),
+    () => ({ default: () => null }),
+  ),
+);
 
 /** Two amounts per month, side by side. A screen reader hears the figures instead. */
 function Chart({ title, series }: MonthChartProps): ReactNode {
@@ -90,7 +41,7 @@ function Chart({ title, series }: MonthChartProps): ReactNode {
       onLayout={({ nativeEvent }) => setWidth((shown) => nativeEvent.layout.width || shown)}
     >
       <Box aria-hidden style={styles.plot}>
-        {width > 0 && <Bars series={drawnSeries} width={width} />}
+        <Suspense>{width > 0 && <Bars series={drawnSeries} width={width} />}</Suspense>
       </Box>
       <Box aria-hidden style={styles.months}>
         {MONTHS.map((month) => (
