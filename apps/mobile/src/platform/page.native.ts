@@ -4,6 +4,7 @@ import type { Page } from './page.types';
 export const page: Page = {
   describe: () => undefined,
   focusWithin: () => undefined,
+  layOutAhead: () => undefined,
   forgetAddress: () => undefined,
   guardUnload: () => () => undefined,
 };

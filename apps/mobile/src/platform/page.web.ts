@@ -20,6 +20,10 @@ export const page: Page = {
     const last = lastFocused.get(screen);
     (last?.isConnected ? last : screen.querySelector('h1'))?.focus({ preventScroll: true });
   },
+  layOutAhead(screen): void {
+    // Asking for a size is what makes a browser lay out something that it does not show.
+    if (screen instanceof HTMLElement) setTimeout(() => screen.offsetHeight);
+  },
   forgetAddress: () => history.replaceState(null, '', '/'),
   guardUnload(): () => void {
     const ask = (event: BeforeUnloadEvent): void => event.preventDefault();

@@ -15,7 +15,8 @@ async function redraw([bytes, options]: [Uint8Array<ArrayBuffer>, PhotoOptions])
   const original = await createImageBitmap(new Blob([bytes])).catch(() => undefined);
   if (!original || !context) return refuse('file-damaged');
 
-  const { width, height } = Object.assign(canvas, fitPixels(original, options.maxPixels));
+  const { width, height } = fitPixels(original, options.maxPixels);
+  if (width !== canvas.width || height !== canvas.height) Object.assign(canvas, { width, height });
   // JPEG has no transparency, and would turn it black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);

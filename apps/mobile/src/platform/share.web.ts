@@ -39,8 +39,15 @@ export const shareFile: Sharing['shareFile'] = async (outgoing) => {
 export const sendParcel: Sharing['sendParcel'] = async ({ files, zipped, mail }) => {
   // Copying a full package takes a while, so the screen draws first.
   await pause();
-  const data = { files: await Promise.all(files.map(toBrowserFile)), title: mail?.subject, text: mail?.body };
-  return (await openSheet(data)) ?? download(await toBrowserFile(zipped()));
+  const shared =
+    'share' in navigator
+      ? await openSheet({
+          files: await Promise.all(files.map(toBrowserFile)),
+          title: mail?.subject,
+          text: mail?.body,
+        })
+      : undefined;
+  return shared ?? download(await toBrowserFile(zipped()));
 };
 
 /** A browser keeps no copies. */

@@ -1,7 +1,17 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 /** The first screen has been drawn by then, and she is still reading it. */
-const HEAD_START_MS = 400;
+const HEAD_START_MS = 300;
+/** One at a time: React starts a draw over after each interruption, and in the end does it without giving way. */
+const TURN_MS = 150;
+
+let nextTurnAtMs = 0;
+
+function waitForTurnMs(): number {
+  const nowMs = performance.now();
+  nextTurnAtMs = Math.max(nowMs + HEAD_START_MS, nextTurnAtMs + TURN_MS);
+  return nextTurnAtMs - nowMs;
+}
 
 interface WhenIdleProps {
   /** Draws it at once after all. */
@@ -14,8 +24,9 @@ export function WhenIdle({ isNeeded = false, children }: WhenIdleProps): ReactNo
   const [isDrawn, setDrawn] = useState(isNeeded);
   if (isNeeded && !isDrawn) setDrawn(true);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setDrawn(true)), HEAD_START_MS);
+    if (isDrawn) return;
+    const timer = setTimeout(() => startTransition(() => setDrawn(true)), waitForTurnMs());
     return () => clearTimeout(timer);
-  }, []);
+  }, [isDrawn]);
   return isDrawn && children;
 }

@@ -1,5 +1,5 @@
 import { accept, type Result, refuse } from '@childminder/core/result';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { Button } from './button';
@@ -69,7 +69,9 @@ export function useLongTask(): LongTask {
 export function TaskProgress({ task }: { readonly task: LongTask }): ReactNode {
   const t = useText(uiText);
   const run = useStore(task.state, (state) => state.run);
-  const pct = useStore(task.state, (state) => state.pct);
+  const [pct, setPct] = useState(0);
+  // An urgent redraw at each step would make React start over whatever else it is drawing.
+  useEffect(() => task.state.subscribe((state) => startTransition(() => setPct(state.pct))), [task]);
   if (!run) return null;
   return (
     <View style={styles.row}>

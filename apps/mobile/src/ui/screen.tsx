@@ -53,6 +53,7 @@ function useAsPage(title: string): RefObject<View | null> {
   const screen = useRef<View>(null);
   useInFront(useCallback(() => page.describe(title, language), [title, language]));
   useInFront(useCallback(() => page.focusWithin(screen.current), []));
+  useEffect(() => page.layOutAhead(screen.current), []);
   return screen;
 }
 

@@ -3,6 +3,8 @@ import { PAGE, pageLabel, type Report } from '@childminder/core/report-layout';
 import { printReport } from './print-report';
 
 const FOOTER = { y: PAGE.margin / 2, size: 8, color: rgb(0.34, 0.38, 0.39) };
+/** A phone draws the screen between two ticks. Each costs a timer, and a receipt takes about five objects. */
+const OBJECTS_PER_TICK = 250;
 
 export async function openReport(report: Report): Promise<PDFDocument> {
   return PDFDocument.load(await printReport(report), { updateMetadata: false });
@@ -25,7 +27,7 @@ export function finishPdf(pdf: PDFDocument, report: Report): Promise<Uint8Array>
   pdf.setTitle(report.title);
   pdf.setAuthor(report.subtitle);
   pdf.setLanguage(report.language);
-  return pdf.save({ useObjectStreams: false });
+  return pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
 }
 
 export async function reportPdf(report: Report): Promise<Uint8Array> {
