@@ -63,6 +63,7 @@ export class Account {
       find: (id) => library.find(id),
       recordsOfKind: (kind) => library.recordsOfKind(kind),
       allRecords: () => library.allRecords(),
+      recordsInParts: (year) => library.recordsInParts(year),
       device,
       queue: new Queue({ device, clock, jobTypes, context: () => this.jobContext }),
     };

@@ -11,6 +11,8 @@ export interface Store {
   /** Of all years, read from the disk each time. */
   recordsOfKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]>;
   allRecords(): Promise<AnyRecord[]>;
+  /** The same in small parts: the standing records first, and then back in time. `year` is where most will be. */
+  recordsInParts(year: number): AsyncIterable<AnyRecord[]>;
   readonly device: DeviceValues;
   readonly queue: Queue;
 }

@@ -40,7 +40,10 @@ export interface Findable extends Description {
 
 type Describers = { readonly [Kind in FindableKind]: (record: RecordOf<Kind>) => Description };
 
-function describers(books: Books, language: Language): Describers {
+/** What other records are named after. */
+export type Names = Pick<Books, 'category' | 'child'>;
+
+function describers(books: Names, language: Language): Describers {
   const categories = categoriesOf(books.category);
   const childNames = new Map<string | undefined, string>(books.child.map(({ id, name }) => [id, name]));
   const describeBooking = (booking: RecordOf<'expense' | 'income'>): Description => ({
@@ -85,8 +88,8 @@ function describers(books: Books, language: Language): Describers {
 }
 
 /** Everything that she entered and can open again. Settings are left out. */
-export function findablesOf(books: Books, language: Language): Findable[] {
-  const describe = describers(books, language);
+export function findablesOf(books: Books, names: Names, language: Language): Findable[] {
+  const describe = describers(names, language);
   const ofKind = <Kind extends FindableKind>(kind: Kind): Findable[] =>
     (books[kind] as readonly RecordOf<Kind>[]).map((record) => {
       const { id } = record as RecordOf<FindableKind>;

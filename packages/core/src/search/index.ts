@@ -1,2 +1,2 @@
 export type { Findable, FindableKind } from './findables';
-export { buildSearchIndex, type SearchIndex, search } from './search';
+export { buildSearchIndex, type SearchIndex, searchFor } from './search';

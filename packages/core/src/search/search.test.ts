@@ -3,12 +3,15 @@ import { expect, test } from 'vitest';
 import { aChild } from '../hours/testing/care-records';
 import { anExpense, anIncome } from '../money/testing/bookings';
 import { type AnyRecord, booksOf } from '../records';
-import { buildSearchIndex, type FindableKind, search } from '.';
+import { buildSearchIndex, type FindableKind, searchFor } from '.';
 
 const KIND_NAMES = { expense: 'Kosten', income: 'Inkomsten' } as Record<FindableKind, string>;
 
 function find(records: AnyRecord[], query: string): string[] {
-  return search(buildSearchIndex(booksOf(records), 'nl', KIND_NAMES), query).map(({ id }) => id);
+  const parts = records.map((record) =>
+    buildSearchIndex(booksOf([record]), booksOf(records), 'nl', KIND_NAMES),
+  );
+  return searchFor(query)(parts).map(({ id }) => id);
 }
 
 const RECORDS = [

@@ -1,9 +1,10 @@
+import { weakMapMemoize } from 'reselect';
 import { parseCents } from '../amounts';
 import { formatMonth, monthOf, parseDay } from '../dates';
 import { type Language, withoutAccents } from '../language';
-import { sortedBy } from '../lists';
+import { sortedBy, uniqueById } from '../lists';
 import type { Books } from '../records';
-import { type Findable, type FindableKind, findablesOf } from './findables';
+import { type Findable, type FindableKind, findablesOf, type Names } from './findables';
 
 /** A year in which every day exists, for a date typed without one. */
 const LEAP_YEAR = 2096;
@@ -15,7 +16,7 @@ interface IndexEntry {
   readonly text: string;
 }
 
-/** Children and other things without a date first, then the newest. */
+/** Of some of her records, so that a search can begin before all are read. */
 export type SearchIndex = readonly IndexEntry[];
 
 type Test = (entry: IndexEntry) => boolean;
@@ -26,6 +27,7 @@ function fold(text: string): string {
 
 export function buildSearchIndex(
   books: Books,
+  names: Names,
   language: Language,
   kindNames: Readonly<Record<FindableKind, string>>,
 ): SearchIndex {
@@ -36,13 +38,11 @@ export function buildSearchIndex(
     return folded.get(words) ?? '';
   };
 
-  return sortedBy(findablesOf(books, language), ({ date }) => date ?? '9')
-    .reverse()
-    .map((findable) => {
-      const { kind, shown, hidden = [], date } = findable;
-      const parts = [kindNames[kind], ...shown, ...hidden, date && formatMonth(monthOf(date), language)];
-      return { findable, text: ` ${parts.map((words) => foldOnce(words)).join(' ')} ` };
-    });
+  return findablesOf(books, names, language).map((findable) => {
+    const { kind, shown, hidden = [], date } = findable;
+    const parts = [kindNames[kind], ...shown, ...hidden, date && formatMonth(monthOf(date), language)];
+    return { findable, text: ` ${parts.map((words) => foldOnce(words)).join(' ')} ` };
+  });
 }
 
 function wordTest(word: string): Test {
@@ -60,8 +60,7 @@ function dateTest(typed: string): Test | undefined {
   return ({ findable, text }) => findable.date?.endsWith(ending) || text.includes(typed);
 }
 
-/** All that she types must be found: parts of words, an amount, a day, a month or a year. */
-export function search(index: SearchIndex, query: string): Findable[] {
+function testsFor(query: string): Test[] {
   const tests: Test[] = [];
   const rest = fold(query)
     .replace(/[€\s]+/g, ' ')
@@ -71,6 +70,20 @@ export function search(index: SearchIndex, query: string): Findable[] {
       return test ? '' : whole;
     });
   tests.push(...rest.split(' ').filter(Boolean).map(wordTest));
-  if (tests.length === 0) return [];
-  return index.filter((entry) => tests.every((test) => test(entry))).map(({ findable }) => findable);
+  return tests;
+}
+
+/**
+ * All that she types must be found: parts of words, an amount, a day, a month or a year. Children and other things
+ * without a date come first, then the newest. Each part of the index is gone through once, however often it is given.
+ */
+export function searchFor(query: string): (parts: readonly SearchIndex[]) => Findable[] {
+  const tests = testsFor(query);
+  if (tests.length === 0) return () => [];
+  const foundIn = weakMapMemoize((index: SearchIndex) =>
+    index.filter((entry) => tests.every((test) => test(entry))).map(({ findable }) => findable),
+  );
+  // A record that moves while the parts are read can be in two of them.
+  return (parts) =>
+    sortedBy(uniqueById(parts.flatMap((part) => foundIn(part))), ({ date }) => date ?? '9').reverse();
 }

@@ -28,6 +28,33 @@ test('a year’s books hold that year and the standing records, and follow a rec
   expect(await device.account.store.recordsOfKind('expense')).toHaveLength(3);
 });
 
+test('reading in parts gives every living record once: the standing ones, and then back in time', async () => {
+  const device = await (await householdForTest()).addDevice();
+  const days = [
+    '2099-12-31',
+    '2026-10-01',
+    '2026-09-30',
+    '2026-01-01',
+    '2025-12-31',
+    '2019-01-01',
+    '2018-12-31',
+  ];
+  await device.save(
+    aChild({ id: 'child' }),
+    anExpense('gone'),
+    ...days.map((date) => anExpense(date, { date })),
+  );
+  await device.write({ remove: ['gone'] });
+
+  const parts = [];
+  for await (const part of device.account.store.recordsInParts(2026)) parts.push(part.map(({ id }) => id));
+  expect(parts.filter((part) => part.length > 0)).toEqual([
+    ['child'],
+    ['2026-10-01', '2099-12-31'],
+    ...days.slice(2).map((day) => [day]),
+  ]);
+});
+
 test('only the array of the kind that changed is replaced, and syncing replaces none', async () => {
   const device = await (await householdForTest()).addDevice();
   await device.save(aChild());

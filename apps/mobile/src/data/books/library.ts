@@ -14,6 +14,7 @@ import type { Table } from '../storage/table';
 import type { Arrivals } from '../sync/arrivals';
 import { isOver, LOADED, type Loading, loading } from './loading';
 import { Shelf } from './shelf';
+import { stretchesBackFrom } from './stretches';
 
 export const NOT_LOADED = Symbol('not loaded');
 
@@ -111,6 +112,11 @@ export class Library {
   async allRecords(): Promise<AnyRecord[]> {
     await this.arrivals.waitFor();
     return knownRecords(await this.table.select(['day'], { day: LIVING }));
+  }
+
+  async *recordsInParts(year: number): AsyncGenerator<AnyRecord[]> {
+    await this.arrivals.waitFor();
+    for (const day of stretchesBackFrom(year)) yield knownRecords(await this.table.select(['day'], { day }));
   }
 
   async recordsOfKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]> {

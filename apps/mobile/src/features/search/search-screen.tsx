@@ -1,27 +1,9 @@
-import { booksOf } from '@childminder/core/records';
-import {
-  buildSearchIndex,
-  type Findable,
-  type FindableKind,
-  type SearchIndex,
-  search,
-} from '@childminder/core/search';
-import { useFocusEffect } from '@react-navigation/native';
+import { type Findable, type FindableKind, searchFor } from '@childminder/core/search';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useStore } from '@/data';
-import {
-  EmptyState,
-  Input,
-  ListScreen,
-  type RouteName,
-  Row,
-  useFormat,
-  useGo,
-  useLanguage,
-  useText,
-} from '@/ui';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { EmptyState, Input, ListScreen, type RouteName, Row, useFormat, useGo, useText } from '@/ui';
 import { searchText } from './text';
+import { useSearchIndex } from './use-search-index';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -38,24 +20,6 @@ const SCREENS = {
   reserveEntry: 'ReserveForm',
   annualStatement: 'AnnualStatement',
 } as const satisfies Record<Exclude<FindableKind, 'invoice'>, RouteName>;
-
-/** Read again when she comes back, since she may have changed what she found. */
-function useSearchIndex(): SearchIndex | undefined {
-  const store = useStore();
-  const language = useLanguage();
-  const [index, setIndex] = useState<SearchIndex>();
-
-  useFocusEffect(
-    useCallback(() => {
-      void store
-        .allRecords()
-        .then((records) =>
-          setIndex(buildSearchIndex(booksOf(records), language, searchText[language].kinds)),
-        );
-    }, [store, language]),
-  );
-  return index;
-}
 
 function FoundRow({
   found: { id, kind, shown, date, month, amountCents },
@@ -79,24 +43,24 @@ function FoundRow({
 
 export function SearchScreen(): ReactNode {
   const t = useText(searchText);
-  const index = useSearchIndex();
+  const { parts, isComplete } = useSearchIndex();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
-  const sections = useMemo(() => {
-    const items = search(index ?? [], query);
-    return [{ key: 'found', title: t.found(items.length), items }];
-  }, [index, query, t]);
+  const search = useMemo(() => searchFor(query), [query]);
+  const items = useMemo(() => search(parts), [search, parts]);
+  const title = isComplete ? t.found(items.length) : t.searching;
 
-  const empty =
-    index && query ? (
-      <EmptyState icon={SearchIcon} title={t.nothingTitle} text={t.nothingText} />
-    ) : (
-      <EmptyState icon={SearchIcon} title={t.startTitle} text={t.startText} />
-    );
+  const empty = !query ? (
+    <EmptyState icon={SearchIcon} title={t.startTitle} text={t.startText} />
+  ) : isComplete ? (
+    <EmptyState icon={SearchIcon} title={t.nothingTitle} text={t.nothingText} />
+  ) : (
+    <EmptyState icon={SearchIcon} title={t.searching} />
+  );
   return (
     <ListScreen
       title={t.title}
-      sections={sections}
+      sections={[{ key: 'found', title, items }]}
       renderItem={(found) => <FoundRow found={found} />}
       empty={empty}
     >

@@ -8,6 +8,7 @@ export const searchText = defineText({
     startText: 'Typ een naam, winkel, bedrag of datum, zoals “hema maart” of “12,50”.',
     nothingTitle: 'Niets gevonden',
     nothingText: 'Probeer minder woorden, of een deel van een woord.',
+    searching: 'Bezig met zoeken…',
     found: (count: number) => `${count} gevonden`,
     kinds: {
       expense: 'Kosten',
@@ -31,6 +32,7 @@ export const searchText = defineText({
     startText: 'Type a name, shop, amount or date, such as “hema march” or “12.50”.',
     nothingTitle: 'Nothing found',
     nothingText: 'Try fewer words, or part of a word.',
+    searching: 'Searching…',
     found: (count: number) => `${count} found`,
     kinds: {
       expense: 'Expense',
