@@ -31,3 +31,19 @@ test('the dashboard charts the months of the year in her profile, and switching 
     expect.arrayContaining(bookings),
   );
 });
+
+test('the dashboard is first drawn without loading the form schemas', async ({ open }) => {
+  const app = await open({ records: [anIncome({ date: '2026-03-31', amountCents: 120_000 })] });
+  await app.see('Winst € 1.200,00');
+  // Zod leaves this global behind when it loads.
+  await app.page.addInitScript(`new MutationObserver(() => {
+    if (document.querySelector('[role=tablist]')) globalThis.hadSchemas ??= '__zod_globalRegistry' in globalThis;
+  }).observe(document, { subtree: true, childList: true })`);
+  await app.goto('/');
+  await app.tap('Kosten toevoegen');
+  await app.see('Bedrag');
+  expect(await app.page.evaluate(`[hadSchemas, '__zod_globalRegistry' in globalThis]`)).toEqual([
+    false,
+    true,
+  ]);
+});

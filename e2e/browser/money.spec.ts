@@ -1,3 +1,4 @@
+import { addDays } from '../../packages/core/src/dates';
 import { aChild, anEntry, bookAll, booksWith } from '../../packages/core/src/hours/testing/care-records';
 import { makeTrip } from '../../packages/core/src/mileage';
 import { repeatExpense } from '../../packages/core/src/money/recurring-costs';
@@ -137,4 +138,27 @@ test('a favourite trip is one tap, and trips at an old rate can be recalculated'
 
   await app.tap('Rit toevoegen', 'School', 'Opslaan');
   await app.see('Aftrekbaar in 2026 € 10,00 40,0 km');
+});
+
+test('a long list is drawn as she scrolls, down to its last row, and keeps its place behind a form', async ({
+  open,
+}) => {
+  const records = Array.from({ length: 150 }, (_, day) =>
+    anExpense({ id: `cost-${day}`, date: addDays('2026-01-01', day), counterparty: `Winkel ${day}.` }),
+  );
+  const app = await open({ records });
+  await app.tap('Geld', 'Kosten');
+  await app.see('Winkel 149.');
+  await app.seeNo('Winkel 100.');
+
+  const oldest = app.page.getByRole('button', { name: 'Winkel 0.' });
+  await app.page.getByRole('button', { name: 'Winkel 149.' }).hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 3000);
+    await expect(oldest).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  await app.tap('Winkel 0.', 'Opslaan');
+  await app.see('Kosten opgeslagen');
+  await expect(oldest).toBeInViewport();
 });

@@ -60,7 +60,9 @@ test('signing out in one tab signs the other out too', async ({ open }) => {
   const one = await open({ records });
   const other = await anotherTab(one);
   await other.see('Uren Geld Agenda');
-  await one.tap('Meer', 'Uitloggen', 'Uitloggen');
+  await one.tap('Meer', 'Uitloggen');
+  await one.see('Uitloggen?');
+  await one.tap('Uitloggen');
   await other.see('Stuur mij een code');
   await expect.poll(() => other.storedRowCount()).toBe(0);
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useRecords, useYear, WhenLoaded } from '@/data';
 import { SyncIndicator } from '@/features/attention/sync-indicator';
 import { UpcomingCard } from '@/features/calendar/upcoming-card';
@@ -9,6 +9,7 @@ import { TodayCard } from '@/features/today/today-card';
 import { useConfirmToday } from '@/features/today/use-care-today';
 import { AddButton, Button, Screen, useGo, useText } from '@/ui';
 import { FirstSteps } from './first-steps';
+import { MonthsCard } from './months-card';
 import { QuickAdd } from './quick-add';
 import { dashboardText } from './text';
 import { WaitingCard } from './waiting-card';
@@ -21,6 +22,8 @@ export function DashboardScreen(): ReactNode {
   const confirmToday = useConfirmToday();
   const { isEmpty } = useYearReport(useYear());
   const isNew = useRecords('child').length === 0 && isEmpty;
+  // The last cards lie below the edge of the screen, and follow its first frame.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const begin = isNew && <AddButton label={t.firstSteps.begin} onPress={() => go.to('ChildForm')} />;
 
   return (
@@ -40,9 +43,8 @@ export function DashboardScreen(): ReactNode {
       <TodayCard />
       <WaitingCard />
       <YearCard />
-      <WhenLoaded>
-        <UpcomingCard />
-      </WhenLoaded>
+      {isPastFirstFrame && <MonthsCard />}
+      <WhenLoaded>{isPastFirstFrame && <UpcomingCard />}</WhenLoaded>
     </Screen>
   );
 }
