@@ -1,9 +1,10 @@
+import { weakMapMemoize } from 'reselect';
 import { totalCents } from '../amounts';
 import { CARE_CATEGORY_ID } from '../categories';
 import { payerOf } from '../children';
 import { type Month, monthsBetween } from '../dates';
 import { groupBy, sortedBy } from '../lists';
-import { partiesResemble, partyKey } from '../money';
+import { partiesResemble, partyKey, resemblesAnyOf } from '../money';
 import type { Books, Child, Income } from '../records';
 import type { UnbookedMonth } from './income-from-hours';
 import { type HoursIncome, incomesFromHours } from './locks';
@@ -18,6 +19,10 @@ function mayPayFor(month: Month, { categoryId, fromHours, date }: Payout): boole
   return categoryId === CARE_CATEGORY_ID && !fromHours && [0, 1].includes(monthsBetween(month, date));
 }
 
+const isPayerOf = weakMapMemoize((children: readonly Child[]) =>
+  resemblesAnyOf(children.map((child) => partyKey(payerOf(child)))),
+);
+
 /** A bureau may pay under a name that she has not noted, so only the name of another payer rules it out. */
 export function mayBeFrom(
   payer: string | undefined,
@@ -25,8 +30,7 @@ export function mayBeFrom(
   children: readonly Child[],
 ): boolean {
   const key = partyKey(payout.counterparty);
-  const isNamed = (name: string | undefined): boolean => partiesResemble(partyKey(name), key);
-  return isNamed(payer) || !children.map(payerOf).some(isNamed);
+  return partiesResemble(partyKey(payer), key) || !isPayerOf(children)(key);
 }
 
 /** The care money that she typed or imported, and that may be for these hours. */
