@@ -28,7 +28,13 @@ export function Columns({
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  readable: { width: '100%', maxWidth: CONTENT_WIDTH, marginHorizontal: 'auto', paddingHorizontal: space.lg },
+  readable: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    marginHorizontal: 'auto',
+    paddingHorizontal: space.lg,
+  },
 });
 
 const gaps = StyleSheet.create({
