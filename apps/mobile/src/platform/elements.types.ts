@@ -26,6 +26,6 @@ export interface Elements {
   /** A `View` that is only for layout. To hold something absolute, it needs `position: 'relative'`. */
   readonly Box: ComponentType<BoxProps>;
   readonly PlainText: ComponentType<PlainTextProps>;
-  /** Dimmed while pressed or disabled. */
+  /** Shows that it is pressed, and is dimmed while disabled. */
   readonly Control: ComponentType<ControlProps>;
 }

@@ -4,7 +4,7 @@ import { Control } from '@/platform/elements';
 import type { ControlProps } from '@/platform/elements.types';
 import { TOUCH_SIZE } from './theme';
 
-/** The base of every control: thumb-sized, with a role, and dimmed while pressed. */
+/** The base of every control: thumb-sized, with a role, and it shows when it is pressed. */
 export function Tappable({ role = 'button', style, ...props }: ControlProps): ReactNode {
   return <Control {...props} role={role} style={[styles.target, style]} />;
 }

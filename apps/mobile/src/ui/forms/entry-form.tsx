@@ -60,9 +60,10 @@ export function EntryForm<Values extends FormikValues, Parsed>({
   useEffect(hideToast, []);
 
   const leave = (): void => {
+    // She may have gone elsewhere during a slow write.
+    if (!navigation.isFocused()) return;
     done.current = true;
-    // She may have left already, during a slow write.
-    if (navigation.isFocused()) (onDone ?? go.back)();
+    (onDone ?? go.back)();
   };
 
   const save = async (parsed: Parsed): Promise<SaveOutcome> => {
