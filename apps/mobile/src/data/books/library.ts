@@ -1,4 +1,4 @@
-import { yearOf, yearRange } from '@childminder/core/dates';
+import { type DayRange, yearOf, yearRange } from '@childminder/core/dates';
 import {
   type AnyRecord,
   type Books,
@@ -116,13 +116,17 @@ export class Library {
 
   async *recordsInParts(year: number): AsyncGenerator<AnyRecord[]> {
     await this.arrivals.waitFor();
-    for (const day of stretchesBackFrom(year)) yield knownRecords(await this.table.select(['day'], { day }));
+    for (const stretch of stretchesBackFrom(year)) yield knownRecords(await this.rowsWithin(stretch));
   }
 
   async recordsOfKind<K extends Kind>(kind: K): Promise<RecordOf<K>[]> {
     await this.arrivals.waitFor();
     const rows = await this.table.select(['kind', 'day'], { kind: { $eq: kind }, day: LIVING });
     return knownRecords(rows) as RecordOf<K>[];
+  }
+
+  private rowsWithin({ from, to }: DayRange): Promise<RecordRow[]> {
+    return this.table.select(['day'], { day: { $gte: from, $lte: to } });
   }
 
   private startLoading(work: Promise<void>): Loading {
@@ -136,10 +140,9 @@ export class Library {
   }
 
   private async readYear(year: number): Promise<void> {
-    const { from, to } = yearRange(year);
     const arrived = this.arrivals.waitFor(year);
     await this.table.load(
-      () => this.table.select(['day'], { day: { $gte: from, $lte: to } }),
+      () => this.rowsWithin(yearRange(year)),
       (rows) => {
         const shelf = new Shelf(year, this.standing);
         shelf.apply(rows);
