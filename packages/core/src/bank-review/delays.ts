@@ -1,4 +1,4 @@
-import { type Day, daysBetween } from '../dates';
+import { type Day, dayNumberOf } from '../dates';
 import { groupBy, groupByEach, mapValues } from '../lists';
 
 /** How many days after the date in her books the bank may show the money. */
@@ -14,8 +14,6 @@ export const INVOICE: Delay = { least: -7, usual: 0, most: 45 };
 export const PAYOUT: Delay = { least: -45, usual: 10, most: 100 };
 
 export const isWithin = (days: number, { least, most }: Delay): boolean => days >= least && days <= most;
-
-export const dayNumberOf = (day: Day): number => daysBetween('2000-01-01', day);
 
 /** By `dayNumberOf`, so that a row looks only at the days that a delay allows. */
 export type ByDay<Item> = ReadonlyMap<number, Item[]>;

@@ -1,5 +1,5 @@
 import { sumBy } from '../amounts';
-import { type Day, daysBetween, monthOf } from '../dates';
+import { type Day, dayNumberOf, daysBetween, monthOf } from '../dates';
 import { groupBy, sortedBy } from '../lists';
 import {
   type Booking,
@@ -9,16 +9,7 @@ import {
   partyKey,
   signedCentsOf,
 } from '../money';
-import {
-  type ByDay,
-  byLabelAndDay,
-  CARD_PAYMENT,
-  type Delay,
-  dayNumberOf,
-  INVOICE,
-  isWithin,
-  PAYOUT,
-} from './delays';
+import { type ByDay, byLabelAndDay, CARD_PAYMENT, type Delay, INVOICE, isWithin, PAYOUT } from './delays';
 import type { BankRow } from './rows';
 
 const ROUND_AMOUNT_CENTS = 500;

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from 'reselect';
 import { CARE_CATEGORY_ID } from '../categories';
-import { daysBetween } from '../dates';
+import { dayNumberOf, daysBetween } from '../dates';
 import { mayBeFrom } from '../hours';
 import { sortedBy } from '../lists';
 import { type Booking, marksOf, marksSoughtBy, partyKey, tellingWords } from '../money';
 import type { Child } from '../records';
-import { type ByDay, byLabelAndDay, CARD_PAYMENT, type Delay, dayNumberOf, INVOICE, PAYOUT } from './delays';
+import { type ByDay, byLabelAndDay, CARD_PAYMENT, type Delay, INVOICE, PAYOUT } from './delays';
 import { isAwaited } from './matching';
 import type { BankRow } from './rows';
 

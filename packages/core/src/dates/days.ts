@@ -35,7 +35,7 @@ export function startOfDay(day: Day): DateTime {
 }
 
 // Counting days and months needs no time zone, and through luxon it would be most of the time that a week's plan takes.
-function dayNumberOf(day: Day): number {
+export function dayNumberOf(day: Day): number {
   return Date.UTC(yearOf(day), monthNumberOf(day) - 1, dayOfMonthOf(day)) / DAY_MS;
 }
 

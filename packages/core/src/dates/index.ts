@@ -5,6 +5,7 @@ export {
   type Day,
   type DayRange,
   dayAt,
+  dayNumberOf,
   dayOf,
   dayOfMonthOf,
   daysBetween,

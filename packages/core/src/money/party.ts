@@ -48,8 +48,7 @@ export const marksSoughtBy = (key: string): string[] => marks(key, '>', '<');
 
 /** Whether two keys are spelled alike or share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
 export function partiesResemble(a: string, b: string): boolean {
-  const filed = marksOf(a);
-  return marksSoughtBy(b).some((mark) => filed.includes(mark));
+  return resemblesAnyOf([a])(b);
 }
 
 /** `partiesResemble` for many keys at once. */
