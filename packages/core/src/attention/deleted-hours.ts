@@ -1,5 +1,5 @@
 import { type CareBooks, findMovedBookings, makePossibleEntries } from '../hours';
-import type { Books, Income, MovedEntry } from '../records';
+import type { Books, HourEntry, Income, MovedEntry } from '../records';
 import { type Plan, planPuttingBack, planTogether } from '../sync';
 
 /** Incomes that list an entry which one device deleted while another booked it, each with what it would be without. */
@@ -24,16 +24,10 @@ export function planHoursBack(
   gone: readonly MovedEntry[],
   { child }: CareBooks,
 ): Plan {
-  const drafts = fromHours?.entries.flatMap(({ id, span }) =>
-    span ? [{ id, childId: fromHours.childId, ...span }] : [],
-  );
-  const remade = makePossibleEntries(drafts ?? [], { child, hourEntry: [], income: [] });
-  return planTogether(
-    gone.map(({ entryId }) =>
-      planPuttingBack(
-        entryId,
-        remade.find(({ id }) => id === entryId),
-      ),
-    ),
-  );
+  const remake = (id: string): HourEntry | undefined => {
+    const span = fromHours?.entries.find((line) => line.id === id)?.span;
+    const drafts = fromHours && span ? [{ id, childId: fromHours.childId, ...span }] : [];
+    return makePossibleEntries(drafts, { child, hourEntry: [], income: [] })[0];
+  };
+  return planTogether(gone.map(({ entryId }) => planPuttingBack(entryId, () => remake(entryId))));
 }

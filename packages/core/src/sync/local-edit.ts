@@ -103,13 +103,14 @@ export function planTogether(plans: readonly Plan[]): Plan {
   };
 }
 
-/** Brings a deleted record back as it last was or, where nothing is left of it, as `standIn`. */
-export function planPuttingBack(id: string, standIn?: AnyRecord): Plan {
+/** Brings a deleted record back as it last was or, where nothing is left of it, as `remake` gives it. */
+export function planPuttingBack(id: string, remake?: () => AnyRecord | undefined): Plan {
   return {
     ids: [id],
     stepsFrom(stored): Steps {
       const from = stored.get(id);
-      if (!from && standIn) return planSave(standIn);
+      const standIn = from ? undefined : remake?.();
+      if (standIn) return planSave(standIn);
       if (from && !fitsItsKind(from.record)) return refuse('record-invalid');
       return accept(from ? stepsBetween(from, contentOf(from.record, false, from.rivals)) : []);
     },
