@@ -61,9 +61,10 @@ export function surplusCents({ rows }: ReviewItem, { matched }: Choice): number 
 /** A booking is settled by one payment, so ticking it here takes it from any other. */
 export function choose(items: readonly ReviewItem[], choices: Choices, id: string, choice: Choice): Choices {
   const next = new Map(choices);
-  for (const other of choice.matched.length > 0 ? items : []) {
+  const ticked = new Set(choice.matched);
+  for (const other of ticked.size > 0 ? items : []) {
     const theirs = choiceFor(other, choices);
-    const matched = theirs.matched.filter((booking) => !choice.matched.includes(booking));
+    const matched = theirs.matched.filter((booking) => !ticked.has(booking));
     if (matched.length < theirs.matched.length) next.set(other.id, { ...theirs, matched });
   }
   return next.set(id, choice);

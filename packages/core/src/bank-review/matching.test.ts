@@ -5,6 +5,7 @@ import { addDays, daysBetween } from '../dates';
 import { sortedBy } from '../lists';
 import { type Booking, partiesResemble, partyKey, signedCentsOf } from '../money';
 import { anExpense, anIncome } from '../money/testing/bookings';
+import { arbitraryName, manyOf } from '../money/testing/names';
 import { isAwaited, matchRows } from './matching';
 import { type BankRow, bankRows } from './rows';
 
@@ -28,7 +29,7 @@ function matchedPairByPair(rows: readonly BankRow[], bookings: readonly Booking[
   return rows.map((row) => matches.get(row));
 }
 
-const name = fc.constantFrom('', 'AH', 'Albert Heijn', 'Anna Hoek', 'Albertheijn', 'Hoek', 'Hema');
+const name = arbitraryName.map((one) => one ?? '');
 // Days at either side of each limit. No sum of incomes equals one of the amounts.
 const day = fc
   .oneof(fc.nat(8), fc.constantFrom(10, 20, 45, 46, 100, 101))
@@ -46,15 +47,11 @@ const payment = fc
 
 test('rows get the bookings that ranking every pair would give them', () => {
   fc.assert(
-    fc.property(
-      fc.array(payment, { maxLength: 25, size: 'max' }),
-      fc.array(booking, { maxLength: 25, size: 'max' }),
-      (file, open) => {
-        const rows = bankRows(file);
-        const matches = matchRows(rows, open);
-        expect(rows.map((row) => matches.get(row)?.bookings[0])).toEqual(matchedPairByPair(rows, open));
-      },
-    ),
+    fc.property(manyOf(payment), manyOf(booking), (file, open) => {
+      const rows = bankRows(file);
+      const matches = matchRows(rows, open);
+      expect(rows.map((row) => matches.get(row)?.bookings[0])).toEqual(matchedPairByPair(rows, open));
+    }),
     { numRuns: 300 },
   );
 });

@@ -1,6 +1,6 @@
 import { sumBy } from '../amounts';
 import { type Day, dayNumberOf, daysBetween, monthOf } from '../dates';
-import { groupBy, sortedBy } from '../lists';
+import { groupBy, groupByEach, sortedBy } from '../lists';
 import {
   type Booking,
   MAX_SURE_INVOICE_DAYS,
@@ -143,8 +143,9 @@ const reachOf = ({ least, usual, most }: Delay): number => Math.max(usual - leas
 export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): Map<BankRow, Match> {
   const candidates = candidatesFor(rows, open);
   const matches = new Map<BankRow, Match>();
-  const settled = new Set<Booking>();
-  const isFree: IsFree = ({ bookings }) => !bookings.some((booking) => settled.has(booking));
+  const sharing = groupByEach(candidates, ({ bookings }) => bookings);
+  const settled = new Set<Candidate>();
+  const isFree: IsFree = (candidate) => !settled.has(candidate);
 
   for (const round of [BY_NAME, BY_AMOUNT_ALONE]) {
     const unmatched = rows.filter((row) => !matches.has(row));
@@ -154,7 +155,8 @@ export function matchRows(rows: readonly BankRow[], open: readonly Booking[]): M
         const found = firstAt(distance, search, isFree);
         if (!found) return search.places.some(({ delay }) => distance < reachOf(delay));
         matches.set(search.row, { bookings: found.bookings, isSure: round.isSure(search.row, found) });
-        for (const booking of found.bookings) settled.add(booking);
+        for (const other of found.bookings.flatMap((booking) => sharing.get(booking) ?? []))
+          settled.add(other);
         return false;
       });
     }

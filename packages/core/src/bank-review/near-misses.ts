@@ -1,9 +1,8 @@
-import { weakMapMemoize } from 'reselect';
 import { CARE_CATEGORY_ID } from '../categories';
 import { dayNumberOf, daysBetween } from '../dates';
-import { mayBeFrom } from '../hours';
+import { mayBeFromAnyone } from '../hours';
 import { sortedBy } from '../lists';
-import { type Booking, marksOf, marksSoughtBy, partyKey, tellingWords } from '../money';
+import { type Booking, nameLabels, nameLabelsSought, partyKey, tellingWords } from '../money';
 import type { Child } from '../records';
 import { type ByDay, byLabelAndDay, CARD_PAYMENT, type Delay, INVOICE, PAYOUT } from './delays';
 import { isAwaited } from './matching';
@@ -43,21 +42,16 @@ export function nearbyCosts(unsettled: readonly Booking[]): Finder {
   };
 }
 
-// No mark of a name has a space.
 const AWAITED = ' awaited';
-const FROM_ANYONE = ' anyone';
 
 /** The expected incomes, and the care money that may be from this payer; the likeliest first. */
 export function nearbyIncomes(unsettled: readonly Booking[], children: readonly Child[]): Finder {
   const incomes = unsettled.filter((one) => isAwaited(one) || one.categoryId === CARE_CATEGORY_ID);
-  const labelsOfName = weakMapMemoize((counterparty: string | undefined) =>
-    mayBeFrom(undefined, { counterparty }, children) ? [FROM_ANYONE] : marksOf(partyKey(counterparty)),
-  );
   const filed = byLabelAndDay(incomes, (one) =>
-    isAwaited(one) ? [AWAITED] : labelsOfName(one.counterparty),
+    isAwaited(one) ? [AWAITED] : nameLabels(partyKey(one.counterparty), mayBeFromAnyone(one, children)),
   );
   return (row) => {
-    const places = [AWAITED, FROM_ANYONE, ...marksSoughtBy(partyKey(row.counterparty))].map(
+    const places = [AWAITED, ...nameLabelsSought(partyKey(row.counterparty))].map(
       (label): Place => [row, filed.get(label), label === AWAITED ? PAYOUT : INVOICE],
     );
     if (!places.some(hasAny)) return undefined;

@@ -1,8 +1,9 @@
+import { weakMapMemoize } from 'reselect';
 import type { BankTransaction } from '../bank';
 import type { Side } from '../categories';
-import { type Booking, partiesResemble, partyKey } from '../money';
+import { type Booking, nameLabels, nameLabelsSought, partiesResemble, partyKey } from '../money';
 import { type BankRowRef, derivedId } from '../records';
-import { stockOf } from '../stock';
+import { type Stock, stockOf } from '../stock';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -17,7 +18,7 @@ export interface BankRow extends BankTransaction {
 
 /** Bank charges and some card payments name nobody, but their words are the same each time. */
 function nameOf({ counterparty, description }: BankTransaction): string {
-  return counterparty || description.replace(/\S*\d\S*/g, '').slice(0, MAX_NAME_LENGTH);
+  return counterparty || description.replace(/(^|\s)[^\s\d]*\d\S*/g, '$1').slice(0, MAX_NAME_LENGTH);
 }
 
 export function bankRows(transactions: readonly BankTransaction[]): BankRow[] {
@@ -44,32 +45,73 @@ export function refOf(row: BankRow): BankRowRef {
   return { id, date, amountCents, account, party };
 }
 
+/** A row without a name was noted by the words of its description. */
+const partyIfNameless = (row: BankRow): string => partyKey(nameOf({ ...row, counterparty: '' }));
+
 /** Another format words the same payment differently. */
-function isWordedDifferently(ref: BankRowRef, row: BankRow): boolean {
-  if (ref.account && row.account && ref.account !== row.account) return false;
+function isWordedDifferently(row: BankRow, ref: BankRowRef): boolean {
   return (
     !row.counterparty ||
     partiesResemble(ref.party, row.party) ||
     row.description.toLowerCase().includes(ref.party) ||
-    // A row without a name was noted by the words of its description.
-    partyKey(nameOf({ ...row, counterparty: '' })) === ref.party
+    partyIfNameless(row) === ref.party
   );
+}
+
+/** Which of these parties a text includes, without trying each. */
+function partyFinder(parties: ReadonlySet<string>): (text: string) => string[] {
+  const beginnings = new Set(
+    [...parties].flatMap((party) => party.split('').map((_, last) => party.slice(0, last + 1))),
+  );
+  return (text) => {
+    const found: string[] = [];
+    for (let start = 0; start < text.length; start++) {
+      for (let end = start + 1; end <= text.length && beginnings.has(text.slice(start, end)); end++) {
+        found.push(text.slice(start, end));
+      }
+    }
+    return found.filter((words) => parties.has(words));
+  };
+}
+
+const ANY_ACCOUNT = 'any';
+const placeOf = ({ date, amountCents }: BankRow | BankRowRef, account = ANY_ACCOUNT): string =>
+  `${date} ${amountCents} ${account}`;
+
+function refStock(refs: readonly BankRowRef[]): Stock<BankRow, BankRowRef> {
+  const finder = weakMapMemoize(() => partyFinder(new Set(refs.map(({ party }) => party))));
+  const quoted = (party: string): string => `"${party}"`;
+  return stockOf(refs, {
+    fits: isWordedDifferently,
+    placesOf: (ref) => [placeOf(ref), placeOf(ref, ref.account)],
+    labelsOf: ({ party }) => [...nameLabels(party, party === ''), quoted(party)],
+    labelsSoughtBy: (row) => [
+      ...nameLabelsSought(row.party, !row.counterparty),
+      ...[...finder()(row.description.toLowerCase()), partyIfNameless(row)].map(quoted),
+    ],
+  });
 }
 
 /** The rows that an earlier import booked or matched. Each earlier row accounts for just one. */
 export function importedBefore(rows: readonly BankRow[], bookings: readonly Booking[]): Set<BankRow> {
-  const keyOf = ({ date, amountCents }: BankRow | BankRowRef): string => `${date} ${amountCents}`;
   const refs = new Map(bookings.flatMap(({ bankRow }) => (bankRow ? [[bankRow.id, bankRow] as const] : [])));
-  const days = new Set([...refs.values()].map(keyOf));
-  const suspects = refs.size === 0 ? [] : rows.filter((row) => days.has(keyOf(row)));
+  const places = new Set(Array.from(refs.values(), (ref) => placeOf(ref)));
+  const suspects = refs.size === 0 ? [] : rows.filter((row) => places.has(placeOf(row)));
 
   const imported = new Set(suspects.filter((row) => refs.delete(refOf(row).id)));
-  const unclaimed = stockOf([...refs.values()], {
-    likenessOf: (ref) => JSON.stringify([keyOf(ref), ref.account, ref.party]),
-    labelsOf: (ref) => [keyOf(ref)],
-  });
-  for (const row of suspects.filter((suspect) => !imported.has(suspect))) {
-    if (unclaimed.take([keyOf(row)], (ref) => isWordedDifferently(ref, row))) imported.add(row);
+  const rest = suspects.filter((row) => !imported.has(row));
+  const sought = new Set(rest.map((row) => placeOf(row)));
+  const unclaimed = refStock([...refs.values()].filter((ref) => sought.has(placeOf(ref))));
+  for (const row of rest) {
+    // Not every file tells the account.
+    const accounts = row.account ? [row.account, ''] : [ANY_ACCOUNT];
+    if (
+      unclaimed.take(
+        row,
+        accounts.map((account) => placeOf(row, account)),
+      )
+    )
+      imported.add(row);
   }
   return imported;
 }

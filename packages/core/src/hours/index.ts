@@ -29,10 +29,10 @@ export {
 } from './income-from-hours';
 export { invoicedIncomeIds } from './locks';
 export {
-  exactlyPaidBy,
+  hoursPaidFinder,
   looksPaid,
   mayBeFrom,
-  type PayoutBooks,
+  mayBeFromAnyone,
   possiblePayouts,
   possiblyPaidBy,
   settledBy,

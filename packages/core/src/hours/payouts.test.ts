@@ -1,8 +1,14 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { totalCents } from '../amounts';
+import { payerOf } from '../children';
+import { monthsBetween } from '../dates';
+import { groupBy, sortedBy } from '../lists';
 import { anIncome } from '../money/testing/bookings';
+import { arbitraryName, manyOf } from '../money/testing/names';
 import { type AnyRecord, acceptFinding, type Income } from '../records';
 import { unbookedKey, unbookedMonths } from './income-from-hours';
-import { looksPaid, settledBy } from './payouts';
+import { hoursPaidFinder, looksPaid, mayBeFrom, possiblePayouts, possiblyPaidBy, settledBy } from './payouts';
 import { aChild, anEntry, bookAll, booksWith } from './testing/care-records';
 
 const emma = aChild({ bureau: 'Roodkapje' });
@@ -56,5 +62,70 @@ describe('a payout that she types after booking the hours', () => {
         made.map((income) => ({ ...income, expected: false })),
       ),
     ).toEqual([]);
+  });
+});
+
+describe('among many payers', () => {
+  const month = fc.constantFrom('2026-02', '2026-03', '2026-04');
+  const amountCents = fc.integer({ min: 1, max: 6 });
+  const children = fc.array(
+    arbitraryName.map((bureau) => aChild({ bureau })),
+    { maxLength: 4 },
+  );
+  const payouts = manyOf(
+    fc
+      .record({
+        date: month.map((one) => `${one}-10`),
+        amountCents: fc.integer({ min: 1, max: 12 }),
+        counterparty: arbitraryName,
+        categoryId: fc.constantFrom('care', 'care', 'allowance'),
+      })
+      .map(anIncome),
+  );
+
+  test('hours get the payouts that trying each would give them', () => {
+    const hours = fc.record({
+      child: arbitraryName.map((bureau) => aChild({ bureau })),
+      month,
+      amountCents: amountCents.map((cents) => cents * 7),
+    });
+    fc.assert(
+      fc.property(fc.array(hours), payouts, children, (months, income, child) => {
+        const books = { child, income };
+        const tried = months.map((one) =>
+          income.filter(
+            (paid) =>
+              paid.categoryId === 'care' &&
+              [0, 1].includes(monthsBetween(one.month, paid.date)) &&
+              mayBeFrom(payerOf(one.child), paid, child),
+          ),
+        );
+        expect(possiblePayouts(months, books)).toEqual(income.filter((paid) => tried.flat().includes(paid)));
+        expect(months.map((one) => looksPaid(one, books))).toEqual(
+          months.map((one, index) => 2 * totalCents(tried[index]) >= one.amountCents),
+        );
+      }),
+    );
+  });
+
+  test('a payout is for the incomes that adding up each child, payer and month would give', () => {
+    const fromHours = month.map((one) => ({ childId: 'emma', month: one, entries: [] }));
+    const made = fc.record({ amountCents, fromHours, counterparty: arbitraryName, expected: fc.boolean() });
+    fc.assert(
+      fc.property(manyOf(made.map(anIncome), 12), payouts, children, (income, typed, child) => {
+        const books = { child, income };
+        const addedUp = (paid: Income) => {
+          const possible = sortedBy(possiblyPaidBy(paid, books), (one) => one.fromHours.month);
+          return [...groupBy(possible, (one) => one.fromHours.month).values()]
+            .flatMap((all) => [
+              ...all.map((one) => [one]),
+              ...groupBy(all, (one) => one.counterparty).values(),
+              all,
+            ])
+            .find((incomes) => totalCents(incomes) === paid.amountCents);
+        };
+        expect(typed.map(hoursPaidFinder(books))).toEqual(typed.map((paid) => addedUp(paid) ?? []));
+      }),
+    );
   });
 });

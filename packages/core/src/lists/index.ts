@@ -1,13 +1,14 @@
 // Node 20 and Hermes have neither Map.groupBy nor toSorted.
 
+function addTo<Item, Key>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addTo(groups, keyOf(item), item);
   return groups;
 }
 
@@ -16,11 +17,11 @@ export function groupByEach<Item, Key>(
   items: readonly Item[],
   keysOf: (item: Item) => readonly Key[],
 ): Map<Key, Item[]> {
-  const pairs = items.flatMap((item) => [...new Set(keysOf(item))].map((key) => ({ key, item })));
-  return mapValues(
-    groupBy(pairs, ({ key }) => key),
-    (group) => group.map(({ item }) => item),
-  );
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    for (const key of new Set(keysOf(item))) addTo(groups, key, item);
+  }
+  return groups;
 }
 
 export function mapValues<Key, Value, Mapped>(

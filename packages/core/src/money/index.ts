@@ -17,6 +17,8 @@ export {
   habitsOf,
   marksOf,
   marksSoughtBy,
+  nameLabels,
+  nameLabelsSought,
   partiesResemble,
   partyKey,
   resemblesAnyOf,

@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { categoriesOf } from '../categories';
+import { addDays, daysBetween } from '../dates';
 import { LANGUAGES } from '../language';
 import { tableFor } from '../tax';
 import { assetForm, assetFormValues, looksLikeAsset } from './asset-form';
 import { expenseForm, expenseFormValues, USUAL_ASSET } from './booking-forms';
 import { habitsOf, partiesResemble, partyKey } from './party';
-import { dueCosts, repeatExpense, settleDueCosts } from './recurring-costs';
+import { dueCosts, isCostOf, repeatExpense, settleDueCosts } from './recurring-costs';
 import { anExpense } from './testing/bookings';
+import { arbitraryName, manyOf } from './testing/names';
 
 describe('the expense form', () => {
   const values = expenseFormValues(anExpense(), 'nl');
@@ -152,4 +154,25 @@ test.each([
 ])('%s for %i cents looks like an asset: %s', (categoryId, cents, isSo) => {
   const category = categoriesOf([]).of({ kind: 'expense', categoryId });
   expect(looksLikeAsset(cents, category, tableFor(2026))).toBe(isSo);
+});
+
+test('the recurring costs that are due are those that trying every expense would leave', () => {
+  const expense = fc
+    .record({
+      date: fc.constantFrom(0, 1, 7, 8, 15).map((days) => addDays('2026-03-10', days)),
+      amountCents: fc.constantFrom(249, 300, 1250),
+      categoryId: fc.constantFrom('phone', 'toys', 'insurance'),
+      counterparty: arbitraryName,
+    })
+    .map(anExpense);
+  const series = expense.map((first) => ({ ...repeatExpense(first, 1), handledThrough: '2026-03-01' }));
+  fc.assert(
+    fc.property(manyOf(series), manyOf(expense), (costs, expenses) => {
+      const left = dueCosts(costs, [], '2026-03-31').filter(
+        ({ cost, date }) =>
+          !expenses.some((one) => Math.abs(daysBetween(date, one.date)) <= 7 && isCostOf(cost, one)),
+      );
+      expect(dueCosts(costs, expenses, '2026-03-31')).toEqual(left);
+    }),
+  );
 });

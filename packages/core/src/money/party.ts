@@ -5,7 +5,7 @@ import { type Booking, newestFirst } from './booking';
 const PAYMENT_PROVIDER =
   /^(?:ccv|bck|sumup|zettle_?|iz|sq|pay\.nl|paypal|mol|nya|sepay) ?\* ?| (?:via|by) .*$/g;
 const LEGAL_FORM = /\b(?:b\.? ?v|n\.? ?v|v\.?o\.?f)\b\.?/g;
-const BRANCH_NUMBER_ONWARDS = /(\p{L}.*?) [a-z]{0,2}\d{2,}.*$/u;
+const BRANCH_NUMBER_ONWARDS = /^(\P{L}*\p{L}.*?) [a-z]{0,2}\d{2,}.*$/u;
 
 /** One spelling for a counterparty: `CCV*Albert Heijn 1403 ZAANDAM` and `Albert Heijn B.V.` give `albert heijn`. */
 export function partyKey(name: string | undefined): string {
@@ -45,6 +45,20 @@ function marks(key: string, asShort: string, asFull: string): string[] {
 export const marksOf = (key: string): string[] => marks(key, '<', '>');
 /** Where the keys that resemble this one are filed. */
 export const marksSoughtBy = (key: string): string[] => marks(key, '>', '<');
+
+// No mark of a name has a space.
+const EVERY_NAME = ' all';
+const FITS_OTHER_NAMES = ' other names';
+
+/** Its marks, for lists in which some, such as those without a name, also fit names that they do not resemble. */
+export function nameLabels(key: string, fitsOtherNames = false): string[] {
+  return [EVERY_NAME, ...(fitsOtherNames ? [FITS_OTHER_NAMES] : []), ...marksOf(key)];
+}
+
+/** Shares one with `nameLabels` when the keys resemble each other, or either fits other names. */
+export function nameLabelsSought(key: string, fitsOtherNames = false): string[] {
+  return [fitsOtherNames ? EVERY_NAME : FITS_OTHER_NAMES, ...marksSoughtBy(key)];
+}
 
 /** Whether two keys are spelled alike or share a telling word, as her `jansen` does with the bank's `hr p jansen`. */
 export function partiesResemble(a: string, b: string): boolean {

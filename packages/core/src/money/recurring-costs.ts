@@ -1,15 +1,7 @@
-import {
-  addDays,
-  addMonths,
-  clampDay,
-  type Day,
-  isWithin,
-  monthOf,
-  monthRange,
-  monthsBetween,
-} from '../dates';
-import { groupBy, groupByEach, sortedBy } from '../lists';
+import { addDays, addMonths, clampDay, type Day, daysIn, monthOf, monthRange, monthsBetween } from '../dates';
+import { sortedBy } from '../lists';
 import { type Change, derivedId, type Expense, type RecurringCost } from '../records';
+import { type Stock, stockOf } from '../stock';
 import { marksOf, marksSoughtBy, partiesResemble, partyKey } from './party';
 
 /** A direct debit shifts by a few days around weekends and holidays. */
@@ -62,17 +54,21 @@ function datesToHandle(cost: RecurringCost, today: Day): DueCost[] {
   return found;
 }
 
-/** `isCostOf` needs the amount or the name, so no other expense has to be tried. */
-function suspectsAmong(expenses: readonly Expense[]): (cost: RecurringCost) => Expense[][] {
-  const byAmount = groupBy(expenses, ({ amountCents }) => amountCents);
-  const byName = groupBy(expenses, ({ counterparty }) => counterparty);
-  const byMark = groupByEach([...byName], ([name]) => marksOf(partyKey(name)));
-  return ({ amountCents, counterparty }) => [
-    byAmount.get(amountCents) ?? [],
-    ...marksSoughtBy(partyKey(counterparty))
-      .flatMap((mark) => byMark.get(mark) ?? [])
-      .map(([, named]) => named),
-  ];
+// `isCostOf` needs the amount or the category, and then either the name or the other of the two.
+type Cost = Pick<Expense, 'amountCents' | 'categoryId'>;
+const placesOn = (day: Day, cost: Cost): string[] => [
+  `${day} ${cost.amountCents}`,
+  `${day} in ${cost.categoryId}`,
+];
+const labelOfBoth = ({ amountCents, categoryId }: Cost): string => `${amountCents} ${categoryId}`;
+
+function expenseStock(expenses: readonly Expense[]): Stock<RecurringCost, Expense> {
+  return stockOf(expenses, {
+    fits: isCostOf,
+    placesOf: (expense) => placesOn(expense.date, expense),
+    labelsOf: (expense) => [labelOfBoth(expense), ...marksOf(partyKey(expense.counterparty))],
+    labelsSoughtBy: (cost) => [labelOfBoth(cost), ...marksSoughtBy(partyKey(cost.counterparty))],
+  });
 }
 
 /** Oldest first. One that she has since typed in or imported from the bank is not due. */
@@ -87,11 +83,13 @@ export function dueCosts(
   );
   if (!open[0]) return [];
   const earliest = addDays(open[0].date, -DEBIT_SLACK_DAYS);
-  const suspectsFor = suspectsAmong(expenses.filter(({ date }) => date >= earliest));
+  const booked = expenseStock(expenses.filter(({ date }) => date >= earliest));
   return open.filter(({ cost, date }) => {
     const around = { from: addDays(date, -DEBIT_SLACK_DAYS), to: addDays(date, DEBIT_SLACK_DAYS) };
-    const isIt = (expense: Expense): boolean => isWithin(expense.date, around) && isCostOf(cost, expense);
-    return !suspectsFor(cost).some((suspects) => suspects.some(isIt));
+    return !booked.find(
+      cost,
+      daysIn(around).flatMap((day) => placesOn(day, cost)),
+    );
   });
 }
 

@@ -1,7 +1,6 @@
-import { weakMapMemoize } from 'reselect';
 import { CARE_CATEGORY_ID, SYSTEM_CATEGORIES } from '../categories';
 import { type Day, monthsBetween } from '../dates';
-import { mayBeFrom } from '../hours';
+import { mayBeFrom, mayBeFromAnyone } from '../hours';
 import { type Booking, mayBeOnePayment, partyKey } from '../money';
 import type { Child } from '../records';
 import { pairUp, type Rule } from './pair-up';
@@ -31,13 +30,12 @@ const ON_ITS_DAY: Rule = {
   placesOfBooking: dayPlaces,
   placesOfRow: dayPlaces,
   fitsOtherNames: isNameless,
+  likenessOf: (booking) => `${booking.date} ${booking.bankRow?.date} ${isNameless(booking)}`,
 };
 
 /** A payout for several children, or less a fee, has no booking of its own amount. */
 function sameCareRule(children: readonly Child[]): Rule {
-  const mayBeFromAnyone = weakMapMemoize((counterparty: string | undefined) =>
-    mayBeFrom(undefined, { counterparty }, children),
-  );
+  const fitsOtherNames = (one: Booking): boolean => one.kind === 'income' && mayBeFromAnyone(one, children);
   return {
     isSame: (row, income) =>
       monthsInSheet(income).includes(monthIndexOf(row.date)) &&
@@ -45,7 +43,8 @@ function sameCareRule(children: readonly Child[]): Rule {
       (mayBeFrom(income.counterparty, row, children) || mayBeFrom(row.counterparty, income, children)),
     placesOfBooking: (income) => monthsInSheet(income).map(String),
     placesOfRow: (row) => (mayBeCareMoney(row) ? [String(monthIndexOf(row.date))] : []),
-    fitsOtherNames: ({ kind, counterparty }) => kind === 'income' && mayBeFromAnyone(counterparty),
+    fitsOtherNames,
+    likenessOf: (booking) => `${monthsInSheet(booking)} ${fitsOtherNames(booking)}`,
   };
 }
 
@@ -55,6 +54,7 @@ function sameAmountRule(sameCare: Rule): Rule {
     placesOfBooking: (booking) => [monthPlace(booking, 0)],
     placesOfRow: (row) => [0, -1, 1].map((monthsOff) => monthPlace(row, monthsOff)),
     fitsOtherNames: (one) => isNameless(one) || sameCare.fitsOtherNames(one),
+    likenessOf: (booking) => `${ON_ITS_DAY.likenessOf(booking)} ${sameCare.likenessOf(booking)}`,
   };
 }
 

@@ -1,7 +1,5 @@
-import { weakMapMemoize } from 'reselect';
-import { groupByEach } from '../lists';
-import { type Booking, marksOf, marksSoughtBy, partyKey } from '../money';
-import { type Stock, stockOf } from '../stock';
+import { type Booking, nameLabels, nameLabelsSought, partyKey } from '../money';
+import { stockOf } from '../stock';
 
 /** When a row and a booking are the same money, and where to look for such a booking. */
 export interface Rule {
@@ -11,17 +9,8 @@ export interface Rule {
   readonly placesOfRow: (row: Booking) => string[];
   /** Whether it can be the same as one whose name it does not resemble. */
   readonly fitsOtherNames: (one: Booking) => boolean;
-}
-
-// No mark of a name has a space.
-const ALL = ' all';
-const FITS_OTHER_NAMES = ' other names';
-
-/** All that a rule looks at. */
-function likenessOf(booking: Booking): string {
-  const { kind, date, amountCents, counterparty, categoryId, bankRow } = booking;
-  const isFromHours = kind === 'income' && booking.fromHours !== undefined;
-  return JSON.stringify([kind, date, amountCents, counterparty, categoryId, bankRow?.date, isFromHours]);
+  /** All that `isSame` looks at in a booking, besides its place and whom its name resembles. */
+  readonly likenessOf: (booking: Booking) => string;
 }
 
 /** With `take`, each of her bookings accounts for one row, so two real identical payments both stay. */
@@ -29,23 +18,20 @@ export function pairUp(
   rows: readonly Booking[],
   bookings: readonly Booking[],
   rule: Rule,
-  use: keyof Stock<Booking>,
+  use: 'find' | 'take',
 ): Map<Booking, Booking> {
-  const labelsOf = (booking: Booking): string[] => [
-    ALL,
-    ...(rule.fitsOtherNames(booking) ? [FITS_OTHER_NAMES] : marksOf(partyKey(booking.counterparty))),
-  ];
-  const labelsSoughtBy = (row: Booking): string[] =>
-    rule.fitsOtherNames(row) ? [ALL] : [FITS_OTHER_NAMES, ...marksSoughtBy(partyKey(row.counterparty))];
-  const byPlace = groupByEach(bookings, rule.placesOfBooking);
-  const stockFrom = weakMapMemoize((there: Booking[]) => stockOf(there, { likenessOf, labelsOf }));
+  const stock = stockOf(bookings, {
+    fits: rule.isSame,
+    placesOf: rule.placesOfBooking,
+    labelsOf: (booking) => nameLabels(partyKey(booking.counterparty), rule.fitsOtherNames(booking)),
+    labelsSoughtBy: (row) => nameLabelsSought(partyKey(row.counterparty), rule.fitsOtherNames(row)),
+    likenessOf: rule.likenessOf,
+  });
 
   const pairs = new Map<Booking, Booking>();
   for (const row of rows) {
     for (const place of rule.placesOfRow(row)) {
-      const there = pairs.has(row) ? undefined : byPlace.get(place);
-      const found =
-        there && stockFrom(there)[use](labelsSoughtBy(row), (booking) => rule.isSame(row, booking));
+      const found = !pairs.has(row) && stock[use](row, [place]);
       if (found) pairs.set(row, found);
     }
   }

@@ -1,8 +1,6 @@
-import { weakMapMemoize } from 'reselect';
-import { monthOf } from '../dates';
-import { exactlyPaidBy, mayBeFrom, type PayoutBooks, possiblyPaidBy } from '../hours';
-import { groupBy, groupByEach, uniqueById } from '../lists';
-import { type Booking, marksOf, marksSoughtBy, mayBeOnePayment, partyKey } from '../money';
+import { hoursPaidFinder } from '../hours';
+import { groupBy } from '../lists';
+import { type Booking, mayBeOnePayment } from '../money';
 import type { Books, Income } from '../records';
 
 /** How many earlier bookings of the same amount each is compared with, which keeps the search linear. */
@@ -33,27 +31,6 @@ function enteredTwice(bookings: readonly Booking[]): Duplicate[] {
       return original ? [{ booking, original, reason: 'entered-twice' as const }] : [];
     }),
   );
-}
-
-/** The incomes from hours that a payout is exactly. Each name is looked up once, not for every payout and child. */
-function hoursPaidFinder({ child, income }: PayoutBooks): (payout: Income) => Income[] {
-  const fromHours = income.filter((one) => one.fromHours);
-  const byMark = groupByEach(fromHours, ({ counterparty }) => marksOf(partyKey(counterparty)));
-  const booksOfName = weakMapMemoize((counterparty: string | undefined): PayoutBooks => {
-    const named = marksSoughtBy(partyKey(counterparty)).flatMap((mark) => byMark.get(mark) ?? []);
-    // The children only serve to rule out other payers, which is done here.
-    return {
-      child: [],
-      income: mayBeFrom(undefined, { counterparty }, child) ? fromHours : uniqueById(named),
-    };
-  });
-  const possible = new Map<string, ReturnType<typeof possiblyPaidBy>>();
-  return (payout) => {
-    const key = JSON.stringify([monthOf(payout.date), payout.categoryId, payout.counterparty]);
-    const incomes = possible.get(key) ?? possiblyPaidBy(payout, booksOfName(payout.counterparty));
-    possible.set(key, incomes);
-    return exactlyPaidBy(payout, incomes);
-  };
 }
 
 /** Pass the incomes and expenses in order of date. */

@@ -5,7 +5,7 @@ import { type Month, monthOf } from '../dates';
 import { stored, typed } from '../fields';
 import type { UnbookedMonth } from '../hours';
 import { groupBy, sortedBy } from '../lists';
-import { marksOf, marksSoughtBy, partyKey } from '../money';
+import { marksOf, marksSoughtBy, partiesResemble, partyKey } from '../money';
 import type { AnnualStatement, Books, Income } from '../records';
 import { stockOf } from '../stock';
 import type { YearReport } from '../year-report';
@@ -72,28 +72,32 @@ export interface StatementChecks {
 /** The same spelling wins over a shared word, so each name belongs to one of the candidates at most. */
 function closestAmong(candidates: readonly string[]): (name: string | undefined) => string | undefined {
   const bySpelling = groupBy(candidates, partyKey);
-  const stock = stockOf(candidates, { likenessOf: partyKey, labelsOf: (name) => marksOf(partyKey(name)) });
+  const stock = stockOf(candidates, {
+    fits: (key: string, name) => partiesResemble(key, partyKey(name)),
+    placesOf: () => [''],
+    labelsOf: (name) => marksOf(partyKey(name)),
+    labelsSoughtBy: marksSoughtBy,
+  });
   return (name) => {
     const key = partyKey(name);
-    return key ? (bySpelling.get(key)?.[0] ?? stock.find(marksSoughtBy(key), () => true)) : undefined;
+    return key ? (bySpelling.get(key)?.[0] ?? stock.find(key, [''])) : undefined;
   };
 }
 
 interface Evidence {
   readonly incomes: readonly Income[];
-  readonly withoutPayer: readonly Income[];
+  readonly withoutPayer: Lead;
   readonly unbookedCents: number;
 }
 
+function lead(type: Lead['type'], incomes: readonly Income[]): Lead {
+  return { type, cents: totalCents(incomes), incomes };
+}
+
 function leadsFor(differenceCents: number, { incomes, withoutPayer, unbookedCents }: Evidence): Lead[] {
-  const lead = (type: Lead['type'], found: readonly Income[]): Lead => ({
-    type,
-    cents: totalCents(found),
-    incomes: found,
-  });
   const leads: Lead[] =
     differenceCents > 0
-      ? [{ type: 'unbooked-hours', cents: unbookedCents, incomes: [] }, lead('no-payer', withoutPayer)]
+      ? [{ type: 'unbooked-hours', cents: unbookedCents, incomes: [] }, withoutPayer]
       : [
           lead(
             'one-booking',
@@ -151,8 +155,9 @@ export function checkStatements(
   );
   const payersByBureau = groupBy(byPayer, ([name]) => statedBureauOf(name));
   const unbookedByBureau = groupBy(unbooked, ({ child }) => statedBureauOf(child.bureau));
-  const withoutPayer = (byPayer.get(undefined) ?? []).filter(
-    ({ categoryId }) => categoryId === CARE_CATEGORY_ID,
+  const withoutPayer = lead(
+    'no-payer',
+    (byPayer.get(undefined) ?? []).filter(({ categoryId }) => categoryId === CARE_CATEGORY_ID),
   );
 
   const awaited = report.elapsedMonths === 12 ? (payersByBureau.get(undefined) ?? []) : [];

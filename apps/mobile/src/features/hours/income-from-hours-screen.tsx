@@ -64,8 +64,8 @@ function PayoutWarning({ unbooked, books }: PayoutWarningProps): ReactNode {
   const t = useText(hoursText).income;
   const format = useFormat();
   const store = useStore();
-  const payouts = new Set(unbooked.flatMap((item) => possiblePayouts(item, books)));
-  if (payouts.size === 0) return null;
+  const payouts = possiblePayouts(unbooked, books);
+  if (payouts.length === 0) return null;
 
   const save = unbooked
     .filter((item) => looksPaid(item, books))

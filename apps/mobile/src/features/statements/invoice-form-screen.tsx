@@ -70,7 +70,7 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>): ReactN
   }
 
   const unbooked = unbookedPartOf(statement, books, today);
-  const paidCents = unbooked ? totalCents(possiblePayouts(unbooked, books)) : 0;
+  const paidCents = unbooked ? totalCents(possiblePayouts([unbooked], books)) : 0;
   const booksHours = !unbooked || !looksPaid(unbooked, books);
 
   const save = async (details: InvoiceDetails): Promise<WriteResult> => {
