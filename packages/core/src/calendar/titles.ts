@@ -1,3 +1,4 @@
+import { findChild } from '../children';
 import { publicHolidayNames } from '../holidays';
 import { defineText, type Language } from '../language';
 import type { CalendarEvent, Child } from '../records';
@@ -33,7 +34,7 @@ function eventTitle(
   { type, title, childId }: Pick<CalendarEvent, 'type' | 'title' | 'childId'>,
   { language, children }: Naming,
 ): string {
-  const name = children.find(({ id }) => id === childId)?.name;
+  const name = findChild(children, childId)?.name;
   if (title) return name ? `${title} (${name})` : title;
   return name ? `${eventTypeNames[language][type]} ${name}` : eventTypeNames[language][type];
 }

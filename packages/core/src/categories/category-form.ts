@@ -1,17 +1,20 @@
+import { weakMapMemoize } from 'reselect';
 import * as z from 'zod';
 import { yearOf } from '../dates';
 import { stored, typed } from '../fields';
+import { groupByEach } from '../lists';
 import { category as categoryKind, type Expense, type YearClosing } from '../records';
 import type { Categories } from './categories';
 import type { Category, Side } from './category';
 
+// Each row of a spreadsheet may ask.
+const byName = weakMapMemoize(({ all }: Categories) =>
+  groupByEach(all, ({ side, name }) => Object.values(name).map((one) => `${side} ${one.toLowerCase()}`)),
+);
+
 /** In either language, whatever the case. */
 export function categoryNamed(categories: Categories, side: Side, name: string): Category | undefined {
-  const wanted = name.toLowerCase();
-  return categories.all.find(
-    (category) =>
-      category.side === side && Object.values(category.name).some((one) => one.toLowerCase() === wanted),
-  );
+  return byName(categories).get(`${side} ${name.toLowerCase()}`)?.[0];
 }
 
 export const categoryForm = z.object({

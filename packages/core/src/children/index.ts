@@ -1,6 +1,14 @@
 export { type ChildForm, childForm, editedChild, newChild } from './child-form';
 export { changesBookedBasis, contractForm } from './contract-form';
-export { activeChildren, ageOn, archiveChild, areSiblings, byName, canDeleteChild } from './roster';
+export {
+  activeChildren,
+  ageOn,
+  archiveChild,
+  areSiblings,
+  byName,
+  canDeleteChild,
+  findChild,
+} from './roster';
 export {
   contractOn,
   hasFixedHours,

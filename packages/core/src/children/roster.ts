@@ -1,6 +1,15 @@
+import { weakMapMemoize } from 'reselect';
 import { clampDay, type Day, yearOf } from '../dates';
 import { sortedBy } from '../lists';
 import type { Books, Child } from '../records';
+
+const byId = weakMapMemoize(
+  (children: readonly Child[]) => new Map(children.map((child) => [child.id, child])),
+);
+
+export function findChild(children: readonly Child[], id = ''): Child | undefined {
+  return byId(children).get(id);
+}
 
 export function byName(children: readonly Child[]): Child[] {
   return sortedBy(children, ({ name, id }) => `${name.toLowerCase()} ${id}`);

@@ -1,4 +1,4 @@
-import { isInCareOn } from '../children';
+import { findChild, isInCareOn } from '../children';
 import { addDays, type DayRange, isWithin } from '../dates';
 import type { HourEntry } from '../records';
 import { careEntryId, idForCare } from './care-ids';
@@ -20,7 +20,7 @@ export function copyLastWeek(week: DayRange, books: CareBooks): WeekCopy {
   const entriesById = new Map(books.hourEntry.map((entry) => [entry.id, entry]));
   const drafts = originals.flatMap(({ childId, start, end, ...original }) => {
     const date = addDays(original.date, 7);
-    const child = books.child.find(({ id }) => id === childId);
+    const child = findChild(books.child, childId);
     if (!child || child.archived || !isInCareOn(child, date)) return [];
     const care = { id: careEntryId({ childId, date, start }), childId, date, start, end };
     return [{ ...care, id: idForCare(care, entriesById) }];

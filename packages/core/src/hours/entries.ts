@@ -1,4 +1,5 @@
 import { sumBy } from '../amounts';
+import { findChild } from '../children';
 import { addDays, minutesBetween, yearOf } from '../dates';
 import { groupBy } from '../lists';
 import {
@@ -68,16 +69,21 @@ export function makeEntries(
   const locks = invoicedIncomeIds(books.income);
   const replacedIds = new Set([...removedIds, ...drafts.map(({ id }) => id)]);
   if ([...replacedIds].some((id) => locks.has(id))) return refuse({ code: 'entry-locked' });
-  const kept = books.hourEntry.filter(({ id }) => !replacedIds.has(id));
+  const pieces = drafts.flatMap(splitAtMidnight);
+  const days = new Set(pieces.map(({ date }) => date));
+  const kept = books.hourEntry.filter(({ id, date }) => days.has(date) && !replacedIds.has(id));
+  const booked = groupBy(kept, childDayKey);
   const made: HourEntry[] = [];
 
-  for (const draft of drafts.flatMap(splitAtMidnight)) {
-    const child = books.child.find(({ id }) => id === draft.childId);
+  for (const draft of pieces) {
+    const child = findChild(books.child, draft.childId);
     if (!child) return refuse({ code: 'child-unknown' });
     const entry = entryOf(child, draft);
     if (!entry.ok) return entry;
-    const other = findOverlap(draft, kept) ?? findOverlap(draft, made);
+    const sameDay = booked.get(childDayKey(draft)) ?? [];
+    const other = sameDay.find((one) => timesOverlap(one, draft));
     if (other) return refuse({ code: 'overlap', with: other });
+    booked.set(childDayKey(draft), [...sameDay, entry.value]);
     made.push(entry.value);
   }
   return accept(made);
@@ -88,20 +94,14 @@ export function makePossibleEntries(drafts: readonly EntryDraft[], books: CareBo
   const booked = groupBy(books.hourEntry, childDayKey);
   const takenIds = new Set(books.hourEntry.map(({ id }) => id));
   return drafts.flatMap((draft) => {
-    const child = books.child.find(({ id }) => id === draft.childId);
+    const child = findChild(books.child, draft.childId);
     const sameDay = booked.get(childDayKey(draft)) ?? [];
-    if (!child || takenIds.has(draft.id) || findOverlap(draft, sameDay)) return [];
+    if (!child || takenIds.has(draft.id) || sameDay.some((one) => timesOverlap(one, draft))) return [];
     const entry = entryOf(child, draft);
     if (!entry.ok) return [];
     booked.set(childDayKey(draft), [...sameDay, entry.value]);
     return [entry.value];
   });
-}
-
-function findOverlap(span: CareSpan, entries: readonly HourEntry[]): HourEntry | undefined {
-  return entries.find(
-    (entry) => entry.date === span.date && entry.childId === span.childId && timesOverlap(entry, span),
-  );
 }
 
 export function isWorked(entry: Pick<EntryDraft, 'absence'>): boolean {

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { formatCents, totalCents } from '../amounts';
 import { formatIban } from '../business-details';
 import { formatDay, formatMonth, yearOf } from '../dates';
@@ -46,11 +47,15 @@ const text = defineText({
   },
 });
 
+const byId = weakMapMemoize(
+  (all: readonly Invoice[]) => new Map(all.map((invoice) => [invoice.id, invoice])),
+);
+
 function invoiceBlocks(invoice: Invoice, all: readonly Invoice[], language: Language): Html[] {
   const t = text[language];
   const { from, to, lines } = invoice;
   const number = invoiceNumber(invoice);
-  const replaced = all.find(({ id }) => id === invoice.replacesId);
+  const replaced = byId(all).get(invoice.replacesId ?? '');
   const amount = formatCents(totalCents(lines), language);
   const unbrokenIban = formatIban(from.iban).replaceAll(' ', '\u00a0');
   return [

@@ -80,6 +80,10 @@ const byChildMonth = weakMapMemoize((incomes: readonly Income[]) =>
   groupBy(incomes, ({ fromHours }) => fromHours && `${fromHours.month} ${fromHours.childId}`),
 );
 
+const keysOf = weakMapMemoize(
+  (findings: Books['acceptedFinding']) => new Set(findings.map(({ key }) => key)),
+);
+
 export function paymentStateOf(
   { child, month, amountCents }: Statement,
   books: StatementBooks,
@@ -90,7 +94,7 @@ export function paymentStateOf(
     (line) => line.amountCents,
   );
   const restKey = unbookedKey({ child, month, amountCents: amountCents - bookedCents });
-  const isRestPaid = books.acceptedFinding.some(({ key }) => key === restKey);
+  const isRestPaid = keysOf(books.acceptedFinding).has(restKey);
   if (bookedCents < amountCents && !isRestPaid) return 'not-booked';
   return incomes.some(({ expected }) => expected) ? 'expected' : 'received';
 }

@@ -51,7 +51,8 @@ export function relinkReceipts(
   before: readonly Receipt[],
   chosen: readonly Receipt[],
 ): Receipt[] {
-  const dropped = before.filter((receipt) => !chosen.some(({ id }) => id === receipt.id));
+  const chosenIds = new Set(chosen.map(({ id }) => id));
+  const dropped = before.filter(({ id }) => !chosenIds.has(id));
   const moved = chosen.filter(({ linkedId, date }) => linkedId !== booking.id || date !== booking.date);
   return [...dropped.map(unlinkReceipt), ...moved.map((receipt) => linkReceipt(receipt, booking))];
 }

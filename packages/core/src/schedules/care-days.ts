@@ -1,4 +1,4 @@
-import { areSiblings } from '../children';
+import { areSiblings, findChild } from '../children';
 import { addDays, type Day, type DayRange, daysIn, isWithin, type Time, weekRange, yearOf } from '../dates';
 import { childDayKey, type EntryDraft, isPaidByTheHour, isWorked, timesOverlap } from '../hours';
 import { groupBy, sortedBy } from '../lists';
@@ -21,7 +21,7 @@ export interface CareDay {
 }
 
 function isOpen(care: PlannedCare, children: readonly Child[]): boolean {
-  const child = children.find(({ id }) => id === care.childId);
+  const child = findChild(children, care.childId);
   return child !== undefined && (!care.absence || isPaidByTheHour(child, care.date, care.absence));
 }
 
@@ -88,9 +88,11 @@ export function siblingCare(
   sameDay: readonly EntryDraft[],
   children: readonly Child[],
 ): EntryDraft[] {
-  const child = children.find(({ id }) => id === care.childId);
-  const siblingIds = children.flatMap((other) => (child && areSiblings(child, other) ? [other.id] : []));
+  const child = findChild(children, care.childId);
+  const siblingIds = new Set(
+    children.flatMap((other) => (child && areSiblings(child, other) ? [other.id] : [])),
+  );
   return sameDay.filter(
-    (other) => siblingIds.includes(other.childId) && isWorked(other) && timesOverlap(other, care),
+    (other) => siblingIds.has(other.childId) && isWorked(other) && timesOverlap(other, care),
   );
 }

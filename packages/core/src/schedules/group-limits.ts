@@ -1,7 +1,6 @@
 import { ageOn } from '../children';
 import type { Day, Time } from '../dates';
 import type { CareSpan } from '../hours';
-import { sortedBy } from '../lists';
 import type { Books } from '../records';
 
 /** How many children the law allows at any one moment. */
@@ -32,7 +31,7 @@ export function findGroupExcess(
     .map(({ birthDate }) => ageOn(birthDate, date))
     .filter((age) => age >= 0 && age < OWN_CHILDREN_COUNT_UNTIL_AGE);
 
-  for (const { start: from } of sortedBy(spans, ({ start }) => start)) {
+  for (const from of [...new Set(spans.map(({ start }) => start))].sort()) {
     const presentIds = new Set(
       spans.flatMap((it) => (it.start <= from && from < it.end ? [it.childId] : [])),
     );

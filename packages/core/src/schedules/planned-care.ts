@@ -46,26 +46,26 @@ function careOfEvent({ id, type, childId, times }: CalendarEvent, date: Day): Sl
   return [{ eventId: id, childId, date, ...times }];
 }
 
-function absenceOf(care: Slot, events: readonly CalendarEvent[]): Absence | undefined {
-  const holidays = events.filter(
-    ({ type, times }) => type === 'holiday' && (!times || timesOverlap(times, care)),
-  );
-  if (holidays.some(({ childId }) => childId === undefined)) return 'own-holiday';
-  return holidays.some(({ childId }) => childId === care.childId) ? 'absent' : undefined;
+function isHolidayDuring(care: Slot, events: readonly CalendarEvent[] = []): boolean {
+  return events.some(({ type, times }) => type === 'holiday' && (!times || timesOverlap(times, care)));
 }
 
 /** A care event is more specific than a schedule or a holiday, so it goes before both. */
 function careOn(date: Day, books: PlanBooks, isPublicHoliday: boolean): Slot[] {
   const events = books.calendarEvent.filter((event) => event.date <= date && date <= event.endDate);
   const fromEvents = events.flatMap((event) => careOfEvent(event, date));
-  const scheduled = scheduledCareOn(books.child, date)
-    .filter(
-      (care) => !fromEvents.some((other) => other.childId === care.childId && timesOverlap(other, care)),
-    )
-    .map((care): Slot => {
-      const absence = isPublicHoliday ? 'own-holiday' : absenceOf(care, events);
-      return absence ? { ...care, absence } : care;
-    });
+  const byChild = groupBy(
+    events.filter(({ type }) => type === 'care' || type === 'holiday'),
+    ({ childId }) => childId,
+  );
+  const scheduled = scheduledCareOn(books.child, date).flatMap((care): Slot[] => {
+    const itsEvents = byChild.get(care.childId) ?? [];
+    if (itsEvents.flatMap((event) => careOfEvent(event, date)).some((other) => timesOverlap(other, care)))
+      return [];
+    if (isPublicHoliday || isHolidayDuring(care, byChild.get(undefined)))
+      return [{ ...care, absence: 'own-holiday' }];
+    return [isHolidayDuring(care, itsEvents) ? { ...care, absence: 'absent' } : care];
+  });
   return sortedBy([...fromEvents, ...scheduled], ({ start, childId }) => `${start} ${childId}`);
 }
 

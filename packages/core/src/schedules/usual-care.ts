@@ -1,4 +1,4 @@
-import { activeChildren } from '../children';
+import { activeChildren, findChild } from '../children';
 import { addDays, type Day } from '../dates';
 import { type CareSpan, END_OF_DAY, isWorked, START_OF_DAY, type TimeSpan } from '../hours';
 import { sortedBy } from '../lists';
@@ -23,7 +23,7 @@ export function usualCare(
   const doneIds = new Set(books.hourEntry.flatMap((entry) => (entry.date === date ? [entry.childId] : [])));
   const waiting = among.filter(({ id }) => !doneIds.has(id));
   const candidates = waiting.length > 0 ? waiting : among;
-  const isCandidate = ({ childId }: CareSpan): boolean => candidates.some(({ id }) => id === childId);
+  const isCandidate = ({ childId }: CareSpan): boolean => findChild(candidates, childId) !== undefined;
 
   const planned = plannedCare(books, { from: date, to: date }).find((it) => !it.entry && isCandidate(it));
   const like = planned ?? precedents(books.hourEntry, date).find(isCandidate);

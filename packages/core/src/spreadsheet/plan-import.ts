@@ -6,9 +6,11 @@ import {
   type Deductibility,
   OTHER_CATEGORY_ID,
   type Side,
+  SYSTEM_CATEGORIES,
 } from '../categories';
 import { yearOf } from '../dates';
 import { type FileProblem, keyword, refuseFile, type Table, unlessRefused } from '../import-tables';
+import { groupByEach } from '../lists';
 import type { Booking } from '../money';
 import { type Books, type CategoryRecord, derivedId, isYearClosed, recordSchemas } from '../records';
 import type { Result } from '../result';
@@ -44,28 +46,30 @@ export interface SheetRecords {
 }
 
 /** Her "Huur" is our "Huur en energie", which knows that it is not deductible. */
-function knownCategoryId(categories: Categories, side: Side, name: string): string | undefined {
-  const isPartOf = (ours: string): boolean =>
-    [ours, ...ours.split(/,| en | and /)].some((part) => keyword(part) === keyword(name));
-  const similar = categories.all.find(
-    (one) => one.system && one.side === side && Object.values(one.name).some(isPartOf),
+function knownCategoryFinder(categories: Categories): (side: Side, name: string) => string | undefined {
+  const byPart = groupByEach(SYSTEM_CATEGORIES, ({ side, name }) =>
+    Object.values(name)
+      .flatMap((ours) => [ours, ...ours.split(/,| en | and /)])
+      .map((part) => `${side} ${keyword(part)}`),
   );
-  return (categoryNamed(categories, side, name) ?? similar)?.id;
+  return (side, name) =>
+    (categoryNamed(categories, side, name) ?? byPart.get(`${side} ${keyword(name)}`)?.[0])?.id;
 }
 
 function categoryFinder(books: Books): { idOf: (entry: SheetEntry) => string; made: CategoryRecord[] } {
   const categories = categoriesOf(books.category);
+  const knownCategoryId = knownCategoryFinder(categories);
+  const takenIds = new Set(categories.all.map(({ id }) => id));
   const ids = new Map<string, string>();
   const made: CategoryRecord[] = [];
 
   const find = ({ categoryName: name, deductiblePct, fields: { kind: side } }: SheetEntry): string => {
-    const known = name ? knownCategoryId(categories, side, name) : UNNAMED_CATEGORY_ID[side];
+    const known = name ? knownCategoryId(side, name) : UNNAMED_CATEGORY_ID[side];
     if (known || made.length >= MAX_NEW_CATEGORIES) return known ?? OTHER_CATEGORY_ID[side];
     const id = derivedId('category', side, name.toLowerCase());
     const deductibility = (side === 'expense' && DEDUCTIBILITY[deductiblePct]) || 'full';
     // She may have renamed the one that an earlier import made.
-    if (!categories.all.some((one) => one.id === id))
-      made.push({ id, kind: 'category', name, side, deductibility, archived: false });
+    if (!takenIds.has(id)) made.push({ id, kind: 'category', name, side, deductibility, archived: false });
     return id;
   };
   const idOf = (entry: SheetEntry): string => {

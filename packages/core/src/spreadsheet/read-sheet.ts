@@ -125,7 +125,8 @@ export function readSheet(
   layout: SheetLayout,
 ): { entries: SheetEntry[]; withoutAmountCount: number } {
   const { header, columns } = layout;
-  const isHeaderAgain = (row: TableRow): boolean => header?.cells.join() === row.cells.join();
+  const headings = header?.cells.join();
+  const isHeaderAgain = (row: TableRow): boolean => headings === row.cells.join();
   const rows = bodyOf(table, header).filter(
     (row) => row.cells.some(mayBeFigure) && !isTotalRow(row, columns.date) && !isHeaderAgain(row),
   );
