@@ -33,6 +33,7 @@ export {
   looksPaid,
   mayBeFrom,
   mayBeFromAnyone,
+  type PayoutBooks,
   possiblePayouts,
   possiblyPaidBy,
   settledBy,

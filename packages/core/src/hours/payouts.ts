@@ -12,7 +12,7 @@ import { type HoursIncome, incomesFromHours } from './locks';
 
 // A payout that she types and the income made from its hours are the same money, whichever comes first.
 
-type PayoutBooks = Pick<Books, 'child' | 'income'>;
+export type PayoutBooks = Pick<Books, 'child' | 'income'>;
 type Payout = Pick<Income, 'date' | 'amountCents' | 'categoryId' | 'counterparty' | 'fromHours'>;
 type Named = Pick<Income, 'counterparty'>;
 
