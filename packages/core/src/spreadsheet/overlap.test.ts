@@ -72,3 +72,9 @@ test('rows get the bookings that trying every pair would give them', () => {
     }),
   );
 });
+
+test('an income without a name is found behind one of that day under another name', () => {
+  const typed = anIncome({ date: '2026-03-10', counterparty: 'Hema' });
+  const bookings = ['Hoek', undefined].map((counterparty) => anIncome({ date: '2026-03-11', counterparty }));
+  expect(overlapOf([typed], bookings, []).originals.get(typed)).toBe(bookings[1]);
+});
