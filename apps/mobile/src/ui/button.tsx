@@ -24,6 +24,9 @@ interface ButtonProps {
   readonly spokenLabel?: string;
 }
 
+/** Work that is over sooner is not worth a redraw, which would only delay its result. */
+const NOTICEABLE_MS = 200;
+
 function useOneAtATime(action: () => unknown): { run: () => Promise<void>; busy: boolean } {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -31,8 +34,9 @@ function useOneAtATime(action: () => unknown): { run: () => Promise<void>; busy:
     const outcome = running.current ? undefined : action();
     if (!(outcome instanceof Promise)) return;
     running.current = true;
-    setBusy(true);
+    const timer = setTimeout(() => setBusy(true), NOTICEABLE_MS);
     await outcome.finally(() => {
+      clearTimeout(timer);
       running.current = false;
       setBusy(false);
     });

@@ -1,10 +1,20 @@
 import { areSiblings, findChild } from '../children';
-import { addDays, type Day, type DayRange, daysIn, isWithin, type Time, weekRange, yearOf } from '../dates';
+import {
+  addDays,
+  clampDay,
+  type Day,
+  type DayRange,
+  daysIn,
+  isWithin,
+  type Time,
+  weekRange,
+  yearOf,
+} from '../dates';
 import { childDayKey, type EntryDraft, isPaidByTheHour, isWorked, timesOverlap } from '../hours';
 import { groupBy, sortedBy } from '../lists';
 import { type Books, type Child, type HourEntry, isYearClosed } from '../records';
 import { findGroupExcess, type GroupExcess } from './group-limits';
-import { type PlanBooks, type PlannedCare, unsettledCare } from './planned-care';
+import { careIn, type PlanBooks, type PlannedCare, type Slot, unsettledSlots } from './planned-care';
 
 /** How far the dashboard looks back for care that she never confirmed. The week view shows any week. */
 const WEEKS_TO_LOOK_BACK = 8;
@@ -20,16 +30,19 @@ export interface CareDay {
   readonly excess: GroupExcess | undefined;
 }
 
-function isOpen(care: PlannedCare, children: readonly Child[]): boolean {
-  const child = findChild(children, care.childId);
-  return child !== undefined && (!care.absence || isPaidByTheHour(child, care.date, care.absence));
+type OpenBooks = PlanBooks & Pick<Books, 'yearClosing'>;
+
+function openSlots(books: OpenBooks, range: DayRange): Slot[] {
+  return unsettledSlots(books, range).filter(({ childId, date, absence }) => {
+    const child = findChild(books.child, childId);
+    if (!child || isYearClosed(books.yearClosing, yearOf(date))) return false;
+    return !absence || isPaidByTheHour(child, date, absence);
+  });
 }
 
 /** The planned care that waits for her word. Nothing waits in a closed year. */
-export function openCare(books: PlanBooks & Pick<Books, 'yearClosing'>, range: DayRange): PlannedCare[] {
-  return unsettledCare(books, range).filter(
-    (care) => isOpen(care, books.child) && !isYearClosed(books.yearClosing, yearOf(care.date)),
-  );
+export function openCare(books: OpenBooks, range: DayRange): PlannedCare[] {
+  return openSlots(books, range).map((slot) => careIn(slot, books));
 }
 
 export function careDays(books: CareDayBooks, range: DayRange): CareDay[] {
@@ -51,20 +64,20 @@ export function lookBackRange(today: Day): DayRange {
   return { from: addDays(weekRange(today).from, -7 * WEEKS_TO_LOOK_BACK), to: addDays(today, -1) };
 }
 
-export interface MissedWeek {
-  readonly week: DayRange;
-  readonly open: readonly PlannedCare[];
+/** From Monday to Sunday, or to yesterday. */
+export interface MissedWeek extends DayRange {
+  readonly openCount: number;
 }
 
 /** Oldest first. The present week is among them if an earlier day of it is open. */
-export function missedWeeks(books: CareDayBooks, today: Day): MissedWeek[] {
-  const weeks: { week: DayRange; open: PlannedCare[] }[] = [];
-  for (const care of openCare(books, lookBackRange(today))) {
-    const last = weeks.at(-1);
-    if (last && care.date <= last.week.to) last.open.push(care);
-    else weeks.push({ week: weekRange(care.date), open: [care] });
-  }
-  return weeks;
+export function missedWeeks(books: OpenBooks, today: Day): MissedWeek[] {
+  const range = lookBackRange(today);
+  const byMonday = groupBy(openSlots(books, range), ({ date }) => weekRange(date).from);
+  return Array.from(byMonday, ([from, { length }]) => ({
+    from,
+    to: clampDay(weekRange(from).to, range),
+    openCount: length,
+  }));
 }
 
 export const QUICK_MARKS = ['arrived', 'picked-up', 'sick', 'absent'] as const;

@@ -27,7 +27,7 @@ export interface PlannedCare extends CareSpan {
 }
 
 /** An id is a hash, which is worked out last and only for the care that is asked for. */
-type Slot = Omit<PlannedCare, 'id' | 'entry'>;
+export type Slot = Omit<PlannedCare, 'id' | 'entry'>;
 
 function scheduledCareOn(children: readonly Child[], date: Day): Slot[] {
   const weekday = weekdayOf(date);
@@ -74,31 +74,10 @@ function publicDaysOff({ from, to }: DayRange): Set<Day> {
   return new Set(years.flatMap((year) => publicHolidays(year)).flatMap((it) => (it.dayOff ? [it.date] : [])));
 }
 
-interface Planning {
-  /** All that schedules and care events plan, by date and time, including what a holiday clears. */
-  readonly slots: readonly Slot[];
-  entryDuring(slot: Slot): HourEntry | undefined;
-  careIn(slot: Slot): PlannedCare;
-}
-
-function planning(books: PlanBooks, range: DayRange): Planning {
+/** All that schedules and care events plan, by date and time, including what a holiday clears. */
+function slotsIn(books: PlanBooks, range: DayRange): Slot[] {
   const daysOff = publicDaysOff(range);
-  const entries = books.hourEntry.filter(({ date }) => isWithin(date, range));
-  const entriesByChildDay = groupBy(entries, childDayKey);
-  const entryDuring = (slot: Slot): HourEntry | undefined =>
-    entriesByChildDay.get(childDayKey(slot))?.find((entry) => timesOverlap(entry, slot));
-
-  return {
-    slots: daysIn(range).flatMap((date) => careOn(date, books, daysOff.has(date))),
-    entryDuring,
-    careIn(slot): PlannedCare {
-      const entriesById = byId(books.hourEntry);
-      const firstId = slot.eventId ? derivedId('care-event', slot.eventId, slot.date) : careEntryId(slot);
-      const id = idForCare({ ...slot, id: firstId }, entriesById);
-      const entry = entriesById.get(id) ?? entryDuring(slot);
-      return { ...slot, id, ...(entry && { entry }) };
-    },
-  };
+  return daysIn(range).flatMap((date) => careOn(date, books, daysOff.has(date)));
 }
 
 const byId = weakMapMemoize(
@@ -106,17 +85,40 @@ const byId = weakMapMemoize(
     new Map(entries.map((entry) => [entry.id, entry])),
 );
 
-/** The care that no entry settles yet, including what a holiday clears. */
-export function unsettledCare(books: PlanBooks, range: DayRange): PlannedCare[] {
-  const { slots, entryDuring, careIn } = planning(books, range);
-  return slots
-    .filter((slot) => !entryDuring(slot))
-    .map(careIn)
-    .filter(({ entry }) => !entry);
+export function careIn(slot: Slot, books: PlanBooks): PlannedCare {
+  const id = slot.eventId ? derivedId('care-event', slot.eventId, slot.date) : careEntryId(slot);
+  return { ...slot, id: idForCare({ ...slot, id }, byId(books.hourEntry)) };
+}
+
+/** The child's entries of that day, for slots within the range. */
+function sameDayEntries(books: PlanBooks, range: DayRange): (slot: Slot) => readonly HourEntry[] {
+  const byChildDay = groupBy(
+    books.hourEntry.filter(({ date }) => isWithin(date, range)),
+    childDayKey,
+  );
+  return (slot) => byChildDay.get(childDayKey(slot)) ?? [];
+}
+
+/** The planned care that no entry settles yet, including what a holiday clears. */
+export function unsettledSlots(books: PlanBooks, range: DayRange): Slot[] {
+  const entriesBeside = sameDayEntries(books, range);
+  return slotsIn(books, range).filter((slot) => {
+    const entries = entriesBeside(slot);
+    if (entries.some((entry) => timesOverlap(entry, slot))) return false;
+    // She may have moved its entry to other hours of the day.
+    return entries.length === 0 || !byId(books.hourEntry).has(careIn(slot, books).id);
+  });
 }
 
 /** The care that is expected to take place. */
 export function plannedCare(books: PlanBooks, range: DayRange): PlannedCare[] {
-  const { slots, careIn } = planning(books, range);
-  return slots.filter(({ absence }) => absence === undefined).map(careIn);
+  const entriesBeside = sameDayEntries(books, range);
+  return slotsIn(books, range)
+    .filter(({ absence }) => absence === undefined)
+    .map((slot) => {
+      const care = careIn(slot, books);
+      const entry =
+        byId(books.hourEntry).get(care.id) ?? entriesBeside(slot).find((it) => timesOverlap(it, slot));
+      return entry ? { ...care, entry } : care;
+    });
 }

@@ -3,8 +3,16 @@ import { weekRange } from '../dates';
 import { type EntryDraft, makePossibleEntries } from '../hours';
 import { aChild, aContract, aDraft, anEntry, booksWith } from '../hours/testing/care-records';
 import type { AnyRecord, CalendarEvent, Child, ScheduleSlot } from '../records';
-import { careDays, markCare, missedWeeks, plannedCare, scheduleForm, siblingCare, usualCare } from '.';
-import { openCare } from './care-days';
+import {
+  careDays,
+  markCare,
+  missedWeeks,
+  openCare,
+  plannedCare,
+  scheduleForm,
+  siblingCare,
+  usualCare,
+} from '.';
 import { findGroupExcess } from './group-limits';
 
 const monday: ScheduleSlot = { weekday: 1, weeks: 'every', start: '08:00', end: '17:00' };
@@ -116,13 +124,17 @@ describe('confirming', () => {
     const since = aChild({ schedules: [{ from: '2026-12-21', slots: [monday, { ...monday, weekday: 3 }] }] });
     const closing = { id: 'closed-2026', kind: 'yearClosing', year: 2026, closedOn: '2027-01-05' } as const;
     const missed = (...records: AnyRecord[]): unknown =>
-      missedWeeks(booksWith(...records), '2027-01-06').map(({ week, open }) => [week.from, open.length]);
+      missedWeeks(booksWith(...records), '2027-01-06').map(({ from, to, openCount }) => [
+        from,
+        to,
+        openCount,
+      ]);
     expect(missed(since)).toEqual([
-      ['2026-12-21', 2],
-      ['2026-12-28', 2],
-      ['2027-01-04', 1],
+      ['2026-12-21', '2026-12-27', 2],
+      ['2026-12-28', '2027-01-03', 2],
+      ['2027-01-04', '2027-01-05', 1],
     ]);
-    expect(missed(since, closing)).toEqual([['2027-01-04', 1]]);
+    expect(missed(since, closing)).toEqual([['2027-01-04', '2027-01-05', 1]]);
   });
 
   test('marks arrival and pick-up only where time is left between them', () => {

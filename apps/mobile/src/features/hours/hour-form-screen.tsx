@@ -37,7 +37,7 @@ import { hoursText } from './text';
 import type { HoursBooks } from './use-books-for';
 import { loadBooksFor, useBooksFor } from './use-books-for';
 import { useCareWords } from './use-care-words';
-import { useWeekInView } from './week-in-view';
+import { useShowWeek } from './week-in-view';
 
 /** In January her usual times are still those of December. */
 const DAYS_OF_HABIT = 28;
@@ -95,7 +95,7 @@ export function HourFormScreen({ route: { params = {} } }: ScreenProps<'HourForm
   const words = useCareWords();
   const store = useStore();
   const today = useToday();
-  const [, showWeekOf] = useWeekInView();
+  const showWeekOf = useShowWeek();
   const [refusal, setRefusal] = useState('');
   const { record: entry, write } = useEditing('hourEntry', params.id);
   const date = entry?.date ?? stored.day.safeParse(params.date).data ?? today;

@@ -10,14 +10,15 @@ import { NoChildrenScreen } from './no-children';
 import { hoursText } from './text';
 import { useBooksFor } from './use-books-for';
 import { WeekDays } from './week-days';
-import { useWeekInView } from './week-in-view';
+import { useShowWeek, useWeekInView } from './week-in-view';
 
 export function HoursScreen(): ReactNode {
   const t = useText(hoursText);
   const format = useFormat();
   const go = useGo();
   const today = useToday();
-  const [week, showWeekOf] = useWeekInView();
+  const week = useWeekInView();
+  const showWeekOf = useShowWeek();
   const books = useBooksFor(week);
   const days = useMemo(() => careDays(books, week), [books, week]);
   const isThisWeek = isWithin(today, week);

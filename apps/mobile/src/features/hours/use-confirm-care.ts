@@ -1,18 +1,19 @@
+import type { DayRange } from '@childminder/core/dates';
 import { makePossibleEntries } from '@childminder/core/hours';
-import type { PlannedCare } from '@childminder/core/schedules';
+import { openCare } from '@childminder/core/schedules';
 import { useStore } from '@/data';
 import { reportWrite, useText } from '@/ui';
 import { hoursText } from './text';
-import type { HoursBooks } from './use-books-for';
+import { loadBooksFor } from './use-books-for';
 
-/** HoursBooks planned care as it was planned, in one write that she can undo as a whole. */
-export function useConfirmCare(
-  books: HoursBooks,
-): (open: readonly PlannedCare[], doneText?: string) => Promise<void> {
+/** Books the open care of some days, as planned or as her time off, in one write that she can undo as a whole. */
+export function useConfirmCare(): (days: DayRange, absence?: 'own-holiday') => Promise<void> {
   const t = useText(hoursText);
   const store = useStore();
-  return async (open, doneText) => {
-    const entries = makePossibleEntries(open, books);
-    reportWrite(await store.write({ save: entries }), doneText ?? t.confirmed(entries.length));
+  return async (days, absence) => {
+    const books = await loadBooksFor(store, days);
+    const drafts = openCare(books, days).map((care) => (absence ? { ...care, absence } : care));
+    const entries = makePossibleEntries(drafts, books);
+    reportWrite(await store.write({ save: entries }), absence ? t.markedOff : t.confirmed(entries.length));
   };
 }

@@ -1,9 +1,9 @@
 import { sumBy } from '@childminder/core/amounts';
-import { weekdayOf } from '@childminder/core/dates';
+import { type DayRange, weekdayOf } from '@childminder/core/dates';
 import { careMinutes, countedEntries, invoicedIncomeIds } from '@childminder/core/hours';
-import type { CareDay, PlannedCare } from '@childminder/core/schedules';
+import type { CareDay } from '@childminder/core/schedules';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useMemo } from 'react';
+import { Fragment, type ReactNode, useMemo } from 'react';
 import { Button, EmptyState, Row, Section, Stack, useFormat, useGo, useText, useToday } from '@/ui';
 import { EntryRow, formParamsOf, PlannedRow } from './care-rows';
 import { GroupWarning } from './group-warning';
@@ -24,44 +24,36 @@ function DaySection({
   return (
     <Stack gap="sm">
       <Section title={useFormat().dayHeading(day.date)}>
-        {inOrder([...day.entries, ...day.open]).map((care, place) =>
-          'kind' in care ? (
-            <EntryRow
-              // biome-ignore lint/suspicious/noArrayIndexKey: rows keep no state, so paging can reuse them
-              key={place}
-              entry={care}
-              locked={locks.has(care.id)}
-              onPress={() => go.to('HourForm', { id: care.id })}
-            />
-          ) : (
-            <PlannedRow key={care.id} care={care} onPress={() => go.to('HourForm', formParamsOf(care))} />
-          ),
-        )}
+        {inOrder([...day.entries, ...day.open]).map((care, place) => (
+          // biome-ignore lint/suspicious/noArrayIndexKey: rows keep no state, so paging can reuse them
+          <Fragment key={place}>
+            {'kind' in care ? (
+              <EntryRow
+                entry={care}
+                locked={locks.has(care.id)}
+                onPress={() => go.to('HourForm', { id: care.id })}
+              />
+            ) : (
+              <PlannedRow care={care} onPress={() => go.to('HourForm', formParamsOf(care))} />
+            )}
+          </Fragment>
+        ))}
       </Section>
       <GroupWarning excess={day.excess} />
     </Stack>
   );
 }
 
-function DueButtons({
-  due,
-  books,
-}: {
-  readonly due: readonly PlannedCare[];
-  readonly books: HoursBooks;
-}): ReactNode {
+function DueButtons({ from, to, count }: DayRange & { readonly count: number }): ReactNode {
   const t = useText(hoursText);
   const today = useToday();
-  const confirmCare = useConfirmCare(books);
-  const markOff = (): Promise<void> =>
-    confirmCare(
-      due.map((care) => ({ ...care, absence: 'own-holiday' })),
-      t.markedOff,
-    );
+  const confirmCare = useConfirmCare();
   return (
     <Stack gap="xs">
-      <Button look="secondary" label={t.confirmPlanned(due.length)} onPress={() => confirmCare(due)} />
-      {due.every(({ date }) => date < today) && <Button look="plain" label={t.wasOff} onPress={markOff} />}
+      <Button look="secondary" label={t.confirmPlanned(count)} onPress={() => confirmCare({ from, to })} />
+      {to < today && (
+        <Button look="plain" label={t.wasOff} onPress={() => confirmCare({ from, to }, 'own-holiday')} />
+      )}
     </Stack>
   );
 }
@@ -80,6 +72,7 @@ export function WeekDays({
   const busyDays = days.filter(({ entries, open }) => entries.length + open.length > 0);
   const entries = countedEntries({ hourEntry: days.flatMap((day) => day.entries), income: books.income });
   const due = days.flatMap(({ date, open }) => (date <= today ? open : []));
+  const [firstDue, lastDue] = [due[0], due.at(-1)];
   if (busyDays.length === 0) return <EmptyState icon={Clock} title={t.emptyWeek} text={t.emptyWeekText} />;
 
   return (
@@ -94,7 +87,7 @@ export function WeekDays({
           />
         </Section>
       )}
-      {due.length > 0 && <DueButtons due={due} books={books} />}
+      {firstDue && lastDue && <DueButtons from={firstDue.date} to={lastDue.date} count={due.length} />}
       {busyDays.map((day) => (
         <DaySection key={weekdayOf(day.date)} day={day} locks={locks} />
       ))}

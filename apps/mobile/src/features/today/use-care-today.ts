@@ -19,7 +19,8 @@ export function useCareToday(): { books: HoursBooks; day: CareDay | undefined } 
 /** The dashboard's main action, for as long as some of today's care is not booked. */
 export function useConfirmToday(): Action | undefined {
   const t = useText(todayText);
-  const { books, day } = useCareToday();
-  const confirmCare = useConfirmCare(books);
-  return day?.open.length ? { label: t.confirmDay, onPress: () => confirmCare(day.open) } : undefined;
+  const today = useToday();
+  const isOpen = Boolean(useCareToday().day?.open.length);
+  const confirmCare = useConfirmCare();
+  return isOpen ? { label: t.confirmDay, onPress: () => confirmCare({ from: today, to: today }) } : undefined;
 }

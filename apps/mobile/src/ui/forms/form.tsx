@@ -1,8 +1,16 @@
 import { fieldProblemText } from '@childminder/core/fields';
 import type { WriteProblem } from '@childminder/core/records';
 import type { Result } from '@childminder/core/result';
-import { FormikProvider, type FormikValues, getIn, setIn, useFormik, useFormikContext } from 'formik';
-import { createContext, type ReactNode, use, useRef } from 'react';
+import {
+  FormikProvider,
+  type FormikState,
+  type FormikValues,
+  getIn,
+  setIn,
+  useFormik,
+  useFormikContext,
+} from 'formik';
+import { createContext, type ReactNode, use, useRef, useState } from 'react';
 import type * as z from 'zod';
 import { Button } from '../button';
 import { Notice } from '../notice';
@@ -46,6 +54,17 @@ function problemsIn(schema: z.ZodType, values: unknown): object {
   }, {});
 }
 
+const SHOWN_AT_ONCE = ['values', 'errors', 'status'] as const;
+const SHOWN_AT_REST = [...SHOWN_AT_ONCE, 'touched', 'submitCount', 'isSubmitting'] as const;
+
+/** Formik changes its state several times for one key or one save, and each change would redraw every field. */
+function useAsFieldsSeeIt<State extends FormikState<unknown>>(now: State): State {
+  const [seen, setSeen] = useState(now);
+  const parts = now.isSubmitting ? SHOWN_AT_ONCE : SHOWN_AT_REST;
+  if (parts.some((part) => now[part] !== seen[part])) setSeen(now);
+  return seen;
+}
+
 /** Form state without a screen around it. Whatever goes wrong, she keeps what she typed. */
 export function Form<Values extends FormikValues, Parsed>({
   initialValues,
@@ -75,7 +94,7 @@ export function Form<Values extends FormikValues, Parsed>({
   });
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={useAsFieldsSeeIt(formik)}>
       <OwnProblemText value={problems}>{children}</OwnProblemText>
     </FormikProvider>
   );
