@@ -2,7 +2,7 @@ import { addDays } from '../../packages/core/src/dates';
 import { aChild, anEntry, bookAll, booksWith } from '../../packages/core/src/hours/testing/care-records';
 import { makeTrip } from '../../packages/core/src/mileage';
 import { repeatExpense } from '../../packages/core/src/money/recurring-costs';
-import { anExpense } from '../../packages/core/src/money/testing/bookings';
+import { anExpense, anIncome } from '../../packages/core/src/money/testing/bookings';
 import { expect, test } from '../support/browser';
 
 for (const timezoneId of ['America/Curacao', 'Pacific/Auckland']) {
@@ -146,7 +146,8 @@ test('a long list is drawn as she scrolls, down to its last row, and keeps its p
   const records = Array.from({ length: 150 }, (_, day) =>
     anExpense({ id: `cost-${day}`, date: addDays('2026-01-01', day), counterparty: `Winkel ${day}.` }),
   );
-  const app = await open({ records });
+  const incomes = records.map(({ id, date }) => anIncome({ id: `not-${id}`, date }));
+  const app = await open({ records: [...records, ...incomes] });
   await app.tap('Geld', 'Kosten');
   await app.see('Winkel 149.');
   await app.seeNo('Winkel 100.');
@@ -161,4 +162,7 @@ test('a long list is drawn as she scrolls, down to its last row, and keeps its p
   await app.tap('Winkel 0.', 'Opslaan');
   await app.see('Kosten opgeslagen');
   await expect(oldest).toBeInViewport();
+
+  await app.tap('Overzicht', 'Inkomsten');
+  await expect(app.page.getByRole('radio', { name: 'Inkomsten' })).toBeInViewport();
 });

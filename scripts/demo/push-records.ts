@@ -1,3 +1,4 @@
+import { inGroupsOf } from '@childminder/core/lists';
 import type { AnyRecord } from '@childminder/core/records';
 import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION, type SyncRequest } from '@childminder/core/sync';
 
@@ -6,10 +7,8 @@ type Sync = (request: SyncRequest) => Promise<{ refused: readonly unknown[]; con
 
 /** Sends new records the way a device does, and throws unless the server takes them all. */
 export async function pushRecords(records: readonly AnyRecord[], sync: Sync): Promise<void> {
-  for (let start = 0; start < records.length; start += MAX_PUSH_RECORDS) {
-    const push = records
-      .slice(start, start + MAX_PUSH_RECORDS)
-      .map((record) => ({ record, deleted: false, baseRevision: 0 }));
+  for (const batch of inGroupsOf(records, MAX_PUSH_RECORDS)) {
+    const push = batch.map((record) => ({ record, deleted: false, baseRevision: 0 }));
     const { refused, conflicts } = await sync({ protocol: SYNC_PROTOCOL_VERSION, push, limit: 0 });
     const [failure] = [...refused, ...conflicts];
     if (failure) throw new Error(`The server did not take every record: ${JSON.stringify(failure)}`);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** At least as high as a touch target. Lines of one type may be recycled into each other. */
@@ -7,7 +7,12 @@ export interface ListLine {
   readonly type: string;
 }
 
+export interface LongListHandle {
+  scrollToTop(): void;
+}
+
 export interface LongListProps<Line extends ListLine> {
+  readonly ref: Ref<LongListHandle>;
   readonly lines: readonly Line[];
   readonly renderLine: (line: Line) => ReactElement;
   readonly header: ReactElement;

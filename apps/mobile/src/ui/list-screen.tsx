@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/platform/elements';
 import { LongList } from '@/platform/long-list';
+import type { LongListHandle } from '@/platform/long-list.types';
 import { layoutStyles } from './layout';
 import { ScreenFrame, type ScreenFrameProps } from './screen';
 import { SectionHeading } from './section';
@@ -29,6 +30,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Draws a `Row`. Rows are recycled, so they keep no state. */
   readonly renderItem: (item: Item) => ReactNode;
   readonly empty?: ReactElement;
+  /** Names what is listed, where that can change. Another subject starts at the top. */
+  readonly subject?: string;
 }
 
 function linesOf<Item extends { readonly id: string }>(section: ListSection<Item>): Line<Item>[] {
@@ -49,11 +52,18 @@ export function ListScreen<Item extends { readonly id: string }>({
   sections,
   renderItem,
   empty,
+  subject,
   children,
   ...frame
 }: ListScreenProps<Item>): ReactNode {
   const { fill } = usePaints();
   const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
+  const list = useRef<LongListHandle>(null);
+  const shownSubject = useRef(subject);
+  useLayoutEffect(() => {
+    if (shownSubject.current !== subject) list.current?.scrollToTop();
+    shownSubject.current = subject;
+  }, [subject]);
 
   const renderLine = (line: Line<Item>): ReactNode =>
     line.type === 'heading' ? (
@@ -71,6 +81,7 @@ export function ListScreen<Item extends { readonly id: string }>({
   return (
     <ScreenFrame {...frame}>
       <LongList
+        ref={list}
         lines={lines}
         renderLine={(line) => <Box style={layoutStyles.readable}>{renderLine(line)}</Box>}
         header={<Box style={[layoutStyles.readable, styles.header]}>{children}</Box>}

@@ -1,4 +1,5 @@
 import { type Day, daysIn, type Month, monthOf, monthRange, weekRange } from '../dates';
+import { inGroupsOf } from '../lists';
 
 const DAYS_PER_WEEK = 7;
 
@@ -8,7 +9,5 @@ export function gridWeeks(month: Month): (Day | undefined)[][] {
   const cells = daysIn({ from: weekRange(from).from, to: weekRange(to).to }).map((day) =>
     monthOf(day) === month ? day : undefined,
   );
-  return Array.from({ length: cells.length / DAYS_PER_WEEK }, (_, week) =>
-    cells.slice(week * DAYS_PER_WEEK, (week + 1) * DAYS_PER_WEEK),
-  );
+  return inGroupsOf(cells, DAYS_PER_WEEK);
 }

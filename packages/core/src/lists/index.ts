@@ -24,6 +24,13 @@ export function groupByEach<Item, Key>(
   return groups;
 }
 
+/** The last group may be smaller. */
+export function inGroupsOf<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
+    items.slice(group * size, (group + 1) * size),
+  );
+}
+
 export function mapValues<Key, Value, Mapped>(
   map: ReadonlyMap<Key, Value>,
   change: (value: Value) => Mapped,

@@ -12,7 +12,8 @@ import {
 import { stored } from '@childminder/core/fields';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
-import { useBooks, useYear } from '@/data';
+import { useYear } from '@/data';
+import { useBooksFor } from '@/features/hours/use-books-for';
 import {
   AddButton,
   Button,
@@ -40,7 +41,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactNode {
   // The day lives in the address, so that a reload and the dashboard's links land on it.
   const day = stored.day.safeParse(route.params?.date).data ?? clampDay(today, yearRange(yearInView));
   const month = monthOf(day);
-  const books = useBooks(yearOf(day));
+  const books = useBooksFor(monthRange(month));
   const agenda = useMemo(() => agendaByDay(books, monthRange(month)), [books, month]);
 
   const select = (date: Day): void => navigation.dispatch(CommonActions.setParams({ date }));

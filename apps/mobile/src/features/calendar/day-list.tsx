@@ -1,10 +1,10 @@
 import { type AgendaItem, itemTitle } from '@childminder/core/calendar';
 import type { Day } from '@childminder/core/dates';
 import { formatTimeSpan, isWorked, makeEntries } from '@childminder/core/hours';
-import type { Books } from '@childminder/core/records';
 import type { PlannedCare } from '@childminder/core/schedules';
 import type { ReactNode } from 'react';
 import { useStore } from '@/data';
+import type { HoursBooks } from '@/features/hours/use-books-for';
 import { useCareWords } from '@/features/hours/use-care-words';
 import {
   Block,
@@ -22,7 +22,7 @@ import {
 import { lookOf } from './item-look';
 import { calendarText } from './text';
 
-function useBookCare(books: Books): (care: PlannedCare) => Promise<void> {
+function useBookCare(books: HoursBooks): (care: PlannedCare) => Promise<void> {
   const t = useText(calendarText);
   const format = useFormat();
   const store = useStore();
@@ -54,7 +54,7 @@ function useDetails(item: AgendaItem): string {
     .join(' · ');
 }
 
-function ItemRow({ item, books }: { readonly item: AgendaItem; readonly books: Books }): ReactNode {
+function ItemRow({ item, books }: { readonly item: AgendaItem; readonly books: HoursBooks }): ReactNode {
   const t = useText(calendarText);
   const { language } = useFormat();
   const go = useGo();
@@ -86,7 +86,7 @@ function ItemRow({ item, books }: { readonly item: AgendaItem; readonly books: B
 interface DayListProps {
   readonly day: Day;
   readonly items: readonly AgendaItem[];
-  readonly books: Books;
+  readonly books: HoursBooks;
 }
 
 export function DayList({ day, items, books }: DayListProps): ReactNode {

@@ -1,15 +1,15 @@
 import { agendaByDay } from '@childminder/core/calendar';
 import { yearRange } from '@childminder/core/dates';
-import type { Books } from '@childminder/core/records';
 import { fileNameOf } from '@childminder/core/report-layout';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import type { HoursBooks } from '@/features/hours/use-books-for';
 import type { OutgoingFile } from '@/platform/share.types';
 import { Row, Section, useLanguage, useText } from '@/ui';
 import { useShareFile } from '@/ui/use-share-pdf';
 import { calendarText } from './text';
 
-export function ExportRow({ year, books }: { readonly year: number; readonly books: Books }): ReactNode {
+export function ExportRow({ year, books }: { readonly year: number; readonly books: HoursBooks }): ReactNode {
   const t = useText(calendarText);
   const language = useLanguage();
   const share = useShareFile();

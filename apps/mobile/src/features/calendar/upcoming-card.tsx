@@ -2,10 +2,12 @@ import { type AgendaItem, itemTitle, upcomingItems } from '@childminder/core/cal
 import { addDays, yearOf } from '@childminder/core/dates';
 import { formatTimeSpan } from '@childminder/core/hours';
 import { type ReactNode, useMemo } from 'react';
-import { useBooks } from '@/data';
+import { useKinds } from '@/data';
 import { AddRow, Row, Section, useFormat, useGo, useText, useToday } from '@/ui';
 import { lookOf } from './item-look';
 import { calendarText } from './text';
+
+const KINDS = ['calendarEvent', 'child'] as const;
 
 /** The dashboard's next three calendar items. */
 export function UpcomingCard(): ReactNode {
@@ -13,17 +15,22 @@ export function UpcomingCard(): ReactNode {
   const format = useFormat();
   const go = useGo();
   const today = useToday();
-  const { calendarEvent: thisYear, child: children } = useBooks(yearOf(today));
-  const nextYear = useBooks(yearOf(today) + 1).calendarEvent;
+  const { calendarEvent: thisYear, child: children } = useKinds(KINDS, yearOf(today));
+  const nextYear = useKinds(KINDS, yearOf(today) + 1).calendarEvent;
   const items = useMemo(
     // An event across the new year is in both years' books.
     () => upcomingItems([...thisYear, ...nextYear.filter(({ date }) => yearOf(date) > yearOf(today))], today),
     [thisYear, nextYear, today],
   );
 
-  const dayNames = { [today]: t.today, [addDays(today, 1)]: t.tomorrow };
+  const dayNames = new Map([
+    [today, t.today],
+    [addDays(today, 1), t.tomorrow],
+  ]);
   const when = ({ date, times }: AgendaItem): string =>
-    [dayNames[date] ?? format.dayHeading(date), times && formatTimeSpan(times)].filter(Boolean).join(' · ');
+    [dayNames.get(date) ?? format.dayHeading(date), times && formatTimeSpan(times)]
+      .filter(Boolean)
+      .join(' · ');
 
   return (
     <Section title={t.upcoming}>

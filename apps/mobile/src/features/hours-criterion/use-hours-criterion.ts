@@ -9,9 +9,11 @@ import {
 import type { Situation } from '@childminder/core/records';
 import { situationFor } from '@childminder/core/tax';
 import { useDeferredValue, useMemo } from 'react';
-import { useBooks, useYear } from '@/data';
+import { useKinds, useYear } from '@/data';
 import { useLanguage, useText, useToday } from '@/ui';
 import { criterionText } from './text';
+
+const KINDS = ['hourEntry', 'otherWork', 'situation'] as const;
 
 interface CriterionInView {
   readonly progress: HoursCriterion;
@@ -28,12 +30,9 @@ export function useHoursCriterion(): CriterionInView {
   const language = useLanguage();
   const today = useToday();
   const year = useYear();
-  const books = useBooks(year);
-  const { hourEntry, otherWork } = books;
+  const books = useKinds(KINDS, year);
   // Going through the year's hours can wait until the result of her tap is drawn.
-  const asked = useDeferredValue(
-    useMemo(() => [{ hourEntry, otherWork }, year, today] as const, [hourEntry, otherWork, year, today]),
-  );
+  const asked = useDeferredValue(useMemo(() => [books, year, today] as const, [books, year, today]));
   const progress = useMemo(() => hoursCriterion(...asked), [asked]);
   const situation = situationFor(books, year);
   const wholeHours = (minutes: number): string => formatNumber(Math.floor(minutes / 60), 0, language);

@@ -1,13 +1,13 @@
 import { sumBy } from '@childminder/core/amounts';
 import type { Side } from '@childminder/core/categories';
-import { capitalize, monthName, yearOf } from '@childminder/core/dates';
+import { capitalize, monthName, yearRange } from '@childminder/core/dates';
 import { countedIncomes } from '@childminder/core/hours';
 import { type Booking, groupByMonth } from '@childminder/core/money';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useBooks, useYear, WhenLoaded } from '@/data';
+import { useKinds, useRecords, useYear, WhenLoaded } from '@/data';
 import { categoriesText } from '@/features/categories/text';
 import { useCategories } from '@/features/categories/use-categories';
 import { UnbookedHoursRow } from '@/features/hours/unbooked-hours-row';
@@ -33,13 +33,13 @@ import { moneyText } from './text';
 import { useBookingTitle } from './use-booking-title';
 import { MoneyWaitingRows } from './waiting-rows';
 
-function useBookings(side: Side, year: number): Booking[] {
-  const books = useBooks(year);
-  return useMemo(
-    () =>
-      side === 'income' ? countedIncomes(books) : books.expense.filter(({ date }) => yearOf(date) === year),
-    [books, side, year],
-  );
+const INCOME_KINDS = ['income', 'hourEntry', 'movedEntry'] as const;
+
+function useBookings(side: Side, year: number): readonly Booking[] {
+  const books = useKinds(INCOME_KINDS, year);
+  const incomes = useMemo(() => countedIncomes(books), [books]);
+  const expenses = useRecords('expense', yearRange(year));
+  return side === 'income' ? incomes : expenses;
 }
 
 function AddButtons({ side }: { readonly side: Side }): ReactNode {
@@ -98,6 +98,7 @@ function BookingList({ side, year }: { readonly side: Side; readonly year: numbe
           <MoneyMenu />
         </>
       }
+      subject={side}
       sections={sections}
       renderItem={(booking) => (
         <BookingRow

@@ -1,7 +1,7 @@
 import { addDays, dayOf, yearOf } from '@childminder/core/dates';
 import { type DueCost, dueCosts } from '@childminder/core/money';
 import { isYearClosed } from '@childminder/core/records';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useRecords } from '@/data';
 import { useToday } from '@/ui';
 
@@ -12,7 +12,10 @@ export function useDueCosts(): DueCost[] {
   // Last year is loaded only while a series still has to be settled there.
   const [earliest = today] = costs.map(({ handledThrough }) => addDays(handledThrough, 1)).sort();
   const firstYear = Math.min(yearOf(today), Math.max(yearOf(earliest), yearOf(today) - 1));
-  const expenses = useRecords('expense', { from: dayOf(firstYear, 1, 1), to: dayOf(yearOf(today), 12, 31) });
+  // Going through the year's costs can wait until the result of her tap is drawn.
+  const expenses = useDeferredValue(
+    useRecords('expense', { from: dayOf(firstYear, 1, 1), to: dayOf(yearOf(today), 12, 31) }),
+  );
 
   return useMemo(() => {
     const isOpen = (year: number): boolean => year >= firstYear && !isYearClosed(closings, year);

@@ -3,8 +3,10 @@ import { newestFirst } from '@childminder/core/money';
 import { receiptLinks } from '@childminder/core/receipts';
 import type { Receipt } from '@childminder/core/records';
 import { useMemo } from 'react';
-import { useBooks, useYear } from '@/data';
+import { useKinds, useYear } from '@/data';
 import { useToday } from '@/ui';
+
+const KINDS = ['receipt', 'expense', 'income'] as const;
 
 /**
  * Newest first. A new receipt is filed under today whatever the year in view, and in January she still books
@@ -15,7 +17,7 @@ export function useUnlinkedReceipts(): readonly Receipt[] {
   const yearInView = useYear();
   const isEarlyInYear = today < `${yearOf(today)}-03`;
   const otherYear = yearInView === yearOf(today) && isEarlyInYear ? yearInView - 1 : yearOf(today);
-  const [books, otherBooks] = [useBooks(yearInView), useBooks(otherYear)];
+  const [books, otherBooks] = [useKinds(KINDS, yearInView), useKinds(KINDS, otherYear)];
 
   return useMemo(
     () => [...new Set([books, otherBooks])].flatMap((year) => receiptLinks(year).unlinked).sort(newestFirst),

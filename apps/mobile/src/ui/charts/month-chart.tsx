@@ -1,6 +1,6 @@
 import { monthName } from '@childminder/core/dates';
 import { lazy, memo, type ReactNode, Suspense, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Box } from '@/platform/elements';
 import { space, useColors } from '../theme';
 import { Text } from '../typography';
@@ -76,7 +76,13 @@ function Chart({ title, series }: MonthChartProps): ReactNode {
 export const MonthChart = memo(Chart, (before, after) => JSON.stringify(before) === JSON.stringify(after));
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT + 20, overflow: 'hidden', pointerEvents: 'none' },
+  plot: {
+    height: HEIGHT + 20,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    // A browser would paint the bars with each change to the screen, also far below its edge.
+    ...Platform.select({ web: { contentVisibility: 'auto' } }),
+  },
   months: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
   month: { flex: 1 },
   legend: {
