@@ -2,6 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@childminder/core/dates';
 import { accept, type Result, refuse } from '@childminder/core/result';
 import type { Role } from '../accounts/tables';
+import { compileOnce } from '../database/compile-once';
 import type { Database } from '../database/database';
 
 const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * DAY_MS, agent: 12 * HOUR_MS };
@@ -14,6 +15,8 @@ export interface Session {
   readonly id: string;
   readonly userId: string;
   readonly role: Role;
+  /** How far her records had come when the token was checked, which is all that most syncs ask. */
+  readonly head: { readonly epoch: string | null; readonly revision: number | null };
 }
 
 export interface Device {
@@ -49,18 +52,30 @@ export async function openSession(
   return token;
 }
 
+const selectSession = compileOnce((db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .leftJoin('sync_heads', 'sync_heads.user_id', 'sessions.user_id')
+    .select([
+      'sessions.id',
+      'sessions.user_id',
+      'role',
+      'last_seen_at_ms',
+      'revoked_at_ms',
+      'epoch',
+      'revision',
+    ])
+    .where('token_hash', '=', tokenHash),
+);
+
 export async function resumeSession(
   db: Database,
   token: string,
   nowMs: number,
 ): Promise<Result<Session, 'signed-out' | 'account-deleted'>> {
   const tokenHash = hashToken(token);
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['sessions.id', 'user_id', 'role', 'last_seen_at_ms', 'revoked_at_ms'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = await selectSession(db, { tokenHash });
   if (!row) return refuse((await isOfDeletedAccount(db, tokenHash)) ? 'account-deleted' : 'signed-out');
 
   const idleMs = nowMs - row.last_seen_at_ms;
@@ -74,7 +89,8 @@ export async function resumeSession(
       // On a full disk she must still be able to read. The next request tries again.
       .catch(() => undefined);
   }
-  return accept({ id: row.id, userId: row.user_id, role: row.role });
+  const { id, user_id: userId, role, epoch, revision } = row;
+  return accept({ id, userId, role, head: { epoch, revision } });
 }
 
 async function isOfDeletedAccount(db: Database, tokenHash: string): Promise<boolean> {

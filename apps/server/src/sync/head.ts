@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SyncCheckpoint } from '@childminder/core/sync';
+import { compileOnce } from '../database/compile-once';
 import type { Database } from '../database/database';
 
 /** How far an account's records have come. */
@@ -11,12 +12,27 @@ export interface Head {
 
 const COLUMNS = ['epoch', 'revision', 'stored_bytes as storedBytes'] as const;
 
+const selectHead = compileOnce((db, { userId }: { userId: string }) =>
+  db.selectFrom('sync_heads').select(COLUMNS).where('user_id', '=', userId),
+);
+
+const upsertHead = compileOnce((db, { userId, epoch }: { userId: string; epoch: string }) =>
+  db
+    .insertInto('sync_heads')
+    .values({ user_id: userId, epoch, revision: 0, stored_bytes: 0 })
+    .onConflict((conflict) =>
+      conflict.column('user_id').doUpdateSet((eb) => ({ revision: eb.ref('sync_heads.revision') })),
+    )
+    .returning(COLUMNS),
+);
+
+const updateHead = compileOnce(
+  (db, { userId, revision, storedBytes }: { userId: string; revision: number; storedBytes: number }) =>
+    db.updateTable('sync_heads').set({ revision, stored_bytes: storedBytes }).where('user_id', '=', userId),
+);
+
 export async function readHead(db: Database, userId: string): Promise<Head> {
-  const head = await db
-    .selectFrom('sync_heads')
-    .select(COLUMNS)
-    .where('user_id', '=', userId)
-    .executeTakeFirst();
+  const [head] = await selectHead(db, { userId });
   return head ?? lockHead(db, userId);
 }
 
@@ -24,23 +40,18 @@ export async function readHead(db: Database, userId: string): Promise<Head> {
  * Holds the account's other pushes back until the transaction ends, on any instance. That is why a pull
  * cannot skip a write that commits late: revision n + 1 is not handed out before n has committed.
  */
-export function lockHead(db: Database, userId: string): Promise<Head> {
-  return db
-    .insertInto('sync_heads')
-    .values({ user_id: userId, epoch: randomUUID(), revision: 0, stored_bytes: 0 })
-    .onConflict((conflict) =>
-      conflict.column('user_id').doUpdateSet((eb) => ({ revision: eb.ref('sync_heads.revision') })),
-    )
-    .returning(COLUMNS)
-    .executeTakeFirstOrThrow();
+export async function lockHead(db: Database, userId: string): Promise<Head> {
+  const [head] = await upsertHead(db, { userId, epoch: randomUUID() });
+  if (!head) throw new Error('The database returned no head');
+  return head;
 }
 
-export async function writeHead(db: Database, userId: string, head: Head): Promise<void> {
-  await db
-    .updateTable('sync_heads')
-    .set({ revision: head.revision, stored_bytes: head.storedBytes })
-    .where('user_id', '=', userId)
-    .execute();
+export async function writeHead(
+  db: Database,
+  userId: string,
+  { revision, storedBytes }: Head,
+): Promise<void> {
+  await updateHead(db, { userId, revision, storedBytes });
 }
 
 /**

@@ -12,6 +12,8 @@ export interface PushOutcome {
   readonly accepted: SyncReply['accepted'];
   readonly conflicts: RecordRow[];
   readonly refused: Refusal[];
+  /** What was written, in the order of the revisions. */
+  readonly stored: FiledRow[];
 }
 
 type FiledRow = RecordRow & { readonly filed_year: number | null };
@@ -41,23 +43,23 @@ export async function pushRecords(
     .where('user_id', '=', userId)
     .where('id', 'in', ids)
     .execute();
-  const { outcome, head, rows } = judge(records, present, before);
-  if (rows.length > 0) {
-    await writeRows(transaction, userId, rows);
+  const { outcome, head } = judge(records, present, before);
+  if (outcome.stored.length > 0) {
+    await writeRows(transaction, userId, outcome.stored);
     await writeHead(transaction, userId, head);
   }
   return { outcome, head };
 }
 
 export function emptyOutcome(): PushOutcome {
-  return { accepted: [], conflicts: [], refused: [] };
+  return { accepted: [], conflicts: [], refused: [], stored: [] };
 }
 
 function judge(
   records: readonly PushedRecord[],
   present: readonly FiledRow[],
   before: Head,
-): { outcome: PushOutcome; head: Head; rows: FiledRow[] } {
+): { outcome: PushOutcome; head: Head } {
   const outcome = emptyOutcome();
   const latest = new Map(present.map((row) => [row.id, row]));
   const head = { ...before };
@@ -90,7 +92,8 @@ function judge(
       outcome.accepted.push({ id, revision: head.revision });
     }
   }
-  return { outcome, head, rows: [...latest.values()].filter((row) => row.revision > before.revision) };
+  const stored = [...latest.values()].filter((row) => row.revision > before.revision);
+  return { outcome: { ...outcome, stored: stored.sort((a, b) => a.revision - b.revision) }, head };
 }
 
 /** A push whose reply was lost comes again, perhaps with its fields in another order. */

@@ -67,7 +67,7 @@ export async function syncRoutes(app: App, { db }: Services): Promise<void> {
       preValidation: refuseEarly,
     },
     async ({ session, body }, reply) =>
-      sendJsonText(reply, await runSyncRound({ db, transact }, session.userId, body)),
+      sendJsonText(reply, await runSyncRound({ db, transact }, session, body)),
   );
 }
 

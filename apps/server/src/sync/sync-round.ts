@@ -1,4 +1,5 @@
-import type { SyncRequest } from '@childminder/core/sync';
+import type { SyncCheckpoint, SyncRequest } from '@childminder/core/sync';
+import type { Session } from '../auth/sessions';
 import type { Database } from '../database/database';
 import type { Transact } from '../database/group-commit';
 import { readHead, renewIfRolledBack } from './head';
@@ -9,20 +10,24 @@ import { rowsAsJson } from './record-row';
 /** Pushes, then pulls. Returns the protocol's reply as JSON. */
 export async function runSyncRound(
   { db, transact }: { db: Database; transact: Transact },
-  userId: string,
+  session: Session,
   request: SyncRequest,
 ): Promise<string> {
+  const { userId } = session;
   const { checkpoint, push, limit, year } = request;
   const { outcome, head } =
     push.length > 0
       ? await transact((transaction) => pushRecords(transaction, { userId, checkpoint, records: push }))
-      : {
-          outcome: emptyOutcome(),
-          head: await renewIfRolledBack(db, userId, { head: await readHead(db, userId), checkpoint }),
-        };
+      : { outcome: emptyOutcome(), head: await headWithoutPush(db, session, checkpoint) };
 
   const afterRevision = checkpoint?.epoch === head.epoch ? checkpoint.revision : 0;
-  const pulled = await pullChanges(db, { userId, afterRevision, headRevision: head.revision, limit, year });
+  const { stored } = outcome;
+  // A device that was up to date lacks only what it has just pushed, which need not be read back.
+  const lacksOnlyStored = stored.length === head.revision - afterRevision;
+  const pulled =
+    lacksOnlyStored && stored.length <= limit && year === undefined
+      ? { rows: stored, reachedRevision: head.revision }
+      : await pullChanges(db, { userId, afterRevision, headRevision: head.revision, limit, year });
 
   const rest = JSON.stringify({
     accepted: outcome.accepted,
@@ -31,4 +36,13 @@ export async function runSyncRound(
     hasMore: pulled.reachedRevision < head.revision,
   });
   return `{"conflicts":${rowsAsJson(outcome.conflicts)},"changes":${rowsAsJson(pulled.rows)},${rest.slice(1)}`;
+}
+
+async function headWithoutPush(
+  db: Database,
+  { userId, head }: Session,
+  checkpoint: SyncCheckpoint | undefined,
+): Promise<SyncCheckpoint> {
+  if (checkpoint?.epoch === head.epoch && checkpoint.revision === head.revision) return checkpoint;
+  return renewIfRolledBack(db, userId, { head: await readHead(db, userId), checkpoint });
 }

@@ -1,5 +1,5 @@
 import { NO_YEAR, type SyncCheckpoint } from '@childminder/core/sync';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import {
   call,
   newExpense,
@@ -85,6 +85,35 @@ test('pages follow on without gaps, and a limit of 0 only pushes', async () => {
   expect([...first.changes, ...second.changes].map(({ revision }) => revision)).toEqual(
     Array.from({ length: 700 }, (_, index) => index + 1),
   );
+});
+
+test.each([{ behind: 0 }, { behind: 1 }, { behind: 0, limit: 2 }, { behind: 0, year: 2025 }])(
+  'the reply to a push holds the changes that a pull would give, %j',
+  async ({ behind, ...range }) => {
+    const anna = await server.signIn();
+    const { checkpoint } = await sync(anna, { push: [newExpense({ id: 'a' }), newExpense()] });
+    const request = { ...range, checkpoint: { ...checkpoint, revision: checkpoint.revision - behind } };
+    const push = [
+      newExpense({ date: '2025-01-01' }),
+      newExpense(),
+      { ...newExpense({ id: 'a' }, 1), deleted: true },
+    ];
+    const pushed = await sync(anna, { ...request, push });
+    expect(pushed.accepted).toHaveLength(3);
+    expect({ ...pushed, accepted: [] }).toEqual(await sync(anna, request));
+  },
+);
+
+test('a device that is up to date is answered with one query, and hears of the next change', async () => {
+  const anna = await server.signIn();
+  const { checkpoint } = await sync(anna, { push: [newExpense()] });
+  const queries = vi.spyOn(server.services.db.getExecutor(), 'executeQuery');
+  expect(await sync(anna, { checkpoint })).toMatchObject({ changes: [], checkpoint, hasMore: false });
+  expect(queries).toHaveBeenCalledOnce();
+  queries.mockRestore();
+
+  await sync(anna, { push: [newExpense({ id: 'next' })] });
+  expect((await sync(anna, { checkpoint })).changes).toMatchObject([{ record: { id: 'next' } }]);
 });
 
 /** Beside two years: an asset, a kind that the server does not know, a record that moved and one that is deleted. */
