@@ -42,6 +42,7 @@ const config: KnipConfig = ({ production }) => ({
         // Knip calls this one redundant, but its second run needs it.
         'src/cli/main.ts!',
         'src/receipt-reading/sandbox-process.ts!',
+        'src/writer/writer-thread.ts!',
         'src/receipt-reading/testing/measure.ts',
       ],
       project: ['src/**/*.ts!', '!src/**/testing/**!'],

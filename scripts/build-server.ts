@@ -14,6 +14,7 @@ export async function buildServer(): Promise<void> {
     entryPoints: {
       main: 'apps/server/src/cli/main.ts',
       'sandbox-process': 'apps/server/src/receipt-reading/sandbox-process.ts',
+      'writer-thread': 'apps/server/src/writer/writer-thread.ts',
     },
     outdir: TARGET,
     external: Object.keys(dependencies),

@@ -4,6 +4,7 @@ import { accept, type Result, refuse } from '@childminder/core/result';
 import type { Role } from '../accounts/tables';
 import { compileOnce } from '../database/compile-once';
 import type { Database } from '../database/database';
+import type { Services } from '../services';
 
 const IDLE_LIMIT_MS: Record<Role, number> = { childminder: 90 * DAY_MS, agent: 12 * HOUR_MS };
 /** Noting every request would turn each read into a write. */
@@ -70,7 +71,7 @@ const selectSession = compileOnce((db, { tokenHash }: { tokenHash: string }) =>
 );
 
 export async function resumeSession(
-  db: Database,
+  { db, writer }: Pick<Services, 'db' | 'writer'>,
   token: string,
   nowMs: number,
 ): Promise<Result<Session, 'signed-out' | 'account-deleted'>> {
@@ -81,16 +82,22 @@ export async function resumeSession(
   const idleMs = nowMs - row.last_seen_at_ms;
   if (row.revoked_at_ms !== null || idleMs > IDLE_LIMIT_MS[row.role]) return refuse('signed-out');
   if (idleMs > LAST_SEEN_PRECISION_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ last_seen_at_ms: nowMs })
-      .where('token_hash', '=', tokenHash)
-      .execute()
-      // On a full disk she must still be able to read. The next request tries again.
-      .catch(() => undefined);
+    // On a full disk she must still be able to read. The next request tries again.
+    await writer.write('markSeen', { tokenHash, nowMs }).catch(() => undefined);
   }
   const { id, user_id: userId, role, epoch, revision } = row;
   return accept({ id, userId, role, head: { epoch, revision } });
+}
+
+export async function markSeen(
+  db: Database,
+  { tokenHash, nowMs }: { tokenHash: string; nowMs: number },
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ last_seen_at_ms: nowMs })
+    .where('token_hash', '=', tokenHash)
+    .execute();
 }
 
 async function isOfDeletedAccount(db: Database, tokenHash: string): Promise<boolean> {

@@ -6,7 +6,7 @@ export async function serve(): Promise<void> {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   const settings = readSettings();
-  const server = await startServer(settings, { nowMs: Date.now, print: console.log });
+  const server = await startServer(settings, { nowMs: Date.now, print: console.log, mayStartThread: true });
   console.log(`Childminder Admin is running at ${server.url}`);
   if (!settings.smtpUrl)
     console.log('SMTP_URL is not set, so sign-in codes appear here and in the outbox folder.');

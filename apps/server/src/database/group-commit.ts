@@ -1,11 +1,14 @@
 import { SqliteAdapter } from 'kysely';
+import PQueue from 'p-queue';
 import type { Database } from './database';
 
-/** Keeps a burst of large writes from holding up the reads for long. */
+/** Keeps a burst of large writes from holding the lock, and the first one's answer, for long. */
 const MAX_GROUP_MS = 10;
+/** Of the pool's ten connections, so that some are left for reading while commits wait for the disk. */
+const POSTGRES_WRITES_AT_ONCE = 6;
 
 /** Runs `work` in a transaction and resolves once that is durable. `work` must touch only the database. */
-export type Transact = <Value>(work: (transaction: Database) => Promise<Value>) => Promise<Value>;
+type Transact = <Value>(work: (transaction: Database) => Promise<Value>) => Promise<Value>;
 
 interface Write {
   /** Returns what tells the caller, for after the commit. */
@@ -14,11 +17,14 @@ interface Write {
 }
 
 /**
- * SQLite waits for the disk on the server's only thread. So the writes that arrive during one wait share the
+ * SQLite commits one at a time and waits for the disk. So the writes that arrive during one wait share the
  * next commit, and a slow disk makes groups larger instead of making a queue. PostgreSQL does this itself.
  */
 export function groupCommits(db: Database): Transact {
-  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return (work) => db.transaction().execute(work);
+  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) {
+    const queue = new PQueue({ concurrency: POSTGRES_WRITES_AT_ONCE });
+    return (work) => queue.add(() => db.transaction().execute(work), { throwOnTimeout: true });
+  }
 
   const waiting: Write[] = [];
   let isScheduled = false;

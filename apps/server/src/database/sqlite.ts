@@ -51,7 +51,7 @@ function connect(path: string): Sqlite.Database {
   connection.pragma('journal_mode = WAL');
   // With WAL's usual NORMAL, a power cut may undo a commit that we acknowledged.
   connection.pragma('synchronous = FULL');
-  // All requests wait while the log is copied into the database, which at SQLite's usual 1,000 pages takes 30 ms.
+  // All writes wait while the log is copied into the database, which at SQLite's usual 1,000 pages takes 30 ms.
   connection.pragma('wal_autocheckpoint = 200');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');

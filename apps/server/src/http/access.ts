@@ -36,7 +36,7 @@ const WRONG_ROLE = defineProblem(403, 'wrong-role', {
  * The one place that decides who is calling. It runs before a body is read. A route takes the owner from
  * `request.session` and looks things up by owner, so what is someone else's is simply absent.
  */
-export function guardAccess(app: App, { db, nowMs }: Services): void {
+export function guardAccess(app: App, services: Services): void {
   app.decorateRequest('session');
 
   app.addHook('onRoute', ({ config, method, schema, url }) => {
@@ -51,7 +51,7 @@ export function guardAccess(app: App, { db, nowMs }: Services): void {
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ProblemError(SESSION_PROBLEMS['signed-out']);
-    const session = await resumeSession(db, token, nowMs());
+    const session = await resumeSession(services, token, services.nowMs());
     if (!session.ok) throw new ProblemError(SESSION_PROBLEMS[session.problem]);
     if (access !== 'signed-in' && access !== session.value.role) throw new ProblemError(WRONG_ROLE);
     request.session = session.value;

@@ -1,7 +1,6 @@
 import { MAX_PUSH_RECORDS, SYNC_PROTOCOL_VERSION, syncReply, syncRequest } from '@childminder/core/sync';
 import compress from '@fastify/compress';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { groupCommits } from '../database/group-commit';
 import type { App } from '../http/app';
 import { defineProblem, ProblemError } from '../http/problem';
 import { limitAtOnce } from '../rate-limits/at-once';
@@ -48,8 +47,7 @@ async function refuseEarly({ body }: FastifyRequest): Promise<void> {
   }
 }
 
-export async function syncRoutes(app: App, { db }: Services): Promise<void> {
-  const transact = groupCommits(db);
+export async function syncRoutes(app: App, services: Services): Promise<void> {
   // The fastest level already makes a first sync several times smaller.
   await app.register(compress, {
     encodings: ['gzip'],
@@ -66,8 +64,7 @@ export async function syncRoutes(app: App, { db }: Services): Promise<void> {
       onRequest: limitAtOnce(MAX_SYNCS_AT_ONCE),
       preValidation: refuseEarly,
     },
-    async ({ session, body }, reply) =>
-      sendJsonText(reply, await runSyncRound({ db, transact }, session, body)),
+    async ({ session, body }, reply) => sendJsonText(reply, await runSyncRound(services, session, body)),
   );
 }
 

@@ -1,15 +1,15 @@
 import type { SyncCheckpoint, SyncRequest } from '@childminder/core/sync';
 import type { Session } from '../auth/sessions';
 import type { Database } from '../database/database';
-import type { Transact } from '../database/group-commit';
+import type { Services } from '../services';
 import { readHead, renewIfRolledBack } from './head';
 import { pullChanges } from './pull';
-import { emptyOutcome, pushRecords } from './push';
+import { emptyOutcome } from './push';
 import { rowsAsJson } from './record-row';
 
 /** Pushes, then pulls. Returns the protocol's reply as JSON. */
 export async function runSyncRound(
-  { db, transact }: { db: Database; transact: Transact },
+  { db, writer }: Services,
   session: Session,
   request: SyncRequest,
 ): Promise<string> {
@@ -17,7 +17,7 @@ export async function runSyncRound(
   const { checkpoint, push, limit, year } = request;
   const { outcome, head } =
     push.length > 0
-      ? await transact((transaction) => pushRecords(transaction, { userId, checkpoint, records: push }))
+      ? await writer.write('pushRecords', { userId, checkpoint, records: push })
       : { outcome: emptyOutcome(), head: await headWithoutPush(db, session, checkpoint) };
 
   const afterRevision = checkpoint?.epoch === head.epoch ? checkpoint.revision : 0;
