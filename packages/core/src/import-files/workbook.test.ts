@@ -15,6 +15,11 @@ test('a stray value in the far corner of a sheet is refused before it takes all 
   expect(await readTables(file)).toMatchObject({ problem: { code: 'too-many-cells' } });
 });
 
+test('an empty row is refused only where its number is far past the end of any sheet', async () => {
+  expect(await readTables(withLastCell(1_048_576, ''))).toMatchObject({ ok: true });
+  expect(await readTables(withLastCell(2e9, ''))).toMatchObject({ problem: { code: 'too-many-cells' } });
+});
+
 test.each([
   ['<c r="XFD1000" s="1"/><c r="XFE1000" s="1"/>', 1],
   ['<c r="XFD1000" s="1"></c>', 1],

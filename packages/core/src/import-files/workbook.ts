@@ -13,6 +13,7 @@ function cellText(value: unknown): string {
 
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c(?=\s)[^<>]*?\st=["'])e(?=["'])/g;
 const FILLED_CELL = /<(?:\w+:)?c(\s[^<>]*[^<>/])>\s*<[^/]/g;
+const ROW_NUMBER = /<(?:\w+:)?row(?=\s)[^<>]*?\sr=["'](\d+)/g;
 const ADDRESS = /\sr=["']([A-Z]+)(\d+)/;
 
 /** The library reads a failed formula as an empty cell. Marked as text, it gives its error, as in a CSV file. */
@@ -26,7 +27,10 @@ function cellCountOf(xml: string): number {
     const column = [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
     [height, width] = [Math.max(height, Number(row)), Math.max(width, column)];
   }
-  return height * width;
+  let lastRow = 0;
+  for (const [, row] of xml.matchAll(ROW_NUMBER)) lastRow = Math.max(lastRow, Number(row));
+  // Each row takes room, also an empty one.
+  return Math.max(height * width, lastRow);
 }
 
 export async function readWorkbook(entries: Unzipped): Promise<Table[]> {
