@@ -1,3 +1,4 @@
+import { aChild, anEntry, bookAll, booksWith } from '../../packages/core/src/hours/testing/care-records';
 import { anExpense, anIncome } from '../../packages/core/src/money/testing/bookings';
 import { expect, test } from '../support/browser';
 
@@ -33,8 +34,9 @@ test('the dashboard charts the months of the year in her profile, and switching 
 });
 
 test('the dashboard is first drawn without loading the form schemas', async ({ open }) => {
-  const app = await open({ records: [anIncome({ date: '2026-03-31', amountCents: 120_000 })] });
-  await app.see('Winst € 1.200,00');
+  const incomesWithoutTheirHours = bookAll(booksWith(aChild(), anEntry('2026-03-02 09:00-12:00')));
+  const app = await open({ records: [aChild(), ...incomesWithoutTheirHours] });
+  await app.see('Aandacht nodig');
   // Zod leaves this global behind when it loads.
   await app.page.addInitScript(`new MutationObserver(() => {
     if (document.querySelector('[role=tablist]')) globalThis.hadSchemas ??= '__zod_globalRegistry' in globalThis;

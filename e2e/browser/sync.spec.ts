@@ -1,3 +1,4 @@
+import { aChild, anEntry, bookAll, booksWith } from '../../packages/core/src/hours/testing/care-records';
 import { anExpense } from '../../packages/core/src/money/testing/bookings';
 import { expect, test } from '../support/browser';
 import { BrowserDriver } from '../support/browser-driver';
@@ -33,6 +34,16 @@ test('two amounts for one expense reach both browsers, and one tap settles it fo
   await laptop.see('Alles is opgeslagen');
   await laptop.tap('Terug', 'Geld', 'Kosten');
   await laptop.see('Hema € 15,00');
+});
+
+test('hours that an income lists but that are gone come back with one tap', async ({ open }) => {
+  const entry = anEntry('2026-03-02 09:00-12:00');
+  const app = await open({ records: [aChild(), ...bookAll(booksWith(aChild(), entry))] });
+  await app.tap('Aandacht nodig');
+  await app.see('Uren in deze inkomsten zijn op een andere plek verwijderd.');
+  await app.tap('Uren terugzetten');
+  await expect.poll(() => app.account.records('hourEntry')).toEqual([entry]);
+  await app.see('Alles is opgeslagen');
 });
 
 test('two tabs share their books offline, and an open form keeps what the other tab saved', async ({

@@ -54,6 +54,14 @@ describe('a schedule', () => {
     expect(confirm(...moved, ...again)).toEqual([]);
   });
 
+  test('stays settled when she moves its entry to other hours of the day', () => {
+    const day = { from: '2026-03-02', to: '2026-03-02' };
+    const [entry] = makePossibleEntries(openCare(booksWith(emma), day), booksWith(emma));
+    const evening = { ...entry, start: '20:00', end: '21:00' };
+    expect(openCare(booksWith(emma, evening), day)).toEqual([]);
+    expect(openCare(booksWith(emma, { ...evening, id: 'babysitting' }), day)).toHaveLength(1);
+  });
+
   test('gives way to a later one', () => {
     const schedules = [
       { from: '2026-01-01', slots: [monday] },

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import type { JobContext } from '@/data';
 import { answerTo } from '@/data/connection';
 import { deviceValue } from '@/data/device-values';
+import { pause } from '@/platform/pause';
 
 export const fetchedTables = deviceValue<readonly TaxTable[]>('tax-tables', []);
 
@@ -11,6 +12,7 @@ export async function refreshTable(
   year: number,
   { api, store }: Pick<JobContext, 'api' | 'store'>,
 ): Promise<boolean> {
+  await pause();
   const answer = await answerTo(api.GET('/tax-params/{year}', { params: { path: { year } } }));
   if (!answer.ok) return answer.problem.code === 'no-tax-table';
 
