@@ -9,10 +9,12 @@ export interface SqliteFile {
 }
 
 const SETTINGS = [
+  // Twice the usual size, which speeds up a large commit. A file keeps the size that it was made with.
+  'PRAGMA page_size = 8192',
   'PRAGMA journal_mode = WAL',
   // A saved record must outlive a battery that runs out.
   'PRAGMA synchronous = FULL',
-  // A year's rows may lie all over the file. Mapped, they are read in half the time.
+  // Mapped, rows that lie all over the file are read in half the time.
   `PRAGMA mmap_size = ${256 * 1024 * 1024}`,
 ].join(';');
 

@@ -170,6 +170,20 @@ test('a range is read through its index, without a scan', async () => {
   ]);
 });
 
+test('rows lie in the order of the first index, and a changed one keeps its place', async () => {
+  const driver = sqliteInMemory();
+  const toys = await open(sqliteStorage(driver).rxStorage, 'toys');
+  const oldest = documentOf({ id: 'a', name: 'bal', age: 9 });
+  const youngest = documentOf({ id: 'b', name: 'bal', age: 1 });
+  await toys.bulkWrite([{ document: oldest }, { document: youngest }], 'test');
+  await toys.bulkWrite([{ previous: youngest, document: documentOf({ ...youngest, name: 'pop' }) }], 'test');
+
+  expect(driver.files.get('toys.db')?.prepare('SELECT id, name FROM "toys-0" ORDER BY rowid').all()).toEqual([
+    { id: 'b', name: 'pop' },
+    { id: 'a', name: 'bal' },
+  ]);
+});
+
 test('holds more than one statement’s worth, outlives a restart, and leaves no file when removed', async () => {
   const driver = sqliteInMemory();
   const before = await open(sqliteStorage(driver).rxStorage, 'toys');

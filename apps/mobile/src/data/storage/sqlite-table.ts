@@ -1,3 +1,4 @@
+import { inGroupsOf, sortedBy } from '@childminder/core/lists';
 import {
   getPrimaryFieldOfPrimaryKey,
   INDEX_MAX,
@@ -31,6 +32,7 @@ export class SqliteTable<Doc> {
   private readonly primaryKey: string;
   private readonly indexes: (readonly string[])[];
   private readonly fields: string[];
+  private readonly leadingField: string;
 
   constructor(
     private readonly name: string,
@@ -40,6 +42,7 @@ export class SqliteTable<Doc> {
     this.primaryKey = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
     this.indexes = (schema.indexes ?? []).map((index) => toArray(index));
     this.fields = [...new Set([this.primaryKey, '_deleted', '_meta.lwt', ...this.indexes.flat()])];
+    this.leadingField = this.indexes[0]?.find((field) => field !== '_deleted') ?? this.primaryKey;
   }
 
   create(): string {
@@ -55,18 +58,27 @@ export class SqliteTable<Doc> {
     return `DROP TABLE IF EXISTS ${this.table}`;
   }
 
+  /**
+   * New rows go in sorted by the first index, and a changed row keeps its place. A stretch of that index, such as a year,
+   * then lies on few pages of the file.
+   */
   *put(documents: readonly RxDocumentData<Doc>[]): Generator<Statement> {
     const readers = this.fields.map((field) => objectPathMonad<RxDocumentData<Doc>, unknown>(field));
     const placeholders = `(${'?, '.repeat(readers.length)}?)`;
-    for (let start = 0; start < documents.length; start += ROWS_PER_STATEMENT) {
-      const batch = documents.slice(start, start + ROWS_PER_STATEMENT);
+    const columns = [...this.fields, '_json'];
+    const changes = columns
+      .filter((column) => column !== this.primaryKey)
+      .map((column) => `${quoted(column)} = excluded.${quoted(column)}`);
+    const sorted = sortedBy(documents, objectPathMonad<RxDocumentData<Doc>, string>(this.leadingField));
+    for (const batch of inGroupsOf(sorted, ROWS_PER_STATEMENT)) {
       const params: SqlValue[] = [];
       for (const document of batch) {
         for (const read of readers) params.push(toSqlValue(read(document)));
         params.push(JSON.stringify(document));
       }
       const rows = batch.map(() => placeholders).join(', ');
-      yield { sql: `REPLACE INTO ${this.table} (${columnList(this.fields)}, _json) VALUES ${rows}`, params };
+      const insert = `INSERT INTO ${this.table} (${columnList(columns)}) VALUES ${rows}`;
+      yield { sql: `${insert} ON CONFLICT DO UPDATE SET ${changes.join(', ')}`, params };
     }
   }
 
