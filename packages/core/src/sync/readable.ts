@@ -1,10 +1,22 @@
 import * as z from 'zod';
-import { isKnownKind, recordSchemas } from '../records';
+import { isKnownKind, type Kind, recordSchemas } from '../records';
 import { type ServerRecord, type WireRecord, wireRecord } from './protocol';
+
+const compiled: Partial<Record<Kind, z.ZodType>> = {};
+
+/**
+ * A first sync checks thousands of records, which compiled code does in a third of the time. `compile` ignores
+ * `jitless`, which the web app sets.
+ */
+function quickSchemaOf(kind: Kind): z.ZodType {
+  if (z.config().jitless) return recordSchemas[kind];
+  compiled[kind] ??= z.compile(recordSchemas[kind]);
+  return compiled[kind];
+}
 
 /** A kind that this app does not know is never shown or counted, so it passes. */
 export function fitsItsKind(record: WireRecord): boolean {
-  return !isKnownKind(record.kind) || recordSchemas[record.kind].validate(record);
+  return !isKnownKind(record.kind) || quickSchemaOf(record.kind).validate(record);
 }
 
 const readableRivals = z.array(
