@@ -10,11 +10,13 @@ export function findDeletedBookings(
   const movedOut = new Set(findMovedBookings(books).map(({ booked }) => booked));
   const income = books.income.filter((one) => !movedOut.has(one));
   // Taking hours out of an income is the same sum, whether they were deleted or moved. Fixed hours have no span.
-  const asIfMoved = income
-    .flatMap(({ fromHours }) => fromHours?.entries ?? [])
-    .flatMap(({ id, span }): MovedEntry[] =>
-      span && !presentIds.has(id) ? [{ id, kind: 'movedEntry', entryId: id, date: span.date }] : [],
-    );
+  const asIfMoved: MovedEntry[] = [];
+  for (const { fromHours } of income) {
+    for (const { id, span } of fromHours?.entries ?? []) {
+      if (span && !presentIds.has(id))
+        asIfMoved.push({ id, kind: 'movedEntry', entryId: id, date: span.date });
+    }
+  }
   return findMovedBookings({ hourEntry: [], income, movedEntry: asIfMoved });
 }
 

@@ -51,9 +51,9 @@ export function findOverlaps(books: HoursBooks): readonly Overlap[] {
 }
 
 /** The entries that count: all but the extra one of each overlap. */
-export function countedEntries(books: HoursBooks): HourEntry[] {
+export function countedEntries(books: HoursBooks): readonly HourEntry[] {
   const extraIds = new Set(findOverlaps(books).map(({ extra }) => extra.id));
-  return books.hourEntry.filter(({ id }) => !extraIds.has(id));
+  return extraIds.size === 0 ? books.hourEntry : books.hourEntry.filter(({ id }) => !extraIds.has(id));
 }
 
 interface Claim {

@@ -51,14 +51,19 @@ function isHolidayDuring(care: Slot, events: readonly CalendarEvent[] = []): boo
 }
 
 /** A care event is more specific than a schedule or a holiday, so it goes before both. */
-function careOn(date: Day, books: PlanBooks, isPublicHoliday: boolean): Slot[] {
-  const events = books.calendarEvent.filter((event) => event.date <= date && date <= event.endDate);
+function careOn(
+  children: readonly Child[],
+  calendar: readonly CalendarEvent[],
+  date: Day,
+  isPublicHoliday: boolean,
+): readonly Slot[] {
+  const events = calendar.filter((event) => event.date <= date && date <= event.endDate);
   const fromEvents = events.flatMap((event) => careOfEvent(event, date));
   const byChild = groupBy(
     events.filter(({ type }) => type === 'care' || type === 'holiday'),
     ({ childId }) => childId,
   );
-  const scheduled = scheduledCareOn(books.child, date).flatMap((care): Slot[] => {
+  const scheduled = scheduledCareOn(children, date).flatMap((care): Slot[] => {
     const itsEvents = byChild.get(care.childId) ?? [];
     if (itsEvents.flatMap((event) => careOfEvent(event, date)).some((other) => timesOverlap(other, care)))
       return [];
@@ -69,6 +74,9 @@ function careOn(date: Day, books: PlanBooks, isPublicHoliday: boolean): Slot[] {
   return sortedBy([...fromEvents, ...scheduled], ({ start, childId }) => `${start} ${childId}`);
 }
 
+/** Booking hours does not change what was planned. */
+const knownCareOn = weakMapMemoize(careOn, { maxSize: 400 });
+
 function publicDaysOff({ from, to }: DayRange): Set<Day> {
   const years = Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, index) => yearOf(from) + index);
   return new Set(years.flatMap((year) => publicHolidays(year)).flatMap((it) => (it.dayOff ? [it.date] : [])));
@@ -77,7 +85,9 @@ function publicDaysOff({ from, to }: DayRange): Set<Day> {
 /** All that schedules and care events plan, by date and time, including what a holiday clears. */
 function slotsIn(books: PlanBooks, range: DayRange): Slot[] {
   const daysOff = publicDaysOff(range);
-  return daysIn(range).flatMap((date) => careOn(date, books, daysOff.has(date)));
+  return daysIn(range).flatMap((date) =>
+    knownCareOn(books.child, books.calendarEvent, date, daysOff.has(date)),
+  );
 }
 
 const byId = weakMapMemoize(

@@ -1,13 +1,13 @@
-import { sumBy, totalCents } from '../amounts';
+import { sumBy } from '../amounts';
 import type { Category } from '../categories';
 import { type Month, monthOf, monthsOf } from '../dates';
-import { careMinutes } from '../hours';
 import { groupBy, sortedBy } from '../lists';
 import { mileageTotals } from '../mileage';
-import type { Child, HourEntry } from '../records';
+import type { Child } from '../records';
+import { type CareFigures, careFiguresOf, type YearCare } from './care';
 import type { Lines } from './lines';
 
-export interface Figures {
+export interface Figures extends CareFigures {
   readonly incomeCents: number;
   /** All that she paid, also what is private, not deductible or an asset. */
   readonly spentCents: number;
@@ -15,10 +15,6 @@ export interface Figures {
   readonly costsCents: number;
   readonly mileageCents: number;
   readonly km: number;
-  /** Hours of care given, per child: two children for one hour make two. */
-  readonly careMinutes: number;
-  /** What the hours add to the bill, whether or not they are income yet. */
-  readonly careCents: number;
 }
 
 export interface MonthRow extends Figures {
@@ -45,7 +41,7 @@ export interface ChildRow {
   readonly amountCents: number;
 }
 
-export function figuresOf(lines: Omit<Lines, 'assets'>, entries: readonly HourEntry[]): Figures {
+export function figuresOf(lines: Omit<Lines, 'assets'>, care: CareFigures): Figures {
   const mileage = mileageTotals(lines.trips);
   return {
     incomeCents: sumBy(lines.incomes, ({ income }) => income.amountCents),
@@ -53,16 +49,14 @@ export function figuresOf(lines: Omit<Lines, 'assets'>, entries: readonly HourEn
     costsCents: sumBy(lines.expenses, ({ deductibleCents }) => deductibleCents),
     mileageCents: mileage.deductibleCents,
     km: mileage.totalKm,
-    careMinutes: careMinutes(entries),
-    careCents: totalCents(entries),
+    ...care,
   };
 }
 
-export function monthRows(year: number, lines: Lines, entries: readonly HourEntry[]): MonthRow[] {
+export function monthRows(year: number, lines: Lines, care: YearCare): MonthRow[] {
   const incomes = groupBy(lines.incomes, ({ income }) => monthOf(income.date));
   const expenses = groupBy(lines.expenses, ({ expense }) => monthOf(expense.date));
   const trips = groupBy(lines.trips, ({ date }) => monthOf(date));
-  const hours = groupBy(entries, ({ date }) => monthOf(date));
   return monthsOf(year).map((month) => {
     const figures = figuresOf(
       {
@@ -70,7 +64,7 @@ export function monthRows(year: number, lines: Lines, entries: readonly HourEntr
         expenses: expenses.get(month) ?? [],
         trips: trips.get(month) ?? [],
       },
-      hours.get(month) ?? [],
+      care.byMonth.get(month) ?? careFiguresOf([]),
     );
     return {
       month,
@@ -99,16 +93,13 @@ export function categoryRows<Line extends { readonly category: Category }>(
 }
 
 /** The children with hours, by name. */
-export function childRows(children: readonly Child[], entries: readonly HourEntry[]): ChildRow[] {
+export function childRows(children: readonly Child[], care: YearCare): ChildRow[] {
   const childrenById = new Map(children.map((child) => [child.id, child]));
-  const rows = Array.from(
-    groupBy(entries, ({ childId }) => childId),
-    ([childId, group]) => ({
-      childId,
-      child: childrenById.get(childId),
-      careMinutes: careMinutes(group),
-      amountCents: totalCents(group),
-    }),
-  );
+  const rows = Array.from(care.byChild, ([childId, { careMinutes, careCents }]) => ({
+    childId,
+    child: childrenById.get(childId),
+    careMinutes,
+    amountCents: careCents,
+  }));
   return sortedBy(rows, ({ child, childId }) => `${child?.name.toLowerCase()} ${childId}`);
 }

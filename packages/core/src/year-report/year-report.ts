@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 import { sumBy } from '../amounts';
 import { investmentAllowance } from '../assets';
-import { type Day, isWithin, yearRange } from '../dates';
-import { countedEntries, looksPaid, unbookedMonths } from '../hours';
+import type { Day } from '../dates';
+import { looksPaid, unbookedMonths } from '../hours';
 import type { Books, ClosingFigures, Situation } from '../records';
 import {
   calculateTax,
@@ -20,6 +20,7 @@ import {
   tableStanding,
   yearShare,
 } from '../tax';
+import { careOfYear } from './care';
 import { completedMonths, elapsedMonthCount, type Reserve, reserveOf } from './forecast';
 import { type Lines, linesOf } from './lines';
 import {
@@ -141,16 +142,15 @@ export function closingFiguresOf({ profitCents, extraCents }: TaxCalculation): C
 
 export function yearReport(input: ReportInput): YearReport {
   const { books, year, table, today } = input;
-  const range = yearRange(year);
   const basis = { table, situation: situationFor(books, year), switchedOff: switchedOffCodes(books, year) };
   const lines = linesOf(books, year, table);
-  const entries = countedEntries(books).filter(({ date }) => isWithin(date, range));
+  const care = careOfYear(books.hourEntry, books.income, year);
   const allowance = investmentAllowance(lines.assets, basis);
   const closing = books.yearClosing.find((each) => each.year === year);
   const booked = {
     elapsedMonths: closing ? 12 : elapsedMonthCount(year, today),
-    totals: totalsOf(figuresOf(lines, entries), lines, allowance),
-    months: monthRows(year, lines, entries),
+    totals: totalsOf(figuresOf(lines, care.total), lines, allowance),
+    months: monthRows(year, lines, care),
   };
   const forecast = forecastOf(input, booked, basis);
   const receivedCents = ({ income }: Lines['incomes'][number]): number => income.amountCents;
@@ -165,7 +165,7 @@ export function yearReport(input: ReportInput): YearReport {
       ? undefined
       : closing?.figures,
     unbookedCents: booked.elapsedMonths === 12 ? unbookedCentsOf(input) : 0,
-    isEmpty: [...Object.values(lines), entries].every((list) => list.length === 0),
+    isEmpty: care.byChild.size === 0 && Object.values(lines).every((list) => list.length === 0),
     ...lines,
     ...booked,
     incomeCategories: categoryRows(lines.incomes, receivedCents, receivedCents),
@@ -174,7 +174,7 @@ export function yearReport(input: ReportInput): YearReport {
       ({ expense }) => expense.amountCents,
       (line) => line.deductibleCents,
     ),
-    children: childRows(books.child, entries),
+    children: childRows(books.child, care),
     investmentAllowance: allowance,
     ...forecast,
   };
