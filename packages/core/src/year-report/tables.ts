@@ -1,5 +1,6 @@
 import { sumBy } from '../amounts';
 import type { Category } from '../categories';
+import { findChild } from '../children';
 import { type Month, monthOf, monthsOf } from '../dates';
 import { groupBy, sortedBy } from '../lists';
 import { mileageTotals } from '../mileage';
@@ -94,10 +95,9 @@ export function categoryRows<Line extends { readonly category: Category }>(
 
 /** The children with hours, by name. */
 export function childRows(children: readonly Child[], care: YearCare): ChildRow[] {
-  const childrenById = new Map(children.map((child) => [child.id, child]));
   const rows = Array.from(care.byChild, ([childId, { careMinutes, careCents }]) => ({
     childId,
-    child: childrenById.get(childId),
+    child: findChild(children, childId),
     careMinutes,
     amountCents: careCents,
   }));

@@ -1,4 +1,4 @@
-import { activeChildren, areSiblings } from '@childminder/core/children';
+import { activeChildren, areSiblings, findChild } from '@childminder/core/children';
 import { parseDay } from '@childminder/core/dates';
 import type { hourForm } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
@@ -77,7 +77,7 @@ export function HourFields({
   const { values, initialValues } = useFormikContext<HourValues>();
   const proposeTimes = useUsualTimes(books);
   const children = activeChildren(books.child, initialValues.childId);
-  const chosen = children.find(({ id }) => id === values.childId);
+  const chosen = findChild(children, values.childId);
   const siblingsFirst = sortedBy(children, (child) => (chosen && areSiblings(child, chosen) ? 0 : 1));
 
   return (

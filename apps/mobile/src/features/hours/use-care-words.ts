@@ -1,3 +1,4 @@
+import { findChild } from '@childminder/core/children';
 import { type EntryDraft, type EntryProblem, formatTimeSpan } from '@childminder/core/hours';
 import { sortedBy } from '@childminder/core/lists';
 import { useRecords } from '@/data';
@@ -17,8 +18,7 @@ export function useCareWords(): CareWords {
   const t = useText(hoursText);
   const format = useFormat();
   const children = useRecords('child');
-  const nameOf = (childId: string): string =>
-    children.find(({ id }) => id === childId)?.name ?? t.unknownChild;
+  const nameOf = (childId: string): string => findChild(children, childId)?.name ?? t.unknownChild;
   return {
     nameOf,
     inOrder: (care) => sortedBy(care, ({ childId, start }) => `${nameOf(childId).toLowerCase()} ${start}`),
